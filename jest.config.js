@@ -1,0 +1,21 @@
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/src/$1" };
+
+/** Returns the project that runs every `*.test.tsx` file under the jest-expo preset for `platform`. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["**/*.test.tsx"],
+    resolver: "react-native-worklets/jest/resolver",
+    moduleNameMapper,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    { displayName: "logic", testEnvironment: "node", testMatch: ["**/*.test.ts"], moduleNameMapper },
+    createPlatformProject("ios"),
+    createPlatformProject("android"),
+  ],
+};

@@ -1,0 +1,31 @@
+import * as v from "valibot";
+
+/** The `id` of the location that follows the device's GPS. Saved locations have a UUID. */
+export const CURRENT_LOCATION_ID = "current";
+export const MAX_LOCATION_COUNT = 1000;
+
+export const coordinatesSchema = v.object({
+  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+  lon: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
+});
+
+export const locationSchema = v.object({
+  ...coordinatesSchema.entries,
+  id: v.pipe(v.string(), v.nonEmpty()),
+  name: v.pipe(v.string(), v.nonEmpty()),
+  source: v.picklist(["gps", "manual", "map"]),
+  timeZone: v.string(),
+  /** True until a weather response supplies the zone for the current coordinates. */
+  needsTimeZoneRefresh: v.boolean(),
+  isUS: v.boolean(),
+  createdAt: v.string(),
+  updatedAt: v.string(),
+});
+
+/** Decimal degrees; north and east are positive. */
+export type Coordinates = v.InferOutput<typeof coordinatesSchema>;
+export type Location = v.InferOutput<typeof locationSchema>;
+
+export function areCoordinatesEqual(first: Coordinates, second: Coordinates): boolean {
+  return first.lat === second.lat && first.lon === second.lon;
+}

@@ -1,0 +1,12 @@
+import type { Coordinates } from "./Location";
+
+const EARTH_MEAN_RADIUS_KM = 6371;
+const RAD_PER_DEG = Math.PI / 180;
+
+/** Returns the great-circle distance by the haversine formula. */
+export function getDistanceKm(from: Coordinates, to: Coordinates): number {
+  const latitudeTerm = Math.sin(((to.lat - from.lat) * RAD_PER_DEG) / 2) ** 2;
+  const longitudeTerm = Math.sin(((to.lon - from.lon) * RAD_PER_DEG) / 2) ** 2;
+  const haversine = latitudeTerm + Math.cos(from.lat * RAD_PER_DEG) * Math.cos(to.lat * RAD_PER_DEG) * longitudeTerm;
+  return 2 * EARTH_MEAN_RADIUS_KM * Math.asin(Math.sqrt(Math.min(haversine, 1)));
+}

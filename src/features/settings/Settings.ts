@@ -1,0 +1,18 @@
+import * as v from "valibot";
+
+export const settingsSchema = v.object({
+  activeLocationId: v.nullable(v.string()),
+  useCurrentLocation: v.boolean(),
+  tempUnit: v.picklist(["F", "C"]),
+  windUnit: v.picklist(["mph", "kmh", "kn"]),
+  pressureUnit: v.picklist(["hPa", "inHg"]),
+  clock: v.picklist(["12", "24"]),
+  coordFormat: v.picklist(["decimal", "dms"]),
+  /** 0 for Sunday through 6 for Saturday. */
+  weekStart: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(6)),
+  /** `null` follows the active location. */
+  widgetLocationId: v.nullable(v.string()),
+  theme: v.picklist(["dark", "light", "red"]),
+});
+
+export type Settings = v.InferOutput<typeof settingsSchema>;

@@ -1,0 +1,44 @@
+import { DAY_MS } from "./durations";
+
+/** A Gregorian date without a time zone, as `YYYY-MM-DD`. String order equals date order. */
+export type CalendarDate = string;
+
+export const MIN_DATE: CalendarDate = "1900-01-01";
+export const MAX_DATE: CalendarDate = "2100-12-31";
+
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+/** Returns the timestamp of 00:00 UTC on `date`. Throws `RangeError` if `date` is not a Gregorian date. */
+export function getUtcMidnightMs(date: CalendarDate): number {
+  const midnightMs = DATE_PATTERN.test(date) ? Date.parse(date) : NaN;
+  // Date.parse rolls a day that the month lacks, such as February 30, into the next month.
+  if (Number.isNaN(midnightMs) || new Date(midnightMs).getUTCDate() !== Number(date.slice(8))) {
+    throw new RangeError(`date must be a calendar date in YYYY-MM-DD format, received ${date}`);
+  }
+  return midnightMs;
+}
+
+export function getUtcDate(timestampMs: number): CalendarDate {
+  return new Date(timestampMs).toISOString().slice(0, 10);
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return getUtcDate(getUtcMidnightMs(date) + dayCount * DAY_MS);
+}
+
+/** Returns `endDate` minus `startDate` in days: 0 for equal dates, negative if `endDate` is earlier. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return (getUtcMidnightMs(endDate) - getUtcMidnightMs(startDate)) / DAY_MS;
+}
+
+/** Returns 0 for Sunday through 6 for Saturday. */
+export function getWeekday(date: CalendarDate): number {
+  return new Date(getUtcMidnightMs(date)).getUTCDay();
+}
+
+/** Limits `date` to the range from `MIN_DATE` to `MAX_DATE`. */
+export function clampDate(date: CalendarDate): CalendarDate {
+  if (date < MIN_DATE) return MIN_DATE;
+  if (date > MAX_DATE) return MAX_DATE;
+  return date;
+}
