@@ -1,5 +1,5 @@
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 
 const TEST_FILES = ["**/*.test.ts", "**/*.test.tsx", "__tests__/**"];
 const FEATURE_UI_FILES = ["src/features/*/components/**", "src/features/*/hooks/**"];
