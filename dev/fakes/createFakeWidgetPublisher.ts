@@ -1,0 +1,23 @@
+import type { WidgetEntry } from "@/features/widget/WidgetEntry";
+import type { WidgetPublisher } from "@/services/WidgetPublisher";
+
+export type FakeWidgetPublisher = WidgetPublisher & {
+  /** The entries of the last successful call. */
+  entries: WidgetEntry[];
+  publishCount: number;
+  failsPublishing: boolean;
+};
+
+export function createFakeWidgetPublisher(): FakeWidgetPublisher {
+  const publisher: FakeWidgetPublisher = {
+    entries: [],
+    publishCount: 0,
+    failsPublishing: false,
+    async publishEntries(entries) {
+      if (publisher.failsPublishing) throw new Error("Fake widget publisher failed");
+      publisher.entries = entries;
+      publisher.publishCount += 1;
+    },
+  };
+  return publisher;
+}
