@@ -9,3 +9,8 @@ export const AXES: Record<Axis, { maxDeg: number; positive: Hemisphere; negative
 export function getHemisphere(angleDeg: number, axis: Axis): Hemisphere {
   return angleDeg < 0 ? AXES[axis].negative : AXES[axis].positive;
 }
+
+/** Returns the signed angle. Zero is never negative. */
+export function applySign(magnitudeDeg: number, isNegative: boolean): number {
+  return isNegative && magnitudeDeg !== 0 ? -magnitudeDeg : magnitudeDeg;
+}

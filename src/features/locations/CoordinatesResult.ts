@@ -1,0 +1,17 @@
+import type { RangeErrorCode } from "./computeMagnitude";
+
+export type CoordinatesErrorCode =
+  | RangeErrorCode
+  | "emptyText"
+  | "textTooLong"
+  | "unrecognizedFormat"
+  | "singleAngle"
+  | "ambiguousSeparator"
+  | "hemisphereMissing"
+  | "hemisphereAmbiguous"
+  | "signConflict"
+  | "axisConflict"
+  | "multiplePositions"
+  | "linkWithoutCoordinates";
+
+export type CoordinatesResult = { ok: true; lat: number; lon: number } | { ok: false; errorCode: CoordinatesErrorCode };
