@@ -1,0 +1,44 @@
+import type { AngleErrorCode } from "./angleDraft";
+import type { RangeErrorCode } from "./computeMagnitude";
+import type { CoordinatesErrorCode } from "./CoordinatesResult";
+import { MAX_NAME_LENGTH, type NameErrorCode } from "./parseLocationName";
+
+export const NAME_ERROR_MESSAGES: Record<NameErrorCode, string> = {
+  nameRequired: "Enter a name.",
+  nameTooLong: `A name can have up to ${MAX_NAME_LENGTH} characters.`,
+};
+
+const RANGE_ERROR_MESSAGES: Record<RangeErrorCode, string> = {
+  latitudeOutOfRange: "Latitude can’t be more than 90° north or south.",
+  longitudeOutOfRange: "Longitude can’t be more than 180° east or west.",
+  minutesOutOfRange: "Minutes must be between 0 and 59.",
+  secondsOutOfRange: "Seconds must be between 0 and 59.99.",
+};
+
+export const ANGLE_ERROR_MESSAGES: Record<AngleErrorCode, string> = {
+  ...RANGE_ERROR_MESSAGES,
+  degreesRequired: "Enter the degrees.",
+  hemisphereRequired: "Choose a hemisphere.",
+  notANumber: "Enter one number in each field.",
+  notAnInteger: "Degrees and minutes must be whole numbers.",
+  tooManyDecimals: "Use up to 6 decimals.",
+  tooManySecondDecimals: "Seconds can have up to 2 decimals.",
+};
+
+export const PASTE_ERROR_MESSAGES: Record<CoordinatesErrorCode, string> = {
+  ...RANGE_ERROR_MESSAGES,
+  latitudeOutOfRange: `${RANGE_ERROR_MESSAGES.latitudeOutOfRange} Check that it comes before longitude.`,
+  emptyText: "There’s nothing to paste. Copy coordinates or a map link, and allow pasting if your phone asks.",
+  textTooLong: "The copied text is over 2,000 characters. Copy only the coordinates.",
+  unrecognizedFormat:
+    "The copied text isn’t a latitude and longitude, such as 45.5, -122.6. Addresses, UTM and plus codes can’t be read.",
+  singleAngle: "The copied text reads as only one coordinate. Copy both, such as 45.5, -122.6.",
+  ambiguousSeparator:
+    "Those numbers can be read in more than one way. Put a comma and a space between latitude and longitude.",
+  hemisphereMissing: "Only one coordinate has N, S, E or W. Give both a letter, or neither.",
+  hemisphereAmbiguous: "“O” means east in some languages and west in others. Use E or W.",
+  signConflict: "A plus or minus sign contradicts the N, S, E or W beside it. Remove the one that’s wrong.",
+  axisConflict: "The copied text needs one latitude (N or S) and one longitude (E or W).",
+  multiplePositions: "The copied text has more than one position. Copy one at a time.",
+  linkWithoutCoordinates: "This link doesn’t spell out a position. Open it, then copy the coordinates from the map.",
+};
