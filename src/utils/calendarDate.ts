@@ -1,7 +1,12 @@
+import moment from "moment";
+
 import { DAY_MS } from "./durations";
 
 /** A Gregorian date without a time zone, as `YYYY-MM-DD`. String order equals date order. */
 export type CalendarDate = string;
+
+/** Includes both `startDate` and `endDate`. */
+export type DateRange = { startDate: CalendarDate; endDate: CalendarDate };
 
 export const MIN_DATE: CalendarDate = "1900-01-01";
 export const MAX_DATE: CalendarDate = "2100-12-31";
@@ -24,6 +29,23 @@ export function getUtcDate(timestampMs: number): CalendarDate {
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return getUtcDate(getUtcMidnightMs(date) + dayCount * DAY_MS);
+}
+
+/** Keeps the day of the month, or returns the last day of a month that is too short for it. */
+export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return getUtcDate(moment.utc(getUtcMidnightMs(date)).add(monthCount, "months").valueOf());
+}
+
+/** Returns the first and last dates of the month that contains `date`. */
+export function getMonthRange(date: CalendarDate): DateRange {
+  const startDate = `${date.slice(0, 7)}-01`;
+  return { startDate, endDate: addDays(addMonths(startDate, 1), -1) };
+}
+
+export function listDates({ startDate, endDate }: DateRange): CalendarDate[] {
+  const startMs = getUtcMidnightMs(startDate);
+  const dateCount = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length: dateCount }, (_, dayOffset) => getUtcDate(startMs + dayOffset * DAY_MS));
 }
 
 /** Returns `endDate` minus `startDate` in days: 0 for equal dates, negative if `endDate` is earlier. */

@@ -26,20 +26,20 @@ function evaluateDerivative(cubic: Cubic, x: number): number {
 }
 
 /**
- * Evaluates the series only at 00:00 UTC of each day, and interpolates between those nodes. The nodes are fixed, so
- * the state at an instant does not depend on the date or time zone for which it is requested.
+ * Evaluates the series only at multiples of `nodeSpacingMs`, and interpolates between those nodes. The nodes are fixed,
+ * so the state at an instant does not depend on the date or time zone for which it is requested.
  */
-function createEphemeris(computePosition: (centuries: number) => EclipticPosition): Ephemeris {
-  const getNode = memoizeByIndex((dayIndex) => {
-    const timestampMs = dayIndex * DAY_MS;
+function createEphemeris(computePosition: (centuries: number) => EclipticPosition, nodeSpacingMs: number): Ephemeris {
+  const getNode = memoizeByIndex((nodeIndex) => {
+    const timestampMs = nodeIndex * nodeSpacingMs;
     return convertToEquatorial(computePosition(getDynamicalCenturies(timestampMs)), timestampMs);
   });
 
-  const getSegment = memoizeByIndex((dayIndex) => {
-    const before = getNode(dayIndex - 1);
-    const start = getNode(dayIndex);
-    const end = getNode(dayIndex + 1);
-    const after = getNode(dayIndex + 2);
+  const getSegment = memoizeByIndex((nodeIndex) => {
+    const before = getNode(nodeIndex - 1);
+    const start = getNode(nodeIndex);
+    const end = getNode(nodeIndex + 1);
+    const after = getNode(nodeIndex + 2);
     const fitField = (field: keyof EquatorialPosition): Cubic =>
       fitCubic(before[field], start[field], end[field], after[field]);
     return {
@@ -50,20 +50,20 @@ function createEphemeris(computePosition: (centuries: number) => EclipticPositio
   });
 
   return (timestampMs) => {
-    const dayIndex = Math.floor(timestampMs / DAY_MS);
-    const dayFraction = timestampMs / DAY_MS - dayIndex;
-    const { hourAngle, declination, parallax } = getSegment(dayIndex);
+    const nodeIndex = Math.floor(timestampMs / nodeSpacingMs);
+    const fraction = timestampMs / nodeSpacingMs - nodeIndex;
+    const { hourAngle, declination, parallax } = getSegment(nodeIndex);
     return {
-      greenwichHourAngleRad: evaluateCubic(hourAngle, dayFraction),
-      declinationRad: evaluateCubic(declination, dayFraction),
-      parallaxRad: evaluateCubic(parallax, dayFraction),
-      hourAngleRadPerMs: evaluateDerivative(hourAngle, dayFraction) / DAY_MS,
-      declinationRadPerMs: evaluateDerivative(declination, dayFraction) / DAY_MS,
+      greenwichHourAngleRad: evaluateCubic(hourAngle, fraction),
+      declinationRad: evaluateCubic(declination, fraction),
+      parallaxRad: evaluateCubic(parallax, fraction),
+      hourAngleRadPerMs: evaluateDerivative(hourAngle, fraction) / nodeSpacingMs,
+      declinationRadPerMs: evaluateDerivative(declination, fraction) / nodeSpacingMs,
     };
   };
 }
 
 export const EPHEMERIDES: Record<Body, Ephemeris> = {
-  sun: createEphemeris(computeSunPosition),
-  moon: createEphemeris(computeMoonPosition),
+  sun: createEphemeris(computeSunPosition, 4 * DAY_MS),
+  moon: createEphemeris(computeMoonPosition, DAY_MS / 2),
 };

@@ -18,7 +18,7 @@ function assertInRange<Value extends number | string>(
   min: Value,
   max: Value,
 ): void {
-  const isInRange = value >= min && value <= max;
+  const isInRange = typeof value === typeof min && value >= min && value <= max;
   if (!isInRange) throw new RangeError(`${parameterName} must be between ${min} and ${max}, received ${value}`);
 }
 

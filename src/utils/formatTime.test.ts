@@ -1,0 +1,58 @@
+import { formatCompactTimeRange, formatHour, formatTime, formatTimeRange } from "./formatTime";
+
+const timeZone = "America/Los_Angeles";
+const parseLocalTime = (time) => Date.parse(`2027-10-17T${time}-07:00`);
+const createInterval = (start, end) => ({ startMs: parseLocalTime(start), endMs: parseLocalTime(end) });
+
+describe("formatTime", () => {
+  test.each([
+    ["00:05", "12", "12:05 AM"],
+    ["12:05", "12", "12:05 PM"],
+    ["07:29", "24", "07:29"],
+  ])("formats %s on the %s-hour clock as %s", (time, clock, expected) => {
+    expect(formatTime(parseLocalTime(time), { timeZone, clock })).toBe(expected);
+  });
+
+  test.each([
+    ["11:59:29", "11:59 AM"],
+    ["11:59:30", "12:00 PM"],
+  ])("rounds %s to %s", (time, expected) => {
+    expect(formatTime(parseLocalTime(time), { timeZone, clock: "12" })).toBe(expected);
+  });
+
+  test("never rounds into the next date", () => {
+    expect(formatTime(parseLocalTime("23:59:59"), { timeZone, clock: "24" })).toBe("23:59");
+  });
+
+  test("never rounds to a time that DST skips", () => {
+    expect(formatTime(Date.parse("2026-03-08T01:59:45-08:00"), { timeZone, clock: "24" })).toBe("03:00");
+  });
+
+  test("formats a negative timestamp", () => {
+    expect(formatTime(Date.parse("1900-01-01T16:36:40-08:00"), { timeZone, clock: "12" })).toBe("4:37 PM");
+  });
+});
+
+test.each([
+  ["07:00", "12", "7 AM"],
+  ["07:30", "12", "7:30 AM"],
+  ["07:00", "24", "07:00"],
+])("formatHour formats %s on the %s-hour clock as %s", (time, clock, expected) => {
+  expect(formatHour(parseLocalTime(time), { timeZone, clock })).toBe(expected);
+});
+
+test.each([
+  ["01:14", "03:14", "12", "1:14–3:14 AM"],
+  ["11:15", "13:15", "12", "11:15 AM–1:15 PM"],
+  ["22:12", "24:00", "24", "22:12–24:00"],
+  ["00:00", "00:00:10", "24", "00:00–00:00"],
+])("formatTimeRange formats %s to %s on the %s-hour clock as %s", (start, end, clock, expected) => {
+  expect(formatTimeRange(createInterval(start, end), { timeZone, clock })).toBe(expected);
+});
+
+test.each([
+  ["12", "10:32a–12:32p"],
+  ["24", "10:32–12:32"],
+])("formatCompactTimeRange on the %s-hour clock returns %s", (clock, expected) => {
+  expect(formatCompactTimeRange(createInterval("10:32", "12:32"), { timeZone, clock })).toBe(expected);
+});
