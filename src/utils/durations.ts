@@ -5,3 +5,8 @@ export const DAY_MS = 24 * HOUR_MS;
 
 /** A half-open interval of Unix time: it contains `startMs` and excludes `endMs`. */
 export type TimeInterval = { startMs: number; endMs: number };
+
+/** Returns the position of `timestampMs` in `interval`: 0 at its start and 1 at its end. An empty interval gives 0. */
+export function getIntervalFraction({ startMs, endMs }: TimeInterval, timestampMs: number): number {
+  return startMs === endMs ? 0 : (timestampMs - startMs) / (endMs - startMs);
+}

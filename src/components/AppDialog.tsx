@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { Dialog, Portal } from "react-native-paper";
+
+import { RADIUS, SCREEN_PADDING, SPACING } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+
+import { AppText } from "./AppText";
+
+type Props = { title: string; onDismiss(): void; actions: ReactNode; children: ReactNode };
+
+/** A dialog that is open while it is mounted and stays above the keyboard. Android Back dismisses it. */
+export function AppDialog({ title, onDismiss, actions, children }: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { borderColor: colors.controlBorder }]}>
+            <View style={styles.body}>
+              <AppText role="heading" variant="headline" color="textHighlight">
+                {title}
+              </AppText>
+              {children}
+            </View>
+            <View style={styles.actions}>{actions}</View>
+          </Dialog>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: { borderRadius: RADIUS.card, borderWidth: 1, marginHorizontal: SCREEN_PADDING },
+  body: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
+  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: SPACING.sm, padding: SPACING.md },
+});

@@ -1,0 +1,78 @@
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+import { Touchable } from "./Touchable";
+
+const MAX_FONT_SCALE = 1.3;
+const MIN_WINDOW_WIDTH_FOR_ICON = 360;
+
+type Props = {
+  label: string;
+  /** Completes the button labels "Previous …" and "Next …". */
+  stepUnit: "day" | "week" | "month";
+  hasPrevious: boolean;
+  hasNext: boolean;
+  isToday: boolean;
+  onStep(direction: -1 | 1): void;
+  onOpenPicker(): void;
+  onSelectToday(): void;
+};
+
+export function DateControl(props: Props): ReactElement {
+  const { label, stepUnit, hasPrevious, hasNext, isToday, onStep, onOpenPicker, onSelectToday } = props;
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="chevron-back"
+        label={`Previous ${stepUnit}`}
+        disabled={!hasPrevious}
+        onPress={() => onStep(-1)}
+      />
+      <Touchable aria-label={`${label}, pick a date`} onPress={() => onOpenPicker()} style={styles.pickerButton}>
+        {width >= MIN_WINDOW_WIDTH_FOR_ICON && <Icon name="calendar-outline" size={18} />}
+        <AppText variant="value" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
+          {label}
+        </AppText>
+      </Touchable>
+      <IconButton icon="chevron-forward" label={`Next ${stepUnit}`} disabled={!hasNext} onPress={() => onStep(1)} />
+      <Touchable
+        aria-label="Today"
+        disabled={isToday}
+        onPress={() => onSelectToday()}
+        style={[styles.todayButton, { backgroundColor: colors.controlBackground, borderColor: colors.accentBorder }]}
+      >
+        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          Today
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", marginLeft: -SPACING.md, marginBottom: SPACING.xs },
+  pickerButton: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.sm,
+  },
+  label: { flexShrink: 1, textAlign: "center" },
+  todayButton: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.md,
+    justifyContent: "center",
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
+});

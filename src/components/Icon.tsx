@@ -1,0 +1,15 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { ReactElement } from "react";
+
+import type { ColorName } from "@/theme/palettes";
+import { useTheme } from "@/theme/ThemeContext";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type Props = { name: IconName; size?: number; color?: ColorName };
+
+/** A decorative icon that screen readers skip. */
+export function Icon({ name, size = 20, color = "accent" }: Props): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { TextInput, type TextInputProps } from "react-native-paper";
+
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+
+import { AppText } from "./AppText";
+import { ErrorText } from "./ErrorText";
+
+const MAX_FONT_SCALE = 1.4;
+
+type Props = Omit<TextInputProps, "label" | "error" | "mode" | "style"> & {
+  label: string;
+  /** What a screen reader says, if `label` alone is ambiguous. */
+  spokenLabel?: string;
+  errorMessage?: string;
+  /** Marks the field as invalid when its message is shown elsewhere. */
+  isInvalid?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function TextField(props: Props): ReactElement {
+  const { label, spokenLabel, errorMessage, isInvalid = errorMessage !== undefined, style, ...inputProps } = props;
+  const { isDark } = useTheme();
+  return (
+    <View style={[styles.field, style]}>
+      <AppText aria-hidden variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
+      </AppText>
+      <TextInput
+        mode="outlined"
+        accessibilityLabel={spokenLabel ?? label}
+        error={isInvalid}
+        keyboardAppearance={isDark ? "dark" : "light"}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        outlineStyle={styles.outline}
+        style={styles.input}
+        {...inputProps}
+      />
+      {errorMessage !== undefined && <ErrorText>{errorMessage}</ErrorText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+  input: { height: MIN_TOUCH_SIZE, fontSize: 17 },
+  outline: { borderRadius: RADIUS.control },
+});

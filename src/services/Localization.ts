@@ -1,0 +1,14 @@
+/** The device's regional preferences. A null field is one that the platform does not report. */
+export type LocalePreferences = {
+  measurementSystem: "metric" | "us" | "uk" | null;
+  temperatureUnit: "celsius" | "fahrenheit" | null;
+  uses24HourClock: boolean | null;
+  /** 0 for Sunday through 6 for Saturday. */
+  firstWeekday: number | null;
+};
+
+export type Localization = {
+  /** Returns the device's current zone, as a name that moment-timezone knows. */
+  getTimeZone(): string;
+  getPreferences(): LocalePreferences;
+};

@@ -1,0 +1,44 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getStringAsync } from "expo-clipboard";
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import { impactAsync, selectionAsync } from "expo-haptics";
+
+import type { Services } from "@/services/Services";
+
+import { createDeviceConnectivity } from "./createDeviceConnectivity";
+import { deviceGps } from "./deviceGps";
+import { deviceLifecycle } from "./deviceLifecycle";
+import { deviceLinks } from "./deviceLinks";
+import { deviceLocalization } from "./deviceLocalization";
+import { DeviceMapWebView } from "./DeviceMapWebView";
+
+function reportError(error: unknown): void {
+  console.warn(error);
+}
+
+/** Creates the device services whose native modules Expo Go includes. */
+export function createCoreServices(): Omit<Services, "widgetPublisher"> {
+  const appVersion = Constants.expoConfig?.version;
+  if (appVersion === undefined) throw new Error("expo.version is missing from the app configuration");
+  return {
+    appVersion,
+    userAgent: `Moonwake/${appVersion} (com.moonwake.app)`,
+    fetch: (url, options) => fetch(url, { ...options, credentials: "omit" }),
+    storage: AsyncStorage,
+    clock: { getNowMs: Date.now },
+    localization: deviceLocalization,
+    lifecycle: deviceLifecycle,
+    connectivity: createDeviceConnectivity(),
+    gps: deviceGps,
+    haptics: {
+      playSelection: () => void selectionAsync().catch(reportError),
+      playImpact: () => void impactAsync().catch(reportError),
+    },
+    links: deviceLinks,
+    clipboard: { readText: getStringAsync },
+    MapWebView: DeviceMapWebView,
+    createUuid: randomUUID,
+    reportError,
+  };
+}

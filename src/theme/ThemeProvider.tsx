@@ -1,0 +1,54 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { Cinzel_700Bold } from "@expo-google-fonts/cinzel/700Bold";
+import { PlayfairDisplay_600SemiBold } from "@expo-google-fonts/playfair-display/600SemiBold";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { type ComponentProps, type ReactElement, type ReactNode, useEffect, useMemo } from "react";
+import { PaperProvider } from "react-native-paper";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+import { useServices } from "@/services/ServicesContext";
+
+import { createPaperTheme } from "./createPaperTheme";
+import type { ThemeName } from "./palettes";
+import { ThemeContext, THEMES } from "./ThemeContext";
+import { FONT_FAMILIES } from "./typography";
+
+const FONT_ASSETS = {
+  [FONT_FAMILIES.title]: Cinzel_700Bold,
+  [FONT_FAMILIES.headline]: PlayfairDisplay_600SemiBold,
+  ...Ionicons.font,
+};
+
+/** Makes every Paper `icon` prop take an Ionicons name. */
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
+  icon: ({ name, color, size }) => (
+    <Ionicons aria-hidden name={name as keyof typeof Ionicons.glyphMap} color={color} size={size} />
+  ),
+};
+
+type Props = { themeName: ThemeName; children: ReactNode };
+
+/** Renders nothing until the bundled fonts have loaded. If they fail to load, text uses the system font. */
+export function ThemeProvider({ themeName, children }: Props): ReactElement | null {
+  const { reportError } = useServices();
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const theme = THEMES[themeName];
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+
+  useEffect(() => {
+    if (fontError !== null) reportError(fontError);
+  }, [fontError, reportError]);
+
+  if (!areFontsLoaded && fontError === null) return null;
+  return (
+    <ThemeContext value={theme}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+          <StatusBar style={theme.isDark ? "light" : "dark"} />
+          {children}
+        </PaperProvider>
+      </SafeAreaProvider>
+    </ThemeContext>
+  );
+}

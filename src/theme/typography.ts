@@ -1,0 +1,24 @@
+import type { TextStyle } from "react-native";
+
+export const FONT_FAMILIES = { title: "Cinzel_700Bold", headline: "PlayfairDisplay_600SemiBold" } as const;
+
+const NUMERALS: TextStyle = { fontVariant: ["tabular-nums"] };
+
+export const TYPOGRAPHY = {
+  wordmark: { fontFamily: FONT_FAMILIES.title, fontSize: 32, letterSpacing: 4 },
+  title: { fontFamily: FONT_FAMILIES.title, fontSize: 24, letterSpacing: 1 },
+  smallTitle: { fontFamily: FONT_FAMILIES.title, fontSize: 19, letterSpacing: 1 },
+  largeHeadline: { fontFamily: FONT_FAMILIES.headline, fontSize: 24 },
+  headline: { fontFamily: FONT_FAMILIES.headline, fontSize: 19 },
+  display: { ...NUMERALS, fontSize: 46, fontWeight: "700" },
+  largeValue: { ...NUMERALS, fontSize: 28, fontWeight: "700" },
+  value: { ...NUMERALS, fontSize: 16, fontWeight: "700" },
+  body: { ...NUMERALS, fontSize: 15, lineHeight: 21 },
+  bodyStrong: { ...NUMERALS, fontSize: 15, lineHeight: 21, fontWeight: "600" },
+  caption: { ...NUMERALS, fontSize: 13, lineHeight: 18 },
+  captionStrong: { ...NUMERALS, fontSize: 13, lineHeight: 18, fontWeight: "700" },
+  footnote: { ...NUMERALS, fontSize: 12, lineHeight: 16 },
+  label: { fontSize: 12, lineHeight: 16, fontWeight: "700", letterSpacing: 1.5, textTransform: "uppercase" },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TYPOGRAPHY;
