@@ -1,18 +1,10 @@
+import type { BodyEventKind } from "@/features/astronomy/findBodyEvents";
 import type { CalendarDate } from "@/utils/calendarDate";
 
 /** The fields of a `Location` that the solunar calculation reads. */
 export type SolunarLocation = { id: string; lat: number; lon: number; timeZone: string };
 
-export type SolunarEventKind =
-  | "civilDawn"
-  | "sunrise"
-  | "sunTransit"
-  | "sunset"
-  | "civilDusk"
-  | "moonrise"
-  | "moonTransit"
-  | "moonset"
-  | "moonUnderfoot";
+export type SolunarEventKind = BodyEventKind;
 
 export type SolunarEvent = { kind: SolunarEventKind; time: string };
 

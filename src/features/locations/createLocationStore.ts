@@ -1,0 +1,133 @@
+import * as v from "valibot";
+
+import type { Services } from "@/services/Services";
+import { createStore, type ReadableStore } from "@/utils/createStore";
+import { createTaskQueue } from "@/utils/createTaskQueue";
+import { isKnownTimeZone } from "@/utils/timeZone";
+
+import { getDistanceKm } from "./getDistanceKm";
+import {
+  areCoordinatesEqual,
+  type Coordinates,
+  CURRENT_LOCATION_ID,
+  type Location,
+  locationSchema,
+  MAX_LOCATION_COUNT,
+} from "./Location";
+import { EMPTY_LOCATIONS_STATE, findLocation, type LocationsState, replaceLocation } from "./LocationsState";
+import { deleteLocation, readLocations, writeLocations } from "./locationStorage";
+
+/** A fix this close to the stored one is GPS jitter, not a move. */
+const MAX_JITTER_KM = 1;
+
+export type LocationChanges = Partial<Omit<Location, "id" | "createdAt" | "updatedAt">>;
+export type NewLocation = LocationChanges & Pick<Location, "name" | "lat" | "lon" | "source">;
+export type LookupResult = { timeZone?: string; isUS?: boolean };
+
+/** Operations run in call order. Each changes the state only after its write succeeds, and otherwise rejects. */
+export type LocationStore = ReadableStore<LocationsState> & {
+  load(): Promise<void>;
+  /** Adds all of `newLocations` or none. Rejects with `RangeError` above `MAX_LOCATION_COUNT`. */
+  addLocations(newLocations: readonly NewLocation[]): Promise<Location[]>;
+  updateLocation(locationId: string, changes: LocationChanges): Promise<void>;
+  removeLocation(locationId: string): Promise<void>;
+  /** Stores a GPS fix as the current location, whose `updatedAt` is the time of its last fix. */
+  recordFix(fix: Coordinates): Promise<void>;
+  /** Stores what a weather provider reported for `target`, unless that location has since moved or been deleted. */
+  applyLookupResult(target: Coordinates & { id: string }, result: LookupResult): Promise<void>;
+};
+
+type Dependencies = Pick<Services, "storage" | "clock" | "localization" | "createUuid">;
+
+export function createLocationStore({ storage, clock, localization, createUuid }: Dependencies): LocationStore {
+  const { getState, setState, subscribe } = createStore(EMPTY_LOCATIONS_STATE);
+  const { enqueue } = createTaskQueue();
+
+  async function load(): Promise<void> {
+    try {
+      const { locations, ...recordCounts } = await readLocations(storage);
+      setState({
+        savedLocations: locations.filter(({ id }) => id !== CURRENT_LOCATION_ID),
+        currentLocation: locations.find(({ id }) => id === CURRENT_LOCATION_ID) ?? null,
+        hasLoadFailed: false,
+        ...recordCounts,
+      });
+    } catch (error) {
+      setState({ ...getState(), hasLoadFailed: true });
+      throw error;
+    }
+  }
+
+  async function saveLocation(location: Location): Promise<void> {
+    const validLocation = v.parse(locationSchema, location);
+    await writeLocations(storage, [validLocation]);
+    setState(replaceLocation(getState(), validLocation));
+  }
+
+  async function addLocations(newLocations: readonly NewLocation[]): Promise<Location[]> {
+    const locationCount = getState().savedLocations.length + newLocations.length;
+    if (locationCount > MAX_LOCATION_COUNT) {
+      throw new RangeError(`locationCount must be at most ${MAX_LOCATION_COUNT}, received ${locationCount}`);
+    }
+    const nowMs = clock.getNowMs();
+    const timeZone = localization.getTimeZone();
+    // Consecutive creation times preserve the order of the batch across a restart.
+    const locations = newLocations.map((fields, index) => buildLocation(createUuid(), fields, nowMs + index, timeZone));
+    await writeLocations(storage, locations);
+    setState({ ...getState(), savedLocations: [...getState().savedLocations, ...locations] });
+    return locations;
+  }
+
+  async function updateLocation(locationId: string, changes: LocationChanges): Promise<void> {
+    const location = findLocation(getState(), locationId);
+    if (location === null) throw new RangeError(`locationId must identify a location, received ${locationId}`);
+    const updatedLocation = { ...location, ...changes, updatedAt: new Date(clock.getNowMs()).toISOString() };
+    if (!areCoordinatesEqual(location, updatedLocation)) updatedLocation.needsTimeZoneRefresh = true;
+    await saveLocation(updatedLocation);
+  }
+
+  async function removeLocation(locationId: string): Promise<void> {
+    await deleteLocation(storage, locationId);
+    setState({ ...getState(), savedLocations: getState().savedLocations.filter(({ id }) => id !== locationId) });
+  }
+
+  function recordFix({ lat, lon }: Coordinates): Promise<void> {
+    const { currentLocation } = getState();
+    if (currentLocation === null) {
+      const fields: NewLocation = { name: "Current location", source: "gps", lat, lon };
+      return saveLocation(buildLocation(CURRENT_LOCATION_ID, fields, clock.getNowMs(), localization.getTimeZone()));
+    }
+    const hasMoved = getDistanceKm(currentLocation, { lat, lon }) > MAX_JITTER_KM;
+    return updateLocation(CURRENT_LOCATION_ID, hasMoved ? { lat, lon } : {});
+  }
+
+  async function applyLookupResult(target: Coordinates & { id: string }, result: LookupResult): Promise<void> {
+    const location = findLocation(getState(), target.id);
+    if (location === null || !areCoordinatesEqual(location, target)) return;
+    const { timeZone, isUS = location.isUS } = result;
+    const isNewTimeZone = location.needsTimeZoneRefresh || timeZone !== location.timeZone;
+    if (timeZone !== undefined && isNewTimeZone && isKnownTimeZone(timeZone)) {
+      await saveLocation({ ...location, isUS, timeZone, needsTimeZoneRefresh: false });
+    } else if (isUS !== location.isUS) {
+      await saveLocation({ ...location, isUS });
+    }
+  }
+
+  return {
+    getState,
+    subscribe,
+    load: () => enqueue(load),
+    addLocations: (newLocations) => enqueue(() => addLocations(newLocations)),
+    updateLocation: (locationId, changes) => enqueue(() => updateLocation(locationId, changes)),
+    removeLocation: (locationId) => enqueue(() => removeLocation(locationId)),
+    recordFix: (fix) => enqueue(() => recordFix(fix)),
+    applyLookupResult: (target, result) => enqueue(() => applyLookupResult(target, result)),
+  };
+}
+
+/** Throws for fields that would not pass validation when they are read back. */
+function buildLocation(id: string, fields: NewLocation, createdAtMs: number, deviceTimeZone: string): Location {
+  const createdAt = new Date(createdAtMs).toISOString();
+  const defaults = { timeZone: deviceTimeZone, needsTimeZoneRefresh: true, isUS: false };
+  return v.parse(locationSchema, { ...defaults, ...fields, id, createdAt, updatedAt: createdAt });
+}

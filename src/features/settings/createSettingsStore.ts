@@ -1,0 +1,35 @@
+import type { Services } from "@/services/Services";
+import { createStore, type ReadableStore } from "@/utils/createStore";
+import { createTaskQueue } from "@/utils/createTaskQueue";
+
+import { getDefaultSettings } from "./getDefaultSettings";
+import type { Settings } from "./Settings";
+import { readSettings, writeSettings } from "./settingsStorage";
+
+export type SettingsStore = ReadableStore<Settings> & {
+  /** Reads the stored settings. If it rejects, the defaults stay in effect and it can be called again. */
+  load(): Promise<void>;
+  /** Applies `changes` at once, then stores them. If it rejects, the next update stores them too. */
+  update(changes: Partial<Settings>): Promise<void>;
+};
+
+export function createSettingsStore(services: Pick<Services, "storage" | "clock" | "localization">): SettingsStore {
+  const { storage, clock, localization } = services;
+  const { getState, setState, subscribe } = createStore(getDefaultSettings(localization.getPreferences()));
+  const queue = createTaskQueue();
+  const changesSinceLaunch: Partial<Settings> = {};
+
+  return {
+    getState,
+    subscribe,
+    async load() {
+      const storedSettings = await queue.enqueue(() => readSettings(storage));
+      setState({ ...getState(), ...storedSettings, ...changesSinceLaunch });
+    },
+    update(changes) {
+      Object.assign(changesSinceLaunch, changes);
+      setState({ ...getState(), ...changes });
+      return queue.enqueue(() => writeSettings(storage, changesSinceLaunch, clock.getNowMs()));
+    },
+  };
+}

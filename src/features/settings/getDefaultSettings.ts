@@ -1,0 +1,21 @@
+import type { LocalePreferences } from "@/services/Localization";
+
+import type { Settings } from "./Settings";
+
+export function getDefaultSettings(preferences: LocalePreferences): Settings {
+  const { measurementSystem, temperatureUnit, uses24HourClock, firstWeekday } = preferences;
+  const usesUsUnits = measurementSystem === null ? temperatureUnit === "fahrenheit" : measurementSystem === "us";
+  const usesFahrenheit = temperatureUnit === null ? usesUsUnits : temperatureUnit === "fahrenheit";
+  return {
+    activeLocationId: null,
+    useCurrentLocation: false,
+    tempUnit: usesFahrenheit ? "F" : "C",
+    windUnit: usesUsUnits || measurementSystem === "uk" ? "mph" : "kmh",
+    pressureUnit: usesUsUnits ? "inHg" : "hPa",
+    clock: (uses24HourClock ?? !usesUsUnits) ? "24" : "12",
+    coordFormat: "decimal",
+    weekStart: firstWeekday ?? (usesUsUnits ? 0 : 1),
+    widgetLocationId: null,
+    theme: "dark",
+  };
+}

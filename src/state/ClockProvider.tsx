@@ -1,0 +1,57 @@
+import { createContext, type PropsWithChildren, type ReactElement, useEffect, useState } from "react";
+
+import type { Services } from "@/services/Services";
+import { useServices } from "@/services/ServicesContext";
+import type { CalendarDate } from "@/utils/calendarDate";
+import { createStore, type ReadableStore } from "@/utils/createStore";
+import { MINUTE_MS, SECOND_MS } from "@/utils/durations";
+import { getLocalDate } from "@/utils/timeZone";
+
+import { useRequiredContext } from "./useRequiredContext";
+import { useStoreValue } from "./useStoreValue";
+
+type ClockState = { nowMs: number; deviceTimeZone: string };
+
+const ClockContext = createContext<ReadableStore<ClockState> | null>(null);
+
+function readClockState({ clock, localization }: Services): ClockState {
+  return { nowMs: clock.getNowMs(), deviceTimeZone: localization.getTimeZone() };
+}
+
+/** Samples the clock every second, and the device's time zone on every resume. */
+export function ClockProvider({ children }: PropsWithChildren): ReactElement {
+  const services = useServices();
+  const [store] = useState(() => createStore(readClockState(services)));
+
+  useEffect(() => {
+    const timer = setInterval(
+      () => store.setState({ ...store.getState(), nowMs: services.clock.getNowMs() }),
+      SECOND_MS,
+    );
+    return () => clearInterval(timer);
+  }, [services, store]);
+  useEffect(
+    () => services.lifecycle.subscribeToResume(() => store.setState(readClockState(services))),
+    [services, store],
+  );
+
+  return <ClockContext value={store}>{children}</ClockContext>;
+}
+
+function useClockValue<Value>(select: (state: ClockState) => Value): Value {
+  return useStoreValue(useRequiredContext(ClockContext, "ClockProvider"), select);
+}
+
+/** Returns the start of the current minute, so the caller re-renders once a minute. */
+export function useNowMs(): number {
+  return useClockValue(({ nowMs }) => Math.floor(nowMs / MINUTE_MS) * MINUTE_MS);
+}
+
+/** Returns the current date in `timeZone`, so the caller re-renders once a day. */
+export function useToday(timeZone: string): CalendarDate {
+  return useClockValue(({ nowMs }) => getLocalDate(nowMs, timeZone));
+}
+
+export function useDeviceTimeZone(): string {
+  return useClockValue(({ deviceTimeZone }) => deviceTimeZone);
+}

@@ -1,0 +1,63 @@
+import { createContext, type PropsWithChildren, type ReactElement, useCallback, useState } from "react";
+
+import { useServices } from "@/services/ServicesContext";
+import { addDays, type CalendarDate, clampDate } from "@/utils/calendarDate";
+import { createStore, type Store } from "@/utils/createStore";
+import { getLocalDate, isSkippedDate } from "@/utils/timeZone";
+
+import { useToday } from "./ClockProvider";
+import { useRequiredContext } from "./useRequiredContext";
+import { useStoreValue } from "./useStoreValue";
+
+/** Null follows today. */
+type DateSelection = { date: CalendarDate; selectedAtMs: number } | null;
+
+type SelectedDate = {
+  date: CalendarDate;
+  today: CalendarDate;
+  /** Limits `date` to the supported range, and steps over a date that the zone skipped. */
+  selectDate(date: CalendarDate): void;
+};
+
+const SelectedDateContext = createContext<Store<DateSelection> | null>(null);
+
+export function SelectedDateProvider({ children }: PropsWithChildren): ReactElement {
+  const [store] = useState(() => createStore<DateSelection>(null));
+  return <SelectedDateContext value={store}>{children}</SelectedDateContext>;
+}
+
+/** After midnight a selection stays only if it is still in the future, so the app never resumes on a past date. */
+function resolveDate(selection: DateSelection, today: CalendarDate, timeZone: string): CalendarDate {
+  if (selection === null) return clampDate(today);
+  const isExpired = selection.date < today && getLocalDate(selection.selectedAtMs, timeZone) < today;
+  if (isExpired) return clampDate(today);
+  return isSkippedDate(selection.date, timeZone) ? addDays(selection.date, 1) : selection.date;
+}
+
+/** Returns a function that selects a date, or today for null, without subscribing the caller to the selection. */
+export function useSetSelectedDate(): (date: CalendarDate | null) => void {
+  const { setState } = useRequiredContext(SelectedDateContext, "SelectedDateProvider");
+  const { clock } = useServices();
+  return useCallback(
+    (date) => setState(date === null ? null : { date, selectedAtMs: clock.getNowMs() }),
+    [setState, clock],
+  );
+}
+
+export function useSelectedDate(timeZone: string): SelectedDate {
+  const today = useToday(timeZone);
+  const store = useRequiredContext(SelectedDateContext, "SelectedDateProvider");
+  const date = useStoreValue(store, (selection) => resolveDate(selection, today, timeZone));
+  const setSelectedDate = useSetSelectedDate();
+
+  const selectDate = useCallback(
+    (requestedDate: CalendarDate) => {
+      const isBackward = requestedDate < resolveDate(store.getState(), today, timeZone);
+      const skipsBackward = isBackward && isSkippedDate(requestedDate, timeZone);
+      const nextDate = clampDate(skipsBackward ? addDays(requestedDate, -1) : requestedDate);
+      setSelectedDate(nextDate === today ? null : nextDate);
+    },
+    [store, today, timeZone, setSelectedDate],
+  );
+  return { date, today, selectDate };
+}

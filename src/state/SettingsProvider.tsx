@@ -1,0 +1,53 @@
+import { createContext, type PropsWithChildren, type ReactElement, useCallback, useMemo, useState } from "react";
+
+import { createSettingsStore, type SettingsStore } from "@/features/settings/createSettingsStore";
+import type { Settings } from "@/features/settings/Settings";
+import { useServices } from "@/services/ServicesContext";
+import type { TimeFormat } from "@/utils/formatTime";
+
+import { useSnackbar } from "./SnackbarProvider";
+import { useInitialLoad } from "./useInitialLoad";
+import { useRequiredContext } from "./useRequiredContext";
+import { useStoreValue } from "./useStoreValue";
+
+const SettingsContext = createContext<SettingsStore | null>(null);
+
+/** Renders `children` once the stored settings have been read. */
+export function SettingsProvider({ children }: PropsWithChildren): ReactElement {
+  const services = useServices();
+  const [store] = useState(() => createSettingsStore(services));
+  const isLoaded = useInitialLoad(store);
+  return <SettingsContext value={store}>{isLoaded && children}</SettingsContext>;
+}
+
+export function useSettingsStore(): SettingsStore {
+  return useRequiredContext(SettingsContext, "SettingsProvider");
+}
+
+export function useSettings(): Settings {
+  return useStoreValue(useSettingsStore(), (settings) => settings);
+}
+
+/** Returns one setting, so that a change to another does not re-render the caller. */
+export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
+  return useStoreValue(useSettingsStore(), (settings) => settings[name]);
+}
+
+/** Returns a function that applies changes at once, and tells the user if they could not be stored. */
+export function useUpdateSettings(): (changes: Partial<Settings>) => void {
+  const store = useSettingsStore();
+  const { showFailure } = useSnackbar();
+  return useCallback(
+    (changes) => {
+      store.update(changes).catch((error: unknown) => {
+        showFailure("Couldn’t save your settings. This change lasts until you close Moonwake.", error);
+      });
+    },
+    [store, showFailure],
+  );
+}
+
+export function useTimeFormat(timeZone: string): TimeFormat {
+  const clock = useSetting("clock");
+  return useMemo(() => ({ timeZone, clock }), [timeZone, clock]);
+}
