@@ -62,6 +62,7 @@ module.exports = defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
     },
   },
+  { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   // A later entry replaces an earlier one for the files that both match.
   restrictImports(["src/**"], "deviceAdapters"),
   restrictImports(["src/features/**"], "state", [REACT_PATTERN]),

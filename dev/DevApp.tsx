@@ -1,0 +1,57 @@
+import { App } from "@/App";
+import type { Services } from "@/services/Services";
+import { ServicesContext } from "@/services/ServicesContext";
+import { ThemeProvider } from "@/theme/ThemeProvider";
+import { type ReactElement, useEffect, useMemo, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+
+import { addDeveloperMenuItem } from "./addDeveloperMenuItem";
+import { SampleWeatherStrip } from "./browser/SampleWeatherStrip";
+import { loadBaseServices } from "./loadBaseServices";
+import { applyScenario } from "./scenario/applyScenario";
+import { parseScenario, type Scenario } from "./scenario/Scenario";
+import { ScenarioMenu } from "./scenario/ScenarioMenu";
+
+const IS_BROWSER = Platform.OS === "web";
+
+export function DevApp(): ReactElement | null {
+  const [baseServices, setBaseServices] = useState<Services | null>(null);
+  const [scenario, setScenario] = useState<Scenario>(() => (IS_BROWSER ? parseScenario(window.location.search) : {}));
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const services = useMemo(() => {
+    // The browser's weather is always a fake, which must follow the scenario's clock.
+    const weather = scenario.weather ?? (IS_BROWSER ? "normal" : undefined);
+    return baseServices && applyScenario(baseServices, { ...scenario, weather });
+  }, [baseServices, scenario]);
+
+  useEffect(() => {
+    loadBaseServices().then(setBaseServices, console.error);
+    if (!IS_BROWSER) addDeveloperMenuItem("Scenarios", () => setIsMenuOpen(true)).catch(console.error);
+  }, []);
+
+  function restartWithScenario(nextScenario: Scenario): void {
+    setScenario(nextScenario);
+    setIsMenuOpen(false);
+  }
+
+  if (services === null) return null;
+  if (isMenuOpen) {
+    return (
+      <ServicesContext value={services}>
+        <ThemeProvider themeName="dark">
+          <ScenarioMenu scenario={scenario} onApply={restartWithScenario} />
+        </ThemeProvider>
+      </ServicesContext>
+    );
+  }
+  return (
+    <View style={styles.root}>
+      {IS_BROWSER && <SampleWeatherStrip onPress={() => setIsMenuOpen(true)} />}
+      <App services={services} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

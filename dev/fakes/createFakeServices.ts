@@ -1,0 +1,61 @@
+import type { Clock, Haptics, Lifecycle, Services } from "@/services/Services";
+import { createStore, type Store } from "@/utils/createStore";
+
+import { createEmitter } from "./createEmitter";
+import { createFakeGps, type FakeGps } from "./createFakeGps";
+import { createFakeLinks, type FakeLinks } from "./createFakeLinks";
+import { createFakeLocalization, type FakeLocalization } from "./createFakeLocalization";
+import { createFakeStorage, type FakeStorage } from "./createFakeStorage";
+import { createFakeWidgetPublisher, type FakeWidgetPublisher } from "./createFakeWidgetPublisher";
+import { FakeMapWebView } from "./FakeMapWebView";
+import appConfig from "../../app.json";
+import { createFakeWeather, type FakeWeather } from "./weather/createFakeWeather";
+
+export type FakeServices = Services & {
+  weather: FakeWeather;
+  storage: FakeStorage;
+  localization: FakeLocalization;
+  lifecycle: Lifecycle & { emitResume(): void };
+  connectivity: Store<boolean>;
+  gps: FakeGps;
+  haptics: Haptics & { playedEffects: string[] };
+  links: FakeLinks;
+  clipboard: { text: string };
+  widgetPublisher: FakeWidgetPublisher;
+  reportedErrors: unknown[];
+};
+
+export function createFakeServices(clock: Clock): FakeServices {
+  const weather = createFakeWeather(clock.getNowMs);
+  const resumeEmitter = createEmitter();
+  let uuidCount = 0;
+
+  const services: FakeServices = {
+    appVersion: appConfig.expo.version,
+    userAgent: `Moonwake/${appConfig.expo.version} (development)`,
+    weather,
+    fetch: (url, options) => weather.fetch(url, options),
+    storage: createFakeStorage(),
+    clock,
+    localization: createFakeLocalization(),
+    lifecycle: { subscribeToResume: resumeEmitter.subscribe, emitResume: resumeEmitter.emit },
+    connectivity: createStore(true),
+    gps: createFakeGps(),
+    haptics: {
+      playedEffects: [],
+      playSelection: () => services.haptics.playedEffects.push("selection"),
+      playImpact: () => services.haptics.playedEffects.push("impact"),
+    },
+    links: createFakeLinks(),
+    clipboard: { text: "", readText: async () => services.clipboard.text },
+    widgetPublisher: createFakeWidgetPublisher(),
+    MapWebView: FakeMapWebView,
+    createUuid() {
+      uuidCount += 1;
+      return `00000000-0000-4000-8000-${String(uuidCount).padStart(12, "0")}`;
+    },
+    reportedErrors: [],
+    reportError: (error) => services.reportedErrors.push(error),
+  };
+  return services;
+}

@@ -1,0 +1,35 @@
+import * as v from "valibot";
+
+import { GPS_BEHAVIORS } from "../fakes/createFakeGps";
+import { WEATHER_BEHAVIORS } from "../fakes/weather/createFakeWeather";
+import { SAMPLE_NOW } from "../sampleData";
+
+/** The values that the scenario menu offers for each field. */
+export const SCENARIO_OPTIONS = {
+  network: ["offline"],
+  weather: WEATHER_BEHAVIORS,
+  usWeather: WEATHER_BEHAVIORS,
+  gps: GPS_BEHAVIORS,
+  storage: ["failingReads", "failingWrites"],
+  now: [SAMPLE_NOW],
+} as const;
+
+const scenarioSchema = v.partial(
+  v.object({
+    network: v.picklist(SCENARIO_OPTIONS.network),
+    weather: v.picklist(SCENARIO_OPTIONS.weather),
+    usWeather: v.picklist(SCENARIO_OPTIONS.usWeather),
+    gps: v.picklist(SCENARIO_OPTIONS.gps),
+    storage: v.picklist(SCENARIO_OPTIONS.storage),
+    /** Fixes the clock at this instant. */
+    now: v.pipe(v.string(), v.isoTimestamp()),
+  }),
+);
+
+/** Each field that is present replaces a service with a fake. */
+export type Scenario = v.InferOutput<typeof scenarioSchema>;
+
+/** Throws for a parameter that has an unsupported value. */
+export function parseScenario(queryString: string): Scenario {
+  return v.parse(scenarioSchema, Object.fromEntries(new URLSearchParams(queryString)));
+}

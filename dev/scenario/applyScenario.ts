@@ -1,0 +1,36 @@
+import type { Services } from "@/services/Services";
+import { createStore } from "@/utils/createStore";
+
+import type { Scenario } from "./Scenario";
+import { createFakeGps } from "../fakes/createFakeGps";
+import { createFakeWeather } from "../fakes/weather/createFakeWeather";
+
+function rejectStorageCall(): Promise<never> {
+  return Promise.reject(new Error("The scenario fails this storage call"));
+}
+
+export function applyScenario(baseServices: Services, scenario: Scenario): Services {
+  const services = { ...baseServices };
+  const { now } = scenario;
+  if (now !== undefined) services.clock = { getNowMs: () => Date.parse(now) };
+
+  if (scenario.weather !== undefined || scenario.usWeather !== undefined) {
+    const weather = createFakeWeather(services.clock.getNowMs);
+    weather.behavior = scenario.weather ?? "normal";
+    weather.usBehavior = scenario.usWeather ?? "normal";
+    services.fetch = weather.fetch;
+  }
+  if (scenario.network === "offline") {
+    services.connectivity = createStore(false);
+    services.fetch = () => Promise.reject(new TypeError("Network request failed"));
+  }
+  if (scenario.gps !== undefined) services.gps = Object.assign(createFakeGps(), { behavior: scenario.gps });
+  if (scenario.storage === "failingReads") {
+    services.storage = { ...services.storage, getItem: rejectStorageCall, multiGet: rejectStorageCall };
+  }
+  if (scenario.storage === "failingWrites") {
+    const failingCalls = { setItem: rejectStorageCall, multiSet: rejectStorageCall, multiRemove: rejectStorageCall };
+    services.storage = { ...services.storage, ...failingCalls };
+  }
+  return services;
+}

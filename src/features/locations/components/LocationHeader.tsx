@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { BrandMark } from "@/components/BrandMark";
+import { Icon } from "@/components/Icon";
+import { Touchable } from "@/components/Touchable";
+import { formatCoordinates } from "@/features/locations/formatCoordinates";
+import type { Location } from "@/features/locations/Location";
+import { useSetting } from "@/state/SettingsProvider";
+import { MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
+import { type CalendarDate, getUtcMidnightMs } from "@/utils/calendarDate";
+import { DAY_MS } from "@/utils/durations";
+import { getInstantAtWallTime, getZoneAbbreviation } from "@/utils/timeZone";
+
+/** The header does not scroll, so its growth is limited. */
+const MAX_FONT_SCALE = 1.3;
+
+type Props = {
+  location: Location;
+  /** The header shows the zone abbreviation that is in effect at noon on this date. */
+  date: CalendarDate;
+  actions?: ReactNode;
+};
+
+/** The active location's name, coordinates and zone. Pressing it opens the Locations tab. */
+export function LocationHeader({ location, date, actions }: Props): ReactElement {
+  const navigation = useNavigation();
+  const coordFormat = useSetting("coordFormat");
+  const noonMs = getInstantAtWallTime(getUtcMidnightMs(date) + DAY_MS / 2, location.timeZone);
+  const abbreviation = getZoneAbbreviation(noonMs, location.timeZone);
+  const zoneText = location.needsTimeZoneRefresh ? `${abbreviation} (phone’s time zone)` : abbreviation;
+  const subtitle = `${formatCoordinates(location, coordFormat)} · ${zoneText}`;
+
+  return (
+    <View style={styles.header}>
+      <Touchable
+        aria-label={`${location.name}, ${subtitle}, change place`}
+        onPress={() => navigation.navigate("Tabs", { screen: "Locations" })}
+        style={styles.button}
+      >
+        <BrandMark size={36} />
+        <View style={styles.text}>
+          <View style={styles.nameRow}>
+            <AppText
+              variant="smallTitle"
+              color="textHighlight"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.name}
+            >
+              {location.name}
+            </AppText>
+            <Icon name="chevron-down" size={16} />
+          </View>
+          <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {subtitle}
+          </AppText>
+        </View>
+      </Touchable>
+      {actions !== undefined && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center" },
+  button: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.sm, minHeight: MIN_TOUCH_SIZE },
+  text: { flex: 1 },
+  nameRow: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  name: { flexShrink: 1 },
+  actions: { marginRight: -SPACING.sm },
+});

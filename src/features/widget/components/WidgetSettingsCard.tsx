@@ -1,0 +1,3 @@
+export function WidgetSettingsCard(): null {
+  return null;
+}

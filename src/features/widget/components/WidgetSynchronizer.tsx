@@ -1,0 +1,3 @@
+export function WidgetSynchronizer(): null {
+  return null;
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
+
+import { useSnackbar, useSnackbarMessage } from "@/state/SnackbarProvider";
+import { RADIUS, TAB_BAR_HEIGHT } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+
+/** Shows the current snackbar message over every screen, above the tab bar. */
+export function SnackbarHost(): ReactElement | null {
+  const { colors } = useTheme();
+  const message = useSnackbarMessage();
+  const { dismissMessage } = useSnackbar();
+  if (message === null) return null;
+  return (
+    <Snackbar
+      key={message}
+      visible
+      onDismiss={dismissMessage}
+      action={{ label: "OK" }}
+      wrapperStyle={styles.wrapper}
+      style={[styles.snackbar, { borderColor: colors.accentBorder }]}
+    >
+      {message}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: TAB_BAR_HEIGHT },
+  snackbar: { borderRadius: RADIUS.control, borderWidth: 1 },
+});

@@ -1,0 +1,77 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "@/components/AppText";
+import { Icon, type IconName } from "@/components/Icon";
+import { TranslucentFill } from "@/components/TranslucentFill";
+import { DayScreen } from "@/screens/DayScreen";
+import { LocationsScreen } from "@/screens/LocationsScreen";
+import { SettingsScreen } from "@/screens/SettingsScreen";
+import { WeekScreen } from "@/screens/WeekScreen";
+import { WelcomeScreen } from "@/screens/WelcomeScreen";
+import { useActiveLocation } from "@/state/LocationsProvider";
+import { COMPACT_MAX_FONT_SCALE, TAB_BAR_HEIGHT } from "@/theme/metrics";
+
+import type { TabParamList } from "./routes";
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_ICONS = {
+  Day: "moon",
+  Week: "calendar",
+  Locations: "location",
+  Settings: "settings",
+} as const satisfies Record<keyof TabParamList, IconName>;
+
+export function TabNavigator(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const location = useActiveLocation();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        freezeOnBlur: true,
+        tabBarAccessibilityLabel: `${route.name} tab`,
+        tabBarStyle: [
+          styles.tabBar,
+          { height: TAB_BAR_HEIGHT + insets.bottom },
+          location === null && route.name === "Day" && styles.hidden,
+        ],
+        tabBarBackground: () => <TranslucentFill color="backgroundTop" />,
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={focused ? TAB_ICONS[route.name] : `${TAB_ICONS[route.name]}-outline`}
+            color={focused ? "accent" : "textSecondary"}
+            size={25}
+          />
+        ),
+        tabBarLabel: ({ focused }) => (
+          <AppText
+            variant="footnote"
+            color={focused ? "textHighlight" : "textSecondary"}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {route.name}
+          </AppText>
+        ),
+        tabBarLabelPosition: "below-icon",
+      })}
+    >
+      <Tab.Screen name="Day">
+        {() => (location === null ? <WelcomeScreen /> : <DayScreen location={location} />)}
+      </Tab.Screen>
+      <Tab.Screen name="Week">
+        {() => (location === null ? <WelcomeScreen /> : <WeekScreen location={location} />)}
+      </Tab.Screen>
+      <Tab.Screen name="Locations" component={LocationsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabBar: { position: "absolute", elevation: 0 },
+  hidden: { display: "none" },
+});

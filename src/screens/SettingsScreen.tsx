@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Card } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { SettingControl } from "@/features/settings/components/SettingControl";
+import { ThemePicker } from "@/features/settings/components/ThemePicker";
+import { WidgetSettingsCard } from "@/features/widget/components/WidgetSettingsCard";
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ScreenLayout header={<ScreenHeader overline="Moonwake" title="Settings" />}>
+      <Card title="Theme">
+        <ThemePicker />
+      </Card>
+      <Card title="Units">
+        <SettingControl name="tempUnit" />
+        <SettingControl name="windUnit" />
+        <SettingControl name="pressureUnit" />
+      </Card>
+      <Card title="Formats">
+        <SettingControl name="clock" />
+        <SettingControl name="coordFormat" />
+        <SettingControl name="weekStart" />
+      </Card>
+      <WidgetSettingsCard />
+      <Card>
+        <ListRow
+          icon="information-circle-outline"
+          label="About Moonwake"
+          description="Method, privacy and credits"
+          onPress={() => navigation.navigate("About")}
+        />
+      </Card>
+    </ScreenLayout>
+  );
+}

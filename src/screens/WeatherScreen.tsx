@@ -1,0 +1,12 @@
+import type { ReactElement } from "react";
+
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScreenLayout } from "@/components/ScreenLayout";
+
+export function WeatherScreen(): ReactElement {
+  return (
+    <ScreenLayout>
+      <ScreenHeader overline="Moonwake" title="Weather" />
+    </ScreenLayout>
+  );
+}
