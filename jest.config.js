@@ -7,6 +7,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["**/*.test.tsx"],
     resolver: "react-native-worklets/jest/resolver",
+    setupFilesAfterEnv: ["<rootDir>/__tests__/support/setupPlatform.ts"],
     moduleNameMapper,
   };
 }

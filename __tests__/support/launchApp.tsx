@@ -1,0 +1,47 @@
+import { act, render, screen } from "@testing-library/react-native";
+
+import { App } from "@/App";
+
+import { createFakeServices } from "../../dev/fakes/createFakeServices";
+import { SAMPLE_NOW, seedStorage } from "../../dev/sampleData";
+
+/** Runs pending promises and the timers that fall due within `durationMs`. The app's clock advances with them. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function mountApp(services) {
+  render(<App services={services} />);
+  await advanceTime();
+}
+
+/**
+ * Renders the whole app on fakes and returns them. `prepare` receives the fakes after `locations` and `settings` have
+ * been stored and before the first render.
+ */
+export async function launchApp({ now = SAMPLE_NOW, locations, settings, prepare } = {}) {
+  jest.setSystemTime(new Date(now));
+  const services = createFakeServices({ getNowMs: () => Date.now() });
+  await seedStorage(services.storage, { locations, settings });
+  await prepare?.(services);
+  await mountApp(services);
+  return services;
+}
+
+/** Discards the app's memory and starts it again on the same storage. */
+export async function restartApp(services) {
+  screen.unmount();
+  await mountApp(services);
+}
+
+/** Returns from the background at the instant `now`. No timer runs in between, as on a phone. */
+export async function resumeApp(services, now = Date.now()) {
+  jest.setSystemTime(new Date(now));
+  act(() => services.lifecycle.emitResume());
+  await advanceTime();
+}
+
+export async function setConnected(services, isConnected) {
+  act(() => services.connectivity.setState(isConnected));
+  await advanceTime();
+}
