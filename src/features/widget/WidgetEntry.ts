@@ -14,10 +14,12 @@ export type WidgetDay = {
   periods: WidgetPeriod[];
 };
 
-export type WidgetContent = { message: string } | { day: WidgetDay; nextPeriod: WidgetPeriod; countdownEndMs: number };
+export type WidgetCountdown = { nextPeriod: WidgetPeriod; countdownEndMs: number };
+
+export type WidgetSummary = WidgetCountdown & { day: WidgetDay };
 
 /**
  * What the native widgets draw from `startsAtMs` until the next entry; a tap opens `url`.
  * No field may be null, because iOS stores the entries in UserDefaults.
  */
-export type WidgetEntry = { startsAtMs: number; url: string } & WidgetContent;
+export type WidgetEntry = { startsAtMs: number; url: string } & ({ message: string } | WidgetSummary);

@@ -1,0 +1,91 @@
+import { splitGraphemes } from "unicode-segmenter/grapheme";
+
+import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
+import { getPeriodInterval } from "@/features/solunar/periods";
+import type { Period } from "@/features/solunar/SolunarDay";
+import { getCountdown, roundToMinute } from "@/utils/countdown";
+import { buildDayLink } from "@/utils/dayLink";
+import { MINUTE_MS } from "@/utils/durations";
+import { formatCount } from "@/utils/formatCount";
+import { type ClockFormat, formatCompactTimeRange, type TimeFormat } from "@/utils/formatTime";
+import { getDateInterval } from "@/utils/timeZone";
+
+import {
+  buildWidgetTimeline,
+  type WidgetLocation,
+  type WidgetPayload,
+  type WidgetTimelineOptions,
+} from "./buildWidgetTimeline";
+import { getPhaseIndex } from "./phaseIndex";
+import type { WidgetCountdown, WidgetDay, WidgetEntry } from "./WidgetEntry";
+
+const NO_LOCATION_MESSAGE = "Add a place";
+const EXPIRED_MESSAGE = "Open Moonwake to refresh";
+
+/** Every entry repeats the name, so this limit keeps the published data under 256 KB. */
+const MAX_NAME_CODE_UNIT_COUNT = 40;
+
+function truncateName(name: string): string {
+  let prefix = "";
+  for (const grapheme of splitGraphemes(name)) {
+    if (prefix.length + grapheme.length > MAX_NAME_CODE_UNIT_COUNT) return `${prefix}…`;
+    prefix += grapheme;
+  }
+  return name;
+}
+
+function buildDay({ placeName, index, phaseName, dateText, sunText, periods }: WidgetPayload, lat: number): WidgetDay {
+  return {
+    locationName: placeName,
+    activityIndex: index,
+    phaseIndex: getPhaseIndex(phaseName, lat),
+    spokenText: `${formatCount(index, "star")}, ${phaseName}`,
+    dateText,
+    sunText,
+    periods,
+  };
+}
+
+function buildCountdown(period: Period, startsAtMs: number, timeFormat: TimeFormat): WidgetCountdown {
+  const interval = getPeriodInterval(period);
+  const { hasStarted, remainingMs } = getCountdown(interval, startsAtMs);
+  const label = `${PERIOD_KIND_LABELS[period.kind]} ${hasStarted ? "ends" : "starts"} in`.toUpperCase();
+  return {
+    nextPeriod: { kind: period.kind, label, timeText: formatCompactTimeRange(interval, timeFormat) },
+    countdownEndMs: startsAtMs + remainingMs,
+  };
+}
+
+/**
+ * Converts the timeline of `location` to the entries that the native widgets draw, and appends an entry that replaces
+ * them when they expire. Each entry starts on a whole minute, so its countdown agrees with the printed clock times.
+ */
+export function buildWidgetEntries(
+  location: WidgetLocation | null,
+  nowMs: number,
+  options: WidgetTimelineOptions & { clock: ClockFormat },
+): WidgetEntry[] {
+  const minuteStartMs = nowMs - (nowMs % MINUTE_MS);
+  const url = buildDayLink({ locationId: location?.id });
+  if (location === null) return [{ startsAtMs: minuteStartMs, url, message: NO_LOCATION_MESSAGE }];
+
+  const { name, lat, timeZone } = location;
+  const timeFormat = { timeZone, clock: options.clock };
+  const timeline = buildWidgetTimeline({ ...location, name: truncateName(name) }, new Date(minuteStartMs), options);
+  const entries = timeline.map(({ startsAt, payload }): WidgetEntry => {
+    const startsAtMs = roundToMinute(Date.parse(startsAt));
+    if (payload.nextPeriod === null) return { startsAtMs, url, message: EXPIRED_MESSAGE };
+    return {
+      startsAtMs,
+      url,
+      day: buildDay(payload, lat),
+      ...buildCountdown(payload.nextPeriod, startsAtMs, timeFormat),
+    };
+  });
+
+  const lastDate = timeline[timeline.length - 1]?.payload.date;
+  const expiryMs = lastDate === undefined ? minuteStartMs : getDateInterval(lastDate, timeZone).endMs;
+  entries.push({ startsAtMs: expiryMs, url, message: EXPIRED_MESSAGE });
+  // Of the entries that round to the same minute, only the last takes effect.
+  return entries.filter((entry, index) => entry.startsAtMs !== entries[index + 1]?.startsAtMs);
+}
