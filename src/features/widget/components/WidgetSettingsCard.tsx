@@ -1,3 +1,35 @@
-export function WidgetSettingsCard(): null {
-  return null;
+import { type ReactElement, useState } from "react";
+import { Platform } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
+import { usePinnedLocation } from "@/features/widget/hooks/useWidgetLocation";
+
+import { ACTIVE_LOCATION_LABEL, WidgetLocationDialog } from "./WidgetLocationDialog";
+import { WidgetPreview } from "./WidgetPreview";
+
+const INSTRUCTIONS = Platform.select({
+  ios: "To add it, touch and hold the Home Screen, tap Edit (or +), then Add Widget, and choose Moonwake.",
+  default: "To add it, touch and hold the home screen, tap Widgets, and choose Moonwake.",
+});
+
+export function WidgetSettingsCard(): ReactElement {
+  const pinnedLocation = usePinnedLocation();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <Card title="Home screen widget">
+      <WidgetPreview />
+      <ListRow
+        icon="location-outline"
+        label="Widget place"
+        description={pinnedLocation?.name ?? ACTIVE_LOCATION_LABEL}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      <AppText variant="caption" color="textSecondary">
+        {INSTRUCTIONS} It works without a signal for 30 days after you last open the app.
+      </AppText>
+      {isDialogOpen && <WidgetLocationDialog onDismiss={() => setIsDialogOpen(false)} />}
+    </Card>
+  );
 }

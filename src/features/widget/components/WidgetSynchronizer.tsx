@@ -1,3 +1,45 @@
+import { useEffect } from "react";
+
+import { buildWidgetEntries } from "@/features/widget/buildWidgetEntries";
+import { useWidgetLocation } from "@/features/widget/hooks/useWidgetLocation";
+import { useServices } from "@/services/ServicesContext";
+import { useLocationStore } from "@/state/LocationsProvider";
+import { useSetting } from "@/state/SettingsProvider";
+import { useSnackbar } from "@/state/SnackbarProvider";
+import { useStoreValue } from "@/state/useStoreValue";
+
+/** Lets the screen draw before the timeline is computed, and merges consecutive changes into one publication. */
+const PUBLISH_DELAY_MS = 300;
+
+/** Publishes the widget's timeline on mount, on resume, and when its location or the clock setting changes. */
 export function WidgetSynchronizer(): null {
+  const services = useServices();
+  const { showFailure } = useSnackbar();
+  const location = useWidgetLocation();
+  const clock = useSetting("clock");
+  const hasLoadFailed = useStoreValue(useLocationStore(), (state) => state.hasLoadFailed);
+
+  useEffect(() => {
+    // The locations are unknown after a failed load, and the published timeline is still valid.
+    if (hasLoadFailed) return;
+
+    function publishEntries(): void {
+      const entries = buildWidgetEntries(location, services.clock.getNowMs(), { clock });
+      services.widgetPublisher.publishEntries(entries).catch((error: unknown) => {
+        showFailure("Couldn’t update the widget. Reopen Moonwake to try again.", error);
+      });
+    }
+
+    let timer = setTimeout(publishEntries, PUBLISH_DELAY_MS);
+    const unsubscribe = services.lifecycle.subscribeToResume(() => {
+      clearTimeout(timer);
+      timer = setTimeout(publishEntries, PUBLISH_DELAY_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [services, showFailure, location, clock, hasLoadFailed]);
+
   return null;
 }

@@ -1,0 +1,206 @@
+import { act, screen, within } from "@testing-library/react-native";
+
+import { advanceTime, launchApp, restartApp, resumeApp } from "./support/launchApp";
+import { enterText, openTab, pressButton, pressControl } from "./support/userActions";
+import { ANNECY, createLocation, RIVER } from "../dev/sampleData";
+
+function waitForPublication() {
+  return advanceTime(1000);
+}
+
+async function launchAndPublish(options) {
+  const services = await launchApp(options);
+  await waitForPublication();
+  return services;
+}
+
+async function emitUrl(services, url) {
+  act(() => services.links.emitUrl(url));
+  await waitForPublication();
+}
+
+async function openLocationDialog() {
+  await openTab("Settings");
+  await pressButton(/^Widget place/);
+}
+
+function expectDayView(locationName) {
+  expect(screen.getByLabelText("Day tab")).toBeSelected();
+  expect(screen.getByText(locationName)).toBeOnTheScreen();
+  expect(screen.getByText("Sun, Oct 17, 2027")).toBeOnTheScreen();
+}
+
+describe("publishing", () => {
+  test("acceptance check 11: publishes the next period and its countdown", async () => {
+    const { widgetPublisher } = await launchAndPublish({ locations: [RIVER] });
+
+    expect(widgetPublisher.entries[0]).toMatchObject({
+      day: { locationName: "River" },
+      nextPeriod: { label: "MINOR STARTS IN", timeText: "9:40a–10:40a" },
+      countdownEndMs: Date.parse("2027-10-17T09:40:00-07:00"),
+    });
+  });
+
+  test("draws the first screen before it publishes", async () => {
+    const { widgetPublisher } = await launchApp({ locations: [RIVER] });
+
+    expectDayView("River");
+    expect(widgetPublisher.publishCount).toBe(0);
+  });
+
+  test("publishes a message when no location exists", async () => {
+    const { widgetPublisher } = await launchAndPublish();
+
+    expect(widgetPublisher.entries).toMatchObject([{ message: "Add a place" }]);
+  });
+
+  test("keeps the previous timeline when the locations fail to load", async () => {
+    const services = await launchAndPublish({ locations: [RIVER] });
+
+    services.storage.failsReads = true;
+    await restartApp(services);
+    await waitForPublication();
+
+    expect(services.widgetPublisher.entries[0].day.locationName).toBe("River");
+  });
+
+  test("publishes a timeline from the new time on resume", async () => {
+    const services = await launchAndPublish({ locations: [RIVER] });
+
+    await resumeApp(services, "2027-11-10T20:00:00Z");
+    await waitForPublication();
+
+    expect(services.widgetPublisher.entries[0].day.dateText).toBe("WED, NOV 10");
+  });
+
+  test("publishes again when the clock setting changes", async () => {
+    const { widgetPublisher } = await launchAndPublish({ locations: [RIVER] });
+
+    await openTab("Settings");
+    await pressControl("radio", /^24/);
+    await waitForPublication();
+
+    expect(widgetPublisher.entries[0].day.sunText).toBe("07:29–18:21");
+  });
+
+  test("does not publish again when an unrelated setting changes", async () => {
+    const { widgetPublisher } = await launchAndPublish({ locations: [RIVER] });
+
+    await openTab("Settings");
+    await pressControl("radio", /^Light/);
+    await waitForPublication();
+
+    expect(widgetPublisher.publishCount).toBe(1);
+  });
+
+  test("publishes again when the location's zone changes", async () => {
+    const services = await launchAndPublish({
+      locations: [{ ...RIVER, needsTimeZoneRefresh: true }],
+      prepare: ({ connectivity }) => connectivity.setState(false),
+    });
+
+    services.localization.timeZone = "America/Denver";
+    await resumeApp(services);
+    await waitForPublication();
+
+    expect(services.widgetPublisher.entries[0].day.sunText).toBe("8:29a–7:21p");
+  });
+
+  test("falls back to the active location when widgetLocationId names a deleted location", async () => {
+    const { widgetPublisher } = await launchAndPublish({
+      locations: [RIVER],
+      settings: { widgetLocationId: ANNECY.id },
+    });
+
+    expect(widgetPublisher.entries[0].day.locationName).toBe("River");
+  });
+
+  test("tells the user when publishing fails", async () => {
+    const { widgetPublisher } = await launchApp({ locations: [RIVER] });
+
+    widgetPublisher.failsPublishing = true;
+    await waitForPublication();
+
+    expect(screen.getByText(/Couldn’t update the widget/)).toBeOnTheScreen();
+  });
+});
+
+describe("links", () => {
+  const PINNED_SETUP = { locations: [RIVER, ANNECY], settings: { widgetLocationId: ANNECY.id } };
+
+  test("acceptance check 11: a tap opens today's Day view for the widget's location on a warm start", async () => {
+    const services = await launchAndPublish(PINNED_SETUP);
+    await pressButton("Next day");
+    await openTab("Settings");
+
+    await emitUrl(services, services.widgetPublisher.entries[0].url);
+
+    expectDayView(ANNECY.name);
+  });
+
+  test("acceptance check 11: a tap opens today's Day view for the widget's location on a cold start", async () => {
+    const services = await launchAndPublish(PINNED_SETUP);
+
+    services.links.initialUrl = services.widgetPublisher.entries[0].url;
+    await restartApp(services);
+
+    expectDayView(ANNECY.name);
+  });
+
+  test.each(["moonwake://day", "moonwake://day?locationId=unknown", "moonwake://day?locationId=%&date=2027-02-30"])(
+    "%s opens the Day view for the active location",
+    async (url) => {
+      const services = await launchAndPublish(PINNED_SETUP);
+      await openTab("Settings");
+
+      await emitUrl(services, url);
+
+      expectDayView("River");
+    },
+  );
+});
+
+describe("settings", () => {
+  test("previews the widget with the current countdown", async () => {
+    await launchApp({ locations: [RIVER] });
+
+    await openTab("Settings");
+
+    expect(within(screen.getByLabelText(/^Widget preview/)).getByText("38:00")).toBeOnTheScreen();
+  });
+
+  test("publishes the chosen location", async () => {
+    const { widgetPublisher } = await launchAndPublish({ locations: [RIVER, ANNECY] });
+    await openLocationDialog();
+
+    await pressControl("radio", /^Lac d’Annecy/);
+    await waitForPublication();
+
+    expect(widgetPublisher.entries[0].day.locationName).toBe(ANNECY.name);
+  });
+
+  test("returns to following the active location", async () => {
+    const { widgetPublisher } = await launchAndPublish({
+      locations: [RIVER, ANNECY],
+      settings: { widgetLocationId: ANNECY.id },
+    });
+    await openLocationDialog();
+
+    await pressControl("radio", /^Active place/);
+    await waitForPublication();
+
+    expect(widgetPublisher.entries[0].day.locationName).toBe("River");
+  });
+
+  test("finds the last of 1,000 locations by name", async () => {
+    const locations = Array.from({ length: 1000 }, (_, index) =>
+      createLocation({ id: `id-${index}`, name: `Pond ${index}` }),
+    );
+    await launchApp({ locations });
+    await openLocationDialog();
+
+    await enterText("Search places", "999");
+
+    expect(screen.getByRole("radio", { name: /^Pond/ })).toHaveAccessibleName(/^Pond 999/);
+  });
+});
