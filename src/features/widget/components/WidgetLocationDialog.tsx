@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { FlatList, useWindowDimensions } from "react-native";
+import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 
 import { AppDialog } from "@/components/AppDialog";
 import { AppText } from "@/components/AppText";
@@ -12,6 +12,7 @@ import { formatCoordinates } from "@/features/locations/formatCoordinates";
 import { usePinnedLocation } from "@/features/widget/hooks/useWidgetLocation";
 import { useSavedLocations } from "@/state/LocationsProvider";
 import { useSetting, useUpdateSettings } from "@/state/SettingsProvider";
+import { SPACING } from "@/theme/metrics";
 
 export const ACTIVE_LOCATION_LABEL = "Active place";
 
@@ -75,7 +76,12 @@ export function WidgetLocationDialog({ onDismiss }: Props): ReactElement {
         ListEmptyComponent={query === "" ? null : <AppText color="textSecondary">No match. Try another name.</AppText>}
         keyboardShouldPersistTaps="handled"
         style={{ maxHeight }}
+        contentContainerStyle={styles.options}
       />
     </AppDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { gap: SPACING.sm },
+});
