@@ -1,0 +1,151 @@
+import type { LocationStore } from "@/features/locations/createLocationStore";
+import { areCoordinatesEqual, type Location } from "@/features/locations/Location";
+import { findLocation, resolveTimeZone } from "@/features/locations/LocationsState";
+import type { Services } from "@/services/Services";
+import { createStore, type ReadableStore } from "@/utils/createStore";
+
+import { createNwsClient } from "./createNwsClient";
+import { createOpenMeteoClient } from "./createOpenMeteoClient";
+import type { SnapshotStore } from "./createSnapshotStore";
+import { isFreshAt, type WeatherSnapshot } from "./WeatherSnapshot";
+
+/** Open-Meteo's limit on concurrent requests. */
+const MAX_IN_FLIGHT_COUNT = 5;
+
+export type RefreshStatus = "idle" | "refreshing" | "failed";
+
+type StatusesById = ReadonlyMap<string, RefreshStatus>;
+type InFlightRefresh = { location: Location; controller: AbortController; result: Promise<boolean> };
+
+/** Holds the status of each location's last refresh, by location id. */
+export type RefreshCoordinator = ReadableStore<StatusesById> & {
+  /**
+   * Fetches the location's weather if it is stale and the device is connected, or in any case with `isForced`. Joins a
+   * refresh that is in flight. Resolves, without waiting for US wind, to whether the global forecast is up to date.
+   */
+  refreshWeather(locationId: string, options?: { isForced?: boolean }): Promise<boolean>;
+  /** Cancels the refreshes of moved and deleted locations. */
+  cancelObsoleteRefreshes(): void;
+  cancelAllRefreshes(): void;
+};
+
+type Dependencies = Pick<Services, "fetch" | "userAgent" | "clock" | "connectivity" | "localization" | "reportError">;
+
+export function createRefreshCoordinator(
+  services: Dependencies,
+  locationStore: LocationStore,
+  snapshotStore: SnapshotStore,
+): RefreshCoordinator {
+  const { clock, connectivity, localization, reportError } = services;
+  const { getState, setState, subscribe } = createStore<StatusesById>(new Map());
+  const openMeteoClient = createOpenMeteoClient(services);
+  const nwsClient = createNwsClient(services);
+  const inFlightById = new Map<string, InFlightRefresh>();
+
+  function setStatus(locationId: string, status: RefreshStatus): void {
+    setState(new Map(getState()).set(locationId, status));
+  }
+
+  function isStale(location: Location): boolean {
+    const snapshot = snapshotStore.getState().get(location.id);
+    if (snapshot === undefined || location.needsTimeZoneRefresh) return true;
+    return !isFreshAt(snapshot, clock.getNowMs()) || !areCoordinatesEqual(snapshot, location);
+  }
+
+  /** Resolves to the new snapshot, or to null after a failure or a cancellation. */
+  async function refreshGlobalForecast(location: Location, signal: AbortSignal): Promise<WeatherSnapshot | null> {
+    try {
+      const { timeZone, ...forecast } = await openMeteoClient.fetchForecast(location, signal);
+      if (signal.aborted) return null;
+      const snapshot: WeatherSnapshot = {
+        ...forecast,
+        locationId: location.id,
+        lat: location.lat,
+        lon: location.lon,
+        timeZone: timeZone ?? resolveTimeZone(location, localization.getTimeZone()).timeZone,
+        fetchedAt: new Date(clock.getNowMs()).toISOString(),
+        source: "global",
+      };
+      // The previous US rows stay on screen until the US lookup settles, so the layout does not shift twice.
+      snapshotStore.publishSnapshot(addUsWind(snapshot, snapshotStore.getState().get(location.id)?.usWind));
+      setStatus(location.id, "idle");
+      await Promise.all([
+        locationStore.applyLookupResult(location, { timeZone }).catch(reportError),
+        snapshotStore.persistSnapshot(snapshot),
+      ]);
+      return snapshot;
+    } catch (error) {
+      if (signal.aborted) return null;
+      reportError(error);
+      setStatus(location.id, "failed");
+      return null;
+    }
+  }
+
+  async function refreshUsWind(
+    location: Location,
+    globalSnapshot: WeatherSnapshot,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const { isUS, rows } = await nwsClient.fetchWind(location, signal);
+    if (signal.aborted) return;
+    const snapshot = addUsWind(globalSnapshot, rows);
+    snapshotStore.publishSnapshot(snapshot);
+    if (snapshot !== globalSnapshot) await snapshotStore.persistSnapshot(snapshot);
+    await locationStore.applyLookupResult(location, { isUS });
+  }
+
+  function startRefresh(location: Location): Promise<boolean> {
+    const [oldestRefresh] = inFlightById.values();
+    if (oldestRefresh !== undefined && inFlightById.size >= MAX_IN_FLIGHT_COUNT) cancelRefresh(oldestRefresh);
+
+    const controller = new AbortController();
+    const { signal } = controller;
+    const globalRefresh = refreshGlobalForecast(location, signal);
+    void globalRefresh.then(async (snapshot) => {
+      if (snapshot !== null) await refreshUsWind(location, snapshot, signal).catch(reportError);
+      // After a cancellation the entry can belong to a later refresh.
+      if (!signal.aborted) inFlightById.delete(location.id);
+    });
+    const result = globalRefresh.then((snapshot) => snapshot !== null);
+    inFlightById.set(location.id, { location, controller, result });
+    setStatus(location.id, "refreshing");
+    return result;
+  }
+
+  async function refreshWeather(locationId: string, { isForced = false } = {}): Promise<boolean> {
+    await snapshotStore.loadSnapshot(locationId);
+    const location = findLocation(locationStore.getState(), locationId);
+    if (location === null) return false;
+    const inFlightRefresh = inFlightById.get(locationId);
+    if (inFlightRefresh !== undefined) return inFlightRefresh.result;
+
+    const isUpToDate = !isStale(location);
+    if (isForced || (!isUpToDate && connectivity.getState())) return startRefresh(location);
+    setStatus(locationId, isUpToDate ? "idle" : "failed");
+    return isUpToDate;
+  }
+
+  function cancelRefresh({ location, controller }: InFlightRefresh): void {
+    controller.abort();
+    inFlightById.delete(location.id);
+    if (getState().get(location.id) === "refreshing") setStatus(location.id, "failed");
+  }
+
+  function cancelObsoleteRefreshes(): void {
+    for (const refresh of inFlightById.values()) {
+      const location = findLocation(locationStore.getState(), refresh.location.id);
+      if (location === null || !areCoordinatesEqual(location, refresh.location)) cancelRefresh(refresh);
+    }
+  }
+
+  function cancelAllRefreshes(): void {
+    for (const refresh of inFlightById.values()) cancelRefresh(refresh);
+  }
+
+  return { getState, subscribe, refreshWeather, cancelObsoleteRefreshes, cancelAllRefreshes };
+}
+
+function addUsWind(snapshot: WeatherSnapshot, usWind: WeatherSnapshot["usWind"] = []): WeatherSnapshot {
+  return usWind.length === 0 ? snapshot : { ...snapshot, source: "us", usWind };
+}

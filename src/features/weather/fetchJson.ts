@@ -1,0 +1,46 @@
+import type { Fetch, FetchOptions, FetchResponse } from "@/services/Fetch";
+import { SECOND_MS } from "@/utils/durations";
+
+const TIMEOUT_MS = 10 * SECOND_MS;
+
+export class HttpError extends Error {
+  readonly response: FetchResponse;
+  readonly bodyText: string;
+
+  constructor(url: string, response: FetchResponse, bodyText: string) {
+    // The message goes to the device log, so it omits the path and query, which hold coordinates.
+    super(`${new URL(url).host} responded with status ${response.status}`);
+    this.response = response;
+    this.bodyText = bodyText;
+  }
+}
+
+export function hasHttpStatus(error: unknown, status: number): error is HttpError {
+  return error instanceof HttpError && error.response.status === status;
+}
+
+async function readJson(fetch: Fetch, url: string, options: FetchOptions): Promise<unknown> {
+  const response = await fetch(url, options);
+  const bodyText = await response.text();
+  if (response.status !== 200) throw new HttpError(url, response, bodyText);
+  return JSON.parse(bodyText);
+}
+
+/** Rejects with `HttpError` for a status other than 200. `TIMEOUT_MS` covers the headers and the body together. */
+export function fetchJson(fetch: Fetch, url: string, { headers, signal }: FetchOptions): Promise<unknown> {
+  const controller = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  return new Promise((resolve, reject) => {
+    function abortRequest(message: string): void {
+      reject(new Error(message));
+      controller.abort();
+    }
+    const cancelRequest = (): void => abortRequest("The request was cancelled through its signal");
+    if (signal.aborted) return cancelRequest();
+
+    signal.addEventListener("abort", cancelRequest);
+    timer = setTimeout(() => abortRequest(`The request exceeded the timeout of ${TIMEOUT_MS} ms`), TIMEOUT_MS);
+    readJson(fetch, url, { headers, signal: controller.signal }).then(resolve, reject);
+  }).finally(() => clearTimeout(timer));
+}
