@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Touchable } from "@/components/Touchable";
+import { useServices } from "@/services/ServicesContext";
+import { useSnackbar } from "@/state/SnackbarProvider";
+import { MIN_TOUCH_SIZE } from "@/theme/metrics";
+
+const OPEN_METEO_URL = "https://open-meteo.com/";
+
+type Props = { style?: StyleProp<ViewStyle> };
+
+/** The link that Open-Meteo's licence (CC BY 4.0) requires beside every display of its data. */
+export function WeatherAttribution({ style }: Props): ReactElement {
+  const { links } = useServices();
+  const { showFailure } = useSnackbar();
+
+  function openWebsite(): void {
+    links.openUrl(OPEN_METEO_URL).catch((error: unknown) => showFailure("Couldn’t open the link.", error));
+  }
+
+  return (
+    <Touchable role="link" onPress={openWebsite} style={[styles.link, style]}>
+      <AppText variant="footnote" color="textSecondary" style={styles.text}>
+        Weather data by Open-Meteo.com
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", flexShrink: 1 },
+  text: { textDecorationLine: "underline" },
+});

@@ -1,0 +1,102 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { Notice } from "@/components/Notice";
+import { Touchable } from "@/components/Touchable";
+import type { Location } from "@/features/locations/Location";
+import { describeWeatherCode } from "@/features/weather/describeWeatherCode";
+import { isForecastDate } from "@/features/weather/forecastRows";
+import { formatSnapshotAge } from "@/features/weather/formatSnapshotAge";
+import { useUnits } from "@/features/weather/hooks/useUnits";
+import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
+import { summarizeDate } from "@/features/weather/summarizeDate";
+import { useNowMs, useToday } from "@/state/ClockProvider";
+import { useTimeFormat } from "@/state/SettingsProvider";
+import { SPACING } from "@/theme/metrics";
+import type { CalendarDate } from "@/utils/calendarDate";
+
+import { HourStrip } from "./HourStrip";
+import { MissingWeatherNotice } from "./MissingWeatherNotice";
+import { WeatherAttribution } from "./WeatherAttribution";
+import { WeatherIcon } from "./WeatherIcon";
+import { WrappingColumn } from "./WrappingColumn";
+
+type Props = { location: Location; date: CalendarDate; onPress(): void };
+
+/** The Day view's weather: current conditions and the next hours for today, and the forecast for a later date. */
+export function WeatherCard({ location, date, onPress }: Props): ReactElement {
+  const { timeZone } = location;
+  const snapshot = useWeatherSnapshot(location);
+  const nowMs = useNowMs();
+  const today = useToday(timeZone);
+  const units = useUnits();
+  const timeFormat = useTimeFormat(timeZone);
+
+  if (!isForecastDate(date, today)) {
+    return (
+      <Touchable accessibilityHint="Opens Weather" onPress={onPress}>
+        <Notice
+          icon="calendar-clear-outline"
+          title="Forecast not available for this date"
+          message="Tap to see the weather for the next 7 days."
+        />
+      </Touchable>
+    );
+  }
+  const summary = snapshot && summarizeDate(snapshot, { date, nowMs, timeZone, units });
+  if (snapshot === null || summary === null) {
+    return <MissingWeatherNotice locationId={location.id} expiredSnapshot={snapshot} />;
+  }
+
+  const { code, isDay, temperatureText, detailLines, hours } = summary;
+  const { label } = describeWeatherCode(code);
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={`Weather: ${[temperatureText, label, ...detailLines].join(", ")}`}
+        onPress={onPress}
+        style={styles.button}
+      >
+        <View style={styles.row}>
+          <View style={styles.summary}>
+            <WeatherIcon code={code} isDay={isDay} size={34} />
+            <AppText variant="largeValue">{temperatureText}</AppText>
+            <WrappingColumn minWidth={120}>
+              <AppText variant="bodyStrong">{label}</AppText>
+              {detailLines.map((line) => (
+                <AppText key={line} variant="footnote" color="textSecondary">
+                  {line}
+                </AppText>
+              ))}
+            </WrappingColumn>
+          </View>
+          <Icon name="chevron-forward" size={18} />
+        </View>
+        <HourStrip hours={hours} timeFormat={timeFormat} />
+      </Touchable>
+      <View style={styles.footer}>
+        <AppText variant="footnote" color="textSecondary">
+          {formatSnapshotAge(snapshot, nowMs)}
+        </AppText>
+        <WeatherAttribution />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: 0, gap: 0 },
+  button: { gap: SPACING.md, paddingBottom: SPACING.xs },
+  row: { flexDirection: "row", alignItems: "center" },
+  summary: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm,
+  },
+});
