@@ -1,23 +1,36 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { Card } from "@/components/Card";
 import { DateControl } from "@/components/DateControl";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { DaySwipeArea } from "@/features/day/components/DaySwipeArea";
+import { EventTimesCards } from "@/features/day/components/EventTimesCards";
+import { IndexTermsCard } from "@/features/day/components/IndexTermsCard";
+import { MoonPhaseCard } from "@/features/day/components/MoonPhaseCard";
+import { RatingCard } from "@/features/day/components/RatingCard";
+import { SkyPanel } from "@/features/day/components/SkyPanel";
 import { LocationHeader } from "@/features/locations/components/LocationHeader";
 import type { Location } from "@/features/locations/Location";
-import { MoonIcon } from "@/features/solunar/components/MoonIcon";
-import { StarRating } from "@/features/solunar/components/StarRating";
-import { TimelineBar } from "@/features/solunar/components/TimelineBar";
+import { useServices } from "@/services/ServicesContext";
 import { useSelectedDate } from "@/state/SelectedDateProvider";
 import { useSolunarDay } from "@/state/SolunarCacheProvider";
-import { addDays, MAX_DATE, MIN_DATE } from "@/utils/calendarDate";
+import { addDays, clampDate, MAX_DATE, MIN_DATE } from "@/utils/calendarDate";
 import { formatDate } from "@/utils/formatDate";
 
 export function DayScreen({ location }: { location: Location }): ReactElement {
   const navigation = useNavigation();
+  const { haptics } = useServices();
   const { date, today, selectDate } = useSelectedDate(location.timeZone);
   const day = useSolunarDay(location, date);
+  const isToday = date === today;
+
+  function stepDate(direction: -1 | 1): void {
+    const nextDate = clampDate(addDays(date, direction));
+    if (nextDate === date) return;
+    haptics.playSelection();
+    selectDate(nextDate);
+  }
+
   const header = (
     <>
       <LocationHeader location={location} date={date} />
@@ -26,20 +39,23 @@ export function DayScreen({ location }: { location: Location }): ReactElement {
         stepUnit="day"
         hasPrevious={date > MIN_DATE}
         hasNext={date < MAX_DATE}
-        isToday={date === today}
-        onStep={(direction) => selectDate(addDays(date, direction))}
+        isToday={isToday}
+        onStep={stepDate}
         onOpenPicker={() => navigation.navigate("DatePicker")}
         onSelectToday={() => selectDate(today)}
       />
     </>
   );
+
   return (
     <ScreenLayout header={header}>
-      <Card isHighlighted>
-        <StarRating activityIndex={day.index} />
-        <MoonIcon size={90} illumination={day.illumination} isWaxing={day.isWaxing} lat={location.lat} />
-        <TimelineBar day={day} timeZone={location.timeZone} height={36} />
-      </Card>
+      <DaySwipeArea onSwipe={stepDate}>
+        <RatingCard location={location} day={day} isToday={isToday} />
+        <SkyPanel location={location} day={day} isToday={isToday} />
+        <MoonPhaseCard location={location} day={day} />
+        <EventTimesCards location={location} day={day} />
+        <IndexTermsCard day={day} />
+      </DaySwipeArea>
     </ScreenLayout>
   );
 }

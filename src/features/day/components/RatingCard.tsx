@@ -1,0 +1,75 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
+import { StarRating } from "@/features/solunar/components/StarRating";
+import { getPeriodCountdown } from "@/features/solunar/getPeriodCountdown";
+import { getIndexLabel, PERIOD_KIND_LABELS, PERIOD_TRIGGER_LABELS } from "@/features/solunar/labels";
+import { clipPeriod } from "@/features/solunar/periods";
+import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
+import { useNowMs } from "@/state/ClockProvider";
+import { useTimeFormat } from "@/state/SettingsProvider";
+import { SPACING } from "@/theme/metrics";
+import { formatCountdown } from "@/utils/formatDuration";
+import { formatTimeRange } from "@/utils/formatTime";
+import { getDateInterval } from "@/utils/timeZone";
+
+type DayProps = { location: SolunarLocation; day: SolunarDay };
+
+export function RatingCard({ location, day, isToday }: DayProps & { isToday: boolean }): ReactElement {
+  return (
+    <Card isHighlighted style={styles.card}>
+      <View style={styles.rating}>
+        <AppText role="heading" variant="largeHeadline" color="textHighlight">
+          {getIndexLabel(day.index)}
+        </AppText>
+        <StarRating activityIndex={day.index} starSize={21} />
+      </View>
+      {isToday ? <LiveCountdown location={location} /> : <RecommendedPeriod location={location} day={day} />}
+    </Card>
+  );
+}
+
+function LiveCountdown({ location }: { location: SolunarLocation }): ReactElement | null {
+  const countdown = getPeriodCountdown(location, useNowMs());
+  if (countdown === null) return null;
+  const { period, hasStarted, remainingMs } = countdown;
+  return (
+    <View accessible role="timer" style={styles.period}>
+      <AppText variant="label" color={PERIOD_COLORS[period.kind]} style={styles.periodText}>
+        {PERIOD_KIND_LABELS[period.kind]} {hasStarted ? "ends" : "starts"} in
+      </AppText>
+      <AppText variant="largeValue" color="textHighlight">
+        {formatCountdown(remainingMs)}
+      </AppText>
+    </View>
+  );
+}
+
+function RecommendedPeriod({ location, day }: DayProps): ReactElement | null {
+  const timeFormat = useTimeFormat(location.timeZone);
+  const period = day.recommendedPeriod;
+  if (period === null) return null;
+  return (
+    <View accessible style={styles.period}>
+      <AppText variant="label" color={PERIOD_COLORS[period.kind]}>
+        Top period
+      </AppText>
+      <AppText variant="value" color="textHighlight" style={styles.periodText}>
+        {formatTimeRange(clipPeriod(period, getDateInterval(day.date, location.timeZone)), timeFormat)}
+      </AppText>
+      <AppText variant="footnote" color="textSecondary" style={styles.periodText}>
+        {PERIOD_KIND_LABELS[period.kind]} · {PERIOD_TRIGGER_LABELS[period.trigger]}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  rating: { gap: SPACING.xs },
+  period: { flexGrow: 1, flexShrink: 1, alignItems: "flex-end", gap: 2 },
+  periodText: { textAlign: "right" },
+});

@@ -1,0 +1,87 @@
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { getHorizontalPosition } from "@/features/astronomy/getHorizontalPosition";
+import { formatBodyPosition } from "@/features/day/formatBodyPosition";
+import type { Location } from "@/features/locations/Location";
+import type { SolunarDay } from "@/features/solunar/SolunarDay";
+import { useTimeFormat } from "@/state/SettingsProvider";
+import type { ColorName } from "@/theme/palettes";
+import type { TimeInterval } from "@/utils/durations";
+import { formatTime } from "@/utils/formatTime";
+
+import { SkyDial } from "./SkyDial";
+
+const MAX_DIAL_SIZE = 272;
+const DIAL_WIDTH_RATIO = 0.72;
+/** The readouts fit the corners of the dial's square from this window width, at a font scale of 1. */
+const MIN_WINDOW_WIDTH_FOR_OVERLAP = 360;
+
+type Props = { location: Location; day: SolunarDay; dateInterval: TimeInterval; timestampMs: number; isNow: boolean };
+
+/** The bearings of the sun, the moon and the wind at `timestampMs`. */
+export function SkyCompass({ location, day, dateInterval, timestampMs, isNow }: Props): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const timeFormat = useTimeFormat(location.timeZone);
+
+  return (
+    <View>
+      <View style={styles.readoutRow}>
+        <Readout
+          isAtEnd
+          label={isNow ? "Now" : "Sky at"}
+          color="textHighlight"
+          value={formatTime(timestampMs, timeFormat)}
+        />
+      </View>
+      <View style={[styles.dial, width / fontScale >= MIN_WINDOW_WIDTH_FOR_OVERLAP && styles.overlappingDial]}>
+        <SkyDial
+          location={location}
+          day={day}
+          dateInterval={dateInterval}
+          timestampMs={timestampMs}
+          windDirDeg={null}
+          size={Math.min(MAX_DIAL_SIZE, width * DIAL_WIDTH_RATIO)}
+        />
+      </View>
+      <View style={styles.readoutRow}>
+        <Readout
+          label="Moon"
+          color="textSecondary"
+          value={formatBodyPosition(getHorizontalPosition("moon", timestampMs, location))}
+        />
+        <Readout
+          isAtEnd
+          label="Sun"
+          color="accent"
+          value={formatBodyPosition(getHorizontalPosition("sun", timestampMs, location))}
+        />
+      </View>
+    </View>
+  );
+}
+
+type ReadoutProps = { label: string; value: string; color: ColorName; isAtEnd?: boolean };
+
+function Readout({ label, value, color, isAtEnd = false }: ReadoutProps): ReactElement {
+  const textStyle = isAtEnd && styles.endAligned;
+  return (
+    <View accessible aria-label={`${label}: ${value}`} style={styles.readout}>
+      <AppText variant="label" color={color} style={textStyle}>
+        {label}
+      </AppText>
+      <AppText variant="captionStrong" style={textStyle}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readoutRow: { flexDirection: "row", paddingHorizontal: 2 },
+  readout: { flex: 1 },
+  endAligned: { textAlign: "right" },
+  dial: { alignItems: "center" },
+  overlappingDial: { marginVertical: -34 },
+});
