@@ -1,12 +1,67 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
+import { RefreshControl, ScrollView } from "react-native";
 
+import { IconButton } from "@/components/IconButton";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { useScrollContentStyle } from "@/components/useScrollContentStyle";
+import type { Location } from "@/features/locations/Location";
+import { WeatherDetails } from "@/features/weather/components/WeatherDetails";
+import { useScrollVisibility } from "@/features/weather/hooks/useScrollVisibility";
+import { useWeatherRefresh } from "@/features/weather/hooks/useWeatherRefresh";
+import type { StackScreenProps } from "@/navigation/routes";
+import { useActiveLocation } from "@/state/LocationsProvider";
+import { useWeatherStores } from "@/state/WeatherProvider";
+import { useTheme } from "@/theme/ThemeContext";
 
-export function WeatherScreen(): ReactElement {
+const SCROLL_THROTTLE_MS = 16;
+
+export function WeatherScreen({ navigation }: StackScreenProps<"Weather">): ReactElement | null {
+  const location = useActiveLocation();
+  return location && <LocationWeather key={location.id} location={location} onBack={navigation.goBack} />;
+}
+
+function LocationWeather({ location, onBack }: { location: Location; onBack(): void }): ReactElement {
+  const { colors } = useTheme();
+  const contentStyle = useScrollContentStyle();
+  const { isVisible, onChildLayout, onScroll } = useScrollVisibility();
+  const { refreshWeather } = useWeatherStores().refreshCoordinator;
+  const { forceRefresh } = useWeatherRefresh(location.id);
+  // The indicator shifts the content on iOS, so only a refresh that the user requested shows it.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  useEffect(() => void refreshWeather(location.id), [refreshWeather, location.id]);
+
+  async function refreshWithIndicator(): Promise<void> {
+    setIsRefreshing(true);
+    await forceRefresh();
+    setIsRefreshing(false);
+  }
+
+  const refreshButton = (
+    <IconButton icon="refresh" label="Refresh weather" disabled={isRefreshing} onPress={refreshWithIndicator} />
+  );
   return (
-    <ScreenLayout>
-      <ScreenHeader overline="Moonwake" title="Weather" />
+    <ScreenLayout
+      isScrollable={false}
+      header={<ScreenHeader overline={location.name} title="Weather" onBack={onBack} actions={refreshButton} />}
+    >
+      <ScrollView
+        contentContainerStyle={contentStyle}
+        onScroll={onScroll}
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshWithIndicator}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.surfaceRaised}
+          />
+        }
+      >
+        <WeatherDetails location={location} isWindPanelVisible={isVisible} onWindPanelLayout={onChildLayout} />
+      </ScrollView>
     </ScreenLayout>
   );
 }

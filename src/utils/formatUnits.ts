@@ -6,7 +6,7 @@ export type Units = { tempUnit: TemperatureUnit; windUnit: WindUnit; pressureUni
 export const MISSING_VALUE_TEXT = "—";
 
 export const KPH_PER_WIND_UNIT: Record<WindUnit, number> = { mph: 1.609344, kmh: 1, kn: 1.852 };
-const WIND_UNIT_SYMBOLS: Record<WindUnit, string> = { mph: "mph", kmh: "km/h", kn: "kn" };
+export const WIND_UNIT_SYMBOLS: Record<WindUnit, string> = { mph: "mph", kmh: "km/h", kn: "kn" };
 const HPA_PER_INHG = 33.8639;
 
 /** Returns "51°" or "−4°". */
@@ -16,7 +16,8 @@ export function formatTemperature(tempC: number | null, unit: TemperatureUnit): 
   return `${degrees < 0 ? "−" : ""}${Math.abs(degrees)}°`;
 }
 
-function convertWindSpeed(speedKph: number, unit: WindUnit): number {
+/** Returns the speed in `unit`, rounded to an integer. */
+export function convertWindSpeed(speedKph: number, unit: WindUnit): number {
   return Math.round(speedKph / KPH_PER_WIND_UNIT[unit]);
 }
 

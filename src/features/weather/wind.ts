@@ -1,5 +1,5 @@
 import { getCompassPoint } from "@/utils/compass";
-import { formatWindSpeed, type WindUnit } from "@/utils/formatUnits";
+import { convertWindSpeed, formatWindSpeed, MISSING_VALUE_TEXT, type WindUnit } from "@/utils/formatUnits";
 
 import type { Wind } from "./WeatherSnapshot";
 
@@ -16,18 +16,23 @@ export function getUpwindBearingDeg({ windKph, windDirDeg }: Wind): number | nul
   return windKph === null || isCalm(windKph) ? null : windDirDeg;
 }
 
-function prependDirection(wind: Wind, speedText: string): string {
-  const bearingDeg = getUpwindBearingDeg(wind);
-  return bearingDeg === null ? speedText : `${getCompassPoint(bearingDeg)} ${speedText}`;
+function formatDirectionAndSpeed({ windKph, windDirDeg }: Wind, formatSpeed: (speedKph: number) => string): string {
+  if (windKph === null) return MISSING_VALUE_TEXT;
+  if (isCalm(windKph)) return CALM_TEXT;
+  return windDirDeg === null ? formatSpeed(windKph) : `${getCompassPoint(windDirDeg)} ${formatSpeed(windKph)}`;
 }
 
 /** Returns "NW 7 mph", "7 mph" without a direction, "Calm", or a dash without a speed. */
 export function formatWind(wind: Wind, unit: WindUnit): string {
-  return isCalm(wind.windKph) ? CALM_TEXT : prependDirection(wind, formatWindSpeed(wind.windKph, unit));
+  return formatDirectionAndSpeed(wind, (speedKph) => formatWindSpeed(speedKph, unit));
+}
+
+/** Returns "NW 7", for a list whose heading names the unit. */
+export function formatCompactWind(wind: Wind, unit: WindUnit): string {
+  return formatDirectionAndSpeed(wind, (speedKph) => String(convertWindSpeed(speedKph, unit)));
 }
 
 /** Returns "NW up to 12 mph", because a daily row holds the maximum speed. */
 export function formatDailyWind(wind: Wind, unit: WindUnit): string {
-  if (wind.windKph === null || isCalm(wind.windKph)) return formatWind(wind, unit);
-  return prependDirection(wind, `up to ${formatWindSpeed(wind.windKph, unit)}`);
+  return formatDirectionAndSpeed(wind, (speedKph) => `up to ${formatWindSpeed(speedKph, unit)}`);
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
-import { formatSnapshotAge } from "@/features/weather/formatSnapshotAge";
 import { useWeatherRefresh } from "@/features/weather/hooks/useWeatherRefresh";
+import { formatSnapshotAge } from "@/features/weather/snapshotLabels";
 import type { WeatherSnapshot } from "@/features/weather/WeatherSnapshot";
 import { useNowMs } from "@/state/ClockProvider";
 

@@ -9,9 +9,9 @@ import { Touchable } from "@/components/Touchable";
 import type { Location } from "@/features/locations/Location";
 import { describeWeatherCode } from "@/features/weather/describeWeatherCode";
 import { isForecastDate } from "@/features/weather/forecastRows";
-import { formatSnapshotAge } from "@/features/weather/formatSnapshotAge";
 import { useUnits } from "@/features/weather/hooks/useUnits";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
+import { formatSnapshotAge } from "@/features/weather/snapshotLabels";
 import { summarizeDate } from "@/features/weather/summarizeDate";
 import { useNowMs, useToday } from "@/state/ClockProvider";
 import { useTimeFormat } from "@/state/SettingsProvider";
@@ -78,7 +78,7 @@ export function WeatherCard({ location, date, onPress }: Props): ReactElement {
         <HourStrip hours={hours} timeFormat={timeFormat} />
       </Touchable>
       <View style={styles.footer}>
-        <AppText variant="footnote" color="textSecondary">
+        <AppText variant="footnote" color="textSecondary" style={styles.age}>
           {formatSnapshotAge(snapshot, nowMs)}
         </AppText>
         <WeatherAttribution />
@@ -95,8 +95,9 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "center",
+    alignItems: "baseline",
     justifyContent: "space-between",
     columnGap: SPACING.sm,
   },
+  age: { marginTop: SPACING.sm },
 });

@@ -1,0 +1,98 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { describeWeatherCode } from "@/features/weather/describeWeatherCode";
+import { listDailyRows } from "@/features/weather/forecastRows";
+import { useUnits } from "@/features/weather/hooks/useUnits";
+import type { DailyRow, WeatherSnapshot } from "@/features/weather/WeatherSnapshot";
+import { formatDailyWind } from "@/features/weather/wind";
+import { SPACING } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+import type { CalendarDate } from "@/utils/calendarDate";
+import { formatDate } from "@/utils/formatDate";
+import { formatPercent, formatTemperature } from "@/utils/formatUnits";
+
+import { PrecipitationChance } from "./PrecipitationChance";
+import { TemperatureRangeBar, type TemperatureScale } from "./TemperatureRangeBar";
+import { WeatherIcon } from "./WeatherIcon";
+import { WrappingColumn } from "./WrappingColumn";
+
+type RowProps = { row: DailyRow; isToday: boolean; scale: TemperatureScale };
+
+function DailyForecastRow({ row, isToday, scale }: RowProps): ReactElement {
+  const { colors } = useTheme();
+  const { tempUnit, windUnit } = useUnits();
+  const { label } = describeWeatherCode(row.code);
+  const minText = formatTemperature(row.minC, tempUnit);
+  const maxText = formatTemperature(row.maxC, tempUnit);
+  const windText = formatDailyWind(row, windUnit);
+  const spokenParts = [
+    label,
+    `low ${minText}`,
+    `high ${maxText}`,
+    `precipitation ${formatPercent(row.precipProb)}`,
+    `wind ${windText}`,
+  ];
+
+  return (
+    <View
+      accessible
+      aria-label={`${isToday ? "Today" : formatDate(row.date, "longWeekday")}: ${spokenParts.join(", ")}`}
+      style={[styles.row, { borderColor: colors.border }]}
+    >
+      <View style={styles.wrappingLine}>
+        <WeatherIcon code={row.code} size={22} />
+        <AppText variant="bodyStrong" style={styles.date}>
+          {isToday ? "Today" : formatDate(row.date, "weekdayDay")}
+        </AppText>
+        <WrappingColumn minWidth={120}>
+          <View style={styles.line}>
+            <AppText color="textSecondary" style={styles.temperature}>
+              {minText}
+            </AppText>
+            <TemperatureRangeBar minC={row.minC} maxC={row.maxC} scale={scale} />
+            <AppText variant="bodyStrong" style={styles.temperature}>
+              {maxText}
+            </AppText>
+          </View>
+        </WrappingColumn>
+      </View>
+      <View style={styles.wrappingLine}>
+        <AppText variant="footnote" color="textSecondary">
+          {label}
+        </AppText>
+        <PrecipitationChance percent={row.precipProb} />
+        <AppText variant="footnote" color="wind" style={styles.wind}>
+          {windText}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+type Props = { snapshot: WeatherSnapshot; today: CalendarDate };
+
+export function DailyForecastCard({ snapshot, today }: Props): ReactElement | null {
+  const rows = listDailyRows(snapshot, today);
+  if (rows.length === 0) return null;
+  const temperaturesC = rows.flatMap(({ minC, maxC }) => [minC, maxC]).filter((tempC) => tempC !== null);
+  const scale = { minC: Math.min(...temperaturesC), maxC: Math.max(...temperaturesC) };
+  return (
+    <Card title={`${rows.length}-day forecast`}>
+      {rows.map((row) => (
+        <DailyForecastRow key={row.date} row={row} isToday={row.date === today} scale={scale} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: SPACING.sm, gap: 2 },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  wrappingLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
+  date: { minWidth: 68 },
+  temperature: { minWidth: 34, textAlign: "right" },
+  wind: { flexGrow: 1, textAlign: "right" },
+});

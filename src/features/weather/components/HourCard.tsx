@@ -1,0 +1,76 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Touchable } from "@/components/Touchable";
+import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
+import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
+import { describeWeatherCode } from "@/features/weather/describeWeatherCode";
+import { useUnits } from "@/features/weather/hooks/useUnits";
+import type { HourItem } from "@/features/weather/listHourItems";
+import { formatCompactWind, formatWind } from "@/features/weather/wind";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+import { formatPercent, formatTemperature } from "@/utils/formatUnits";
+
+import { PrecipitationChance } from "./PrecipitationChance";
+import { WeatherIcon } from "./WeatherIcon";
+
+type Props = { item: HourItem; timeLabel: string; isSelected: boolean; onSelect(startMs: number): void };
+
+export const HourCard = memo(function HourCard({ item, timeLabel, isSelected, onSelect }: Props): ReactElement {
+  const { startMs, code, isDay, tempC, precipProb, periodKind } = item;
+  const { colors } = useTheme();
+  const { tempUnit, windUnit } = useUnits();
+  const temperatureText = formatTemperature(tempC, tempUnit);
+  const spokenParts = [
+    temperatureText,
+    describeWeatherCode(code).label,
+    `wind ${formatWind(item, windUnit)}`,
+    `precipitation ${formatPercent(precipProb)}`,
+    ...(periodKind === null ? [] : [`${PERIOD_KIND_LABELS[periodKind]} period`]),
+  ];
+  const colorStyle = isSelected
+    ? { backgroundColor: colors.selectedBackground, borderColor: colors.textHighlight }
+    : {
+        backgroundColor: colors.surface,
+        borderColor: colors[periodKind === null ? "border" : PERIOD_COLORS[periodKind]],
+      };
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${timeLabel}: ${spokenParts.join(", ")}`}
+      accessibilityHint="Shows this hour’s wind"
+      onPress={() => onSelect(startMs)}
+      style={[styles.card, colorStyle]}
+    >
+      <AppText variant="footnote" color={isSelected ? "textHighlight" : "textSecondary"}>
+        {timeLabel}
+      </AppText>
+      <WeatherIcon code={code} isDay={isDay} size={22} />
+      <AppText variant="value">{temperatureText}</AppText>
+      <AppText variant="footnote" color="wind">
+        {formatCompactWind(item, windUnit)}
+      </AppText>
+      <PrecipitationChance percent={precipProb} />
+      {/* A no-break space reserves the line, so the list keeps its height as it renders more cards. */}
+      <AppText variant="captionStrong" color={periodKind === null ? undefined : PERIOD_COLORS[periodKind]}>
+        {periodKind === null ? "\u00A0" : PERIOD_KIND_LABELS[periodKind]}
+      </AppText>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    minWidth: 70,
+    alignItems: "center",
+    gap: 2,
+    padding: SPACING.sm,
+    paddingBottom: SPACING.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
+});
