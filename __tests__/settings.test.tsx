@@ -1,8 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
+import { PALETTES } from "@/theme/palettes";
+
 import { RIVER } from "../dev/sampleData";
 import { launchApp, restartApp } from "./support/launchApp";
-import { openTab, pressControl } from "./support/userActions";
+import { openTab, pressButton, pressControl } from "./support/userActions";
 
 test("the coordinate format applies to the Day header at once", async () => {
   await launchApp({ locations: [RIVER] });
@@ -23,4 +25,62 @@ test("a setting persists across a restart", async () => {
   await openTab("Settings");
 
   expect(screen.getByRole("radio", { name: "Celsius" })).toBeChecked();
+});
+
+test("the clock format applies to the Day view at once", async () => {
+  await launchApp({ locations: [RIVER] });
+
+  await openTab("Settings");
+  await pressControl("radio", "24-hour");
+  await openTab("Day");
+
+  expect(screen.getByLabelText("Sunset: 18:21")).toBeOnTheScreen();
+});
+
+test("the theme applies at once", async () => {
+  await launchApp({ locations: [RIVER] });
+  await openTab("Settings");
+
+  await pressControl("radio", "Red");
+
+  expect(screen.getByRole("heading", { name: "Settings" })).toHaveStyle({ color: PALETTES.red.textHighlight });
+});
+
+test("the defaults follow a metric locale", async () => {
+  const preferences = {
+    measurementSystem: "metric",
+    temperatureUnit: "celsius",
+    uses24HourClock: true,
+    firstWeekday: 1,
+  };
+  await launchApp({ locations: [RIVER], prepare: ({ localization }) => Object.assign(localization, { preferences }) });
+
+  await openTab("Settings");
+
+  for (const name of ["Celsius", "km/h", "hPa", "24-hour", "Monday"]) {
+    expect(screen.getByRole("radio", { name })).toBeChecked();
+  }
+});
+
+describe("About", () => {
+  async function launchOnAbout() {
+    const services = await launchApp({ locations: [RIVER] });
+    await openTab("Settings");
+    await pressButton(/^About Moonwake/);
+    return services;
+  }
+
+  test("shows the app version", async () => {
+    const services = await launchOnAbout();
+
+    expect(screen.getByText(`Version ${services.appVersion}`)).toBeOnTheScreen();
+  });
+
+  test("opens a credited provider's page", async () => {
+    const services = await launchOnAbout();
+
+    await pressControl("link", /OpenStreetMap/);
+
+    expect(services.links.openedUrls).toEqual(["https://www.openstreetmap.org/copyright"]);
+  });
 });

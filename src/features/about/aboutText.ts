@@ -1,0 +1,48 @@
+export type Topic = { heading: string; text: string };
+
+export const METHOD_TOPICS: Topic[] = [
+  {
+    heading: "A guide, not a guarantee",
+    text: "Solunar theory is a traditional guide to when fish and wildlife are active. Weather, season and local conditions can matter more.",
+  },
+  {
+    heading: "Periods",
+    text: "A major lasts two hours, centered on the moon passing overhead or underfoot. A minor lasts one hour, centered on moonrise or moonset. The top period is the daylight period nearest sunrise or sunset.",
+  },
+  {
+    heading: "Stars",
+    text: "Every day starts with one star. It gains two within a day of a new or full moon, or one within three days. It gains one if a period falls within 30 minutes of sunrise or sunset, and one if a major falls within an hour of a minor. Four stars is the best at most latitudes. Weather never changes the stars.",
+  },
+  {
+    heading: "Accuracy",
+    text: "Times are worked out on your phone, with no signal needed, for any date from 1900 to 2100. Outside the polar regions they are right to the minute for a level horizon at sea level. Hills and unusual air can move a rise or set by minutes. First and last light are civil twilight.",
+  },
+];
+
+export const PRIVACY_TOPICS: Topic[] = [
+  {
+    heading: "No account, no tracking",
+    text: "Your places, their names and your settings are stored only on this phone. Moonwake has no server, ads or analytics.",
+  },
+  {
+    heading: "Weather",
+    text: "A place’s coordinates, rounded to about 100 m, go to Open-Meteo for its forecast and time zone, and to the US National Weather Service to ask for a US wind forecast. Open-Meteo can keep them in its logs for 90 days.",
+  },
+  {
+    heading: "Map",
+    text: "The map loads pictures of the area that you look at from OpenStreetMap. Like any website, all three services see your IP address, along with the app’s name and version.",
+  },
+];
+
+export const CREDITS = [
+  { name: "Open-Meteo.com", description: "Weather data, CC BY 4.0", url: "https://open-meteo.com/" },
+  { name: "US National Weather Service", description: "US wind forecasts", url: "https://www.weather.gov/" },
+  {
+    name: "© OpenStreetMap contributors",
+    description: "Map data, shown with Leaflet",
+    url: "https://www.openstreetmap.org/copyright",
+  },
+];
+
+export const OTHER_CREDITS_TEXT =
+  "Sun and moon formulas are from Astronomical Algorithms by Jean Meeus. Time zones are from the IANA database. Cinzel and Playfair Display are used under the SIL Open Font License, and Ionicons under the MIT License.";
