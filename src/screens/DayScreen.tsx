@@ -11,6 +11,7 @@ import { RatingCard } from "@/features/day/components/RatingCard";
 import { SkyPanel } from "@/features/day/components/SkyPanel";
 import { LocationHeader } from "@/features/locations/components/LocationHeader";
 import type { Location } from "@/features/locations/Location";
+import { WeatherCard } from "@/features/weather/components/WeatherCard";
 import { useServices } from "@/services/ServicesContext";
 import { useSelectedDate } from "@/state/SelectedDateProvider";
 import { useSolunarDay } from "@/state/SolunarCacheProvider";
@@ -52,6 +53,7 @@ export function DayScreen({ location }: { location: Location }): ReactElement {
       <DaySwipeArea onSwipe={stepDate}>
         <RatingCard location={location} day={day} isToday={isToday} />
         <SkyPanel location={location} day={day} isToday={isToday} />
+        <WeatherCard location={location} date={date} onPress={() => navigation.navigate("Weather")} />
         <MoonPhaseCard location={location} day={day} />
         <EventTimesCards location={location} day={day} />
         <IndexTermsCard day={day} />

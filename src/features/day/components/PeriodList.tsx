@@ -14,6 +14,8 @@ import { SPACING } from "@/theme/metrics";
 import type { TimeInterval } from "@/utils/durations";
 import { formatTimeRange } from "@/utils/formatTime";
 
+import { PeriodWeather } from "./PeriodWeather";
+
 const MIN_COLUMN_WIDTH = 156;
 
 type Props = { location: Location; day: SolunarDay; dateInterval: TimeInterval };
@@ -40,6 +42,7 @@ function PeriodColumn({ kind, location, day, dateInterval }: Props & { kind: Per
           <AppText variant="footnote" color="textSecondary">
             {PERIOD_TRIGGER_LABELS[period.trigger]}
           </AppText>
+          <PeriodWeather location={location} interval={clipPeriod(period, dateInterval)} />
         </View>
       ))}
     </View>

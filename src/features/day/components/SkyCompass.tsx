@@ -6,7 +6,11 @@ import { getHorizontalPosition } from "@/features/astronomy/getHorizontalPositio
 import { formatBodyPosition } from "@/features/day/formatBodyPosition";
 import type { Location } from "@/features/locations/Location";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
-import { useTimeFormat } from "@/state/SettingsProvider";
+import { getConditionsAt } from "@/features/weather/getConditionsAt";
+import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
+import { formatWind, getUpwindBearingDeg } from "@/features/weather/wind";
+import { useNowMs } from "@/state/ClockProvider";
+import { useSetting, useTimeFormat } from "@/state/SettingsProvider";
 import type { ColorName } from "@/theme/palettes";
 import type { TimeInterval } from "@/utils/durations";
 import { formatTime } from "@/utils/formatTime";
@@ -24,10 +28,13 @@ type Props = { location: Location; day: SolunarDay; dateInterval: TimeInterval; 
 export function SkyCompass({ location, day, dateInterval, timestampMs, isNow }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const timeFormat = useTimeFormat(location.timeZone);
+  const windUnit = useSetting("windUnit");
+  const conditions = getConditionsAt(useWeatherSnapshot(location), timestampMs, useNowMs());
 
   return (
     <View>
       <View style={styles.readoutRow}>
+        {conditions !== null && <Readout label="Wind" color="wind" value={formatWind(conditions, windUnit)} />}
         <Readout
           isAtEnd
           label={isNow ? "Now" : "Sky at"}
@@ -41,7 +48,7 @@ export function SkyCompass({ location, day, dateInterval, timestampMs, isNow }: 
           day={day}
           dateInterval={dateInterval}
           timestampMs={timestampMs}
-          windDirDeg={null}
+          windDirDeg={conditions && getUpwindBearingDeg(conditions)}
           size={Math.min(MAX_DIAL_SIZE, width * DIAL_WIDTH_RATIO)}
         />
       </View>

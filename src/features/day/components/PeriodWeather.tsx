@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import type { Location } from "@/features/locations/Location";
+import { getConditionsAt } from "@/features/weather/getConditionsAt";
+import { useUnits } from "@/features/weather/hooks/useUnits";
+import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
+import { formatWind } from "@/features/weather/wind";
+import { useNowMs } from "@/state/ClockProvider";
+import type { TimeInterval } from "@/utils/durations";
+import { formatTemperature } from "@/utils/formatUnits";
+
+type Props = { location: Location; interval: TimeInterval };
+
+/** The temperature and wind at the midpoint of `interval`, if the forecast covers it. */
+export function PeriodWeather({ location, interval }: Props): ReactElement | null {
+  const { tempUnit, windUnit } = useUnits();
+  const midpointMs = (interval.startMs + interval.endMs) / 2;
+  const conditions = getConditionsAt(useWeatherSnapshot(location), midpointMs, useNowMs());
+  if (conditions === null) return null;
+  return (
+    <AppText variant="footnote" color="textSecondary">
+      {formatTemperature(conditions.tempC, tempUnit)} · {formatWind(conditions, windUnit)}
+    </AppText>
+  );
+}
