@@ -2,9 +2,11 @@ import type { Clock, Haptics, Lifecycle, Services } from "@/services/Services";
 import { createStore, type Store } from "@/utils/createStore";
 
 import { createEmitter } from "./createEmitter";
+import { createFakeFiles, type FakeFiles } from "./createFakeFiles";
 import { createFakeGps, type FakeGps } from "./createFakeGps";
 import { createFakeLinks, type FakeLinks } from "./createFakeLinks";
 import { createFakeLocalization, type FakeLocalization } from "./createFakeLocalization";
+import { createFakeSharing, type FakeSharing } from "./createFakeSharing";
 import { createFakeStorage, type FakeStorage } from "./createFakeStorage";
 import { createFakeWidgetPublisher, type FakeWidgetPublisher } from "./createFakeWidgetPublisher";
 import { FakeMapWebView } from "./FakeMapWebView";
@@ -21,6 +23,8 @@ export type FakeServices = Services & {
   haptics: Haptics & { playedEffects: string[] };
   links: FakeLinks;
   clipboard: { text: string };
+  files: FakeFiles;
+  sharing: FakeSharing;
   widgetPublisher: FakeWidgetPublisher;
   reportedErrors: unknown[];
 };
@@ -48,6 +52,8 @@ export function createFakeServices(clock: Clock): FakeServices {
     },
     links: createFakeLinks(),
     clipboard: { text: "", readText: async () => services.clipboard.text },
+    files: createFakeFiles(),
+    sharing: createFakeSharing(),
     widgetPublisher: createFakeWidgetPublisher(),
     MapWebView: FakeMapWebView,
     createUuid() {

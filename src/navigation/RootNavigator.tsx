@@ -4,7 +4,9 @@ import { type ReactElement, useMemo } from "react";
 
 import { AboutScreen } from "@/screens/AboutScreen";
 import { DatePickerScreen } from "@/screens/DatePickerScreen";
+import { GpxTransferScreen } from "@/screens/GpxTransferScreen";
 import { LocationEditorScreen } from "@/screens/LocationEditorScreen";
+import { ShareDayScreen } from "@/screens/ShareDayScreen";
 import { WeatherScreen } from "@/screens/WeatherScreen";
 import { createNavigationTheme } from "@/theme/createNavigationTheme";
 import { useTheme } from "@/theme/ThemeContext";
@@ -29,6 +31,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="DatePicker" component={DatePickerScreen} />
         <Stack.Screen name="LocationEditor" component={LocationEditorScreen} />
         <Stack.Screen name="Weather" component={WeatherScreen} />
+        <Stack.Screen name="ShareDay" component={ShareDayScreen} />
+        <Stack.Screen name="GpxTransfer" component={GpxTransferScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -17,6 +17,8 @@ export type StackParamList = {
   /** Edits the location with `locationId`, or adds one if it is absent. */
   LocationEditor: { locationId?: string; initialTab?: "gps" | "manual" | "map" };
   Weather: undefined;
+  ShareDay: undefined;
+  GpxTransfer: undefined;
   About: undefined;
 };
 

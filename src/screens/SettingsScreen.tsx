@@ -29,6 +29,12 @@ export function SettingsScreen(): ReactElement {
       <WidgetSettingsCard />
       <Card>
         <ListRow
+          icon="swap-vertical-outline"
+          label="Import and export places"
+          description="Back up your places, or bring in GPX waypoints"
+          onPress={() => navigation.navigate("GpxTransfer")}
+        />
+        <ListRow
           icon="information-circle-outline"
           label="About Moonwake"
           description="Method, privacy and credits"

@@ -3,10 +3,12 @@ import type { ComponentType } from "react";
 import type { ReadableStore, Unsubscribe } from "@/utils/createStore";
 
 import type { Fetch } from "./Fetch";
+import type { Files } from "./Files";
 import type { Gps } from "./Gps";
 import type { KeyValueStorage } from "./KeyValueStorage";
 import type { Localization } from "./Localization";
 import type { MapWebViewProps } from "./MapWebView";
+import type { Sharing } from "./Sharing";
 import type { WidgetPublisher } from "./WidgetPublisher";
 
 export type Clock = { getNowMs(): number };
@@ -43,6 +45,8 @@ export type Services = {
   haptics: Haptics;
   links: Links;
   clipboard: { readText(): Promise<string> };
+  files: Files;
+  sharing: Sharing;
   widgetPublisher: WidgetPublisher;
   MapWebView: ComponentType<MapWebViewProps>;
   createUuid(): string;

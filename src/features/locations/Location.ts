@@ -3,10 +3,20 @@ import * as v from "valibot";
 /** The `id` of the location that follows the device's GPS. Saved locations have a UUID. */
 export const CURRENT_LOCATION_ID = "current";
 export const MAX_LOCATION_COUNT = 1000;
+export const MAX_SHOOTING_OFFSET_MINUTES = 120;
+/** Clockwise from north, 45 degrees apart. */
+export const WIND_DIRECTIONS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"] as const;
 
 export const coordinatesSchema = v.object({
   lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
   lon: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
+});
+
+const shootingOffsetSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_SHOOTING_OFFSET_MINUTES));
+
+export const shootingHoursSchema = v.object({
+  minutesBeforeSunrise: shootingOffsetSchema,
+  minutesAfterSunset: shootingOffsetSchema,
 });
 
 export const locationSchema = v.object({
@@ -18,12 +28,18 @@ export const locationSchema = v.object({
   /** True until a weather response supplies the zone for the current coordinates. */
   needsTimeZoneRefresh: v.boolean(),
   isUS: v.boolean(),
+  /** Absent while the feature is off for this location. */
+  shootingHours: v.optional(shootingHoursSchema),
+  /** The directions that a suitable wind blows from. Absent or empty while the feature is off for this location. */
+  preferredWinds: v.optional(v.array(v.picklist(WIND_DIRECTIONS))),
   createdAt: v.string(),
   updatedAt: v.string(),
 });
 
 /** Decimal degrees; north and east are positive. */
 export type Coordinates = v.InferOutput<typeof coordinatesSchema>;
+export type ShootingHours = v.InferOutput<typeof shootingHoursSchema>;
+export type WindDirection = (typeof WIND_DIRECTIONS)[number];
 export type Location = v.InferOutput<typeof locationSchema>;
 
 export function areCoordinatesEqual(first: Coordinates, second: Coordinates): boolean {

@@ -7,11 +7,13 @@ import { impactAsync, selectionAsync } from "expo-haptics";
 import type { Services } from "@/services/Services";
 
 import { createDeviceConnectivity } from "./createDeviceConnectivity";
+import { deviceFiles } from "./deviceFiles";
 import { deviceGps } from "./deviceGps";
 import { deviceLifecycle } from "./deviceLifecycle";
 import { deviceLinks } from "./deviceLinks";
 import { deviceLocalization } from "./deviceLocalization";
 import { DeviceMapWebView } from "./DeviceMapWebView";
+import { deviceSharing } from "./deviceSharing";
 
 function reportError(error: unknown): void {
   console.warn(error);
@@ -37,6 +39,8 @@ export function createCoreServices(): Omit<Services, "widgetPublisher"> {
     },
     links: deviceLinks,
     clipboard: { readText: getStringAsync },
+    files: deviceFiles,
+    sharing: deviceSharing,
     MapWebView: DeviceMapWebView,
     createUuid: randomUUID,
     reportError,

@@ -1,0 +1,15 @@
+import type { Files, PickedFile, TextFile } from "@/services/Files";
+
+export type FakeFiles = Files & { pickedFile: PickedFile | null; sharedFiles: TextFile[] };
+
+export function createFakeFiles(): FakeFiles {
+  const files: FakeFiles = {
+    pickedFile: null,
+    sharedFiles: [],
+    pickFile: async () => files.pickedFile,
+    async shareTextFile(file) {
+      files.sharedFiles.push(file);
+    },
+  };
+  return files;
+}

@@ -1,0 +1,3 @@
+export function GpxTransferScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShareDayScreen(): null {
+  return null;
+}
