@@ -1,0 +1,25 @@
+import { readLocations } from "@/features/locations/locationStorage";
+import { readSettings } from "@/features/settings/settingsStorage";
+
+import version1Records from "./fixtures/storageVersion1.json";
+import { createFakeStorage } from "../dev/fakes/createFakeStorage";
+
+// The fixture is a released format. Never edit it: add a fixture and a migration for each new version.
+function createVersion1Storage() {
+  const entries = Object.entries(version1Records).map(([key, record]) => [key, JSON.stringify(record)]);
+  return createFakeStorage(Object.fromEntries(entries));
+}
+
+test("reads every field of the version 1 locations", async () => {
+  const expectedLocations = Object.entries(version1Records)
+    .filter(([key]) => key.startsWith("moonwake/locations/"))
+    .map(([, record]) => record.data);
+
+  const { locations } = await readLocations(createVersion1Storage());
+
+  expect(locations).toEqual(expectedLocations);
+});
+
+test("reads every field of the version 1 settings", async () => {
+  expect(await readSettings(createVersion1Storage())).toEqual(version1Records["moonwake/settings"].data);
+});

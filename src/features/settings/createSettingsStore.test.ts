@@ -1,0 +1,61 @@
+import { createSettingsStore } from "./createSettingsStore";
+import { readSettings } from "./settingsStorage";
+import { createFakeLocalization } from "../../../dev/fakes/createFakeLocalization";
+import { createFakeStorage } from "../../../dev/fakes/createFakeStorage";
+
+const SETTINGS_KEY = "moonwake/settings";
+
+function setUpStore(storedText) {
+  const storage = createFakeStorage({ [SETTINGS_KEY]: storedText });
+  const store = createSettingsStore({ storage, clock: { getNowMs: () => 0 }, localization: createFakeLocalization() });
+  return { storage, store };
+}
+
+test("an invalid field falls back to its default without resetting the others", async () => {
+  const { store } = setUpStore('{"version":1,"data":{"clock":"13","theme":"red"}}');
+
+  await store.load();
+
+  expect(store.getState()).toMatchObject({ clock: "12", theme: "red" });
+});
+
+test("an update keeps truncated JSON under another key", async () => {
+  const truncatedText = '{"version":1,"data":{"the';
+  const { store, storage } = setUpStore(truncatedText);
+
+  await store.update({ clock: "24" });
+
+  expect([...storage.entries.values()]).toContain(truncatedText);
+  expect(await readSettings(storage)).toEqual({ clock: "24" });
+});
+
+test("an update never overwrites a newer format version", async () => {
+  const newerText = '{"version":2,"data":{"theme":"sepia"}}';
+  const { store, storage } = setUpStore(newerText);
+
+  await expect(store.update({ clock: "24" })).rejects.toThrow("greater than 1");
+
+  expect(storage.entries.get(SETTINGS_KEY)).toBe(newerText);
+});
+
+test("an update after a failed load keeps the stored fields", async () => {
+  const { store, storage } = setUpStore('{"version":1,"data":{"theme":"red"}}');
+  storage.failsReads = true;
+  await expect(store.load()).rejects.toThrow();
+  storage.failsReads = false;
+
+  await store.update({ clock: "24" });
+
+  expect(await readSettings(storage)).toEqual({ theme: "red", clock: "24" });
+});
+
+test("an update also stores the change of an earlier failed update", async () => {
+  const { store, storage } = setUpStore('{"version":1,"data":{}}');
+  storage.shouldFailWrite = () => true;
+  await expect(store.update({ theme: "red" })).rejects.toThrow();
+  storage.shouldFailWrite = () => false;
+
+  await store.update({ clock: "24" });
+
+  expect(await readSettings(storage)).toEqual({ theme: "red", clock: "24" });
+});

@@ -1,0 +1,73 @@
+import { addDays } from "@/utils/calendarDate";
+
+import { computeSolunarDay } from "./computeSolunarDay";
+import { createSolunarCache } from "./createSolunarCache";
+import { createFakeStorage } from "../../../dev/fakes/createFakeStorage";
+import { RIVER } from "../../../dev/sampleData";
+
+const STORAGE_KEY = "moonwake/cache/solunar";
+const DATE = "2027-10-17";
+/** A day that differs from the computed one, which shows whether a result came from storage. */
+const MARKED_DAY = { ...computeSolunarDay(RIVER, DATE), moonAgeDays: 99 };
+
+jest.useFakeTimers();
+
+function createCache(storage, findCoordinates = () => RIVER) {
+  return createSolunarCache({ storage, reportError: jest.fn() }, findCoordinates);
+}
+
+function createStorageWithMarkedDay(version = 1) {
+  const entry = { lat: RIVER.lat, lon: RIVER.lon, timeZone: RIVER.timeZone, day: MARKED_DAY };
+  return createFakeStorage({ [STORAGE_KEY]: JSON.stringify({ version, data: [entry] }) });
+}
+
+async function flushStoredEntries(storage) {
+  await jest.runAllTimersAsync();
+  return JSON.parse(storage.entries.get(STORAGE_KEY)).data;
+}
+
+test("returns a stored day", async () => {
+  const cache = createCache(createStorageWithMarkedDay());
+
+  await cache.load();
+
+  expect(cache.getDay(RIVER, DATE)).toEqual(MARKED_DAY);
+});
+
+test("ignores the days of another algorithm version", async () => {
+  const cache = createCache(createStorageWithMarkedDay(0));
+
+  await cache.load();
+
+  expect(cache.getDay(RIVER, DATE)).toEqual(computeSolunarDay(RIVER, DATE));
+});
+
+test.each([{ lat: 10 }, { lon: 10 }, { timeZone: "UTC" }])("computes the day again for %j", async (changes) => {
+  const cache = createCache(createStorageWithMarkedDay());
+  const location = { ...RIVER, ...changes };
+
+  await cache.load();
+
+  expect(cache.getDay(location, DATE)).toEqual(computeSolunarDay(location, DATE));
+});
+
+test.each([
+  ["deleted", null],
+  ["moved", { lat: 10, lon: 10 }],
+])("drops the days of a %s location", async (_name, coordinates) => {
+  const storage = createStorageWithMarkedDay();
+
+  await createCache(storage, () => coordinates).load();
+
+  expect(await flushStoredEntries(storage)).toEqual([]);
+});
+
+test("stores 60 entries in under 250 KB after 5,000 day changes", async () => {
+  const storage = createFakeStorage();
+  const cache = createCache(storage);
+
+  for (let dayOffset = 0; dayOffset < 5000; dayOffset += 1) cache.getDay(RIVER, addDays(DATE, dayOffset));
+
+  expect(await flushStoredEntries(storage)).toHaveLength(60);
+  expect(storage.entries.get(STORAGE_KEY).length).toBeLessThan(250_000);
+});
