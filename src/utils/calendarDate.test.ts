@@ -3,6 +3,7 @@ import {
   addMonths,
   clampDate,
   countDaysBetween,
+  getDateParts,
   getMonthRange,
   getUtcMidnightMs,
   getWeekday,
@@ -34,6 +35,10 @@ test.each([
 
 test("countDaysBetween is negative when endDate is earlier", () => {
   expect(countDaysBetween("2028-03-01", "2028-02-01")).toBe(-29);
+});
+
+test("getDateParts numbers months from 1", () => {
+  expect(getDateParts("2027-01-09")).toEqual({ year: 2027, month: 1, dayOfMonth: 9 });
 });
 
 test("getWeekday returns 0 for a Sunday", () => {

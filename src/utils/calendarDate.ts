@@ -23,6 +23,11 @@ export function getUtcMidnightMs(date: CalendarDate): number {
   return midnightMs;
 }
 
+/** `month` is 1 for January through 12 for December. */
+export function getDateParts(date: CalendarDate): { year: number; month: number; dayOfMonth: number } {
+  return { year: Number(date.slice(0, 4)), month: Number(date.slice(5, 7)), dayOfMonth: Number(date.slice(8)) };
+}
+
 export function getUtcDate(timestampMs: number): CalendarDate {
   return new Date(timestampMs).toISOString().slice(0, 10);
 }

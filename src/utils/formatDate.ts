@@ -23,6 +23,8 @@ const DATE_PATTERNS = {
   dayYear: "D, YYYY",
   /** Oct */
   month: "MMM",
+  /** October */
+  longMonth: "MMMM",
   /** October 2027 */
   monthYear: "MMMM YYYY",
 } as const;

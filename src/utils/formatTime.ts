@@ -10,9 +10,10 @@ type ClockReading = { hour: number; minute: number };
 function readClock(timestampMs: number, timeZone: string): ClockReading {
   const wallTimeMs = getWallTimeMs(timestampMs, timeZone);
   const advancedWallTimeMs = getWallTimeMs(timestampMs + MINUTE_MS / 2, timeZone);
-  const isSameDate = Math.floor(wallTimeMs / DAY_MS) === Math.floor(advancedWallTimeMs / DAY_MS);
-  const wallTime = new Date(isSameDate ? advancedWallTimeMs : wallTimeMs);
-  return { hour: wallTime.getUTCHours(), minute: wallTime.getUTCMinutes() };
+  const midnightMs = Math.floor(wallTimeMs / DAY_MS) * DAY_MS;
+  const isSameDate = advancedWallTimeMs >= midnightMs && advancedWallTimeMs < midnightMs + DAY_MS;
+  const minuteOfDay = Math.floor(((isSameDate ? advancedWallTimeMs : wallTimeMs) - midnightMs) / MINUTE_MS);
+  return { hour: Math.floor(minuteOfDay / 60), minute: minuteOfDay % 60 };
 }
 
 function formatDigits({ hour, minute }: ClockReading, clock: ClockFormat): string {

@@ -3,13 +3,19 @@ import moment from "moment-timezone";
 import { type CalendarDate, getUtcDate, getUtcMidnightMs } from "./calendarDate";
 import { DAY_MS, MINUTE_MS, type TimeInterval } from "./durations";
 
+/** `moment.tz.zone` normalizes the name on every call, which costs more than the offset lookup that follows it. */
+const zonesByName = new Map<string, moment.MomentZone>();
+
 export function isKnownTimeZone(timeZone: string): boolean {
   return moment.tz.zone(timeZone) !== null;
 }
 
 function getZone(timeZone: string): moment.MomentZone {
+  const cachedZone = zonesByName.get(timeZone);
+  if (cachedZone !== undefined) return cachedZone;
   const zone = moment.tz.zone(timeZone);
   if (zone === null) throw new RangeError(`timeZone must be an IANA time zone name, received ${timeZone}`);
+  zonesByName.set(timeZone, zone);
   return zone;
 }
 
