@@ -1,13 +1,97 @@
-import type { ReactElement } from "react";
+import { type RouteProp, useNavigation, useRoute } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
 
-import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
+import { LocationHeader } from "@/features/locations/components/LocationHeader";
 import type { Location } from "@/features/locations/Location";
+import { BestDaysView, DEFAULT_SEARCH_OPTIONS } from "@/features/planning/components/BestDaysView";
+import { MonthGrid } from "@/features/planning/components/MonthGrid";
+import { MonthPhasesCard } from "@/features/planning/components/MonthPhasesCard";
+import { PlanningDateControl, type PlanningSegment } from "@/features/planning/components/PlanningDateControl";
+import { WeekView } from "@/features/planning/components/WeekView";
+import type { TabParamList } from "@/navigation/routes";
+import { useSelectedDate } from "@/state/SelectedDateProvider";
+import type { CalendarDate } from "@/utils/calendarDate";
+
+const SEGMENT_OPTIONS: SegmentOption<PlanningSegment>[] = [
+  { value: "week", label: "Week" },
+  { value: "month", label: "Month" },
+  { value: "bestDays", label: "Best days" },
+];
 
 export function WeekScreen({ location }: { location: Location }): ReactElement {
+  const navigation = useNavigation();
+  const { params } = useRoute<RouteProp<TabParamList, "Week">>();
+  const { date: selectedDate, today, selectDate } = useSelectedDate(location.timeZone);
+  const [segment, setSegment] = useState<PlanningSegment>("week");
+  const [searchOptions, setSearchOptions] = useState(DEFAULT_SEARCH_OPTIONS);
+  // Opening a best day selects it. The search keeps its start date, so the user returns to the same results.
+  const [retainedStartDate, setRetainedStartDate] = useState<CalendarDate | null>(null);
+  const date = retainedStartDate ?? selectedDate;
+
+  function changeDate(nextDate: CalendarDate): void {
+    setRetainedStartDate(null);
+    selectDate(nextDate);
+  }
+
+  function changeSegment(nextSegment: PlanningSegment): void {
+    if (nextSegment !== "bestDays") setRetainedStartDate(null);
+    setSegment(nextSegment);
+  }
+
+  function openPicker(): void {
+    changeDate(date);
+    navigation.navigate("DatePicker");
+  }
+
+  function openDay(dayDate: CalendarDate): void {
+    if (segment === "bestDays") setRetainedStartDate(date);
+    selectDate(dayDate);
+    navigation.navigate("Tabs", { screen: "Day" }, { pop: true });
+  }
+
+  const header = (
+    <>
+      <LocationHeader location={location} date={date} />
+      <PlanningDateControl
+        segment={segment}
+        date={date}
+        today={today}
+        onSelectDate={changeDate}
+        onOpenPicker={openPicker}
+      />
+    </>
+  );
+
   return (
-    <ScreenLayout>
-      <ScreenHeader overline={location.name} title="Week" />
+    <ScreenLayout header={header}>
+      <SegmentedControl
+        label="Planning view"
+        segmentRole="tab"
+        options={SEGMENT_OPTIONS}
+        value={segment}
+        onChange={changeSegment}
+      />
+      {segment === "week" && <WeekView location={location} startDate={date} onSelectDate={openDay} />}
+      {segment === "month" && (
+        <>
+          <MonthGrid location={location} visibleDate={date} selectedDate={date} onSelectDate={openDay} />
+          <MonthPhasesCard date={date} timeZone={location.timeZone} />
+        </>
+      )}
+      {segment === "bestDays" && (
+        <BestDaysView
+          location={location}
+          startDate={date}
+          customEndDate={params?.rangeEndDate}
+          options={searchOptions}
+          onChangeOptions={setSearchOptions}
+          onPickStartDate={openPicker}
+          onPickEndDate={(rangeEndDate) => navigation.navigate("DatePicker", { rangeEndDate })}
+          onSelectDate={openDay}
+        />
+      )}
     </ScreenLayout>
   );
 }

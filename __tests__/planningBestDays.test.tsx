@@ -1,0 +1,112 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { RIVER } from "../dev/sampleData";
+import { advanceTime, launchApp } from "./support/launchApp";
+import { openTab, pressButton, pressControl } from "./support/userActions";
+
+const SEARCH_DURATION_MS = 100;
+
+async function openBestDays(options) {
+  await launchApp({ locations: [RIVER], ...options });
+  await openTab("Week");
+  await pressControl("tab", "Best days");
+}
+
+async function pickEndDate(year, monthName, dayOfMonth) {
+  await pressControl("radio", "Custom");
+  await pressButton(/^Last day/);
+  await pressButton(/change year/);
+  await pressControl("radio", year);
+  await pressControl("radio", monthName);
+  await pressButton(new RegExp(`${monthName} ${dayOfMonth}, ${year}`));
+  await advanceTime(SEARCH_DURATION_MS);
+}
+
+const getResultLabels = () => screen.queryAllByLabelText(/^Number \d+: /).map((row) => row.props.accessibilityLabel);
+
+test("the first result gives its top period and the reason", async () => {
+  await openBestDays();
+
+  expect(getResultLabels()[0]).toBe(
+    "Number 1: Friday, October 29, 2027, 4 stars, New moon. Top period: Minor 5:12–6:12 PM. " +
+      "Within a day of new moon. 2 h of activity near sunrise or sunset.",
+  );
+});
+
+test.each([
+  ["30 days", "Best of Oct 17 – Nov 15, 2027"],
+  ["90 days", "Best of Oct 17, 2027 – Jan 14, 2028"],
+  ["1 year", "Best of Oct 17, 2027 – Oct 15, 2028"],
+])("searches %s from the selected date", async (optionName, expectedHeading) => {
+  await openBestDays();
+
+  await pressControl("radio", optionName);
+  await advanceTime(SEARCH_DURATION_MS);
+
+  expect(screen.getByText(expectedHeading)).toBeOnTheScreen();
+});
+
+test("Weekends only leaves Saturdays and Sundays", async () => {
+  await openBestDays();
+
+  await pressControl("switch", "Weekends only");
+
+  expect(getResultLabels()).toEqual(Array(9).fill(expect.stringMatching(/Saturday|Sunday/)));
+});
+
+test("discards the result of a superseded search", async () => {
+  await openBestDays();
+
+  fireEvent.press(screen.getByRole("radio", { name: "1 year" }));
+  await pressControl("radio", "30 days");
+  await advanceTime(SEARCH_DURATION_MS);
+
+  expect(screen.getByText("Best of Oct 17 – Nov 15, 2027")).toBeOnTheScreen();
+});
+
+test("pressing a result opens its Day view", async () => {
+  await openBestDays();
+
+  await pressButton(/^Number 1: /);
+
+  expect(screen.getByLabelText("Fri, Oct 29, 2027, pick a date")).toBeOnTheScreen();
+});
+
+test("the results are unchanged after opening one", async () => {
+  await openBestDays();
+  const expectedLabels = getResultLabels();
+
+  await pressButton(/^Number 1: /);
+  await openTab("Week");
+
+  expect(getResultLabels()).toEqual(expectedLabels);
+});
+
+test("searches a custom range of 366 days", async () => {
+  await openBestDays();
+
+  await pickEndDate("2028", "October", 16);
+
+  expect(screen.getByText("Best of Oct 17, 2027 – Oct 16, 2028")).toBeOnTheScreen();
+});
+
+test.each([
+  ["reversed", "2027", 16, "The last day comes before the first. Pick a later last day."],
+  ["367-day", "2028", 17, "That is more than 366 days. Pick a shorter range."],
+])("a %s range shows a message in place of results", async (_, year, dayOfMonth, expectedMessage) => {
+  await openBestDays();
+
+  await pickEndDate(year, "October", dayOfMonth);
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(getResultLabels()).toEqual([]);
+});
+
+test("a range without a weekend says what to change", async () => {
+  await openBestDays({ now: "2027-10-18T19:00:00Z" });
+  await pickEndDate("2027", "October", 22);
+
+  await pressControl("switch", "Weekends only");
+
+  expect(screen.getByText("Pick a longer range, or turn off Weekends only.")).toBeOnTheScreen();
+});

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+
+import { DateControl } from "@/components/DateControl";
+import { createDateRange, WEEK_DAY_COUNT } from "@/features/planning/dateRanges";
+import { addDays, addMonths, type CalendarDate, getMonthRange, MAX_DATE, MIN_DATE } from "@/utils/calendarDate";
+import { formatDate, formatDateRange } from "@/utils/formatDate";
+
+export type PlanningSegment = "week" | "month" | "bestDays";
+
+type Props = {
+  segment: PlanningSegment;
+  date: CalendarDate;
+  today: CalendarDate;
+  onSelectDate(date: CalendarDate): void;
+  onOpenPicker(): void;
+};
+
+/** Steps `date` by a week in the week segment, and by a month in the others. */
+export function PlanningDateControl({ segment, date, today, onSelectDate, onOpenPicker }: Props): ReactElement {
+  const isWeek = segment === "week";
+  const range = isWeek ? createDateRange(date, WEEK_DAY_COUNT) : getMonthRange(date);
+  const labels: Record<PlanningSegment, string> = {
+    week: formatDateRange(range),
+    month: formatDate(date, "monthYear"),
+    bestDays: `From ${formatDate(date, "monthDayYear")}`,
+  };
+  return (
+    <DateControl
+      label={labels[segment]}
+      stepUnit={isWeek ? "week" : "month"}
+      hasPrevious={range.startDate > MIN_DATE}
+      hasNext={range.endDate < MAX_DATE}
+      isToday={date === today}
+      onStep={(direction) =>
+        onSelectDate(isWeek ? addDays(date, direction * WEEK_DAY_COUNT) : addMonths(date, direction))
+      }
+      onOpenPicker={onOpenPicker}
+      onSelectToday={() => onSelectDate(today)}
+    />
+  );
+}

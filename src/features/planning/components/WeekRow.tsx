@@ -1,0 +1,78 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { Touchable } from "@/components/Touchable";
+import type { Location } from "@/features/locations/Location";
+import { describeWeekDay, formatSpokenSummary } from "@/features/planning/dayDescriptions";
+import { MoonIcon } from "@/features/solunar/components/MoonIcon";
+import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
+import { StarRating } from "@/features/solunar/components/StarRating";
+import { TimelineBar } from "@/features/solunar/components/TimelineBar";
+import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
+import type { SolunarDay } from "@/features/solunar/SolunarDay";
+import { useTimeFormat } from "@/state/SettingsProvider";
+import { SPACING } from "@/theme/metrics";
+import type { CalendarDate } from "@/utils/calendarDate";
+
+const PERIOD_KINDS = ["major", "minor"] as const;
+
+type Props = { location: Location; day: SolunarDay; isHighlighted: boolean; onSelectDate(date: CalendarDate): void };
+
+export const WeekRow = memo(function WeekRow({ location, day, isHighlighted, onSelectDate }: Props): ReactElement {
+  const { dateText, sunText, periodTexts } = describeWeekDay(day, useTimeFormat(location.timeZone));
+  const spokenPeriods = PERIOD_KINDS.map((kind) => `${PERIOD_KIND_LABELS[kind]}: ${periodTexts[kind].join(", ")}`);
+  return (
+    <Touchable
+      aria-label={[formatSpokenSummary(day), ...spokenPeriods, `Daylight: ${sunText}`].join(". ")}
+      onPress={() => onSelectDate(day.date)}
+    >
+      <Card isHighlighted={isHighlighted}>
+        <View style={styles.heading}>
+          <View style={styles.group}>
+            <MoonIcon size={20} illumination={day.illumination} isWaxing={day.isWaxing} lat={location.lat} />
+            <AppText variant="value" style={styles.date}>
+              {dateText}
+            </AppText>
+            <StarRating activityIndex={day.index} starSize={15} />
+          </View>
+          <View style={styles.group}>
+            <Icon name="sunny-outline" size={15} />
+            <AppText variant="caption" color="textSecondary" style={styles.sunText}>
+              {sunText}
+            </AppText>
+          </View>
+        </View>
+        <TimelineBar day={day} timeZone={location.timeZone} height={13} />
+        <View>
+          {PERIOD_KINDS.map((kind) => (
+            <View key={kind} style={styles.periodRow}>
+              <AppText variant="captionStrong" color={PERIOD_COLORS[kind]} style={styles.periodLabel}>
+                {PERIOD_KIND_LABELS[kind]}
+              </AppText>
+              <View style={styles.periodTimes}>
+                {periodTexts[kind].map((text, periodIndex) => (
+                  <AppText key={periodIndex} variant="caption">
+                    {text}
+                  </AppText>
+                ))}
+              </View>
+            </View>
+          ))}
+        </View>
+      </Card>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: SPACING.xs },
+  group: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: SPACING.sm },
+  date: { minWidth: 62 },
+  periodRow: { flexDirection: "row", gap: SPACING.sm },
+  periodLabel: { minWidth: 38 },
+  periodTimes: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md },
+  sunText: { flexShrink: 1 },
+});

@@ -1,0 +1,41 @@
+import { type ReactElement, useMemo } from "react";
+
+import type { Location } from "@/features/locations/Location";
+import { computeSolunarDays } from "@/features/planning/computeSolunarDays";
+import { createDateRange, WEEK_DAY_COUNT } from "@/features/planning/dateRanges";
+import type { SolunarDay } from "@/features/solunar/SolunarDay";
+import { type CalendarDate, listDates } from "@/utils/calendarDate";
+
+import { IndexChart } from "./IndexChart";
+import { WeekRow } from "./WeekRow";
+
+/** Returns the highest activity index, or `null` if all `days` have the same one. */
+function getBestIndex(days: SolunarDay[]): number | null {
+  const maxIndex = Math.max(...days.map((day) => day.index));
+  return days.every((day) => day.index === maxIndex) ? null : maxIndex;
+}
+
+type Props = { location: Location; startDate: CalendarDate; onSelectDate(date: CalendarDate): void };
+
+export function WeekView({ location, startDate, onSelectDate }: Props): ReactElement {
+  const days = useMemo(
+    () => computeSolunarDays(location, listDates(createDateRange(startDate, WEEK_DAY_COUNT))),
+    [location, startDate],
+  );
+  const bestIndex = getBestIndex(days);
+  return (
+    <>
+      <IndexChart days={days} bestIndex={bestIndex} onSelectDate={onSelectDate} />
+      {/* Index keys let a week change update the native views instead of recreating them. */}
+      {days.map((day, rowIndex) => (
+        <WeekRow
+          key={rowIndex}
+          location={location}
+          day={day}
+          isHighlighted={day.index === bestIndex}
+          onSelectDate={onSelectDate}
+        />
+      ))}
+    </>
+  );
+}

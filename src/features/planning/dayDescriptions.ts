@@ -1,0 +1,60 @@
+import { formatSunTimes, PERIOD_KIND_LABELS } from "@/features/solunar/labels";
+import { clipPeriod } from "@/features/solunar/periods";
+import type { IndexTerm, Period, SolunarDay } from "@/features/solunar/SolunarDay";
+import { MINUTE_MS } from "@/utils/durations";
+import { formatCount } from "@/utils/formatCount";
+import { formatDate } from "@/utils/formatDate";
+import { formatCountdown } from "@/utils/formatDuration";
+import { formatCompactTimeRange, formatTimeRange, type TimeFormat } from "@/utils/formatTime";
+import { getDateInterval } from "@/utils/timeZone";
+
+import { getSunOverlapMinutes } from "./getSunOverlapMinutes";
+
+type WeekDayDescription = { dateText: string; sunText: string; periodTexts: Record<Period["kind"], string[]> };
+type BestDayDescription = { dateText: string; recommendedPeriodText: string; reasonText: string };
+
+/** Returns "Sunday, October 17, 2027, 3 stars, Waning gibbous". */
+export function formatSpokenSummary(day: SolunarDay): string {
+  return `${formatDate(day.date, "spoken")}, ${formatCount(day.index, "star")}, ${day.phaseName}`;
+}
+
+export function describeWeekDay(day: SolunarDay, timeFormat: TimeFormat): WeekDayDescription {
+  const dateInterval = getDateInterval(day.date, timeFormat.timeZone);
+  const formatPeriods = (periods: Period[]): string[] =>
+    periods.length === 0
+      ? ["None"]
+      : periods.map((period) => formatCompactTimeRange(clipPeriod(period, dateInterval), timeFormat));
+  return {
+    dateText: formatDate(day.date, "weekdayDay"),
+    sunText: formatSunTimes(day, timeFormat),
+    periodTexts: { major: formatPeriods(day.majors), minor: formatPeriods(day.minors) },
+  };
+}
+
+/** Omits the base term, and the sunrise or sunset term, which the overlap minutes state more exactly. */
+function describeIndexTerm({ reason, points }: IndexTerm): string[] {
+  const distanceText = points === 2 ? "a day" : "3 days";
+  if (reason === "newMoon") return [`Within ${distanceText} of new moon.`];
+  if (reason === "fullMoon") return [`Within ${distanceText} of full moon.`];
+  return reason === "majorNearMinor" ? ["A major and a minor fall close together."] : [];
+}
+
+function formatReason(day: SolunarDay): string {
+  const sentences = day.indexTerms.flatMap(describeIndexTerm);
+  const overlapMinutes = getSunOverlapMinutes(day);
+  if (overlapMinutes > 0) {
+    sentences.push(`${formatCountdown(overlapMinutes * MINUTE_MS)} of activity near sunrise or sunset.`);
+  }
+  return sentences.join(" ") || "No boost from the moon’s phase, sunrise or sunset.";
+}
+
+export function describeBestDay(day: SolunarDay, timeFormat: TimeFormat): BestDayDescription {
+  const dateInterval = getDateInterval(day.date, timeFormat.timeZone);
+  const formatPeriod = (period: Period): string =>
+    `${PERIOD_KIND_LABELS[period.kind]} ${formatTimeRange(clipPeriod(period, dateInterval), timeFormat)}`;
+  return {
+    dateText: formatDate(day.date, "full"),
+    recommendedPeriodText: day.recommendedPeriod === null ? "None" : formatPeriod(day.recommendedPeriod),
+    reasonText: formatReason(day),
+  };
+}

@@ -1,0 +1,65 @@
+import { getWeekday } from "@/utils/calendarDate";
+
+import { findBestDays } from "./findBestDays";
+import { getSunOverlapMinutes } from "./getSunOverlapMinutes";
+
+const PORTLAND = { id: "portland", lat: 45.5, lon: -122.6, timeZone: "America/Los_Angeles" };
+const LEAP_YEAR_QUERY = { startDate: "2028-01-01", endDate: "2028-12-31", weekendsOnly: false, maxResultCount: 366 };
+
+async function findDates(queryOverrides, location = PORTLAND) {
+  const days = await findBestDays(location, { ...LEAP_YEAR_QUERY, ...queryOverrides });
+  return days.map(({ date }) => date);
+}
+
+test("ranks by index, then by sun overlap minutes, then by date", async () => {
+  const days = await findBestDays(PORTLAND, LEAP_YEAR_QUERY);
+
+  const sortKeys = days.map((day) => `${5 - day.index} ${999 - getSunOverlapMinutes(day)} ${day.date}`);
+  expect(sortKeys).toHaveLength(366);
+  expect(sortKeys).toEqual([...sortKeys].sort());
+});
+
+test("returns the first maxResultCount days of the full ranking", async () => {
+  const expected = (await findDates({})).slice(0, 10);
+
+  expect(await findDates({ maxResultCount: 10 })).toEqual(expected);
+});
+
+test("returns only Saturdays and Sundays when weekendsOnly is set", async () => {
+  const dates = await findDates({ weekendsOnly: true });
+
+  expect(new Set(dates.map(getWeekday))).toEqual(new Set([0, 6]));
+});
+
+test.each(["1900-01-01", "2100-12-31"])("searches the single date %s", async (date) => {
+  expect(await findDates({ startDate: date, endDate: date })).toEqual([date]);
+});
+
+test("omits a date that the zone skipped", async () => {
+  const apia = { id: "apia", lat: -13.83, lon: -171.76, timeZone: "Pacific/Apia" };
+
+  expect(await findDates({ startDate: "2011-12-30", endDate: "2011-12-31" }, apia)).toEqual(["2011-12-31"]);
+});
+
+test.each([
+  [{ endDate: "2027-12-31" }, "startDate to endDate must span 1 to 366 dates, received 2028-01-01 to 2027-12-31"],
+  [{ endDate: "2029-01-01" }, "startDate to endDate must span 1 to 366 dates, received 2028-01-01 to 2029-01-01"],
+  [{ maxResultCount: -1 }, "maxResultCount must be a non-negative integer, received -1"],
+])("rejects %j", async (queryOverrides, expectedMessage) => {
+  await expect(findDates(queryOverrides)).rejects.toThrow(expectedMessage);
+});
+
+test("lets a timer run before the search completes", async () => {
+  const timerResult = new Promise((resolve) => setTimeout(resolve, 0, "timer"));
+
+  expect(await Promise.race([findDates({}), timerResult])).toBe("timer");
+});
+
+test("stops at the next batch when signal is aborted", async () => {
+  const controller = new AbortController();
+  const search = findBestDays(PORTLAND, LEAP_YEAR_QUERY, controller.signal);
+
+  controller.abort();
+
+  await expect(search).rejects.toThrow("signal aborted the search at 2028-02-01");
+});

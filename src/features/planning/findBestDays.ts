@@ -1,0 +1,65 @@
+import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
+import { type CalendarDate, type DateRange, getWeekday, listDates } from "@/utils/calendarDate";
+
+import { computeSolunarDays } from "./computeSolunarDays";
+import { getRangeErrorCode, MAX_SEARCH_DAY_COUNT } from "./dateRanges";
+import { getSunOverlapMinutes } from "./getSunOverlapMinutes";
+
+export type BestDaysQuery = DateRange & { weekendsOnly: boolean; maxResultCount: number };
+
+type Candidate = { day: SolunarDay; sunOverlapMinutes: number };
+
+/** Small enough to compute within one frame. */
+const BATCH_DATE_COUNT = 31;
+const SUNDAY = 0;
+const SATURDAY = 6;
+
+function isWeekend(date: CalendarDate): boolean {
+  const weekday = getWeekday(date);
+  return weekday === SATURDAY || weekday === SUNDAY;
+}
+
+function compareCandidates(first: Candidate, second: Candidate): number {
+  return (
+    second.day.index - first.day.index ||
+    second.sunOverlapMinutes - first.sunOverlapMinutes ||
+    (first.day.date < second.day.date ? -1 : 1)
+  );
+}
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+function validateQuery({ startDate, endDate, maxResultCount }: BestDaysQuery): void {
+  if (getRangeErrorCode({ startDate, endDate }) !== null) {
+    throw new RangeError(
+      `startDate to endDate must span 1 to ${MAX_SEARCH_DAY_COUNT} dates, received ${startDate} to ${endDate}`,
+    );
+  }
+  if (!Number.isInteger(maxResultCount) || maxResultCount < 0) {
+    throw new RangeError(`maxResultCount must be a non-negative integer, received ${maxResultCount}`);
+  }
+}
+
+/**
+ * Returns the days of the range ranked by activity index, then by `getSunOverlapMinutes`, then by date. Rejects with
+ * `RangeError` for an invalid `query`, and with `Error` at the first batch after `signal` is aborted.
+ */
+export async function findBestDays(
+  location: SolunarLocation,
+  query: BestDaysQuery,
+  signal?: AbortSignal,
+): Promise<SolunarDay[]> {
+  validateQuery(query);
+  const dates = listDates(query).filter((date) => !query.weekendsOnly || isWeekend(date));
+  let bestCandidates: Candidate[] = [];
+  for (let startIndex = 0; startIndex < dates.length; startIndex += BATCH_DATE_COUNT) {
+    if (startIndex > 0) await yieldToEventLoop();
+    if (signal?.aborted) throw new Error(`signal aborted the search at ${dates[startIndex]}`);
+    const days = computeSolunarDays(location, dates.slice(startIndex, startIndex + BATCH_DATE_COUNT));
+    const candidates = days.map((day) => ({ day, sunOverlapMinutes: getSunOverlapMinutes(day) }));
+    bestCandidates = bestCandidates.concat(candidates).sort(compareCandidates).slice(0, query.maxResultCount);
+  }
+  return bestCandidates.map(({ day }) => day);
+}
