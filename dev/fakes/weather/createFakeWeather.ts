@@ -25,6 +25,8 @@ export type FakeWeather = {
   behavior: WeatherBehavior;
   /** How api.weather.gov responds. */
   usBehavior: WeatherBehavior;
+  /** The delay before each response. An abort does not end it. */
+  latencyMs: number;
 };
 
 type FakeHost = {
@@ -63,6 +65,7 @@ export function createFakeWeather(getNowMs: () => number): FakeWeather {
     requests: [],
     behavior: "normal",
     usBehavior: "normal",
+    latencyMs: 0,
     async fetch(urlText, { headers = {}, signal }) {
       weather.requests.push({ url: urlText, headers });
       const url = new URL(urlText);
@@ -74,6 +77,7 @@ export function createFakeWeather(getNowMs: () => number): FakeWeather {
 
       const behavior = weather[host.behaviorField];
       if (behavior === "timeout") return rejectOnAbort(signal);
+      if (weather.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, weather.latencyMs));
       if (behavior === "networkError") throw new TypeError("Network request failed");
       if (behavior === "serverError") return createErrorResponse(500, "Internal server error");
       if (behavior === "rateLimited")
