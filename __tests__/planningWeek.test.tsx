@@ -41,6 +41,27 @@ test("a row shows the rating, the periods, sunrise and sunset", async () => {
   ]);
 });
 
+test("each date inside the forecast shows its temperatures, precipitation and wind", async () => {
+  await openWeek();
+
+  expect(screen.getAllByText(/^\d+° \/ \d+° · \d+% precip\. · \w+ up to \d+ mph$/)).toHaveLength(7);
+  expect(screen.getByText("Weather data by Open-Meteo.com")).toBeOnTheScreen();
+});
+
+test("a week beyond the forecast shows no weather", async () => {
+  await openWeek();
+
+  await pressButton("Next week");
+
+  expect(screen.queryByText(/precip\.|Open-Meteo/)).toBeNull();
+});
+
+test("lists the week offline", async () => {
+  await openWeek({ prepare: (services) => services.connectivity.setState(false) });
+
+  expect(getRows()).toHaveLength(7);
+});
+
 test("pressing a bar opens the Day view for its date", async () => {
   await openWeek();
 

@@ -1,5 +1,5 @@
 import { type RouteProp, useNavigation, useRoute } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
@@ -45,10 +45,17 @@ export function WeekScreen({ location }: { location: Location }): ReactElement {
     navigation.navigate("DatePicker");
   }
 
-  function openDay(dayDate: CalendarDate): void {
-    if (segment === "bestDays") setRetainedStartDate(date);
-    selectDate(dayDate);
-    navigation.navigate("Tabs", { screen: "Day" }, { pop: true });
+  const openDay = useCallback(
+    (dayDate: CalendarDate) => {
+      selectDate(dayDate);
+      navigation.navigate("Tabs", { screen: "Day" }, { pop: true });
+    },
+    [selectDate, navigation],
+  );
+
+  function openBestDay(dayDate: CalendarDate): void {
+    setRetainedStartDate(date);
+    openDay(dayDate);
   }
 
   const header = (
@@ -89,7 +96,7 @@ export function WeekScreen({ location }: { location: Location }): ReactElement {
           onChangeOptions={setSearchOptions}
           onPickStartDate={openPicker}
           onPickEndDate={(rangeEndDate) => navigation.navigate("DatePicker", { rangeEndDate })}
-          onSelectDate={openDay}
+          onSelectDate={openBestDay}
         />
       )}
     </ScreenLayout>

@@ -24,7 +24,7 @@ function findCulmination(body: Body, { lat, lon }: Observer, halfTurnIndex: numb
   const isUpper = halfTurnIndex % 2 === 0;
   const targetRad = halfTurnIndex * Math.PI - lon * RAD_PER_DEG;
 
-  // The hour angle is so nearly linear that one Newton step from the mean transit leaves less than 0.2 s.
+  // The hour angle is so nearly linear that one Newton step from the mean transit leaves a fraction of a second.
   const { epochRad, radPerMs } = MEAN_HOUR_ANGLES[body];
   const meanTransitMs = J2000_MS + (targetRad - epochRad) / radPerMs;
   const state = getState(meanTransitMs);

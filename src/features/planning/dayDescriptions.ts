@@ -1,11 +1,14 @@
 import { formatSunTimes, PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import { clipPeriod } from "@/features/solunar/periods";
 import type { IndexTerm, Period, SolunarDay } from "@/features/solunar/SolunarDay";
+import type { DailyRow } from "@/features/weather/WeatherSnapshot";
+import { formatDailyWind } from "@/features/weather/wind";
 import { MINUTE_MS } from "@/utils/durations";
 import { formatCount } from "@/utils/formatCount";
 import { formatDate } from "@/utils/formatDate";
 import { formatCountdown } from "@/utils/formatDuration";
 import { formatCompactTimeRange, formatTimeRange, type TimeFormat } from "@/utils/formatTime";
+import { formatPercent, formatTemperature, type Units } from "@/utils/formatUnits";
 import { getDateInterval } from "@/utils/timeZone";
 
 import { getSunOverlapMinutes } from "./getSunOverlapMinutes";
@@ -29,6 +32,12 @@ export function describeWeekDay(day: SolunarDay, timeFormat: TimeFormat): WeekDa
     sunText: formatSunTimes(day, timeFormat),
     periodTexts: { major: formatPeriods(day.majors), minor: formatPeriods(day.minors) },
   };
+}
+
+/** Returns "61° / 45° · 20% precip. · NW up to 12 mph". */
+export function formatForecast(forecast: DailyRow, { tempUnit, windUnit }: Units): string {
+  const temperatureText = `${formatTemperature(forecast.maxC, tempUnit)} / ${formatTemperature(forecast.minC, tempUnit)}`;
+  return `${temperatureText} · ${formatPercent(forecast.precipProb)} precip. · ${formatDailyWind(forecast, windUnit)}`;
 }
 
 /** Omits the base term, and the sunrise or sunset term, which the overlap minutes state more exactly. */

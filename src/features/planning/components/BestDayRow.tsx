@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -15,7 +15,7 @@ import type { CalendarDate } from "@/utils/calendarDate";
 
 type Props = { location: SolunarLocation; day: SolunarDay; rank: number; onSelectDate(date: CalendarDate): void };
 
-export const BestDayRow = memo(function BestDayRow({ location, day, rank, onSelectDate }: Props): ReactElement {
+export function BestDayRow({ location, day, rank, onSelectDate }: Props): ReactElement {
   const { dateText, recommendedPeriodText, reasonText } = describeBestDay(day, useTimeFormat(location.timeZone));
   return (
     <Touchable
@@ -50,7 +50,7 @@ export const BestDayRow = memo(function BestDayRow({ location, day, rank, onSele
       </Card>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: SPACING.xs },

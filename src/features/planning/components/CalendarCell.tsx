@@ -12,7 +12,7 @@ import { COMPACT_MAX_FONT_SCALE } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 import { type CalendarDate, getDateParts } from "@/utils/calendarDate";
 
-/** The highest opacity at which the text keeps 4.5:1 contrast in every theme. */
+/** Shades indices 4 and 5. A stronger shade takes the red theme's text below 4.5:1 contrast. */
 const MAX_SHADE_OPACITY = 0.26;
 const SHADE_OPACITIES_BY_INDEX = [0, 0, 0.06, 0.14];
 
@@ -38,7 +38,7 @@ export const CalendarCell = memo(function CalendarCell(props: Props): ReactEleme
       {isSelected && <View style={[styles.selectionOutline, { borderColor: colors.textHighlight }]} />}
       <AppText
         variant="captionStrong"
-        color={isToday ? "onAccent" : "textPrimary"}
+        color={isToday ? "onAccent" : "textHighlight"}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={isToday && [styles.todayBadge, { backgroundColor: colors.accent }]}
       >

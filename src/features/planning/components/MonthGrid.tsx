@@ -8,7 +8,7 @@ import type { SolunarLocation } from "@/features/solunar/SolunarDay";
 import { useToday } from "@/state/ClockProvider";
 import { useSetting } from "@/state/SettingsProvider";
 import { COMPACT_MAX_FONT_SCALE, SPACING } from "@/theme/metrics";
-import type { CalendarDate } from "@/utils/calendarDate";
+import { type CalendarDate, getMonthRange } from "@/utils/calendarDate";
 
 import { CalendarCell } from "./CalendarCell";
 
@@ -25,7 +25,8 @@ type Props = {
 export function MonthGrid({ location, visibleDate, selectedDate, onSelectDate }: Props): ReactElement {
   const weekStart = useSetting("weekStart");
   const today = useToday(location.timeZone);
-  const grid = useMemo(() => buildMonthGrid(location, visibleDate, weekStart), [location, visibleDate, weekStart]);
+  const { startDate } = getMonthRange(visibleDate);
+  const grid = useMemo(() => buildMonthGrid(location, startDate, weekStart), [location, startDate, weekStart]);
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.row}>

@@ -6,27 +6,41 @@ import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import type { Location } from "@/features/locations/Location";
-import { describeWeekDay, formatSpokenSummary } from "@/features/planning/dayDescriptions";
+import { describeWeekDay, formatForecast, formatSpokenSummary } from "@/features/planning/dayDescriptions";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
 import { StarRating } from "@/features/solunar/components/StarRating";
 import { TimelineBar } from "@/features/solunar/components/TimelineBar";
 import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
+import { WeatherIcon } from "@/features/weather/components/WeatherIcon";
+import { describeWeatherCode } from "@/features/weather/describeWeatherCode";
+import { useUnits } from "@/features/weather/hooks/useUnits";
+import type { DailyRow } from "@/features/weather/WeatherSnapshot";
 import { useTimeFormat } from "@/state/SettingsProvider";
 import { SPACING } from "@/theme/metrics";
 import type { CalendarDate } from "@/utils/calendarDate";
 
 const PERIOD_KINDS = ["major", "minor"] as const;
 
-type Props = { location: Location; day: SolunarDay; isHighlighted: boolean; onSelectDate(date: CalendarDate): void };
+type Props = {
+  location: Location;
+  day: SolunarDay;
+  forecast: DailyRow | null;
+  isHighlighted: boolean;
+  onSelectDate(date: CalendarDate): void;
+};
 
-export const WeekRow = memo(function WeekRow({ location, day, isHighlighted, onSelectDate }: Props): ReactElement {
+export const WeekRow = memo(function WeekRow(props: Props): ReactElement {
+  const { location, day, forecast, isHighlighted, onSelectDate } = props;
+  const units = useUnits();
   const { dateText, sunText, periodTexts } = describeWeekDay(day, useTimeFormat(location.timeZone));
   const spokenPeriods = PERIOD_KINDS.map((kind) => `${PERIOD_KIND_LABELS[kind]}: ${periodTexts[kind].join(", ")}`);
+  const forecastText = forecast && formatForecast(forecast, units);
+  const spokenForecast = forecast === null ? [] : [describeWeatherCode(forecast.code).label, forecastText];
   return (
     <Touchable
-      aria-label={[formatSpokenSummary(day), ...spokenPeriods, `Daylight: ${sunText}`].join(". ")}
+      aria-label={[formatSpokenSummary(day), ...spokenPeriods, `Daylight: ${sunText}`, ...spokenForecast].join(". ")}
       onPress={() => onSelectDate(day.date)}
     >
       <Card isHighlighted={isHighlighted}>
@@ -40,7 +54,7 @@ export const WeekRow = memo(function WeekRow({ location, day, isHighlighted, onS
           </View>
           <View style={styles.group}>
             <Icon name="sunny-outline" size={15} />
-            <AppText variant="caption" color="textSecondary" style={styles.sunText}>
+            <AppText variant="caption" color="textSecondary" style={styles.wrappingText}>
               {sunText}
             </AppText>
           </View>
@@ -62,6 +76,14 @@ export const WeekRow = memo(function WeekRow({ location, day, isHighlighted, onS
             </View>
           ))}
         </View>
+        {forecast !== null && (
+          <View style={styles.group}>
+            <WeatherIcon code={forecast.code} size={18} />
+            <AppText variant="caption" color="textSecondary" style={styles.wrappingText}>
+              {forecastText}
+            </AppText>
+          </View>
+        )}
       </Card>
     </Touchable>
   );
@@ -74,5 +96,5 @@ const styles = StyleSheet.create({
   periodRow: { flexDirection: "row", gap: SPACING.sm },
   periodLabel: { minWidth: 38 },
   periodTimes: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md },
-  sunText: { flexShrink: 1 },
+  wrappingText: { flexShrink: 1 },
 });

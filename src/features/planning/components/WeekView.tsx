@@ -4,8 +4,12 @@ import type { Location } from "@/features/locations/Location";
 import { computeSolunarDays } from "@/features/planning/computeSolunarDays";
 import { createDateRange, WEEK_DAY_COUNT } from "@/features/planning/dateRanges";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
+import { findDailyRow } from "@/features/weather/forecastRows";
+import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
+import { useToday } from "@/state/ClockProvider";
 import { type CalendarDate, listDates } from "@/utils/calendarDate";
 
+import { ForecastFooter } from "./ForecastFooter";
 import { IndexChart } from "./IndexChart";
 import { WeekRow } from "./WeekRow";
 
@@ -23,6 +27,9 @@ export function WeekView({ location, startDate, onSelectDate }: Props): ReactEle
     [location, startDate],
   );
   const bestIndex = getBestIndex(days);
+  const snapshot = useWeatherSnapshot(location);
+  const today = useToday(location.timeZone);
+  const hasForecast = snapshot !== null && days.some((day) => findDailyRow(snapshot, day.date, today) !== null);
   return (
     <>
       <IndexChart days={days} bestIndex={bestIndex} onSelectDate={onSelectDate} />
@@ -32,10 +39,12 @@ export function WeekView({ location, startDate, onSelectDate }: Props): ReactEle
           key={rowIndex}
           location={location}
           day={day}
+          forecast={findDailyRow(snapshot, day.date, today)}
           isHighlighted={day.index === bestIndex}
           onSelectDate={onSelectDate}
         />
       ))}
+      {hasForecast && <ForecastFooter snapshot={snapshot} />}
     </>
   );
 }
