@@ -7,7 +7,7 @@ import {
 } from "./computePhaseInstantMs";
 import { memoizeByIndex } from "./memoizeByIndex";
 
-export type PhaseEvent = { phase: PrincipalPhase; timestampMs: number };
+type PhaseEvent = { phase: PrincipalPhase; timestampMs: number };
 
 /** One cycle of phases, from a true new moon to the next. */
 export type Lunation = { newMoonMs: number; fullMoonMs: number; nextNewMoonMs: number };

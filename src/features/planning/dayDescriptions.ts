@@ -36,7 +36,7 @@ export function describeWeekDay(day: SolunarDay, timeFormat: TimeFormat): WeekDa
 
 /** Returns "61° / 45° · 20% precip. · NW up to 12 mph". */
 export function formatForecast(forecast: DailyRow, { tempUnit, windUnit }: Units): string {
-  const temperatureText = `${formatTemperature(forecast.maxC, tempUnit)} / ${formatTemperature(forecast.minC, tempUnit)}`;
+  const temperatureText = [forecast.maxC, forecast.minC].map((tempC) => formatTemperature(tempC, tempUnit)).join(" / ");
   return `${temperatureText} · ${formatPercent(forecast.precipProb)} precip. · ${formatDailyWind(forecast, windUnit)}`;
 }
 

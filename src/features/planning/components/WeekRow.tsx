@@ -2,15 +2,12 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
-import { Touchable } from "@/components/Touchable";
 import type { Location } from "@/features/locations/Location";
 import { describeWeekDay, formatForecast, formatSpokenSummary } from "@/features/planning/dayDescriptions";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
 import { StarRating } from "@/features/solunar/components/StarRating";
-import { TimelineBar } from "@/features/solunar/components/TimelineBar";
 import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import { WeatherIcon } from "@/features/weather/components/WeatherIcon";
@@ -20,6 +17,8 @@ import type { DailyRow } from "@/features/weather/WeatherSnapshot";
 import { useTimeFormat } from "@/state/SettingsProvider";
 import { SPACING } from "@/theme/metrics";
 import type { CalendarDate } from "@/utils/calendarDate";
+
+import { DayCard } from "./DayCard";
 
 const PERIOD_KINDS = ["major", "minor"] as const;
 
@@ -39,59 +38,60 @@ export const WeekRow = memo(function WeekRow(props: Props): ReactElement {
   const forecastText = forecast && formatForecast(forecast, units);
   const spokenForecast = forecast === null ? [] : [describeWeatherCode(forecast.code).label, forecastText];
   return (
-    <Touchable
-      aria-label={[formatSpokenSummary(day), ...spokenPeriods, `Daylight: ${sunText}`, ...spokenForecast].join(". ")}
-      onPress={() => onSelectDate(day.date)}
+    <DayCard
+      day={day}
+      timeZone={location.timeZone}
+      spokenLabel={[formatSpokenSummary(day), ...spokenPeriods, `Daylight: ${sunText}`, ...spokenForecast].join(". ")}
+      isHighlighted={isHighlighted}
+      onSelectDate={onSelectDate}
+      heading={
+        <>
+          <MoonIcon size={20} illumination={day.illumination} isWaxing={day.isWaxing} lat={location.lat} />
+          <AppText variant="value" style={styles.date}>
+            {dateText}
+          </AppText>
+          <StarRating activityIndex={day.index} starSize={15} />
+        </>
+      }
+      accessory={
+        <>
+          <Icon name="sunny-outline" size={15} />
+          <AppText variant="caption" color="textSecondary" style={styles.wrappingText}>
+            {sunText}
+          </AppText>
+        </>
+      }
     >
-      <Card isHighlighted={isHighlighted}>
-        <View style={styles.heading}>
-          <View style={styles.group}>
-            <MoonIcon size={20} illumination={day.illumination} isWaxing={day.isWaxing} lat={location.lat} />
-            <AppText variant="value" style={styles.date}>
-              {dateText}
+      <View>
+        {PERIOD_KINDS.map((kind) => (
+          <View key={kind} style={styles.periodRow}>
+            <AppText variant="captionStrong" color={PERIOD_COLORS[kind]} style={styles.periodLabel}>
+              {PERIOD_KIND_LABELS[kind]}
             </AppText>
-            <StarRating activityIndex={day.index} starSize={15} />
-          </View>
-          <View style={styles.group}>
-            <Icon name="sunny-outline" size={15} />
-            <AppText variant="caption" color="textSecondary" style={styles.wrappingText}>
-              {sunText}
-            </AppText>
-          </View>
-        </View>
-        <TimelineBar day={day} timeZone={location.timeZone} height={13} />
-        <View>
-          {PERIOD_KINDS.map((kind) => (
-            <View key={kind} style={styles.periodRow}>
-              <AppText variant="captionStrong" color={PERIOD_COLORS[kind]} style={styles.periodLabel}>
-                {PERIOD_KIND_LABELS[kind]}
-              </AppText>
-              <View style={styles.periodTimes}>
-                {periodTexts[kind].map((text, periodIndex) => (
-                  <AppText key={periodIndex} variant="caption">
-                    {text}
-                  </AppText>
-                ))}
-              </View>
+            <View style={styles.periodTimes}>
+              {periodTexts[kind].map((text, periodIndex) => (
+                <AppText key={periodIndex} variant="caption">
+                  {text}
+                </AppText>
+              ))}
             </View>
-          ))}
-        </View>
-        {forecast !== null && (
-          <View style={styles.group}>
-            <WeatherIcon code={forecast.code} size={18} />
-            <AppText variant="caption" color="textSecondary" style={styles.wrappingText}>
-              {forecastText}
-            </AppText>
           </View>
-        )}
-      </Card>
-    </Touchable>
+        ))}
+      </View>
+      {forecast !== null && (
+        <View style={styles.forecast}>
+          <WeatherIcon code={forecast.code} size={18} />
+          <AppText variant="caption" color="textSecondary" style={styles.wrappingText}>
+            {forecastText}
+          </AppText>
+        </View>
+      )}
+    </DayCard>
   );
 });
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: SPACING.xs },
-  group: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: SPACING.sm },
+  forecast: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   date: { minWidth: 62 },
   periodRow: { flexDirection: "row", gap: SPACING.sm },
   periodLabel: { minWidth: 38 },
