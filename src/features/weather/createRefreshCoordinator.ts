@@ -7,15 +7,23 @@ import { createStore, type ReadableStore } from "@/utils/createStore";
 import { createNwsClient } from "./createNwsClient";
 import { createOpenMeteoClient } from "./createOpenMeteoClient";
 import type { SnapshotStore } from "./createSnapshotStore";
+import { TIMEOUT_MS } from "./fetchJson";
 import { isFreshAt, type WeatherSnapshot } from "./WeatherSnapshot";
 
 /** Open-Meteo's limit on concurrent requests. */
 const MAX_IN_FLIGHT_COUNT = 5;
+/** A refresh sends at most four requests. It lasts longer only if the app was suspended, which stops its timers. */
+const MAX_REFRESH_DURATION_MS = 4 * TIMEOUT_MS;
 
 export type RefreshStatus = "idle" | "refreshing" | "failed";
 
 type StatusesById = ReadonlyMap<string, RefreshStatus>;
-type InFlightRefresh = { location: Location; controller: AbortController; result: Promise<boolean> };
+type InFlightRefresh = {
+  location: Location;
+  startedAtMs: number;
+  controller: AbortController;
+  result: Promise<boolean>;
+};
 
 /** Holds the status of each location's last refresh, by location id. */
 export type RefreshCoordinator = ReadableStore<StatusesById> & {
@@ -108,7 +116,7 @@ export function createRefreshCoordinator(
       if (!signal.aborted) inFlightById.delete(location.id);
     });
     const result = globalRefresh.then((snapshot) => snapshot !== null);
-    inFlightById.set(location.id, { location, controller, result });
+    inFlightById.set(location.id, { location, startedAtMs: clock.getNowMs(), controller, result });
     setStatus(location.id, "refreshing");
     return result;
   }
@@ -118,7 +126,10 @@ export function createRefreshCoordinator(
     const location = findLocation(locationStore.getState(), locationId);
     if (location === null) return false;
     const inFlightRefresh = inFlightById.get(locationId);
-    if (inFlightRefresh !== undefined) return inFlightRefresh.result;
+    if (inFlightRefresh !== undefined) {
+      if (clock.getNowMs() - inFlightRefresh.startedAtMs <= MAX_REFRESH_DURATION_MS) return inFlightRefresh.result;
+      cancelRefresh(inFlightRefresh);
+    }
 
     const isUpToDate = !isStale(location);
     if (isForced || (!isUpToDate && connectivity.getState())) return startRefresh(location);

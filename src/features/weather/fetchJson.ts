@@ -1,9 +1,9 @@
 import type { Fetch, FetchOptions, FetchResponse } from "@/services/Fetch";
 import { SECOND_MS } from "@/utils/durations";
 
-const TIMEOUT_MS = 10 * SECOND_MS;
+export const TIMEOUT_MS = 10 * SECOND_MS;
 
-export class HttpError extends Error {
+class HttpError extends Error {
   readonly response: FetchResponse;
   readonly bodyText: string;
 

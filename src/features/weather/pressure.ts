@@ -7,7 +7,7 @@ import type { WeatherSnapshot } from "./WeatherSnapshot";
 const TREND_DURATION_MS = 3 * HOUR_MS;
 const MIN_TREND_CHANGE_HPA = 1;
 
-export type PressureTrend = "rising" | "steady" | "falling";
+type PressureTrend = "rising" | "steady" | "falling";
 export type PressureSample = { timestampMs: number; pressureHpa: number };
 
 /** Returns the hourly pressures inside `interval`, without the hours that have none. */

@@ -3,8 +3,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
-import { useServices } from "@/services/ServicesContext";
-import { useSnackbar } from "@/state/SnackbarProvider";
+import { useOpenUrl } from "@/state/useOpenUrl";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 
 const OPEN_METEO_URL = "https://open-meteo.com/";
@@ -13,15 +12,9 @@ type Props = { style?: StyleProp<ViewStyle> };
 
 /** The link that Open-Meteo's licence (CC BY 4.0) requires beside every display of its data. */
 export function WeatherAttribution({ style }: Props): ReactElement {
-  const { links } = useServices();
-  const { showFailure } = useSnackbar();
-
-  function openWebsite(): void {
-    links.openUrl(OPEN_METEO_URL).catch((error: unknown) => showFailure("Couldn’t open the link.", error));
-  }
-
+  const openUrl = useOpenUrl();
   return (
-    <Touchable role="link" onPress={openWebsite} style={[styles.link, style]}>
+    <Touchable role="link" onPress={() => openUrl(OPEN_METEO_URL)} style={[styles.link, style]}>
       <AppText variant="footnote" color="textSecondary" style={styles.text}>
         Weather data by Open-Meteo.com
       </AppText>

@@ -1,0 +1,23 @@
+import { launchApp } from "./launchApp";
+import { pressButton } from "./userActions";
+import { RIVER } from "../../dev/sampleData";
+
+/** Launches the app at `RIVER`, unless `options` has other locations, with `weather` assigned to the fake providers. */
+export function launchWithWeather({ weather, isConnected = true, ...options } = {}) {
+  return launchApp({
+    locations: [RIVER],
+    ...options,
+    prepare(services) {
+      Object.assign(services.weather, weather);
+      services.connectivity.setState(isConnected);
+    },
+  });
+}
+
+export function openWeather() {
+  return pressButton(/^Weather:/);
+}
+
+export function countForecastRequests({ weather }) {
+  return weather.requests.filter(({ url }) => url.startsWith("https://api.open-meteo.com/")).length;
+}
