@@ -8,7 +8,12 @@ function createPlatformProject(platform) {
     testMatch: ["**/*.test.tsx"],
     resolver: "react-native-worklets/jest/resolver",
     setupFilesAfterEnv: ["<rootDir>/__tests__/support/setupPlatform.ts"],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Metro follows the package's "react-native" field to this source. Its CommonJS build loses a worklet.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
   };
 }
 

@@ -1,13 +1,17 @@
-import { type ReactElement, useEffect, useImperativeHandle, useMemo, useRef } from "react";
-
 import type { MapWebViewProps } from "@/services/MapWebView";
+import { useServices } from "@/services/ServicesContext";
+import { type ReactElement, useEffect, useImperativeHandle, useMemo, useRef } from "react";
 
 import { MAP_IFRAME_SCRIPT } from "./mapIframeScript";
 
-/** Runs the real map page in a browser, over generated tiles. */
+/** Runs the real map page in a browser, over generated tiles that fail to load in the offline scenario. */
 export function MapIframe({ ref, html, accessibilityLabel, onMessage }: MapWebViewProps): ReactElement {
   const iframeRef = useRef<HTMLIFrameElement>(null);
-  const pageHtml = useMemo(() => html.replace("</body>", `<script>${MAP_IFRAME_SCRIPT}</script></body>`), [html]);
+  const isConnected = useServices().connectivity.getState();
+  const pageHtml = useMemo(
+    () => html.replace("</body>", `<script>const IS_CONNECTED = ${isConnected};${MAP_IFRAME_SCRIPT}</script></body>`),
+    [html, isConnected],
+  );
 
   useImperativeHandle(
     ref,

@@ -28,6 +28,7 @@ function getTerrainColor(elevation) {
 
 L.TileLayer.include({
   getTileUrl({ x, y, z }) {
+    if (!IS_CONNECTED) return "data:,";
     const canvas = Object.assign(document.createElement("canvas"), { width: TILE_SIZE_PX, height: TILE_SIZE_PX });
     const context = canvas.getContext("2d");
     for (let top = 0; top < TILE_SIZE_PX; top += CELL_SIZE_PX) {

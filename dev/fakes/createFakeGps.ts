@@ -8,6 +8,7 @@ export type FakeGps = Gps & {
   permissionRequestCount: number;
   /** The callbacks of the active `watchPosition` subscriptions. */
   listeners: Set<(fix: GpsFix) => void>;
+  emitFix(fix: GpsFix): void;
 };
 
 const POOR_FIX_ACCURACY_M = 2400;
@@ -18,6 +19,7 @@ export function createFakeGps(): FakeGps {
     fix: { lat: 45.5012, lon: -122.6034, accuracyM: 8 },
     permissionRequestCount: 0,
     listeners: new Set(),
+    emitFix: (fix) => gps.listeners.forEach((listener) => listener(fix)),
     hasPermission: async () => gps.behavior !== "permissionDenied",
     requestPermission() {
       gps.permissionRequestCount += 1;

@@ -10,6 +10,7 @@ import { IndexTermsCard } from "@/features/day/components/IndexTermsCard";
 import { MoonPhaseCard } from "@/features/day/components/MoonPhaseCard";
 import { RatingCard } from "@/features/day/components/RatingCard";
 import { SkyPanel } from "@/features/day/components/SkyPanel";
+import { CurrentLocationNotice } from "@/features/locations/components/CurrentLocationNotice";
 import { LocationHeader } from "@/features/locations/components/LocationHeader";
 import type { Location } from "@/features/locations/Location";
 import { WeatherCard } from "@/features/weather/components/WeatherCard";
@@ -62,6 +63,7 @@ export function DayScreen({ location }: { location: Location }): ReactElement {
 
   return (
     <ScreenLayout header={header}>
+      <CurrentLocationNotice location={location} />
       <DaySwipeArea onSwipe={stepDate}>
         <RatingCard location={location} day={day} isToday={isToday} />
         <SkyPanel location={location} day={day} isToday={isToday} />

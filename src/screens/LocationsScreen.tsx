@@ -1,12 +1,78 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 
+import { Button } from "@/components/Button";
+import { IconButton } from "@/components/IconButton";
+import { Notice } from "@/components/Notice";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { CurrentLocationRow } from "@/features/locations/components/CurrentLocationRow";
+import { LocationFilterField } from "@/features/locations/components/LocationFilterField";
+import { LocationList } from "@/features/locations/components/LocationList";
+import { StorageNotice } from "@/features/locations/components/StorageNotice";
+import { filterLocations } from "@/features/locations/filterLocations";
+import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
+import { useActiveLocation, useSavedLocations } from "@/state/LocationsProvider";
+import { formatCount } from "@/utils/formatCount";
+
+const MIN_FILTERABLE_COUNT = 8;
 
 export function LocationsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const locations = useSavedLocations();
+  const activeLocationId = useActiveLocation()?.id;
+  const [filterText, setFilterText] = useState("");
+  const query = useDeferredValue(filterText.trim());
+  const matchingLocations = useMemo(() => filterLocations(locations, query), [locations, query]);
+  const openEditor = (): void => navigation.navigate("LocationEditor", {});
+
+  const header = (
+    <>
+      <ScreenHeader
+        overline={locations.length === 0 ? "No saved places" : formatCount(locations.length, "saved place")}
+        title="Locations"
+        actions={<IconButton icon="add" label="New place" onPress={openEditor} />}
+      />
+      {(locations.length >= MIN_FILTERABLE_COUNT || filterText !== "") && (
+        <LocationFilterField value={filterText} onChange={setFilterText} />
+      )}
+    </>
+  );
+  const listHeader = (
+    <>
+      <StorageNotice />
+      {query === "" && (
+        <CurrentLocationRow isActive={activeLocationId === CURRENT_LOCATION_ID} onEnterManually={openEditor} />
+      )}
+    </>
+  );
+  const listFooter = (
+    <>
+      {locations.length === 0 && (
+        <Notice
+          icon="map-outline"
+          title="Add a place or use GPS"
+          message="Save your spots to compare today’s rating and the next period at each."
+        />
+      )}
+      {locations.length > 0 && matchingLocations.length === 0 && (
+        <Notice
+          icon="search-outline"
+          title="No place has that name"
+          message="Check the spelling, or try fewer letters."
+        />
+      )}
+      <Button label="Add place" onPress={openEditor} />
+    </>
+  );
   return (
-    <ScreenLayout>
-      <ScreenHeader overline="Moonwake" title="Locations" />
+    <ScreenLayout header={header} isScrollable={false}>
+      <LocationList
+        locations={matchingLocations}
+        activeLocationId={activeLocationId}
+        header={listHeader}
+        footer={listFooter}
+      />
     </ScreenLayout>
   );
 }

@@ -1,12 +1,38 @@
 import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { ScreenHeader } from "@/components/ScreenHeader";
+import { AppText } from "@/components/AppText";
+import { BrandMark } from "@/components/BrandMark";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { FirstLocationActions } from "@/features/locations/components/FirstLocationActions";
+import { StorageNotice } from "@/features/locations/components/StorageNotice";
+import { SPACING } from "@/theme/metrics";
+
+const MARK_HEIGHT_FRACTION = 0.14;
 
 export function WelcomeScreen(): ReactElement {
+  const { height } = useWindowDimensions();
   return (
-    <ScreenLayout>
-      <ScreenHeader overline="Moonwake" title="Welcome" />
+    <ScreenLayout footer={<FirstLocationActions />}>
+      <StorageNotice />
+      <View style={styles.hero}>
+        <BrandMark size={Math.round(height * MARK_HEIGHT_FRACTION)} />
+        <AppText role="heading" variant="wordmark" color="accent" maxFontSizeMultiplier={1} style={styles.wordmark}>
+          Moonwake
+        </AppText>
+        <AppText variant="headline" style={styles.centered}>
+          Know when to be out there.
+        </AppText>
+        <AppText color="textSecondary" style={styles.centered}>
+          Best times to hunt, fish and watch birds, anywhere on Earth. No account needed.
+        </AppText>
+      </View>
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.md, paddingTop: SPACING.lg },
+  wordmark: { textTransform: "uppercase" },
+  centered: { textAlign: "center", maxWidth: 300 },
+});

@@ -1,5 +1,43 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import { createContext, type PropsWithChildren, type ReactElement, useCallback, useEffect } from "react";
 
+import type { GpsFix } from "@/services/Gps";
+import { useServices } from "@/services/ServicesContext";
+
+import { useLocationStore } from "./LocationsProvider";
+import { useSnackbar } from "./SnackbarProvider";
+import { type GpsAcquisition, useGpsAcquisition } from "./useGpsAcquisition";
+import { useRequiredContext } from "./useRequiredContext";
+
+const CurrentLocationContext = createContext<GpsAcquisition | null>(null);
+
+/** Stores each fix as the current location. Once that exists, it is refreshed on launch and on resume, with no prompt. */
 export function CurrentLocationProvider({ children }: PropsWithChildren): ReactElement {
-  return <>{children}</>;
+  const { lifecycle } = useServices();
+  const store = useLocationStore();
+  const { showFailure } = useSnackbar();
+
+  const recordFix = useCallback(
+    (fix: GpsFix) => {
+      store.recordFix(fix).catch((error: unknown) => {
+        showFailure("Couldn’t save your position. Check your phone’s storage and try again.", error);
+      });
+    },
+    [store, showFailure],
+  );
+  const acquisition = useGpsAcquisition(recordFix);
+  const { refreshFix } = acquisition;
+
+  useEffect(() => {
+    function refreshCurrentLocation(): void {
+      if (store.getState().currentLocation !== null) refreshFix();
+    }
+    refreshCurrentLocation();
+    return lifecycle.subscribeToResume(refreshCurrentLocation);
+  }, [lifecycle, store, refreshFix]);
+
+  return <CurrentLocationContext value={acquisition}>{children}</CurrentLocationContext>;
+}
+
+export function useCurrentLocationGps(): GpsAcquisition {
+  return useRequiredContext(CurrentLocationContext, "CurrentLocationProvider");
 }

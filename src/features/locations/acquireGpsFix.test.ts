@@ -7,13 +7,13 @@ afterEach(() => jest.useRealTimers());
 async function startAcquisition(overrides = {}, shouldPrompt = true) {
   const gps = Object.assign(createFakeGps(), overrides);
   const statuses = [];
-  const stopAcquisition = acquireGpsFix(gps, { shouldPrompt, onStatus: (status) => statuses.push(status) });
+  const stopAcquisition = acquireGpsFix(gps, {
+    shouldPrompt,
+    onError: jest.fn(),
+    onStatus: (status) => statuses.push(status),
+  });
   await jest.advanceTimersByTimeAsync(0);
   return { gps, statuses, stopAcquisition };
-}
-
-function emitFix(gps, accuracyM) {
-  for (const listener of gps.listeners) listener({ lat: 1, lon: 2, accuracyM });
 }
 
 test("rounds a fix to 6 decimals", async () => {
@@ -31,7 +31,7 @@ test("stops the receiver after an accurate fix", async () => {
 test("reports only fixes that improve the accuracy", async () => {
   const { gps, statuses } = await startAcquisition({ behavior: "timeout" });
 
-  for (const accuracyM of [null, 900, 1500, 60]) emitFix(gps, accuracyM);
+  for (const accuracyM of [null, 900, 1500, 60]) gps.emitFix({ lat: 1, lon: 2, accuracyM });
 
   expect(statuses.slice(1).map(({ fix }) => fix.accuracyM)).toEqual([null, 900, 60]);
 });

@@ -13,6 +13,8 @@ type AcquireOptions = {
   /** Whether a missing permission is requested, which is right only in response to a tap. */
   shouldPrompt: boolean;
   onStatus(status: GpsStatus): void;
+  /** Receives the cause of an `unavailable` status. */
+  onError(error: unknown): void;
 };
 
 const TIMEOUT_MS = 20 * SECOND_MS;
@@ -27,7 +29,7 @@ export function isPoorFix({ accuracyM }: GpsFix): boolean {
  * Reports the first fix and each more accurate one after it. The receiver stops at the target accuracy, at the timeout
  * or when the returned function is called. Time spent in the permission prompt does not count towards the timeout.
  */
-export function acquireGpsFix(gps: Gps, { shouldPrompt, onStatus }: AcquireOptions): Unsubscribe {
+export function acquireGpsFix(gps: Gps, { shouldPrompt, onStatus, onError }: AcquireOptions): Unsubscribe {
   let isStopped = false;
   let bestAccuracyM: number | undefined;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
@@ -68,6 +70,9 @@ export function acquireGpsFix(gps: Gps, { shouldPrompt, onStatus }: AcquireOptio
   }
 
   onStatus({ state: "searching" });
-  startReceiver().catch(() => reportFailure("unavailable"));
+  startReceiver().catch((error: unknown) => {
+    onError(error);
+    reportFailure("unavailable");
+  });
   return stopReceiver;
 }

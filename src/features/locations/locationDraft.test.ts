@@ -1,6 +1,29 @@
-import { createLocationDraft, hasUnsavedChanges, parseLocationDraft, setDraftCoordinates } from "./locationDraft";
+import {
+  createLocationDraft,
+  getDraftCoordinates,
+  hasUnsavedChanges,
+  parseLocationDraft,
+  setDraftCoordinates,
+  setDraftField,
+} from "./locationDraft";
 
 const ORIGINAL = { name: "River", lat: 45.123456789, lon: -122.6, source: "gps" };
+
+function setLatitudeText(draft, text) {
+  return setDraftField(draft, { axis: "lat", format: "decimal", field: "degrees", text });
+}
+
+test("a position pasted into one field sets both axes", () => {
+  const draft = setLatitudeText(createLocationDraft(null), "45.5, -122.6");
+
+  expect(getDraftCoordinates(draft)).toEqual({ lat: 45.5, lon: -122.6 });
+});
+
+test("a keystroke that completes a position stays in its field", () => {
+  const draft = setLatitudeText(setLatitudeText(createLocationDraft(null), "45.5, -"), "45.5, -1");
+
+  expect(draft.lat.degrees).toBe("45.5, -1");
+});
 
 test("a renamed draft keeps the original coordinates and source", () => {
   const draft = { ...createLocationDraft(ORIGINAL), name: "Bend" };

@@ -1,11 +1,26 @@
-import { type AngleDraft, BLANK_ANGLE_DRAFT, createAngleDraft, isAngleDraftBlank, parseAngleDraft } from "./angleDraft";
+import {
+  type AngleDraft,
+  type AngleField,
+  BLANK_ANGLE_DRAFT,
+  convertAngleDraft,
+  createAngleDraft,
+  isAngleDraftBlank,
+  parseAngleDraft,
+  setAngleField,
+  setHemisphere,
+} from "./angleDraft";
+import type { Axis, Hemisphere } from "./axes";
+import type { CoordinateFormat } from "./formatCoordinates";
 import { areCoordinatesEqual, type Coordinates, type Location } from "./Location";
+import { parseCoordinates } from "./parseCoordinates";
 import { parseLocationName } from "./parseLocationName";
 
 /** The unsaved input that the GPS, Manual and Map tabs share. `source` names the last to set the coordinates. */
 export type LocationDraft = { name: string; lat: AngleDraft; lon: AngleDraft; source: Location["source"] };
 
 export type LocationFields = Pick<Location, "name" | "lat" | "lon" | "source">;
+
+type FieldEdit = { axis: Axis; format: CoordinateFormat; field: AngleField; text: string };
 
 const BLANK_DRAFT: LocationDraft = { name: "", lat: BLANK_ANGLE_DRAFT, lon: BLANK_ANGLE_DRAFT, source: "manual" };
 
@@ -17,13 +32,26 @@ export function setDraftCoordinates(
   return { ...draft, lat: createAngleDraft(lat, "lat"), lon: createAngleDraft(lon, "lon"), source };
 }
 
+/** A whole position pasted into one field sets both axes. A keystroke never does, because more digits may follow. */
+export function setDraftField(draft: LocationDraft, { axis, format, field, text }: FieldEdit): LocationDraft {
+  const angleDraft = convertAngleDraft(draft[axis], axis, format);
+  const isKeystroke = Math.abs(text.length - angleDraft[field].length) === 1;
+  const pasteResult = isKeystroke ? null : parseCoordinates(text);
+  if (pasteResult?.ok) return setDraftCoordinates(draft, pasteResult, "manual");
+  return { ...draft, [axis]: setAngleField(angleDraft, axis, field, text), source: "manual" };
+}
+
+export function setDraftHemisphere(draft: LocationDraft, axis: Axis, hemisphere: Hemisphere): LocationDraft {
+  return { ...draft, [axis]: setHemisphere(draft[axis], axis, hemisphere), source: "manual" };
+}
+
 /** `original` is the location being edited, or `null` for a new one. */
 export function createLocationDraft(original: LocationFields | null): LocationDraft {
   if (original === null) return BLANK_DRAFT;
   return setDraftCoordinates({ ...BLANK_DRAFT, name: original.name }, original, original.source);
 }
 
-export function hasCoordinateInput({ lat, lon }: LocationDraft): boolean {
+function hasCoordinateInput({ lat, lon }: LocationDraft): boolean {
   return !isAngleDraftBlank(lat) || !isAngleDraftBlank(lon);
 }
 
@@ -37,6 +65,12 @@ export function getDraftCoordinates(draft: LocationDraft): Coordinates | null {
 export function isDraftAt(draft: LocationDraft, coordinates: Coordinates | null): boolean {
   const draftCoordinates = getDraftCoordinates(draft);
   return draftCoordinates !== null && coordinates !== null && areCoordinatesEqual(draftCoordinates, coordinates);
+}
+
+/** Sets blank coordinates, or ones that came from `previousFix`. Typed, pinned and stored coordinates stay. */
+export function applyGpsFix(draft: LocationDraft, fix: Coordinates, previousFix: Coordinates | null): LocationDraft {
+  const isReplaceable = !hasCoordinateInput(draft) || isDraftAt(draft, previousFix);
+  return isReplaceable ? setDraftCoordinates(draft, fix, "gps") : draft;
 }
 
 function hasOriginalCoordinates(draft: LocationDraft, original: LocationFields): boolean {

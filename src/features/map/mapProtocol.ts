@@ -25,9 +25,9 @@ export type MapStyle = {
   tileTint: string;
 };
 
-/** Sent by the app to the page. */
+/** Sent by the app to the page, which ignores the others until `initialize` answers its `ready` message. */
 export type MapCommand =
-  | { type: "setStyle"; style: MapStyle }
+  | { type: "initialize"; style: MapStyle; viewport: MapViewport; pin: Coordinates | null }
   | { type: "setViewport"; viewport: MapViewport }
   | { type: "setPin"; coordinates: Coordinates | null }
   | { type: "changeZoom"; zoomDelta: number }

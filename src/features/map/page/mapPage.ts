@@ -2,7 +2,7 @@
 import { divIcon, type LatLng, Map as LeafletMap, marker } from "leaflet";
 
 import type { Coordinates } from "@/features/locations/Location";
-import type { MapCommand, MapStyle } from "@/features/map/mapProtocol";
+import type { MapCommand, MapStyle, MapViewport } from "@/features/map/mapProtocol";
 
 import { connectToApp, postMapMessage } from "./bridge";
 import { createTileLayer } from "./createTileLayer";
@@ -14,7 +14,6 @@ const PIN_ICON = divIcon({
   iconAnchor: [15, 40],
 });
 
-// The map has no view, and requests no tile, until the first setViewport command.
 const map = new LeafletMap("map", {
   // The app draws the zoom buttons and the attribution, in its own theme and text size.
   zoomControl: false,
@@ -28,7 +27,7 @@ const map = new LeafletMap("map", {
   ],
   maxBoundsViscosity: 1,
 });
-const tiles = createTileLayer((hasFailed) => postMapMessage({ type: "tileStatus", hasFailed })).addTo(map);
+const tiles = createTileLayer((hasFailed) => postMapMessage({ type: "tileStatus", hasFailed }));
 const pin = marker([0, 0], { icon: PIN_ICON, interactive: false, keyboard: false });
 
 /** A longitude on a repeated copy of the world exceeds ±180. */
@@ -51,15 +50,21 @@ function setStyle(style: MapStyle): void {
   for (const [name, value] of Object.entries(style)) document.body.style.setProperty(`--${name}`, value);
 }
 
+function setViewport({ center, zoom }: MapViewport): void {
+  map.setView([center.lat, center.lon], zoom, { animate: false });
+}
+
 function runCommand(command: MapCommand): void {
+  if (command.type !== "initialize" && !map.hasLayer(tiles)) return;
   switch (command.type) {
-    case "setStyle":
+    case "initialize":
       setStyle(command.style);
+      setViewport(command.viewport);
+      setPin(command.pin);
+      tiles.addTo(map);
       break;
     case "setViewport":
-      map.setView([command.viewport.center.lat, command.viewport.center.lon], command.viewport.zoom, {
-        animate: false,
-      });
+      setViewport(command.viewport);
       break;
     case "setPin":
       setPin(command.coordinates);

@@ -1,0 +1,85 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
+
+import { createLocation, RIVER } from "../dev/sampleData";
+import { advanceTime, launchApp, resumeApp } from "./support/launchApp";
+import { getDayHeader } from "./support/locationActions";
+import { openTab, pressButton } from "./support/userActions";
+
+const LAST_FIX = createLocation({
+  id: CURRENT_LOCATION_ID,
+  name: "Current location",
+  lat: 44,
+  updatedAt: "2027-10-17T13:00:00.000Z",
+});
+
+function launchWithLastFix(behavior) {
+  return launchApp({
+    locations: [LAST_FIX],
+    settings: { useCurrentLocation: true },
+    prepare: ({ gps }) => (gps.behavior = behavior),
+  });
+}
+
+test("the last fix is shown while a new one is pending", async () => {
+  await launchWithLastFix("timeout");
+
+  expect(getDayHeader()).toHaveAccessibleName(/^Current location, 44.0000° N/);
+});
+
+test("launch refreshes the fix", async () => {
+  await launchWithLastFix("fix");
+
+  expect(getDayHeader()).toHaveAccessibleName(/45.5012° N/);
+});
+
+test("resume refreshes the fix without a permission request", async () => {
+  const services = await launchWithLastFix("fix");
+  services.gps.fix = { lat: 46.2, lon: -123.8, accuracyM: 10 };
+
+  await resumeApp(services);
+
+  expect(getDayHeader()).toHaveAccessibleName(/46.2000° N/);
+  expect(services.gps.permissionRequestCount).toBe(0);
+});
+
+test("the row says when the permission has been withdrawn", async () => {
+  await launchWithLastFix("permissionDenied");
+
+  await openTab("Locations");
+
+  expect(screen.getByText("Last fix 3 h ago · Location permission is off")).toBeOnTheScreen();
+});
+
+test("the row says when the fix has become old", async () => {
+  await launchWithLastFix("fix");
+  await openTab("Locations");
+
+  jest.setSystemTime(new Date("2027-10-17T18:05:00Z"));
+  await advanceTime(1000);
+
+  expect(screen.getByText("Last fix 2 h ago · Your position may be out of date")).toBeOnTheScreen();
+});
+
+test("pressing the row opens the Day view after the first fix", async () => {
+  await launchApp({ locations: [RIVER] });
+  await openTab("Locations");
+
+  await pressButton("Current location");
+
+  expect(getDayHeader()).toHaveAccessibleName(/^Current location/);
+});
+
+test("a late first fix does not replace a location opened since", async () => {
+  const services = await launchApp({ locations: [RIVER], prepare: ({ gps }) => (gps.behavior = "timeout") });
+  await openTab("Locations");
+  await pressButton("Current location");
+  await pressButton("River");
+
+  act(() => services.gps.emitFix(services.gps.fix));
+  await advanceTime();
+  await openTab("Locations");
+
+  expect(screen.getByRole("button", { name: "River" })).toHaveTextContent(/Active/);
+});

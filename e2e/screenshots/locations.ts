@@ -1,0 +1,81 @@
+import type { Page } from "playwright-core";
+
+import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
+
+import { createNumberedLocations } from "../../dev/createNumberedLocations";
+import { ANNECY, createLocation, MIRANDA, RIVER } from "../../dev/sampleData";
+import type { BrowserCase } from "../BrowserCase";
+import { fillFields, openEditorTab, waitForMap } from "../locationActions";
+import { openTab, pressButton, waitForText } from "../pageActions";
+
+const LAST_FIX = createLocation({
+  id: CURRENT_LOCATION_ID,
+  name: "Current location",
+  updatedAt: "2027-10-17T13:00:00.000Z",
+});
+const LOCATIONS = [RIVER, ANNECY, MIRANDA, LAST_FIX];
+const RIVER_FIELDS = { Latitude: "45.5", Longitude: "-122.6", Name: "River" };
+
+async function openRiverMenu(page: Page): Promise<void> {
+  await openTab(page, "Locations");
+  await pressButton(page, "Options for River");
+}
+
+async function selectRiverMenuItem(page: Page, name: string): Promise<void> {
+  await openRiverMenu(page);
+  await page.getByRole("menuitem", { name }).click();
+}
+
+export const cases: BrowserCase[] = [
+  { name: "welcome", run: (page) => waitForText(page, "Add a place or use GPS") },
+  { name: "welcome-denied", scenario: { gps: "permissionDenied" }, run: (page) => pressButton(page, "Use GPS") },
+  { name: "locations", locations: LOCATIONS, run: (page) => openTab(page, "Locations") },
+  { name: "locations-long", locations: createNumberedLocations(1000), run: (page) => openTab(page, "Locations") },
+  { name: "locations-menu", locations: LOCATIONS, scenario: { gps: "permissionDenied" }, run: openRiverMenu },
+  { name: "locations-rename", locations: LOCATIONS, run: (page) => selectRiverMenuItem(page, "Rename") },
+  {
+    name: "locations-empty",
+    locations: [RIVER],
+    async run(page) {
+      await selectRiverMenuItem(page, "Delete");
+      await pressButton(page, "Delete");
+    },
+  },
+  {
+    name: "editor-decimal",
+    async run(page) {
+      await openEditorTab(page, "Manual");
+      await fillFields(page, RIVER_FIELDS);
+    },
+  },
+  {
+    name: "editor-dms",
+    settings: { coordFormat: "dms" },
+    async run(page) {
+      await openEditorTab(page, "Manual");
+      await fillFields(page, {
+        "Latitude degrees": `40°26'46"N 79°58'56.25"W`,
+        "Latitude minutes": "61",
+        Name: "Duck blind",
+      });
+    },
+  },
+  { name: "editor-gps", scenario: { gps: "poorFix" }, run: (page) => openEditorTab(page, "GPS") },
+  {
+    name: "editor-map",
+    async run(page) {
+      await openEditorTab(page, "Manual");
+      await fillFields(page, RIVER_FIELDS);
+      await page.getByRole("tab", { name: "Map" }).click();
+      await waitForMap(page);
+    },
+  },
+  {
+    name: "editor-map-offline",
+    scenario: { network: "offline" },
+    async run(page) {
+      await openEditorTab(page, "Map");
+      await waitForText(page, "The map couldn’t load");
+    },
+  },
+];

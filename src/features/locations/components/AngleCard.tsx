@@ -1,0 +1,99 @@
+import type { ReactElement } from "react";
+import { type KeyboardTypeOptions, Platform, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { ErrorText } from "@/components/ErrorText";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { TextField } from "@/components/TextField";
+import {
+  ANGLE_FIELDS,
+  type AngleDraft,
+  type AngleField,
+  convertAngleDraft,
+  getSelectedHemisphere,
+  isAngleDraftBlank,
+  parseAngleDraft,
+} from "@/features/locations/angleDraft";
+import { AXES, type Axis, type Hemisphere } from "@/features/locations/axes";
+import type { CoordinateFormat } from "@/features/locations/formatCoordinates";
+import { ANGLE_ERROR_MESSAGES } from "@/features/locations/inputErrorMessages";
+import { MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
+
+const AXIS_LABELS = { lat: "Latitude", lon: "Longitude" };
+const FIELD_LABELS = { degrees: "Degrees", minutes: "Minutes", seconds: "Seconds" };
+const HEMISPHERE_LABELS = { N: "North", S: "South", E: "East", W: "West" };
+const OTHER_FORMAT_PREFIXES = { decimal: "Check the Decimal entry. ", dms: "Check the DMS entry. " };
+
+function getKeyboardType(format: CoordinateFormat, field: AngleField): KeyboardTypeOptions {
+  // The decimal pad of iOS has no minus key.
+  if (format === "decimal") return Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
+  return field === "seconds" ? "decimal-pad" : "number-pad";
+}
+
+type Props = {
+  axis: Axis;
+  format: CoordinateFormat;
+  draft: AngleDraft;
+  onChangeText(field: AngleField, text: string): void;
+  onChangeHemisphere(hemisphere: Hemisphere): void;
+};
+
+export function AngleCard({ axis, format, draft, onChangeText, onChangeHemisphere }: Props): ReactElement {
+  const displayedDraft = convertAngleDraft(draft, axis, format);
+  const fields: readonly AngleField[] = format === "dms" ? ANGLE_FIELDS : ["degrees"];
+  const hemispheres = [AXES[axis].positive, AXES[axis].negative];
+  const result = parseAngleDraft(draft, axis);
+  const error = result.ok || isAngleDraftBlank(draft) ? null : result;
+  const isEditedFormat = draft.format === format;
+  const message =
+    error && (isEditedFormat ? "" : OTHER_FORMAT_PREFIXES[draft.format]) + ANGLE_ERROR_MESSAGES[error.errorCode];
+
+  return (
+    <Card title={AXIS_LABELS[axis]}>
+      <View style={styles.row}>
+        <View style={[styles.fields, format === "dms" && styles.dmsFields]}>
+          {fields.map((field) => (
+            <TextField
+              key={`${format}-${field}`}
+              label={FIELD_LABELS[field]}
+              spokenLabel={format === "dms" ? `${AXIS_LABELS[axis]} ${field}` : AXIS_LABELS[axis]}
+              value={displayedDraft[field]}
+              onChangeText={(text) => onChangeText(field, text)}
+              isInvalid={isEditedFormat && error?.field === field}
+              keyboardType={getKeyboardType(format, field)}
+              autoComplete="off"
+              autoCorrect={false}
+              returnKeyType="done"
+              style={styles.field}
+            />
+          ))}
+        </View>
+        <SegmentedControl
+          label={`${AXIS_LABELS[axis]} hemisphere`}
+          options={hemispheres.map((value) => ({ value, label: value, spokenLabel: HEMISPHERE_LABELS[value] }))}
+          value={getSelectedHemisphere(displayedDraft, axis)}
+          onChange={onChangeHemisphere}
+          style={styles.hemispheres}
+        />
+      </View>
+      {message !== null &&
+        (error?.field === null ? (
+          <AppText variant="caption" color="textSecondary">
+            {message}
+          </AppText>
+        ) : (
+          <ErrorText>{message}</ErrorText>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", gap: SPACING.sm },
+  // The fields take nearly all of the spare width. Hemispheres that wrap on a narrow screen fill their own line.
+  fields: { flexDirection: "row", gap: SPACING.sm, flexGrow: 100, flexBasis: 130 },
+  dmsFields: { flexBasis: 198 },
+  field: { flex: 1 },
+  hemispheres: { flexGrow: 1, flexBasis: 2 * MIN_TOUCH_SIZE + SPACING.sm, flexWrap: "nowrap" },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+
+import { Notice } from "@/components/Notice";
+import { getFixWarning } from "@/features/locations/gpsTexts";
+import { CURRENT_LOCATION_ID, type Location } from "@/features/locations/Location";
+import { useNowMs } from "@/state/ClockProvider";
+import { useCurrentLocationGps } from "@/state/CurrentLocationProvider";
+
+import { GpsRecoveryButton } from "./GpsRecoveryButton";
+
+type Props = { location: Location };
+
+/** Renders only if `location` is the current location and its fix is old, inaccurate or could not be refreshed. */
+export function CurrentLocationNotice({ location }: Props): ReactElement | null {
+  const { status, requestFix } = useCurrentLocationGps();
+  const warning = getFixWarning(status, useNowMs() - Date.parse(location.updatedAt));
+  if (location.id !== CURRENT_LOCATION_ID || warning === null) return null;
+  return (
+    <Notice icon="navigate-circle-outline" {...warning}>
+      <GpsRecoveryButton
+        variant="secondary"
+        errorCode={status?.state === "failed" ? status.errorCode : null}
+        onRetry={requestFix}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { IconButton } from "@/components/IconButton";
+import { formatCoordinates } from "@/features/locations/formatCoordinates";
+import { getFixWarning } from "@/features/locations/gpsTexts";
+import { useOpenCurrentLocation } from "@/features/locations/hooks/useOpenCurrentLocation";
+import { CURRENT_LOCATION_ID, type Location } from "@/features/locations/Location";
+import { useNowMs } from "@/state/ClockProvider";
+import { useCurrentLocationGps } from "@/state/CurrentLocationProvider";
+import { useLocation } from "@/state/LocationsProvider";
+import { useSetting } from "@/state/SettingsProvider";
+import { formatAge } from "@/utils/formatDuration";
+
+import { GpsErrorNotice } from "./GpsErrorNotice";
+import { LocationCard } from "./LocationCard";
+import { LocationOutlook } from "./LocationOutlook";
+
+type Props = { isActive: boolean; onEnterManually(): void };
+
+export function CurrentLocationRow({ isActive, onEnterManually }: Props): ReactElement {
+  const location = useLocation(CURRENT_LOCATION_ID);
+  const coordFormat = useSetting("coordFormat");
+  const { status, requestFix } = useCurrentLocationGps();
+  const { pendingStatus, openCurrentLocation } = useOpenCurrentLocation();
+  const isSearching = status?.state === "searching";
+  const promptText = isSearching ? "Finding your position…" : "Use GPS for times wherever you are";
+  return (
+    <>
+      <LocationCard
+        name="Current location"
+        description={location === null ? promptText : formatCoordinates(location, coordFormat)}
+        isActive={isActive}
+        onPress={openCurrentLocation}
+        action={
+          location === null ? (
+            <IconButton icon="locate" label="Use GPS" disabled={isSearching} onPress={openCurrentLocation} />
+          ) : (
+            <IconButton icon="locate" label="Update position" disabled={isSearching} onPress={requestFix} />
+          )
+        }
+      >
+        {location !== null && (
+          <>
+            <LocationOutlook location={location} />
+            <FixStatusText location={location} />
+          </>
+        )}
+      </LocationCard>
+      {pendingStatus?.state === "failed" && (
+        <GpsErrorNotice errorCode={pendingStatus.errorCode} onRetry={requestFix} onEnterManually={onEnterManually} />
+      )}
+    </>
+  );
+}
+
+function FixStatusText({ location }: { location: Location }): ReactElement {
+  const { status } = useCurrentLocationGps();
+  const fixAgeMs = useNowMs() - Date.parse(location.updatedAt);
+  const warning = getFixWarning(status, fixAgeMs);
+  const note = status?.state === "searching" ? "Updating…" : warning?.title;
+  return (
+    <AppText variant="caption" color={warning === null ? "textSecondary" : "error"}>
+      Last fix {formatAge(fixAgeMs)}
+      {note !== undefined && ` · ${note}`}
+    </AppText>
+  );
+}

@@ -1,0 +1,83 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useCallback, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { useScrollContentStyle } from "@/components/useScrollContentStyle";
+import { useOpenLocation } from "@/features/locations/hooks/useOpenLocation";
+import type { Location } from "@/features/locations/Location";
+import { useLocationActions } from "@/state/useLocationActions";
+import { CARD_GAP } from "@/theme/metrics";
+
+import { DeleteLocationDialog } from "./DeleteLocationDialog";
+import type { LocationAction } from "./LocationMenu";
+import { RenameLocationDialog } from "./RenameLocationDialog";
+import { SavedLocationRow } from "./SavedLocationRow";
+
+/** About one screen of rows. Each row computes its own solunar day when it mounts. */
+const RENDER_BATCH_SIZE = 6;
+/** The height of the mounted rows, in viewports. */
+const WINDOW_SIZE = 5;
+
+type Props = {
+  locations: readonly Location[];
+  activeLocationId: string | undefined;
+  header: ReactElement;
+  footer: ReactElement;
+};
+
+/** The virtualized list of saved locations, with the dialogs that their menus open. */
+export function LocationList({ locations, activeLocationId, header, footer }: Props): ReactElement {
+  const navigation = useNavigation();
+  const contentStyle = useScrollContentStyle();
+  const openLocation = useOpenLocation();
+  const { activateLocation } = useLocationActions();
+  const [dialog, setDialog] = useState<{ action: LocationAction; location: Location } | null>(null);
+  const closeDialog = (): void => setDialog(null);
+
+  const runAction = useCallback(
+    (action: LocationAction, location: Location) => {
+      if (action === "activate") activateLocation(location.id);
+      else if (action === "edit") navigation.navigate("LocationEditor", { locationId: location.id });
+      else setDialog({ action, location });
+    },
+    [activateLocation, navigation],
+  );
+
+  return (
+    <>
+      <FlatList
+        data={locations}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <SavedLocationRow
+              location={item}
+              isActive={item.id === activeLocationId}
+              onOpen={openLocation}
+              onAction={runAction}
+            />
+          </View>
+        )}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.footer}
+        initialNumToRender={RENDER_BATCH_SIZE}
+        maxToRenderPerBatch={RENDER_BATCH_SIZE}
+        windowSize={WINDOW_SIZE}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[contentStyle, styles.content]}
+      />
+      {dialog?.action === "rename" && <RenameLocationDialog location={dialog.location} onClose={closeDialog} />}
+      {dialog?.action === "delete" && <DeleteLocationDialog location={dialog.location} onClose={closeDialog} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // FlatList does not count a gap in the heights that it measures, so the rows carry their own spacing.
+  content: { gap: 0 },
+  header: { gap: CARD_GAP },
+  row: { paddingTop: CARD_GAP },
+  footer: { gap: CARD_GAP, paddingTop: CARD_GAP },
+});

@@ -1,0 +1,52 @@
+import { type ReactElement, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import type { Location } from "@/features/locations/Location";
+import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
+import { StarRating } from "@/features/solunar/components/StarRating";
+import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
+import { getPeriodCountdown, type PeriodCountdown } from "@/features/solunar/getPeriodCountdown";
+import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
+import { useNowMs, useToday } from "@/state/ClockProvider";
+import { SPACING } from "@/theme/metrics";
+import { clampDate } from "@/utils/calendarDate";
+import { formatCountdown } from "@/utils/formatDuration";
+
+function formatPeriodCountdown({ period, hasStarted, remainingMs }: PeriodCountdown): string {
+  const kindLabel = PERIOD_KIND_LABELS[period.kind];
+  const duration = formatCountdown(remainingMs);
+  return hasStarted ? `${kindLabel} now, ${duration} left` : `${kindLabel} in ${duration}`;
+}
+
+type Props = { location: Location };
+
+/** Today's activity index and the current or next period. A countdown is comparable across time zones. */
+export function LocationOutlook({ location }: Props): ReactElement {
+  const today = useToday(location.timeZone);
+  const nowMs = useNowMs();
+  // The list bypasses the solunar cache, because scrolling it would evict every other entry.
+  const day = useMemo(() => computeSolunarDay(location, clampDate(today)), [location, today]);
+  const countdown = useMemo(() => getPeriodCountdown(location, nowMs), [location, nowMs]);
+  return (
+    <View style={styles.row}>
+      <StarRating activityIndex={day.index} />
+      {countdown !== null && (
+        <AppText variant="captionStrong" color={PERIOD_COLORS[countdown.period.kind]} style={styles.countdown}>
+          {formatPeriodCountdown(countdown)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.xs,
+  },
+  countdown: { flexShrink: 1 },
+});

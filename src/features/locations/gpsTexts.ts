@@ -1,0 +1,38 @@
+import { HOUR_MS } from "@/utils/durations";
+import { formatAge } from "@/utils/formatDuration";
+
+import { type GpsErrorCode, type GpsStatus, isPoorFix } from "./acquireGpsFix";
+
+export type GpsText = { title: string; message: string };
+
+const OLD_FIX_AGE_MS = HOUR_MS;
+
+export const GPS_ERROR_TEXTS: Record<GpsErrorCode, GpsText> = {
+  permissionDenied: {
+    title: "Location permission is off",
+    message: "Allow location for Moonwake in your phone’s settings, or enter coordinates yourself.",
+  },
+  servicesOff: {
+    title: "Location services are off",
+    message: "Turn on location in your phone’s settings, then try again.",
+  },
+  timeout: {
+    title: "No GPS fix after 20 seconds",
+    message: "Move to a spot with a clear view of the sky, then try again.",
+  },
+  unavailable: { title: "GPS isn’t available", message: "Try again, or enter coordinates yourself." },
+};
+
+export const POOR_FIX_TEXT: GpsText = {
+  title: "Low GPS accuracy",
+  message: "This fix may be off by more than 1 km, but you can still use it. Open sky and precise location help.",
+};
+
+/** Returns the warning for the current location's last fix, or `null` if that fix is recent and accurate. */
+export function getFixWarning(status: GpsStatus | null, fixAgeMs: number): GpsText | null {
+  const message = `Showing your last fix, from ${formatAge(fixAgeMs)}.`;
+  if (status?.state === "failed") return { title: GPS_ERROR_TEXTS[status.errorCode].title, message };
+  if (status?.state === "fixed" && isPoorFix(status.fix)) return POOR_FIX_TEXT;
+  const isOld = fixAgeMs >= OLD_FIX_AGE_MS && status?.state !== "searching";
+  return isOld ? { title: "Your position may be out of date", message } : null;
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Touchable } from "@/components/Touchable";
+import { useOpenUrl } from "@/state/useOpenUrl";
+import { COMPACT_MAX_FONT_SCALE, SPACING } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+
+const COPYRIGHT_URL = "https://www.openstreetmap.org/copyright";
+
+export function MapAttribution(): ReactElement {
+  const { colors } = useTheme();
+  const openUrl = useOpenUrl();
+  return (
+    <Touchable
+      role="link"
+      onPress={() => openUrl(COPYRIGHT_URL)}
+      style={[styles.link, { backgroundColor: colors.surface }]}
+    >
+      <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        © OpenStreetMap contributors
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A full-size touch target here would take taps that are meant for the map.
+  link: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    borderTopLeftRadius: SPACING.sm,
+  },
+});
