@@ -32,7 +32,10 @@ function summarizeToday(snapshot: WeatherSnapshot, { nowMs, units }: SummaryOpti
     code: conditions.code,
     isDay: conditions.isDay,
     temperatureText: formatTemperature(conditions.tempC, units.tempUnit),
-    detailLines: [`Wind ${formatWind(conditions, units.windUnit)}`, pressureText],
+    detailLines: [
+      `Wind ${formatWind(conditions, units.windUnit)}`,
+      conditions.pressureHpa === null ? `Pressure ${pressureText}` : pressureText,
+    ],
     hours: listUpcomingHours(snapshot, nowMs, SAMPLE_HOURS.length),
   };
 }

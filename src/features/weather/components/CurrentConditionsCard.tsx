@@ -5,6 +5,7 @@ import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { describeWeatherCode } from "@/features/weather/describeWeatherCode";
 import type { Conditions } from "@/features/weather/getConditionsAt";
+import { useIsNarrowWindow } from "@/features/weather/hooks/useIsNarrowWindow";
 import { formatSnapshotAge } from "@/features/weather/snapshotLabels";
 import type { WeatherSnapshot } from "@/features/weather/WeatherSnapshot";
 import { useNowMs } from "@/state/ClockProvider";
@@ -21,10 +22,11 @@ export function CurrentConditionsCard({ snapshot, conditions }: Props): ReactEle
   const { code, isDay, tempC, precipProb } = conditions;
   const tempUnit = useSetting("tempUnit");
   const nowMs = useNowMs();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Card isHighlighted accessible style={styles.card}>
-      <WeatherIcon code={code} isDay={isDay} size={38} />
-      <AppText variant="display">{formatTemperature(tempC, tempUnit)}</AppText>
+      <WeatherIcon code={code} isDay={isDay} size={isNarrow ? 34 : 44} />
+      <AppText variant={isNarrow ? "largeValue" : "display"}>{formatTemperature(tempC, tempUnit)}</AppText>
       <WrappingColumn minWidth={110}>
         <AppText variant="headline" color="textHighlight">
           {describeWeatherCode(code).label}

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { SectionLabel } from "@/components/SectionLabel";
 import type { Conditions } from "@/features/weather/getConditionsAt";
+import { useIsNarrowWindow } from "@/features/weather/hooks/useIsNarrowWindow";
 import { CALM_TEXT, getUpwindBearingDeg, isCalm } from "@/features/weather/wind";
 import { useSetting } from "@/state/SettingsProvider";
 import { SPACING } from "@/theme/metrics";
@@ -15,14 +16,12 @@ import { WindCompass } from "./WindCompass";
 import { WindStreaks } from "./WindStreaks";
 import { WrappingColumn } from "./WrappingColumn";
 
-const NARROW_WINDOW_WIDTH = 360;
-
 type Props = Pick<ViewProps, "onLayout"> & { conditions: Conditions; timeLabel: string; isVisible: boolean };
 
 export function WindPanel({ conditions, timeLabel, isVisible, onLayout }: Props): ReactElement {
   const { windKph, gustKph } = conditions;
   const windUnit = useSetting("windUnit");
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const upwindBearingDeg = getUpwindBearingDeg(conditions);
   const downwindBearingDeg = upwindBearingDeg === null ? null : (upwindBearingDeg + 180) % 360;
 
