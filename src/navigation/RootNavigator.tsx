@@ -5,6 +5,7 @@ import { type ReactElement, useMemo } from "react";
 import { AboutScreen } from "@/screens/AboutScreen";
 import { DatePickerScreen } from "@/screens/DatePickerScreen";
 import { GpxTransferScreen } from "@/screens/GpxTransferScreen";
+import { HuntingOptionsScreen } from "@/screens/HuntingOptionsScreen";
 import { LocationEditorScreen } from "@/screens/LocationEditorScreen";
 import { ShareDayScreen } from "@/screens/ShareDayScreen";
 import { WeatherScreen } from "@/screens/WeatherScreen";
@@ -30,6 +31,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="DatePicker" component={DatePickerScreen} />
         <Stack.Screen name="LocationEditor" component={LocationEditorScreen} />
+        <Stack.Screen name="HuntingOptions" component={HuntingOptionsScreen} />
         <Stack.Screen name="Weather" component={WeatherScreen} />
         <Stack.Screen name="ShareDay" component={ShareDayScreen} />
         <Stack.Screen name="GpxTransfer" component={GpxTransferScreen} />

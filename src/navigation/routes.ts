@@ -15,7 +15,8 @@ export type StackParamList = {
   /** With `rangeEndDate`, it picks the end of the best-days range and returns that to `Week`. */
   DatePicker: { rangeEndDate: CalendarDate } | undefined;
   /** Edits the location with `locationId`, or adds one if it is absent. */
-  LocationEditor: { locationId?: string; initialTab?: "gps" | "manual" | "map" };
+  LocationEditor: { locationId?: string };
+  HuntingOptions: { locationId: string };
   Weather: undefined;
   ShareDay: undefined;
   GpxTransfer: undefined;

@@ -10,6 +10,7 @@ import { IndexTermsCard } from "@/features/day/components/IndexTermsCard";
 import { MoonPhaseCard } from "@/features/day/components/MoonPhaseCard";
 import { RatingCard } from "@/features/day/components/RatingCard";
 import { SkyPanel } from "@/features/day/components/SkyPanel";
+import { ShootingHoursCard } from "@/features/hunting/components/ShootingHoursCard";
 import { CurrentLocationNotice } from "@/features/locations/components/CurrentLocationNotice";
 import { LocationHeader } from "@/features/locations/components/LocationHeader";
 import type { Location } from "@/features/locations/Location";
@@ -66,6 +67,9 @@ export function DayScreen({ location }: { location: Location }): ReactElement {
       <CurrentLocationNotice location={location} />
       <DaySwipeArea onSwipe={stepDate}>
         <RatingCard location={location} day={day} isToday={isToday} />
+        {location.shootingHours !== undefined && (
+          <ShootingHoursCard location={location} offsets={location.shootingHours} date={date} isToday={isToday} />
+        )}
         <SkyPanel location={location} day={day} isToday={isToday} />
         <WeatherCard location={location} date={date} onPress={() => navigation.navigate("Weather")} />
         <MoonPhaseCard location={location} day={day} />

@@ -13,7 +13,7 @@ import type { StackScreenProps } from "@/navigation/routes";
 import { useLocation, useLocationStore } from "@/state/LocationsProvider";
 
 export function LocationEditorScreen({ navigation, route }: StackScreenProps<"LocationEditor">): ReactElement {
-  const { locationId = null, initialTab = "manual" } = route.params;
+  const { locationId = null } = route.params;
   const store = useLocationStore();
   const original = useLocation(locationId);
   const [draft, setDraft] = useState(() => createLocationDraft(original));
@@ -43,7 +43,7 @@ export function LocationEditorScreen({ navigation, route }: StackScreenProps<"Lo
       footer={<SaveLocationFooter draft={draft} original={original} saveStatus={saveStatus} onSave={saveLocation} />}
       scrollEnabled={!isMapTouched}
     >
-      <LocationForm draft={draft} setDraft={setDraft} initialTab={initialTab} onMapTouchChange={setIsMapTouched} />
+      <LocationForm draft={draft} setDraft={setDraft} onMapTouchChange={setIsMapTouched} />
       <DiscardChangesGuard hasChanges={!isSaved && hasUnsavedChanges(draft, original)} />
     </ScreenLayout>
   );

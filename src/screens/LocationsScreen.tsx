@@ -1,17 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 
+import { AppRefreshControl } from "@/components/AppRefreshControl";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { useWindRefresh } from "@/features/hunting/hooks/useWindRefresh";
 import { CurrentLocationRow } from "@/features/locations/components/CurrentLocationRow";
 import { LocationFilterField } from "@/features/locations/components/LocationFilterField";
 import { LocationList } from "@/features/locations/components/LocationList";
 import { StorageNotice } from "@/features/locations/components/StorageNotice";
 import { filterLocations } from "@/features/locations/filterLocations";
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
+import { WeatherAttribution } from "@/features/weather/components/WeatherAttribution";
 import { useActiveLocation, useSavedLocations } from "@/state/LocationsProvider";
 import { formatCount } from "@/utils/formatCount";
 
@@ -24,6 +27,7 @@ export function LocationsScreen(): ReactElement {
   const [filterText, setFilterText] = useState("");
   const query = useDeferredValue(filterText.trim());
   const matchingLocations = useMemo(() => filterLocations(locations, query), [locations, query]);
+  const { isAvailable: showsWind, isRefreshing, refreshWinds } = useWindRefresh();
   const openEditor = (): void => navigation.navigate("LocationEditor", {});
 
   const header = (
@@ -31,7 +35,14 @@ export function LocationsScreen(): ReactElement {
       <ScreenHeader
         overline={locations.length === 0 ? "No saved places" : formatCount(locations.length, "saved place")}
         title="Locations"
-        actions={<IconButton icon="add" label="New place" onPress={openEditor} />}
+        actions={
+          <>
+            {showsWind && (
+              <IconButton icon="refresh" label="Refresh wind" disabled={isRefreshing} onPress={refreshWinds} />
+            )}
+            <IconButton icon="add" label="New place" onPress={openEditor} />
+          </>
+        }
       />
       {(locations.length >= MIN_FILTERABLE_COUNT || filterText !== "") && (
         <LocationFilterField value={filterText} onChange={setFilterText} />
@@ -62,7 +73,9 @@ export function LocationsScreen(): ReactElement {
           message="Check the spelling, or try fewer letters."
         />
       )}
+      {showsWind && <WeatherAttribution />}
       <Button label="Add place" onPress={openEditor} />
+      <Button variant="text" label="Import or export GPX" onPress={() => navigation.navigate("GpxTransfer")} />
     </>
   );
   return (
@@ -72,6 +85,9 @@ export function LocationsScreen(): ReactElement {
         activeLocationId={activeLocationId}
         header={listHeader}
         footer={listFooter}
+        refreshControl={
+          showsWind ? <AppRefreshControl refreshing={isRefreshing} onRefresh={refreshWinds} /> : undefined
+        }
       />
     </ScreenLayout>
   );

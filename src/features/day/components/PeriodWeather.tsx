@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
+import { PreferredWindBadge } from "@/features/hunting/components/PreferredWindBadge";
+import { isPreferredWind } from "@/features/hunting/preferredWinds";
 import type { Location } from "@/features/locations/Location";
 import { getConditionsAt } from "@/features/weather/getConditionsAt";
 import { useUnits } from "@/features/weather/hooks/useUnits";
@@ -19,8 +21,11 @@ export function PeriodWeather({ location, interval }: Props): ReactElement | nul
   const conditions = getConditionsAt(useWeatherSnapshot(location), midpointMs, useNowMs());
   if (conditions === null) return null;
   return (
-    <AppText variant="footnote" color="textSecondary">
-      {formatTemperature(conditions.tempC, tempUnit)} · {formatWind(conditions, windUnit)}
-    </AppText>
+    <>
+      <AppText variant="footnote" color="textSecondary">
+        {formatTemperature(conditions.tempC, tempUnit)} · {formatWind(conditions, windUnit)}
+      </AppText>
+      {isPreferredWind(location, conditions) && <PreferredWindBadge />}
+    </>
   );
 }

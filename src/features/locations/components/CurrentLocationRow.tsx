@@ -1,7 +1,10 @@
+
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
+import { type MenuItem, OverflowMenu } from "@/components/OverflowMenu";
 import { formatCoordinates } from "@/features/locations/formatCoordinates";
 import { getFixWarning } from "@/features/locations/gpsTexts";
 import { useOpenCurrentLocation } from "@/features/locations/hooks/useOpenCurrentLocation";
@@ -19,12 +22,22 @@ import { LocationOutlook } from "./LocationOutlook";
 type Props = { isActive: boolean; onEnterManually(): void };
 
 export function CurrentLocationRow({ isActive, onEnterManually }: Props): ReactElement {
+  const navigation = useNavigation();
   const location = useLocation(CURRENT_LOCATION_ID);
   const coordFormat = useSetting("coordFormat");
   const { status, requestFix } = useCurrentLocationGps();
   const { pendingStatus, openCurrentLocation } = useOpenCurrentLocation();
   const isSearching = status?.state === "searching";
   const promptText = isSearching ? "Finding your position…" : "Use GPS for times wherever you are";
+  const menuItems: MenuItem[] = [
+    { title: "Update position", icon: "locate", onPress: requestFix },
+    {
+      title: "Hours and wind",
+      icon: "compass-outline",
+      onPress: () => navigation.navigate("HuntingOptions", { locationId: CURRENT_LOCATION_ID }),
+    },
+  ];
+
   return (
     <>
       <LocationCard
@@ -36,7 +49,7 @@ export function CurrentLocationRow({ isActive, onEnterManually }: Props): ReactE
           location === null ? (
             <IconButton icon="locate" label="Use GPS" disabled={isSearching} onPress={openCurrentLocation} />
           ) : (
-            <IconButton icon="locate" label="Update position" disabled={isSearching} onPress={requestFix} />
+            <OverflowMenu label="Options for Current location" items={menuItems} />
           )
         }
       >

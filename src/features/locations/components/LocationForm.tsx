@@ -23,12 +23,11 @@ const TAB_OPTIONS: SegmentOption<Tab>[] = [
 type Props = {
   draft: LocationDraft;
   setDraft: Dispatch<SetStateAction<LocationDraft>>;
-  initialTab: Tab;
   onMapTouchChange(isTouched: boolean): void;
 };
 
-export function LocationForm({ draft, setDraft, initialTab, onMapTouchChange }: Props): ReactElement {
-  const [tab, setTab] = useState(initialTab);
+export function LocationForm({ draft, setDraft, onMapTouchChange }: Props): ReactElement {
+  const [tab, setTab] = useState<Tab>("manual");
   const [format, setFormat] = useState(useSetting("coordFormat"));
   const activeLocation = useActiveLocation();
   return (

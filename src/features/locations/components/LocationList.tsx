@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useCallback, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, type RefreshControlProps, StyleSheet, View } from "react-native";
 
 import { useScrollContentStyle } from "@/components/useScrollContentStyle";
 import { useOpenLocation } from "@/features/locations/hooks/useOpenLocation";
@@ -9,9 +9,8 @@ import { useLocationActions } from "@/state/useLocationActions";
 import { CARD_GAP } from "@/theme/metrics";
 
 import { DeleteLocationDialog } from "./DeleteLocationDialog";
-import type { LocationAction } from "./LocationMenu";
 import { RenameLocationDialog } from "./RenameLocationDialog";
-import { SavedLocationRow } from "./SavedLocationRow";
+import { type LocationAction, SavedLocationRow } from "./SavedLocationRow";
 
 /** About one screen of rows. Each row computes its own solunar day when it mounts. */
 const RENDER_BATCH_SIZE = 6;
@@ -23,10 +22,11 @@ type Props = {
   activeLocationId: string | undefined;
   header: ReactElement;
   footer: ReactElement;
+  refreshControl: ReactElement<RefreshControlProps> | undefined;
 };
 
 /** The virtualized list of saved locations, with the dialogs that their menus open. */
-export function LocationList({ locations, activeLocationId, header, footer }: Props): ReactElement {
+export function LocationList({ locations, activeLocationId, header, footer, refreshControl }: Props): ReactElement {
   const navigation = useNavigation();
   const contentStyle = useScrollContentStyle();
   const openLocation = useOpenLocation();
@@ -38,6 +38,7 @@ export function LocationList({ locations, activeLocationId, header, footer }: Pr
     (action: LocationAction, location: Location) => {
       if (action === "activate") activateLocation(location.id);
       else if (action === "edit") navigation.navigate("LocationEditor", { locationId: location.id });
+      else if (action === "editHuntingOptions") navigation.navigate("HuntingOptions", { locationId: location.id });
       else setDialog({ action, location });
     },
     [activateLocation, navigation],
@@ -61,6 +62,7 @@ export function LocationList({ locations, activeLocationId, header, footer }: Pr
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={footer}
         ListFooterComponentStyle={styles.footer}
+        refreshControl={refreshControl}
         initialNumToRender={RENDER_BATCH_SIZE}
         maxToRenderPerBatch={RENDER_BATCH_SIZE}
         windowSize={WINDOW_SIZE}

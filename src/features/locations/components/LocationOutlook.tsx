@@ -2,6 +2,8 @@ import { type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { CurrentWindStatus } from "@/features/hunting/components/CurrentWindStatus";
+import { hasPreferredWinds } from "@/features/hunting/preferredWinds";
 import type { Location } from "@/features/locations/Location";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
 import { StarRating } from "@/features/solunar/components/StarRating";
@@ -21,7 +23,7 @@ function formatPeriodCountdown({ period, hasStarted, remainingMs }: PeriodCountd
 
 type Props = { location: Location };
 
-/** Today's activity index and the current or next period. A countdown is comparable across time zones. */
+/** Today's activity index, the current or next period and the wind. A countdown is comparable across time zones. */
 export function LocationOutlook({ location }: Props): ReactElement {
   const today = useToday(location.timeZone);
   const nowMs = useNowMs();
@@ -29,14 +31,17 @@ export function LocationOutlook({ location }: Props): ReactElement {
   const day = useMemo(() => computeSolunarDay(location, clampDate(today)), [location, today]);
   const countdown = useMemo(() => getPeriodCountdown(location, nowMs), [location, nowMs]);
   return (
-    <View style={styles.row}>
-      <StarRating activityIndex={day.index} />
-      {countdown !== null && (
-        <AppText variant="captionStrong" color={PERIOD_COLORS[countdown.period.kind]} style={styles.countdown}>
-          {formatPeriodCountdown(countdown)}
-        </AppText>
-      )}
-    </View>
+    <>
+      <View style={styles.row}>
+        <StarRating activityIndex={day.index} />
+        {countdown !== null && (
+          <AppText variant="captionStrong" color={PERIOD_COLORS[countdown.period.kind]} style={styles.countdown}>
+            {formatPeriodCountdown(countdown)}
+          </AppText>
+        )}
+      </View>
+      {hasPreferredWinds(location) && <CurrentWindStatus location={location} />}
+    </>
   );
 }
 

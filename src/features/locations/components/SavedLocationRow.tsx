@@ -1,13 +1,15 @@
 import { memo, type ReactElement } from "react";
 
+import { type MenuItem, OverflowMenu } from "@/components/OverflowMenu";
 import { formatCoordinates } from "@/features/locations/formatCoordinates";
 import type { Location } from "@/features/locations/Location";
 import { useSetting } from "@/state/SettingsProvider";
 
 import { LocationCard } from "./LocationCard";
-import { type LocationAction, LocationMenu } from "./LocationMenu";
 import { LocationOutlook } from "./LocationOutlook";
 import { SwipeToDelete } from "./SwipeToDelete";
+
+export type LocationAction = "activate" | "rename" | "edit" | "editHuntingOptions" | "delete";
 
 type Props = {
   location: Location;
@@ -19,6 +21,18 @@ type Props = {
 export const SavedLocationRow = memo(function SavedLocationRow(props: Props): ReactElement {
   const { location, isActive, onOpen, onAction } = props;
   const coordFormat = useSetting("coordFormat");
+  const menuItems: MenuItem[] = [
+    {
+      title: "Set active",
+      icon: "checkmark-circle-outline",
+      isHidden: isActive,
+      onPress: () => onAction("activate", location),
+    },
+    { title: "Rename", icon: "text-outline", onPress: () => onAction("rename", location) },
+    { title: "Edit", icon: "create-outline", onPress: () => onAction("edit", location) },
+    { title: "Hours and wind", icon: "compass-outline", onPress: () => onAction("editHuntingOptions", location) },
+    { title: "Delete", icon: "trash-outline", onPress: () => onAction("delete", location) },
+  ];
   return (
     <SwipeToDelete onSwipe={() => onAction("delete", location)}>
       <LocationCard
@@ -26,13 +40,7 @@ export const SavedLocationRow = memo(function SavedLocationRow(props: Props): Re
         description={formatCoordinates(location, coordFormat)}
         isActive={isActive}
         onPress={() => onOpen(location.id)}
-        action={
-          <LocationMenu
-            locationName={location.name}
-            isActive={isActive}
-            onAction={(action) => onAction(action, location)}
-          />
-        }
+        action={<OverflowMenu label={`Options for ${location.name}`} items={menuItems} />}
       >
         <LocationOutlook location={location} />
       </LocationCard>

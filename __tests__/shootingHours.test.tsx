@@ -1,0 +1,91 @@
+import { screen } from "@testing-library/react-native";
+
+import { createLocation, RIVER, TROMSO } from "../dev/sampleData";
+import { launchApp, restartApp } from "./support/launchApp";
+import { selectMenuItem } from "./support/locationActions";
+import { enterText, openTab, pressButton, pressControl } from "./support/userActions";
+
+const shootingHours = { minutesBeforeSunrise: 30, minutesAfterSunset: 30 };
+
+async function launchOnOptions(location) {
+  const services = await launchApp({ locations: [location] });
+  await openTab("Locations");
+  await selectMenuItem(location.name, "Hours and wind");
+  return services;
+}
+
+test("the Day view has no shooting hours by default", async () => {
+  await launchApp({ locations: [RIVER] });
+
+  expect(screen.queryByText("Shooting hours")).toBeNull();
+});
+
+test("a saved preset shows its window after a restart", async () => {
+  const services = await launchOnOptions(RIVER);
+  await pressControl("switch", "Show shooting hours");
+  await pressControl("radio", /30 minutes after sunset$/);
+
+  await pressButton("Save");
+  await restartApp(services);
+
+  expect(screen.getByText("7:00 AM–6:51 PM")).toBeOnTheScreen();
+});
+
+test("turning the switch off removes the card", async () => {
+  await launchOnOptions({ ...RIVER, shootingHours });
+  await pressControl("switch", "Show shooting hours");
+
+  await pressButton("Save");
+  await openTab("Day");
+
+  expect(screen.queryByText("Shooting hours")).toBeNull();
+});
+
+test("an offset above 120 minutes shows an error and disables Save", async () => {
+  await launchOnOptions({ ...RIVER, shootingHours });
+
+  await enterText("Minutes after sunset", "121");
+
+  expect(screen.getByRole("alert")).toHaveTextContent("Enter whole minutes from 0 to 120.");
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+});
+
+test("a failed save keeps the input and says so", async () => {
+  const services = await launchOnOptions({ ...RIVER, shootingHours });
+  await enterText("Minutes after sunset", "15");
+  services.storage.shouldFailWrite = () => true;
+
+  await pressButton("Save");
+
+  expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Minutes after sunset")).toHaveDisplayValue("15");
+});
+
+test.each([
+  ["06:40", "Starts in 20 min"],
+  ["18:40", "Ends in 11 min"],
+])("at %s the countdown reads %s", async (time, expectedText) => {
+  await launchApp({ locations: [{ ...RIVER, shootingHours }], now: `2027-10-17T${time}:00-07:00` });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("says that local regulations decide", async () => {
+  await launchApp({ locations: [{ ...RIVER, shootingHours }] });
+
+  expect(screen.getByText(/^Your setting: .* Local regulations decide\.$/)).toBeOnTheScreen();
+});
+
+test("marks an end after midnight", async () => {
+  const fairbanks = createLocation({ lat: 64.84, lon: -147.72, timeZone: "America/Anchorage", shootingHours });
+
+  await launchApp({ locations: [fairbanks], now: "2027-06-21T20:00:00Z" });
+
+  expect(screen.getByText(/^2:\d\d AM–1:\d\d AM \(next day\)$/)).toBeOnTheScreen();
+});
+
+test("says that a polar date has no sunrise", async () => {
+  await launchApp({ locations: [{ ...TROMSO, shootingHours }], now: "2026-12-21T12:00:00Z" });
+
+  expect(screen.getByText("No sunrise on this date")).toBeOnTheScreen();
+});

@@ -1,0 +1,56 @@
+import { type ReactElement, useEffect, useState } from "react";
+
+import { Button } from "@/components/Button";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { ShootingHoursFields } from "@/features/hunting/components/ShootingHoursFields";
+import { WindDirectionPicker } from "@/features/hunting/components/WindDirectionPicker";
+import { createShootingHoursDraft, parseShootingHoursDraft } from "@/features/hunting/shootingHoursDraft";
+import { DiscardChangesGuard } from "@/features/locations/components/DiscardChangesGuard";
+import type { Location } from "@/features/locations/Location";
+import type { StackScreenProps } from "@/navigation/routes";
+import { useLocation, useLocationStore } from "@/state/LocationsProvider";
+import { useSnackbar } from "@/state/SnackbarProvider";
+
+export function HuntingOptionsScreen({ navigation, route }: StackScreenProps<"HuntingOptions">): ReactElement | null {
+  const location = useLocation(route.params.locationId);
+  return location && <HuntingOptionsForm location={location} onClose={navigation.goBack} />;
+}
+
+function HuntingOptionsForm({ location, onClose }: { location: Location; onClose(): void }): ReactElement {
+  const store = useLocationStore();
+  const { showFailure } = useSnackbar();
+  const storedDraft = { hours: createShootingHoursDraft(location.shootingHours), winds: location.preferredWinds ?? [] };
+  const [draft, setDraft] = useState(storedDraft);
+  const [isSaved, setIsSaved] = useState(false);
+  const hoursResult = parseShootingHoursDraft(draft.hours);
+
+  // An effect runs after the render that releases DiscardChangesGuard.
+  useEffect(() => {
+    if (isSaved) onClose();
+  }, [isSaved, onClose]);
+
+  async function saveOptions(): Promise<void> {
+    if (!hoursResult.ok) return;
+    try {
+      await store.updateLocation(location.id, {
+        shootingHours: hoursResult.shootingHours,
+        preferredWinds: draft.winds,
+      });
+      setIsSaved(true);
+    } catch (error) {
+      showFailure("Couldn’t save. Check your phone’s storage and try again.", error);
+    }
+  }
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader overline={location.name} title="Hours and wind" onBack={onClose} />}
+      footer={<Button label="Save" disabled={!hoursResult.ok} onPress={saveOptions} />}
+    >
+      <ShootingHoursFields draft={draft.hours} onChange={(hours) => setDraft({ ...draft, hours })} />
+      <WindDirectionPicker directions={draft.winds} onChange={(winds) => setDraft({ ...draft, winds })} />
+      <DiscardChangesGuard hasChanges={!isSaved && JSON.stringify(draft) !== JSON.stringify(storedDraft)} />
+    </ScreenLayout>
+  );
+}
