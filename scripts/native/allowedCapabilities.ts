@@ -11,6 +11,8 @@ export const ALLOWED_ANDROID_PERMISSIONS = [
   "android.permission.VIBRATE",
   // The widget's alarm after a reboot
   "android.permission.RECEIVE_BOOT_COMPLETED",
+  // Local reminders
+  "android.permission.POST_NOTIFICATIONS",
 ];
 
 export const ALLOWED_IOS_INFO_KEYS = [

@@ -64,7 +64,7 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   const appManifestPath = await AndroidConfig.Paths.getAndroidManifestAsync(projectDirectory);
   const appManifest = await AndroidConfig.Manifest.readAndroidManifestAsync(appManifestPath);
   const permissions = mergePermissions([appManifest, ...(await readLibraryManifests(libraries))]);
-  assert.deepEqual(permissions, new Set(ALLOWED_ANDROID_PERMISSIONS));
+  assert.deepEqual([...permissions].sort(), [...ALLOWED_ANDROID_PERMISSIONS].sort());
 
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(appManifest);
   assert.equal(application.$["android:allowBackup"], "false", "android:allowBackup must be false");

@@ -36,7 +36,7 @@ function checkEntitlements(iosDirectory: string, targetName: string): void {
 function checkAppInfoPlist(iosDirectory: string): void {
   const infoPlist = plist.parse(readText(iosDirectory, APP_TARGET, "Info.plist"));
   const capabilityKeys = Object.keys(infoPlist).filter((key) => CAPABILITY_KEY_PATTERN.test(key));
-  assert.deepEqual(new Set(capabilityKeys), new Set(ALLOWED_IOS_INFO_KEYS));
+  assert.deepEqual(capabilityKeys.sort(), [...ALLOWED_IOS_INFO_KEYS].sort());
   assert(IOSConfig.Scheme.hasScheme("moonwake", infoPlist), "Info.plist must declare the moonwake scheme");
 }
 
