@@ -78,8 +78,8 @@ test("mirrors the phase icon south of the equator", () => {
   expect(buildEntries({ ...RIVER, lat: -45.5 })[0].day.phaseIndex).toBe(3);
 });
 
-test("keeps a name of 40 letters whole", () => {
-  const name = "W".repeat(40);
+test("keeps a name of 30 letters whole", () => {
+  const name = "W".repeat(30);
 
   expect(buildEntries({ ...RIVER, name })[0].day.locationName).toBe(name);
 });
@@ -87,5 +87,5 @@ test("keeps a name of 40 letters whole", () => {
 test("truncates a longer name at a grapheme boundary", () => {
   const [entry] = buildEntries({ ...RIVER, name: `A${"🇳🇿".repeat(39)}` });
 
-  expect(entry.day.locationName).toBe(`A${"🇳🇿".repeat(9)}…`);
+  expect(entry.day.locationName).toBe(`A${"🇳🇿".repeat(7)}…`);
 });

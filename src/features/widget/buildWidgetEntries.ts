@@ -23,7 +23,7 @@ const NO_LOCATION_MESSAGE = "Add a place";
 const EXPIRED_MESSAGE = "Open Moonwake to refresh";
 
 /** Every entry repeats the name, so this limit keeps the published data under 256 KB. */
-const MAX_NAME_CODE_UNIT_COUNT = 40;
+const MAX_NAME_CODE_UNIT_COUNT = 30;
 
 function truncateName(name: string): string {
   let prefix = "";
