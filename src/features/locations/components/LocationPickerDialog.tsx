@@ -9,31 +9,36 @@ import { ListRow } from "@/components/ListRow";
 import { TextField } from "@/components/TextField";
 import { filterLocations } from "@/features/locations/filterLocations";
 import { formatCoordinates } from "@/features/locations/formatCoordinates";
-import { usePinnedLocation } from "@/features/widget/hooks/useWidgetLocation";
 import { useSavedLocations } from "@/state/LocationsProvider";
-import { useSetting, useUpdateSettings } from "@/state/SettingsProvider";
+import { useSetting } from "@/state/SettingsProvider";
 import { SPACING } from "@/theme/metrics";
-
-export const ACTIVE_LOCATION_LABEL = "Active place";
 
 const MIN_SEARCHABLE_LOCATION_COUNT = 8;
 const LIST_HEIGHT_FRACTION = 0.42;
 const LIST_HEIGHT_FRACTION_WITH_KEYBOARD = 0.2;
 
-type Props = { onDismiss(): void };
+type LocationOption = { locationId: string | null; label: string; description: string };
 
-export function WidgetLocationDialog({ onDismiss }: Props): ReactElement {
+type Props = {
+  title: string;
+  /** An option that precedes the saved locations. */
+  firstOption: LocationOption | null;
+  selectedLocationId: string | null;
+  onSelect(locationId: string | null): void;
+  onDismiss(): void;
+};
+
+export function LocationPickerDialog(props: Props): ReactElement {
+  const { title, firstOption, selectedLocationId, onSelect, onDismiss } = props;
   const locations = useSavedLocations();
-  const pinnedLocationId = usePinnedLocation()?.id ?? null;
   const coordFormat = useSetting("coordFormat");
-  const updateSettings = useUpdateSettings();
   const [query, setQuery] = useState("");
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const heightFraction = isSearchFocused ? LIST_HEIGHT_FRACTION_WITH_KEYBOARD : LIST_HEIGHT_FRACTION;
   const maxHeight = useWindowDimensions().height * heightFraction;
 
-  function renderOption(widgetLocationId: string | null, label: string, description: string): ReactElement {
-    const isChecked = widgetLocationId === pinnedLocationId;
+  function renderOption({ locationId, label, description }: LocationOption): ReactElement {
+    const isChecked = locationId === selectedLocationId;
     return (
       <ListRow
         role="radio"
@@ -42,7 +47,7 @@ export function WidgetLocationDialog({ onDismiss }: Props): ReactElement {
         description={description}
         accessory={<Icon name={isChecked ? "radio-button-on" : "radio-button-off"} size={24} />}
         onPress={() => {
-          updateSettings({ widgetLocationId });
+          onSelect(locationId);
           onDismiss();
         }}
       />
@@ -51,7 +56,7 @@ export function WidgetLocationDialog({ onDismiss }: Props): ReactElement {
 
   return (
     <AppDialog
-      title="Widget place"
+      title={title}
       onDismiss={onDismiss}
       actions={<Button variant="text" label="Cancel" onPress={onDismiss} />}
     >
@@ -69,10 +74,10 @@ export function WidgetLocationDialog({ onDismiss }: Props): ReactElement {
       <FlatList
         role="radiogroup"
         data={filterLocations(locations, query)}
-        renderItem={({ item }) => renderOption(item.id, item.name, formatCoordinates(item, coordFormat))}
-        ListHeaderComponent={
-          query === "" ? renderOption(null, ACTIVE_LOCATION_LABEL, "Follows the place you’re viewing") : null
+        renderItem={({ item }) =>
+          renderOption({ locationId: item.id, label: item.name, description: formatCoordinates(item, coordFormat) })
         }
+        ListHeaderComponent={query === "" && firstOption !== null ? renderOption(firstOption) : null}
         ListEmptyComponent={query === "" ? null : <AppText color="textSecondary">No match. Try another name.</AppText>}
         keyboardShouldPersistTaps="handled"
         style={{ maxHeight }}
