@@ -9,7 +9,7 @@ export const ALLOWED_ANDROID_PERMISSIONS = [
   "android.permission.ACCESS_NETWORK_STATE",
   // Haptics
   "android.permission.VIBRATE",
-  // The widget's alarm after a reboot
+  // The alarms of the widget and the reminders after a reboot
   "android.permission.RECEIVE_BOOT_COMPLETED",
   // Local reminders
   "android.permission.POST_NOTIFICATIONS",

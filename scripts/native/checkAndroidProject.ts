@@ -6,6 +6,7 @@ import { AndroidConfig } from "expo/config-plugins";
 
 import { ALLOWED_ANDROID_PERMISSIONS } from "./allowedCapabilities";
 import { runCommand } from "../commands";
+import { readText } from "../files";
 
 const WIDGET_MODULE_NAME = "solunar-widget";
 const IOS_ONLY_MODULE_NAMES = ["expo-widgets", "@expo/ui"];
@@ -53,6 +54,14 @@ function mergePermissions(manifests: Manifest[]): Set<string> {
   return permissions;
 }
 
+function checkFirebaseIsDisabled(projectDirectory: string, appManifestPath: string): void {
+  const manifestText = readText(appManifestPath);
+  assert.match(manifestText, /FirebaseInitProvider" tools:node="remove"/);
+  assert.match(manifestText, /"firebase_messaging_auto_init_enabled" android:value="false"/);
+  assert.match(manifestText, /c2dm\.permission\.RECEIVE" tools:node="remove"/);
+  assert.doesNotMatch(readText(projectDirectory, "android", "app", "build.gradle"), /google-services/);
+}
+
 export async function checkAndroidProject(projectDirectory: string): Promise<void> {
   const libraries = listAutolinkedLibraries(projectDirectory);
   const libraryNames = libraries.map(({ name }) => name);
@@ -65,6 +74,7 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   const appManifest = await AndroidConfig.Manifest.readAndroidManifestAsync(appManifestPath);
   const permissions = mergePermissions([appManifest, ...(await readLibraryManifests(libraries))]);
   assert.deepEqual([...permissions].sort(), [...ALLOWED_ANDROID_PERMISSIONS].sort());
+  checkFirebaseIsDisabled(projectDirectory, appManifestPath);
 
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(appManifest);
   assert.equal(application.$["android:allowBackup"], "false", "android:allowBackup must be false");
