@@ -6,6 +6,7 @@ import { createFakeFiles, type FakeFiles } from "./createFakeFiles";
 import { createFakeGps, type FakeGps } from "./createFakeGps";
 import { createFakeLinks, type FakeLinks } from "./createFakeLinks";
 import { createFakeLocalization, type FakeLocalization } from "./createFakeLocalization";
+import { createFakeNotifications, type FakeNotifications } from "./createFakeNotifications";
 import { createFakeSharing, type FakeSharing } from "./createFakeSharing";
 import { createFakeStorage, type FakeStorage } from "./createFakeStorage";
 import { createFakeWidgetPublisher, type FakeWidgetPublisher } from "./createFakeWidgetPublisher";
@@ -25,6 +26,7 @@ export type FakeServices = Services & {
   clipboard: { text: string };
   files: FakeFiles;
   sharing: FakeSharing;
+  notifications: FakeNotifications;
   widgetPublisher: FakeWidgetPublisher;
   reportedErrors: unknown[];
 };
@@ -54,6 +56,7 @@ export function createFakeServices(clock: Clock): FakeServices {
     clipboard: { text: "", readText: async () => services.clipboard.text },
     files: createFakeFiles(),
     sharing: createFakeSharing(),
+    notifications: createFakeNotifications(clock),
     widgetPublisher: createFakeWidgetPublisher(),
     MapWebView: FakeMapWebView,
     createUuid() {

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 
 import { GPS_BEHAVIORS } from "../fakes/createFakeGps";
+import { NOTIFICATION_BEHAVIORS } from "../fakes/createFakeNotifications";
 import { WEATHER_BEHAVIORS } from "../fakes/weather/createFakeWeather";
 import { SAMPLE_NOW } from "../sampleData";
 
@@ -10,6 +11,7 @@ export const SCENARIO_OPTIONS = {
   weather: WEATHER_BEHAVIORS,
   usWeather: WEATHER_BEHAVIORS,
   gps: GPS_BEHAVIORS,
+  notifications: NOTIFICATION_BEHAVIORS,
   storage: ["failingReads", "failingWrites"],
   now: [SAMPLE_NOW],
 } as const;
@@ -20,6 +22,7 @@ const scenarioSchema = v.partial(
     weather: v.picklist(SCENARIO_OPTIONS.weather),
     usWeather: v.picklist(SCENARIO_OPTIONS.usWeather),
     gps: v.picklist(SCENARIO_OPTIONS.gps),
+    notifications: v.picklist(SCENARIO_OPTIONS.notifications),
     storage: v.picklist(SCENARIO_OPTIONS.storage),
     /** Fixes the clock at this instant. */
     now: v.pipe(v.string(), v.isoTimestamp()),

@@ -3,6 +3,7 @@ import { createStore } from "@/utils/createStore";
 
 import type { Scenario } from "./Scenario";
 import { createFakeGps } from "../fakes/createFakeGps";
+import { createFakeNotifications } from "../fakes/createFakeNotifications";
 import { createFakeWeather } from "../fakes/weather/createFakeWeather";
 
 function rejectStorageCall(): Promise<never> {
@@ -25,6 +26,12 @@ export function applyScenario(baseServices: Services, scenario: Scenario): Servi
     services.fetch = () => Promise.reject(new TypeError("Network request failed"));
   }
   if (scenario.gps !== undefined) services.gps = Object.assign(createFakeGps(), { behavior: scenario.gps });
+  // A fixed clock needs the fake too, because the base service rejects a trigger that is past on its own clock.
+  if (scenario.notifications !== undefined || now !== undefined) {
+    const notifications = createFakeNotifications(services.clock);
+    notifications.behavior = scenario.notifications ?? "normal";
+    services.notifications = notifications;
+  }
   if (scenario.storage === "failingReads") {
     services.storage = { ...services.storage, getItem: rejectStorageCall, multiGet: rejectStorageCall };
   }

@@ -8,6 +8,7 @@ import type { Gps } from "./Gps";
 import type { KeyValueStorage } from "./KeyValueStorage";
 import type { Localization } from "./Localization";
 import type { MapWebViewProps } from "./MapWebView";
+import type { Notifications } from "./Notifications";
 import type { Sharing } from "./Sharing";
 import type { WidgetPublisher } from "./WidgetPublisher";
 
@@ -47,6 +48,7 @@ export type Services = {
   clipboard: { readText(): Promise<string> };
   files: Files;
   sharing: Sharing;
+  notifications: Notifications;
   widgetPublisher: WidgetPublisher;
   MapWebView: ComponentType<MapWebViewProps>;
   createUuid(): string;

@@ -7,6 +7,7 @@ import { impactAsync, selectionAsync } from "expo-haptics";
 import type { Services } from "@/services/Services";
 
 import { createDeviceConnectivity } from "./createDeviceConnectivity";
+import { createDeviceNotifications } from "./createDeviceNotifications";
 import { deviceFiles } from "./deviceFiles";
 import { deviceGps } from "./deviceGps";
 import { deviceLifecycle } from "./deviceLifecycle";
@@ -41,6 +42,7 @@ export function createCoreServices(): Omit<Services, "widgetPublisher"> {
     clipboard: { readText: getStringAsync },
     files: deviceFiles,
     sharing: deviceSharing,
+    notifications: createDeviceNotifications(reportError),
     MapWebView: DeviceMapWebView,
     createUuid: randomUUID,
     reportError,
