@@ -10,17 +10,20 @@ import { parseDayLink } from "@/utils/dayLink";
 
 import type { StackParamList } from "./routes";
 
-/** Opens the Day view for the link that launched the app, and for each link that arrives while it runs. */
+/** Opens the Day view for the link or notification that launched the app, and for each one opened while it runs. */
 export function useDayLinks(navigationRef: NavigationContainerRef<StackParamList>): void {
-  const { links, reportError } = useServices();
+  const { links, notifications, reportError } = useServices();
   const locationStore = useLocationStore();
   const { activateLocation } = useLocationActions();
   const setSelectedDate = useSetSelectedDate();
 
   useEffect(() => {
+    let hasOpenedLink = false;
+
     function openDayLink(url: string | null): void {
       const link = url === null ? null : parseDayLink(url);
       if (link === null) return;
+      hasOpenedLink = true;
       const location = findLocation(locationStore.getState(), link.locationId ?? null);
       if (location !== null) activateLocation(location.id);
       setSelectedDate(location === null ? null : (link.date ?? null));
@@ -28,7 +31,17 @@ export function useDayLinks(navigationRef: NavigationContainerRef<StackParamList
       if (navigationRef.isReady()) navigationRef.navigate("Tabs", { screen: "Day" }, { pop: true });
     }
 
-    links.getInitialUrl().then(openDayLink).catch(reportError);
-    return links.subscribeToUrls(openDayLink);
-  }, [links, reportError, locationStore, activateLocation, setSelectedDate, navigationRef]);
+    // When a tap restores a terminated Android activity, the initial URL is that of the activity's original launch.
+    function openInitialLink(url: string | null): void {
+      if (!hasOpenedLink) openDayLink(url);
+    }
+
+    links.getInitialUrl().then(openInitialLink).catch(reportError);
+    const unsubscribeFromUrls = links.subscribeToUrls(openDayLink);
+    const unsubscribeFromTaps = notifications.subscribeToTaps(openDayLink);
+    return () => {
+      unsubscribeFromUrls();
+      unsubscribeFromTaps();
+    };
+  }, [links, notifications, reportError, locationStore, activateLocation, setSelectedDate, navigationRef]);
 }

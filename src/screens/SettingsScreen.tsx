@@ -5,6 +5,7 @@ import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { ReminderSettingsCard } from "@/features/reminders/components/ReminderSettingsCard";
 import { SettingControl } from "@/features/settings/components/SettingControl";
 import { ThemePicker } from "@/features/settings/components/ThemePicker";
 import { WidgetSettingsCard } from "@/features/widget/components/WidgetSettingsCard";
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactElement {
         <SettingControl name="coordFormat" />
         <SettingControl name="weekStart" />
       </Card>
+      <ReminderSettingsCard />
       <WidgetSettingsCard />
       <Card>
         <ListRow

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { ClockProvider } from "./ClockProvider";
 import { CurrentLocationProvider } from "./CurrentLocationProvider";
 import { LocationsProvider } from "./LocationsProvider";
+import { RemindersProvider } from "./RemindersProvider";
 import { SelectedDateProvider } from "./SelectedDateProvider";
 import { SettingsProvider } from "./SettingsProvider";
 import { SnackbarProvider } from "./SnackbarProvider";
@@ -19,7 +20,9 @@ export function StateProviders({ children }: PropsWithChildren): ReactElement {
             <CurrentLocationProvider>
               <SolunarCacheProvider>
                 <WeatherProvider>
-                  <SelectedDateProvider>{children}</SelectedDateProvider>
+                  <RemindersProvider>
+                    <SelectedDateProvider>{children}</SelectedDateProvider>
+                  </RemindersProvider>
                 </WeatherProvider>
               </SolunarCacheProvider>
             </CurrentLocationProvider>

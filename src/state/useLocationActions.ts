@@ -4,6 +4,7 @@ import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
 
 import { useLocationStore } from "./LocationsProvider";
 import { useSettingsStore, useUpdateSettings } from "./SettingsProvider";
+import { useSnackbar } from "./SnackbarProvider";
 
 type LocationActions = {
   /** Accepts the id of a saved location or `CURRENT_LOCATION_ID`. */
@@ -17,6 +18,7 @@ export function useLocationActions(): LocationActions {
   const locationStore = useLocationStore();
   const settingsStore = useSettingsStore();
   const updateSettings = useUpdateSettings();
+  const { showMessage } = useSnackbar();
   return useMemo(
     () => ({
       activateLocation(locationId) {
@@ -29,11 +31,15 @@ export function useLocationActions(): LocationActions {
 
         const { savedLocations } = locationStore.getState();
         const nextLocation = savedLocations[index] ?? savedLocations[0];
-        const { activeLocationId, widgetLocationId } = settingsStore.getState();
+        const { activeLocationId, widgetLocationId, reminderLocationId, remindersEnabled } = settingsStore.getState();
         if (activeLocationId === locationId) updateSettings({ activeLocationId: nextLocation?.id ?? null });
         if (widgetLocationId === locationId) updateSettings({ widgetLocationId: null });
+        if (reminderLocationId === locationId) {
+          updateSettings({ remindersEnabled: false, reminderLocationId: null });
+          if (remindersEnabled) showMessage("Reminders were for that place, so they’re now off.");
+        }
       },
     }),
-    [locationStore, settingsStore, updateSettings],
+    [locationStore, settingsStore, updateSettings, showMessage],
   );
 }

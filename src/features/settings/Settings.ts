@@ -1,5 +1,7 @@
 import * as v from "valibot";
 
+import { reminderOptionsSchema } from "@/features/reminders/ReminderOptions";
+
 export const settingsSchema = v.object({
   activeLocationId: v.nullable(v.string()),
   useCurrentLocation: v.boolean(),
@@ -13,6 +15,10 @@ export const settingsSchema = v.object({
   /** `null` follows the active location. */
   widgetLocationId: v.nullable(v.string()),
   theme: v.picklist(["dark", "light", "red"]),
+  remindersEnabled: v.boolean(),
+  /** `null` until reminders are first enabled, and after the deletion of their location. */
+  reminderLocationId: v.nullable(v.string()),
+  reminderOptions: reminderOptionsSchema,
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;

@@ -1,3 +1,4 @@
+import { DEFAULT_REMINDER_OPTIONS } from "@/features/reminders/ReminderOptions";
 import type { LocalePreferences } from "@/services/Localization";
 
 import type { Settings } from "./Settings";
@@ -17,5 +18,8 @@ export function getDefaultSettings(preferences: LocalePreferences): Settings {
     weekStart: firstWeekday ?? (usesUsUnits ? 0 : 1),
     widgetLocationId: null,
     theme: "dark",
+    remindersEnabled: false,
+    reminderLocationId: null,
+    reminderOptions: DEFAULT_REMINDER_OPTIONS,
   };
 }

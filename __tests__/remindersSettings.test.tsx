@@ -1,0 +1,174 @@
+import { screen } from "@testing-library/react-native";
+
+import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
+
+import { launchApp, resumeApp } from "./support/launchApp";
+import { selectMenuItem } from "./support/locationActions";
+import { launchWithReminders, listPendingReminders, toggleReminders } from "./support/reminderActions";
+import { openTab, pressButton, pressControl } from "./support/userActions";
+import { ANNECY, createLocation, RIVER } from "../dev/sampleData";
+
+async function launchInSettings(options) {
+  const services = await launchWithReminders(options);
+  await openTab("Settings");
+  return services;
+}
+
+async function deleteLocation({ name }) {
+  await openTab("Locations");
+  await selectMenuItem(name, "Delete");
+  await pressButton("Delete");
+}
+
+describe("the switch", () => {
+  test("shows no option and no prompt until it is turned on", async () => {
+    const { notifications } = await launchApp({ locations: [RIVER] });
+
+    await openTab("Settings");
+
+    expect(screen.getByRole("switch", { name: "Reminders" })).not.toBeChecked();
+    expect(screen.queryByText("Daylight only")).toBeNull();
+    expect(notifications.promptCount).toBe(0);
+  });
+
+  test("prompts once and schedules the active location's majors", async () => {
+    const services = await launchApp({ locations: [RIVER] });
+
+    await toggleReminders();
+
+    expect(services.notifications.promptCount).toBe(1);
+    expect(listPendingReminders(services)[0].title).toBe("Major 1:41–3:41 PM PDT");
+  });
+
+  test("cancels every reminder when it is turned off", async () => {
+    const services = await launchWithReminders();
+
+    await toggleReminders();
+
+    expect(listPendingReminders(services)).toEqual([]);
+  });
+
+  test("stays off while no location exists", async () => {
+    await launchApp({ locations: [RIVER] });
+    await deleteLocation(RIVER);
+
+    await toggleReminders();
+
+    expect(screen.getByText(/Add a place first/)).toBeOnTheScreen();
+    expect(screen.getByRole("switch", { name: "Reminders" })).not.toBeChecked();
+  });
+});
+
+describe("options", () => {
+  test.each([
+    ["checkbox", "Minors", { title: "Minor 9:40–10:40 AM PDT" }],
+    ["checkbox", "First light", { title: "First light at 7:01 AM PDT" }],
+    ["radio", "60 minutes before", { triggerMs: Date.parse("2027-10-17T12:41:00-07:00") }],
+    ["radio", "4 stars or more", { body: expect.stringMatching(/4 stars on .* Jan/) }],
+    ["switch", "Daylight only", { title: expect.stringMatching(/^Major 2:\d\d–4:\d\d AM/) }],
+    ["radio", "24-hour", { title: "Major 13:41–15:41 PDT" }],
+  ])("the %s %s reschedules", async (role, name, expectedFields) => {
+    const services = await launchInSettings();
+
+    await pressControl(role, name);
+
+    expect(listPendingReminders(services)).toContainEqual(expect.objectContaining(expectedFields));
+  });
+
+  test("shows the date that the reminders reach", async () => {
+    await launchInSettings();
+
+    await pressControl("checkbox", "First light");
+    await pressControl("checkbox", "Majors");
+
+    expect(screen.getByText("Set through Thu, Dec 16")).toBeOnTheScreen();
+  });
+
+  test("says when no event matches", async () => {
+    await launchInSettings();
+
+    await pressControl("checkbox", "Majors");
+
+    expect(screen.getByText("None in the next 90 days")).toBeOnTheScreen();
+  });
+});
+
+describe("location", () => {
+  const CURRENT_LOCATION = createLocation({ id: CURRENT_LOCATION_ID, name: "Current location" });
+
+  function listLocationNames(services) {
+    return [...new Set(listPendingReminders(services).map(({ body }) => body.split(" · ")[0]))];
+  }
+
+  test.each([ANNECY.name, CURRENT_LOCATION.name])("choosing %s replaces every reminder", async (name) => {
+    const services = await launchInSettings({ locations: [RIVER, ANNECY, CURRENT_LOCATION] });
+
+    await pressButton(/^Reminder place/);
+    await pressControl("radio", new RegExp(`^${name}`));
+
+    expect(listLocationNames(services)).toEqual([name]);
+  });
+
+  test("deleting the chosen location turns reminders off and says so", async () => {
+    const services = await launchWithReminders();
+
+    await deleteLocation(RIVER);
+
+    expect(listPendingReminders(services)).toEqual([]);
+    expect(screen.getByText("Reminders were for that place, so they’re now off.")).toBeOnTheScreen();
+  });
+
+  test("deleting another location keeps the reminders", async () => {
+    const services = await launchWithReminders();
+
+    await deleteLocation(ANNECY);
+
+    expect(listLocationNames(services)).toEqual(["River"]);
+  });
+
+  test("an unknown reminderLocationId does not fall back to another location", async () => {
+    const services = await launchInSettings({ locations: [ANNECY] });
+
+    expect(listPendingReminders(services)).toEqual([]);
+    expect(screen.getByText("Reminders need a place")).toBeOnTheScreen();
+  });
+});
+
+describe("permission", () => {
+  test("a denied prompt offers the system settings", async () => {
+    const { notifications, links } = await launchApp({ locations: [RIVER] });
+    notifications.behavior = "permissionDenied";
+    await toggleReminders();
+
+    await pressButton("Open settings");
+
+    expect(links.openSettingsCount).toBe(1);
+  });
+
+  test("a withdrawn permission is shown on resume, without a prompt", async () => {
+    const services = await launchInSettings();
+
+    services.notifications.permission = "requestable";
+    await resumeApp(services);
+
+    expect(screen.getByText("Notifications are off")).toBeOnTheScreen();
+    expect(services.notifications.promptCount).toBe(0);
+  });
+
+  test("Allow prompts again and schedules", async () => {
+    await launchInSettings({ prepare: ({ notifications }) => (notifications.permission = "requestable") });
+
+    await pressButton("Allow");
+
+    expect(screen.getByText(/^Set through/)).toBeOnTheScreen();
+  });
+
+  test("a permission granted in the system settings takes effect on resume", async () => {
+    const services = await launchInSettings({ prepare: ({ notifications }) => (notifications.permission = "blocked") });
+
+    services.notifications.permission = "granted";
+    await resumeApp(services);
+
+    expect(screen.getByText(/^Set through/)).toBeOnTheScreen();
+  });
+});
