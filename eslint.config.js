@@ -1,7 +1,7 @@
 const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
-const TEST_FILES = ["**/*.test.ts", "**/*.test.tsx", "__tests__/**"];
+const TEST_FILES = ["**/*.test.ts", "**/*.test.tsx", "**/*.benchmark.tsx", "__tests__/**"];
 const FEATURE_UI_FILES = ["src/features/*/components/**", "src/features/*/hooks/**"];
 
 /** Import specifiers of each layer, from the outermost to the innermost. */

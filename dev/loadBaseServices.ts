@@ -2,7 +2,6 @@ import type { Services } from "@/services/Services";
 import { isRunningInExpoGo } from "expo";
 import { Platform } from "react-native";
 
-
 import { createFakeServices } from "./fakes/createFakeServices";
 
 /** The imports are dynamic because a module throws at load time where its native code is absent. */

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { readLocations } from "@/features/locations/locationStorage";
 
 import { advanceTime, launchApp } from "./launchApp";
-import { enterText, pressButton, pressControl } from "./userActions";
+import { enterText, openTab, pressButton, pressControl } from "./userActions";
 
 const MENU_ANIMATION_MS = 500;
 
@@ -37,4 +37,12 @@ export async function readStoredLocations(services) {
 
 export function getDayHeader() {
   return screen.getByRole("button", { name: /change place$/ });
+}
+
+/** Saves a location through the manual form, starting from any tab. */
+export async function addLocation({ name, lat, lon }) {
+  if (screen.queryByLabelText("Add place") === null) await openTab("Locations");
+  await pressButton("Add place");
+  await enterFields({ Name: name, Latitude: String(lat), Longitude: String(lon) });
+  await pressButton("Save");
 }

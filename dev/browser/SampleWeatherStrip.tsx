@@ -1,4 +1,3 @@
-
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
 import { PALETTES } from "@/theme/palettes";

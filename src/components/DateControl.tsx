@@ -10,7 +10,7 @@ import { IconButton } from "./IconButton";
 import { Touchable } from "./Touchable";
 
 const MAX_FONT_SCALE = 1.3;
-const MIN_WINDOW_WIDTH_FOR_ICON = 360;
+const NARROW_WINDOW_WIDTH = 360;
 
 type Props = {
   label: string;
@@ -27,7 +27,7 @@ type Props = {
 export function DateControl(props: Props): ReactElement {
   const { label, stepUnit, hasPrevious, hasNext, isToday, onStep, onOpenPicker, onSelectToday } = props;
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View style={styles.row}>
       <IconButton
@@ -37,8 +37,12 @@ export function DateControl(props: Props): ReactElement {
         onPress={() => onStep(-1)}
       />
       <Touchable aria-label={`${label}, pick a date`} onPress={() => onOpenPicker()} style={styles.pickerButton}>
-        {width >= MIN_WINDOW_WIDTH_FOR_ICON && <Icon name="calendar-outline" size={18} />}
-        <AppText variant="value" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
+        {!isNarrow && <Icon name="calendar-outline" size={18} />}
+        <AppText
+          variant={isNarrow ? "captionStrong" : "value"}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </Touchable>

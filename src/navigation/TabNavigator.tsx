@@ -32,7 +32,6 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       screenOptions={({ route }) => ({
         headerShown: false,
-        freezeOnBlur: true,
         tabBarAccessibilityLabel: `${route.name} tab`,
         tabBarStyle: [
           styles.tabBar,

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { DateControl } from "@/components/DateControl";
-import { IconButton } from "@/components/IconButton";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { DaySwipeArea } from "@/features/day/components/DaySwipeArea";
 import { EventTimesCards } from "@/features/day/components/EventTimesCards";
@@ -37,18 +36,7 @@ export function DayScreen({ location }: { location: Location }): ReactElement {
 
   const header = (
     <>
-      <LocationHeader
-        location={location}
-        date={date}
-        actions={
-          <IconButton
-            icon="share-outline"
-            label="Share this day"
-            color="textSecondary"
-            onPress={() => navigation.navigate("ShareDay")}
-          />
-        }
-      />
+      <LocationHeader location={location} date={date} />
       <DateControl
         label={formatDate(date, "full")}
         stepUnit="day"

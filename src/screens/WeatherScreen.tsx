@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react";
-import { RefreshControl, ScrollView } from "react-native";
+import { ScrollView } from "react-native";
 
+import { AppRefreshControl } from "@/components/AppRefreshControl";
 import { IconButton } from "@/components/IconButton";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
@@ -12,7 +13,6 @@ import { useWeatherRefresh } from "@/features/weather/hooks/useWeatherRefresh";
 import type { StackScreenProps } from "@/navigation/routes";
 import { useActiveLocation } from "@/state/LocationsProvider";
 import { useWeatherStores } from "@/state/WeatherProvider";
-import { useTheme } from "@/theme/ThemeContext";
 
 const SCROLL_THROTTLE_MS = 16;
 
@@ -22,7 +22,6 @@ export function WeatherScreen({ navigation }: StackScreenProps<"Weather">): Reac
 }
 
 function LocationWeather({ location, onBack }: { location: Location; onBack(): void }): ReactElement {
-  const { colors } = useTheme();
   const contentStyle = useScrollContentStyle();
   const { isVisible, onChildLayout, onScroll } = useScrollVisibility();
   const { refreshWeather } = useWeatherStores().refreshCoordinator;
@@ -50,15 +49,7 @@ function LocationWeather({ location, onBack }: { location: Location; onBack(): v
         contentContainerStyle={contentStyle}
         onScroll={onScroll}
         scrollEventThrottle={SCROLL_THROTTLE_MS}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshWithIndicator}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.surfaceRaised}
-          />
-        }
+        refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={refreshWithIndicator} />}
       >
         <WeatherDetails location={location} isWindPanelVisible={isVisible} onWindPanelLayout={onChildLayout} />
       </ScrollView>

@@ -1,13 +1,13 @@
-import { createContext, type PropsWithChildren, type ReactElement, useCallback, useState } from "react";
+import { createContext, type PropsWithChildren, type ReactElement, useCallback, useState, useSyncExternalStore } from "react";
 
+import { useIsFocused } from "@react-navigation/native";
 import { useServices } from "@/services/ServicesContext";
 import { addDays, type CalendarDate, clampDate } from "@/utils/calendarDate";
-import { createStore, type Store } from "@/utils/createStore";
+import { createStore, type Store, type Unsubscribe } from "@/utils/createStore";
 import { getLocalDate, isSkippedDate } from "@/utils/timeZone";
 
 import { useToday } from "./ClockProvider";
 import { useRequiredContext } from "./useRequiredContext";
-import { useStoreValue } from "./useStoreValue";
 
 /** Null follows today. */
 type DateSelection = { date: CalendarDate; selectedAtMs: number } | null;
@@ -44,10 +44,16 @@ export function useSetSelectedDate(): (date: CalendarDate | null) => void {
   );
 }
 
+function skipSubscription(): Unsubscribe {
+  return () => undefined;
+}
+
+/** A screen without focus is not re-rendered by a date change; it reads the date when it regains focus. */
 export function useSelectedDate(timeZone: string): SelectedDate {
   const today = useToday(timeZone);
   const store = useRequiredContext(SelectedDateContext, "SelectedDateProvider");
-  const date = useStoreValue(store, (selection) => resolveDate(selection, today, timeZone));
+  const subscribe = useIsFocused() ? store.subscribe : skipSubscription;
+  const date = useSyncExternalStore(subscribe, () => resolveDate(store.getState(), today, timeZone));
   const setSelectedDate = useSetSelectedDate();
 
   const selectDate = useCallback(

@@ -19,7 +19,7 @@ export function PeriodWeather({ location, interval }: Props): ReactElement | nul
   const { tempUnit, windUnit } = useUnits();
   const midpointMs = (interval.startMs + interval.endMs) / 2;
   const conditions = getConditionsAt(useWeatherSnapshot(location), midpointMs, useNowMs());
-  if (conditions === null) return null;
+  if (conditions === null || (conditions.tempC === null && conditions.windKph === null)) return null;
   return (
     <>
       <AppText variant="footnote" color="textSecondary">

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { BrandMark } from "@/components/BrandMark";
 import { Icon } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
 import { Touchable } from "@/components/Touchable";
 import { formatCoordinates } from "@/features/locations/formatCoordinates";
 import type { Location } from "@/features/locations/Location";
@@ -21,11 +22,10 @@ type Props = {
   location: Location;
   /** The header shows the zone abbreviation that is in effect at noon on this date. */
   date: CalendarDate;
-  actions?: ReactNode;
 };
 
-/** The active location's name, coordinates and zone. Pressing it opens the Locations tab. */
-export function LocationHeader({ location, date, actions }: Props): ReactElement {
+/** The active location's name, coordinates and zone, which open the Locations tab, and the share button. */
+export function LocationHeader({ location, date }: Props): ReactElement {
   const navigation = useNavigation();
   const coordFormat = useSetting("coordFormat");
   const noonMs = getInstantAtWallTime(getUtcMidnightMs(date) + DAY_MS / 2, location.timeZone);
@@ -58,7 +58,14 @@ export function LocationHeader({ location, date, actions }: Props): ReactElement
           </AppText>
         </View>
       </Touchable>
-      {actions !== undefined && <View style={styles.actions}>{actions}</View>}
+      <View style={styles.shareButton}>
+        <IconButton
+          icon="share-outline"
+          label="Share this day"
+          color="textSecondary"
+          onPress={() => navigation.navigate("ShareDay")}
+        />
+      </View>
     </View>
   );
 }
@@ -69,5 +76,5 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   nameRow: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   name: { flexShrink: 1 },
-  actions: { marginRight: -SPACING.sm },
+  shareButton: { marginRight: -SPACING.sm },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
+import { PREFERRED_WIND_LABEL, PreferredWindBadge } from "@/features/hunting/components/PreferredWindBadge";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
 import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import { describeWeatherCode } from "@/features/weather/describeWeatherCode";
@@ -16,9 +17,16 @@ import { formatPercent, formatTemperature } from "@/utils/formatUnits";
 import { PrecipitationChance } from "./PrecipitationChance";
 import { WeatherIcon } from "./WeatherIcon";
 
-type Props = { item: HourItem; timeLabel: string; isSelected: boolean; onSelect(startMs: number): void };
+type Props = {
+  item: HourItem;
+  timeLabel: string;
+  isSelected: boolean;
+  hasPreferredWind: boolean;
+  onSelect(startMs: number): void;
+};
 
-export const HourCard = memo(function HourCard({ item, timeLabel, isSelected, onSelect }: Props): ReactElement {
+export const HourCard = memo(function HourCard(props: Props): ReactElement {
+  const { item, timeLabel, isSelected, hasPreferredWind, onSelect } = props;
   const { startMs, code, isDay, tempC, precipProb, periodKind } = item;
   const { colors } = useTheme();
   const { tempUnit, windUnit } = useUnits();
@@ -27,6 +35,7 @@ export const HourCard = memo(function HourCard({ item, timeLabel, isSelected, on
     temperatureText,
     describeWeatherCode(code).label,
     `wind ${formatWind(item, windUnit)}`,
+    ...(hasPreferredWind ? [PREFERRED_WIND_LABEL] : []),
     `precipitation ${formatPercent(precipProb)}`,
     ...(periodKind === null ? [] : [`${PERIOD_KIND_LABELS[periodKind]} period`]),
   ];
@@ -51,9 +60,13 @@ export const HourCard = memo(function HourCard({ item, timeLabel, isSelected, on
       </AppText>
       <WeatherIcon code={code} isDay={isDay} size={22} />
       <AppText variant="value">{temperatureText}</AppText>
-      <AppText variant="footnote" color="wind">
-        {formatCompactWind(item, windUnit)}
-      </AppText>
+      {hasPreferredWind ? (
+        <PreferredWindBadge text={formatCompactWind(item, windUnit)} />
+      ) : (
+        <AppText variant="footnote" color="textSecondary">
+          {formatCompactWind(item, windUnit)}
+        </AppText>
+      )}
       <PrecipitationChance percent={precipProb} />
       {/* A no-break space reserves the line, so the list keeps its height as it renders more cards. */}
       <AppText variant="captionStrong" color={periodKind === null ? undefined : PERIOD_COLORS[periodKind]}>

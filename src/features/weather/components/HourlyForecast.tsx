@@ -3,6 +3,8 @@ import { FlatList, type LayoutChangeEvent, StyleSheet, View } from "react-native
 
 import { AppText } from "@/components/AppText";
 import { SectionLabel } from "@/components/SectionLabel";
+import { isPreferredWind } from "@/features/hunting/preferredWinds";
+import type { Location } from "@/features/locations/Location";
 import type { HourItem } from "@/features/weather/listHourItems";
 import { useToday } from "@/state/ClockProvider";
 import { useSetting, useTimeFormat } from "@/state/SettingsProvider";
@@ -19,7 +21,7 @@ import { WindPanel } from "./WindPanel";
 type Props = {
   nowItem: HourItem;
   upcomingItems: HourItem[];
-  timeZone: string;
+  location: Location;
   isWindPanelVisible: boolean;
   onWindPanelLayout(event: LayoutChangeEvent): void;
 };
@@ -28,10 +30,11 @@ type Props = {
 export function HourlyForecast({
   nowItem,
   upcomingItems,
-  timeZone,
+  location,
   isWindPanelVisible,
   onWindPanelLayout,
 }: Props): ReactElement {
+  const { timeZone } = location;
   const today = useToday(timeZone);
   const timeFormat = useTimeFormat(timeZone);
   const windUnit = useSetting("windUnit");
@@ -70,6 +73,7 @@ export function HourlyForecast({
             item={item}
             timeLabel={formatTimeLabel(item)}
             isSelected={item === selectedItem}
+            hasPreferredWind={isPreferredWind(location, item)}
             onSelect={setSelectedStartMs}
           />
         )}

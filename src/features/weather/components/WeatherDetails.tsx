@@ -40,7 +40,7 @@ export function WeatherDetails({ location, ...windPanelProps }: Props): ReactEle
     <>
       <RefreshFailureNotice locationId={location.id} />
       <CurrentConditionsCard snapshot={snapshot} conditions={nowItem} />
-      <HourlyForecast nowItem={nowItem} upcomingItems={upcomingItems} timeZone={timeZone} {...windPanelProps} />
+      <HourlyForecast nowItem={nowItem} upcomingItems={upcomingItems} location={location} {...windPanelProps} />
       <PressureCard snapshot={snapshot} pressureHpa={nowItem.pressureHpa} today={today} />
       <UsWindCard snapshot={snapshot} timeZone={timeZone} />
       <DailyForecastCard snapshot={snapshot} today={today} />
