@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { advanceTime } from "./launchApp";
 
-async function pressElement(element) {
+export async function pressElement(element) {
   fireEvent.press(element);
   await advanceTime();
 }
