@@ -2,20 +2,13 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import type { GpsErrorCode } from "@/features/locations/acquireGpsFix";
-import { useServices } from "@/services/ServicesContext";
-import { useSnackbar } from "@/state/SnackbarProvider";
+import { useOpenSystemSettings } from "@/state/useOpenSystemSettings";
 
 type Props = { errorCode: GpsErrorCode | null; variant?: "primary" | "secondary"; onRetry(): void };
 
 /** Opens the system settings for a denied permission, and otherwise retries. */
 export function GpsRecoveryButton({ errorCode, variant, onRetry }: Props): ReactElement {
-  const { links } = useServices();
-  const { showFailure } = useSnackbar();
-
-  function openSettings(): void {
-    links.openSettings().catch((error: unknown) => showFailure("Couldn’t open your phone’s settings.", error));
-  }
-
+  const openSettings = useOpenSystemSettings();
   if (errorCode === "permissionDenied")
     return <Button variant={variant} label="Open settings" onPress={openSettings} />;
   return <Button variant={variant} label="Retry" onPress={onRetry} />;

@@ -1,11 +1,9 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
+import { LabeledControl } from "@/components/LabeledControl";
 import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
 import type { Settings } from "@/features/settings/Settings";
 import { useSetting, useUpdateSettings } from "@/state/SettingsProvider";
-import { SPACING } from "@/theme/metrics";
 
 type ChoiceName = "tempUnit" | "windUnit" | "pressureUnit" | "clock" | "coordFormat" | "weekStart";
 type Choices = { [Name in ChoiceName]: { label: string; options: SegmentOption<Settings[Name]>[] } };
@@ -62,10 +60,7 @@ export function SettingControl<Name extends ChoiceName>({ name }: { name: Name }
   const updateSettings = useUpdateSettings();
   const { label, options } = CHOICES[name];
   return (
-    <View style={styles.control}>
-      <AppText variant="caption" color="textSecondary">
-        {label}
-      </AppText>
+    <LabeledControl label={label}>
       <SegmentedControl<Settings[Name]>
         label={label}
         options={options}
@@ -73,10 +68,6 @@ export function SettingControl<Name extends ChoiceName>({ name }: { name: Name }
         minSegmentWidth={MIN_SEGMENT_WIDTH}
         onChange={(nextValue) => updateSettings({ [name]: nextValue })}
       />
-    </View>
+    </LabeledControl>
   );
 }
-
-const styles = StyleSheet.create({
-  control: { gap: SPACING.xs },
-});
