@@ -5,7 +5,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 
-
+import { browserFiles } from "./browserFiles";
 import { MapIframe } from "./MapIframe";
 import { createFakeServices } from "../fakes/createFakeServices";
 
@@ -17,6 +17,7 @@ export function createBrowserServices(): Services {
     localization: deviceLocalization,
     lifecycle: deviceLifecycle,
     clipboard: { readText: getStringAsync },
+    files: browserFiles,
     MapWebView: MapIframe,
     createUuid: randomUUID,
     reportError: console.warn,

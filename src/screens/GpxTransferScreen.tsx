@@ -1,3 +1,40 @@
-export function GpxTransferScreen(): null {
-  return null;
+import { type ReactElement, useState } from "react";
+
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { ExportCard } from "@/features/gpx/components/ExportCard";
+import { ImportCard } from "@/features/gpx/components/ImportCard";
+import { ImportFooter } from "@/features/gpx/components/ImportFooter";
+import { ImportPreviewList } from "@/features/gpx/components/ImportPreviewList";
+import type { ImportPlan } from "@/features/gpx/planImport";
+import { StorageNotice } from "@/features/locations/components/StorageNotice";
+import type { StackScreenProps } from "@/navigation/routes";
+
+export function GpxTransferScreen({ navigation }: StackScreenProps<"GpxTransfer">): ReactElement {
+  const [plan, setPlan] = useState<ImportPlan | null>(null);
+  const closePreview = (): void => setPlan(null);
+
+  function openLocations(): void {
+    closePreview();
+    navigation.navigate("Tabs", { screen: "Locations" }, { pop: true });
+  }
+
+  if (plan === null) {
+    return (
+      <ScreenLayout header={<ScreenHeader overline="Places" title="Import & export" onBack={navigation.goBack} />}>
+        <StorageNotice />
+        <ImportCard onPlanReady={setPlan} />
+        <ExportCard />
+      </ScreenLayout>
+    );
+  }
+  return (
+    <ScreenLayout
+      header={<ScreenHeader overline="Places" title="Review import" onBack={closePreview} />}
+      footer={<ImportFooter newLocations={plan.newLocations} onSaved={openLocations} onDismiss={closePreview} />}
+      isScrollable={false}
+    >
+      <ImportPreviewList plan={plan} />
+    </ScreenLayout>
+  );
 }

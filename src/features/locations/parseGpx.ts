@@ -1,0 +1,21 @@
+import { parseWaypoint } from "@/features/gpx/parseWaypoint";
+import { type GpxErrorCode, readWaypointElements } from "@/features/gpx/readWaypointElements";
+import type { SkippedWaypoint, Waypoint } from "@/features/gpx/Waypoint";
+
+type GpxResult =
+  { ok: true; waypoints: Waypoint[]; skippedWaypointCount: number } | { ok: false; errorCode: GpxErrorCode };
+
+type Options = { onWaypointSkipped?(skippedWaypoint: SkippedWaypoint): void };
+
+/** Reads the waypoints of a GPX 1.0 or 1.1 document, in file order. An invalid waypoint is skipped and counted. */
+export function parseGpx(xml: string, { onWaypointSkipped }: Options = {}): GpxResult {
+  const result = readWaypointElements(xml);
+  if (!result.ok) return result;
+
+  const waypoints: Waypoint[] = [];
+  for (const waypoint of result.elements.map(parseWaypoint)) {
+    if ("errorCode" in waypoint) onWaypointSkipped?.(waypoint);
+    else waypoints.push(waypoint);
+  }
+  return { ok: true, waypoints, skippedWaypointCount: result.elements.length - waypoints.length };
+}
