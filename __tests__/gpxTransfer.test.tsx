@@ -5,13 +5,11 @@ import { readLocations } from "@/features/locations/locationStorage";
 import { ANNECY, createLocation, RIVER } from "../dev/sampleData";
 import { buildNumberedWaypointsXml, buildTrackXml, buildWaypointXml, MIXED_GPX, wrapInGpx } from "../dev/sampleGpx";
 import { advanceTime, launchApp } from "./support/launchApp";
-import { pressButton, pressControl } from "./support/userActions";
+import { openTab, pressButton, pressControl } from "./support/userActions";
 
 async function launchTransferScreen(locations = [RIVER]) {
   const services = await launchApp({ locations, prepare: (fakes) => (fakes.reportError = jest.fn()) });
-  // The tab bar is hidden until a location exists.
-  fireEvent.press(screen.getByLabelText("Settings tab", { includeHiddenElements: true }));
-  await advanceTime();
+  await openTab("Settings");
   await pressButton(/^Import and export places/);
   return services;
 }
@@ -48,7 +46,8 @@ describe("export", () => {
     const oldServices = await launchTransferScreen(LOCATIONS);
     await pressButton("Export 4 places");
     screen.unmount();
-    const newServices = await launchTransferScreen([]);
+    const newServices = await launchApp();
+    await pressButton("Import GPX");
 
     await chooseFile(newServices, oldServices.files.sharedFiles[0].text);
     await pressButton("Add 4 places");

@@ -11,6 +11,7 @@ export const MAX_FILE_BYTE_COUNT = MAX_FILE_SIZE_MB * 1024 * 1024;
 export const MAX_WAYPOINT_COUNT = 2 * MAX_LOCATION_COUNT;
 
 const FIRST_TAG_PATTERN = /<(?:[\w.-]+:)?([\w.-]+)/;
+const CDATA_OR_BARE_AMPERSAND_PATTERN = /<!\[CDATA\[[^]*?(?:\]\]>|$)|&(?!#?\w+;)/g;
 const GPX_TAG_PATTERN = /<(?:[\w.-]+:)?gpx\b/;
 /** Matches the start of a UTF-16 document decoded as UTF-8, or the declaration of an encoding other than UTF-8. */
 const OTHER_ENCODING_PATTERN = /^\ufffd\ufffd\0?<|^<\?xml[^>]*encoding=["'](?!utf-8)/i;
@@ -39,6 +40,11 @@ export type GpxErrorCode =
 
 type ElementsResult = { ok: true; elements: unknown[] } | { ok: false; errorCode: GpxErrorCode };
 
+/** Some exporters write `&` unescaped in names and links. */
+function escapeBareAmpersands(xml: string): string {
+  return xml.replace(CDATA_OR_BARE_AMPERSAND_PATTERN, (match) => (match === "&" ? "&amp;" : match));
+}
+
 /** Returns null if `xml` is not well formed. */
 function parseRootElement(xml: string): unknown {
   try {
@@ -64,7 +70,7 @@ export function readWaypointElements(fileText: string): ElementsResult {
   if (xml === undefined) return { ok: false, errorCode: "tooManyWaypoints" };
   if (FIRST_TAG_PATTERN.exec(xml)?.[1] !== "gpx") return { ok: false, errorCode: "notGpx" };
 
-  const root = parseRootElement(xml);
+  const root = parseRootElement(escapeBareAmpersands(xml));
   if (root === null) return { ok: false, errorCode: "xmlMalformed" };
   const elements = listChildren(root, "wpt");
   if (elements.length > 0) return { ok: true, elements };

@@ -34,6 +34,7 @@ test.each([
 test.each([
   ["007", "007"],
   ["true", "true"],
+  ["Bait & tackle", "Bait & tackle"],
   ["Heron&apos;s &lt;b&gt; &amp; &quot;pond&quot;; north", `Heron's <b> & "pond"; north`],
   ["&amp;lt; &#38;amp;", "&lt; &amp;"],
   ["Troms&#248; &#x1F986;", "Tromsø 🦆"],
