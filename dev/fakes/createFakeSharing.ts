@@ -1,16 +1,17 @@
 import type { Sharing } from "@/services/Sharing";
+import type { View } from "react-native";
 
-export type FakeSharing = Sharing & { sharedTexts: string[]; sharedImageCount: number };
+export type FakeSharing = Sharing & { sharedTexts: string[]; sharedImages: { view: View; fileName: string }[] };
 
 export function createFakeSharing(): FakeSharing {
   const sharing: FakeSharing = {
     sharedTexts: [],
-    sharedImageCount: 0,
+    sharedImages: [],
     async shareText(text) {
       sharing.sharedTexts.push(text);
     },
-    async shareViewImage() {
-      sharing.sharedImageCount += 1;
+    async shareViewImage(view, fileName) {
+      sharing.sharedImages.push({ view, fileName });
     },
   };
   return sharing;

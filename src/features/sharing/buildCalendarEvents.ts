@@ -1,0 +1,37 @@
+import { PERIOD_KIND_LABELS, PERIOD_TRIGGER_LABELS } from "@/features/solunar/labels";
+import { getPeriodInterval, listPeriods } from "@/features/solunar/periods";
+import type { Period } from "@/features/solunar/SolunarDay";
+import { MINUTE_MS, type TimeInterval } from "@/utils/durations";
+import { formatTime } from "@/utils/formatTime";
+import { getZoneAbbreviation } from "@/utils/timeZone";
+
+import { buildPeriodUid } from "./buildPeriodUid";
+import { describeSharedLocation } from "./describeSharedLocation";
+import type { SharedDay } from "./SharedDay";
+
+type CalendarEvent = TimeInterval & { uid: string; kind: Period["kind"]; title: string; description: string };
+
+/** Event times with seconds would determine the coordinates to within about a kilometre. */
+function roundToMinute(timestampMs: number): number {
+  return Math.round(timestampMs / MINUTE_MS) * MINUTE_MS;
+}
+
+/** Returns an event for each unclipped period. A period that crosses midnight has the same event on both dates. */
+export function buildCalendarEvents(sharedDay: SharedDay): CalendarEvent[] {
+  const { location, day, clock } = sharedDay;
+  const { timeZone } = location;
+  const { locationName } = describeSharedLocation(sharedDay);
+  return listPeriods(day).map((period) => {
+    const { startMs, endMs } = getPeriodInterval(period);
+    const peakMs = Date.parse(period.peak);
+    const peakText = `${formatTime(peakMs, { timeZone, clock })} ${getZoneAbbreviation(peakMs, timeZone)}`;
+    return {
+      uid: buildPeriodUid(location, period),
+      kind: period.kind,
+      startMs: roundToMinute(startMs),
+      endMs: roundToMinute(endMs),
+      title: `${PERIOD_KIND_LABELS[period.kind]} period · ${locationName}`,
+      description: `${PERIOD_TRIGGER_LABELS[period.trigger]} at ${peakText}`,
+    };
+  });
+}

@@ -1,0 +1,51 @@
+import { buildEventRows } from "@/features/day/buildEventRows";
+import { getIndexLabel, getPolarText, PERIOD_TRIGGER_LABELS } from "@/features/solunar/labels";
+import { clipPeriod, listPeriods } from "@/features/solunar/periods";
+import type { Period } from "@/features/solunar/SolunarDay";
+import type { TimeInterval } from "@/utils/durations";
+import { formatDate } from "@/utils/formatDate";
+import { formatTimeRange } from "@/utils/formatTime";
+import { getDateInterval, getZoneAbbreviation } from "@/utils/timeZone";
+
+import { describeSharedLocation, type SharedLocationTexts } from "./describeSharedLocation";
+import type { SharedDay } from "./SharedDay";
+
+/** The content that the text and the image have in common. */
+export type DaySummary = SharedLocationTexts & {
+  dateText: string;
+  zoneText: string;
+  indexLabel: string;
+  phaseText: string;
+  periodRows: { kind: Period["kind"]; rangeText: string; triggerLabel: string }[];
+  polarText: string | null;
+  sunRows: { label: string; value: string }[];
+};
+
+/** Returns "Times in PDT", or "Times in PDT, then PST" if the UTC offset changes within the interval. */
+function describeZone({ startMs, endMs }: TimeInterval, timeZone: string): string {
+  const initialZone = getZoneAbbreviation(startMs, timeZone);
+  const finalZone = getZoneAbbreviation(endMs - 1, timeZone);
+  return initialZone === finalZone ? `Times in ${initialZone}` : `Times in ${initialZone}, then ${finalZone}`;
+}
+
+/** Periods are clipped to the date, as on the Day view. */
+export function buildDaySummary(sharedDay: SharedDay): DaySummary {
+  const { location, day, clock } = sharedDay;
+  const timeFormat = { timeZone: location.timeZone, clock };
+  const dateInterval = getDateInterval(day.date, location.timeZone);
+  const riseAndSetEvents = day.events.filter(({ kind }) => kind === "sunrise" || kind === "sunset");
+  return {
+    ...describeSharedLocation(sharedDay),
+    dateText: formatDate(day.date, "full"),
+    zoneText: describeZone(dateInterval, location.timeZone),
+    indexLabel: getIndexLabel(day.index),
+    phaseText: `${day.phaseName} · ${Math.round(100 * day.illumination)}% lit`,
+    periodRows: listPeriods(day).map((period) => ({
+      kind: period.kind,
+      rangeText: formatTimeRange(clipPeriod(period, dateInterval), timeFormat),
+      triggerLabel: PERIOD_TRIGGER_LABELS[period.trigger],
+    })),
+    polarText: getPolarText(day),
+    sunRows: buildEventRows("sun", location, { ...day, events: riseAndSetEvents }, timeFormat),
+  };
+}

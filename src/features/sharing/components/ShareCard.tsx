@@ -1,0 +1,102 @@
+import type { ReactElement, Ref } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { BrandMark } from "@/components/BrandMark";
+import { ScreenBackground } from "@/components/ScreenBackground";
+import { buildDaySummary } from "@/features/sharing/buildDaySummary";
+import type { SharedDay } from "@/features/sharing/SharedDay";
+import { MoonIcon } from "@/features/solunar/components/MoonIcon";
+import { StarRating } from "@/features/solunar/components/StarRating";
+import { TimelineBar } from "@/features/solunar/components/TimelineBar";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+
+import { ShareCardTimes } from "./ShareCardTimes";
+import { UnscaledText } from "./UnscaledText";
+
+const MAX_WIDTH = 380;
+
+type Props = { sharedDay: SharedDay; imageRef: Ref<View> };
+
+/**
+ * The shared image and its preview. The captured view is an opaque rectangle, because messaging apps fill transparent
+ * corners with black or white. It does not use `Card`, whose blur depends on views outside the capture.
+ */
+export function ShareCard({ sharedDay, imageRef }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { location, day } = sharedDay;
+  const summary = buildDaySummary(sharedDay);
+  return (
+    <View role="group" aria-label="Image preview" style={[styles.preview, { borderColor: colors.border }]}>
+      <View ref={imageRef} collapsable={false} style={styles.image}>
+        <ScreenBackground />
+        <View style={[styles.frame, { borderColor: colors.accentBorder }]}>
+          <View style={styles.brand}>
+            <BrandMark size={22} />
+            <UnscaledText variant="wordmark" color="accent" style={styles.wordmark}>
+              Moonwake
+            </UnscaledText>
+          </View>
+          <View style={styles.section}>
+            <UnscaledText variant="smallTitle" color="textHighlight">
+              {summary.locationName}
+            </UnscaledText>
+            {summary.coordinatesText !== null && (
+              <UnscaledText variant="footnote" color="textSecondary">
+                {summary.coordinatesText}
+              </UnscaledText>
+            )}
+            <View
+              style={[styles.badge, { borderColor: colors.controlBorder, backgroundColor: colors.controlBackground }]}
+            >
+              <UnscaledText variant="label" color="accent">
+                {summary.dateText}
+              </UnscaledText>
+            </View>
+          </View>
+          <View style={styles.rating}>
+            <MoonIcon size={68} illumination={day.illumination} isWaxing={day.isWaxing} lat={location.lat} />
+            <View style={styles.section}>
+              <UnscaledText variant="largeHeadline" color="textHighlight">
+                {summary.indexLabel}
+              </UnscaledText>
+              <StarRating activityIndex={day.index} starSize={21} />
+              <UnscaledText variant="footnote" color="textSecondary">
+                {summary.phaseText}
+              </UnscaledText>
+            </View>
+          </View>
+          <TimelineBar day={day} timeZone={location.timeZone} height={20} />
+          <ShareCardTimes summary={summary} />
+          <UnscaledText variant="footnote" color="textSecondary">
+            {summary.zoneText}
+          </UnscaledText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    width: "100%",
+    maxWidth: MAX_WIDTH,
+    alignSelf: "center",
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    overflow: "hidden",
+  },
+  image: { padding: SPACING.sm },
+  frame: {
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+    gap: SPACING.md,
+  },
+  brand: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACING.sm },
+  wordmark: { fontSize: 13 },
+  section: { flexShrink: 1, alignItems: "center", gap: SPACING.xs },
+  badge: { borderRadius: RADIUS.control, borderWidth: 1, paddingVertical: SPACING.xs, paddingHorizontal: SPACING.md },
+  rating: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACING.md },
+});
