@@ -1,11 +1,9 @@
-import type { Page } from "playwright-core";
-
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
 
 import { createNumberedLocations } from "../../dev/createNumberedLocations";
 import { ANNECY, createLocation, MIRANDA, RIVER } from "../../dev/sampleData";
 import type { BrowserCase } from "../BrowserCase";
-import { fillFields, openEditorTab, waitForMap } from "../locationActions";
+import { fillFields, openEditorTab, openRiverMenu, selectRiverMenuItem, waitForMap } from "../locationActions";
 import { openTab, pressButton, waitForText } from "../pageActions";
 
 const LAST_FIX = createLocation({
@@ -16,23 +14,19 @@ const LAST_FIX = createLocation({
 const LOCATIONS = [RIVER, ANNECY, MIRANDA, LAST_FIX];
 const RIVER_FIELDS = { Latitude: "45.5", Longitude: "-122.6", Name: "River" };
 
-async function openRiverMenu(page: Page): Promise<void> {
-  await openTab(page, "Locations");
-  await pressButton(page, "Options for River");
-}
-
-async function selectRiverMenuItem(page: Page, name: string): Promise<void> {
-  await openRiverMenu(page);
-  await page.getByRole("menuitem", { name }).click();
-}
-
 export const cases: BrowserCase[] = [
   { name: "welcome", run: (page) => waitForText(page, "Add a place or use GPS") },
   { name: "welcome-denied", scenario: { gps: "permissionDenied" }, run: (page) => pressButton(page, "Use GPS") },
+  {
+    name: "welcome-storage-error",
+    scenario: { storage: "failingReads" },
+    run: (page) => waitForText(page, "Try again"),
+  },
   { name: "locations", locations: LOCATIONS, run: (page) => openTab(page, "Locations") },
   { name: "locations-long", locations: createNumberedLocations(1000), run: (page) => openTab(page, "Locations") },
   { name: "locations-menu", locations: LOCATIONS, scenario: { gps: "permissionDenied" }, run: openRiverMenu },
   { name: "locations-rename", locations: LOCATIONS, run: (page) => selectRiverMenuItem(page, "Rename") },
+  { name: "locations-delete", locations: LOCATIONS, run: (page) => selectRiverMenuItem(page, "Delete") },
   {
     name: "locations-empty",
     locations: [RIVER],
@@ -60,6 +54,17 @@ export const cases: BrowserCase[] = [
       });
     },
   },
+  {
+    name: "editor-save-error",
+    scenario: { storage: "failingWrites" },
+    async run(page) {
+      await openEditorTab(page, "Manual");
+      await fillFields(page, RIVER_FIELDS);
+      await pressButton(page, "Save");
+    },
+  },
+  { name: "editor-gps-searching", scenario: { gps: "timeout" }, run: (page) => openEditorTab(page, "GPS") },
+  { name: "editor-gps-off", scenario: { gps: "servicesOff" }, run: (page) => openEditorTab(page, "GPS") },
   { name: "editor-gps", scenario: { gps: "poorFix" }, run: (page) => openEditorTab(page, "GPS") },
   {
     name: "editor-map",

@@ -5,8 +5,8 @@ import type { Page } from "playwright-core";
 import { ANNECY, RIVER } from "../../dev/sampleData";
 import type { BrowserCase } from "../BrowserCase";
 import { restartApp } from "../createBrowserSession";
-import { dragHorizontally, fillFields, getField, openEditorTab, waitForMap } from "../locationActions";
-import { openTab, pressButton, waitForText } from "../pageActions";
+import { fillFields, getField, openEditorTab, waitForMap } from "../locationActions";
+import { dragHorizontally, openTab, pressButton, waitForText } from "../pageActions";
 
 /** The map opens on 30° N, 40° W at zoom 1, where the world is 512 px wide. */
 const DEGREES_PER_PIXEL = 360 / 512;

@@ -16,7 +16,7 @@ export function TranslucentFill({ color }: Props): ReactElement {
   return (
     <>
       {isBlurred && <BlurView intensity={30} tint={isDark ? "dark" : "light"} style={styles.fill} />}
-      <View style={[styles.fill, { backgroundColor: applyOpacity(colors[color], isBlurred ? 0.84 : 0.96) }]} />
+      <View style={[styles.fill, { backgroundColor: applyOpacity(colors[color], isBlurred ? 0.84 : 0.98) }]} />
     </>
   );
 }
