@@ -90,3 +90,7 @@ test("folds lines to at most 75 octets for any name", () => {
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
+
+test("terminates the last line with CRLF", () => {
+  expect(exportText()).toMatch(/END:VCALENDAR\r\n$/);
+});

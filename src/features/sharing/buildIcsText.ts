@@ -19,5 +19,7 @@ export function buildIcsText(sharedDay: SharedDay, nowMs: number): string {
     location: coordinatesText === null ? null : { title: coordinatesText, geo: { lat, lon } },
     transparency: ICalEventTransparency.TRANSPARENT,
   }));
-  return new ICalCalendar({ prodId: { company: "Moonwake", product: "Moonwake", language: "EN" }, events }).toString();
+  const calendar = new ICalCalendar({ prodId: { company: "Moonwake", product: "Moonwake", language: "EN" }, events });
+  // ical-generator omits the CRLF that RFC 5545 requires after the last line.
+  return `${calendar.toString()}\r\n`;
 }
