@@ -1,19 +1,15 @@
 import type { Sharing } from "@/services/Sharing";
 import { captureRef } from "react-native-view-shot";
 
-function downloadDataUrl(dataUrl: string, fileName: string): void {
-  const link = document.createElement("a");
-  link.href = dataUrl;
-  link.download = fileName;
-  link.click();
-}
+import { browserFiles } from "./browserFiles";
 
 /** Downloads the content that a phone passes to its share sheet. */
 export const browserSharing: Sharing = {
-  async shareText(text) {
-    downloadDataUrl(`data:text/plain;charset=utf-8,${encodeURIComponent(text)}`, "moonwake.txt");
-  },
+  shareText: (text) => browserFiles.shareTextFile({ fileName: "moonwake.txt", mimeType: "text/plain", text }),
   async shareViewImage(view, fileName) {
-    downloadDataUrl(await captureRef(view, { format: "png", result: "data-uri" }), fileName);
+    const link = document.createElement("a");
+    link.href = await captureRef(view, { format: "png", result: "data-uri" });
+    link.download = fileName;
+    link.click();
   },
 };
