@@ -96,12 +96,12 @@ describe("a failed write", () => {
 });
 
 describe("a restart between the location write and the settings write", () => {
-  function dropSettingsWrites({ storage }) {
+  function failSettingsWrites({ storage }) {
     storage.shouldFailWrite = (key) => key === "moonwake/settings";
   }
 
   test("opens on an added location", async () => {
-    const services = await launchApp({ prepare: dropSettingsWrites });
+    const services = await launchApp({ prepare: failSettingsWrites });
     await addLocation(POND);
 
     await restartApp(services);
@@ -111,7 +111,7 @@ describe("a restart between the location write and the settings write", () => {
 
   test("opens on the remaining location after a deletion", async () => {
     const settings = { activeLocationId: RIVER.id };
-    const services = await launchApp({ locations: [RIVER, ANNECY], settings, prepare: dropSettingsWrites });
+    const services = await launchApp({ locations: [RIVER, ANNECY], settings, prepare: failSettingsWrites });
     await openTab("Locations");
     await selectMenuItem("River", "Delete");
     await pressButton("Delete");

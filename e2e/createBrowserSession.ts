@@ -1,10 +1,10 @@
 import type { Page, ViewportSize } from "playwright-core";
 
-import { launchChromium } from "./launchChromium";
 import { startDevServer } from "./startDevServer";
 import { createFakeStorage } from "../dev/fakes/createFakeStorage";
 import { SAMPLE_NOW, seedStorage, type UserData } from "../dev/sampleData";
 import type { Scenario } from "../dev/scenario/Scenario";
+import { launchChromium } from "../scripts/launchChromium";
 
 /** Covers the first, uncached build of the bundle. */
 const NAVIGATION_TIMEOUT_MS = 300_000;

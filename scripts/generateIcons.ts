@@ -2,7 +2,7 @@
 import { CRESCENT_PATH, REFLECTION_LINES, RING } from "@/theme/brandMarkGeometry";
 import { PALETTES } from "@/theme/palettes";
 
-import { launchChromium } from "../e2e/launchChromium";
+import { launchChromium } from "./launchChromium";
 
 type Icon = {
   fileName: string;

@@ -6,6 +6,7 @@ import { getStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 
 import { browserFiles } from "./browserFiles";
+import { browserSharing } from "./browserSharing";
 import { MapIframe } from "./MapIframe";
 import { createFakeServices } from "../fakes/createFakeServices";
 
@@ -18,6 +19,7 @@ export function createBrowserServices(): Services {
     lifecycle: deviceLifecycle,
     clipboard: { readText: getStringAsync },
     files: browserFiles,
+    sharing: browserSharing,
     MapWebView: MapIframe,
     createUuid: randomUUID,
     reportError: console.warn,

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { Button as PaperButton } from "react-native-paper";
 
-import { MIN_TOUCH_SIZE, RADIUS } from "@/theme/metrics";
+import { CONTROL_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS } from "@/theme/metrics";
 import type { ColorName } from "@/theme/palettes";
 import { useTheme } from "@/theme/ThemeContext";
 
@@ -17,8 +17,6 @@ const APPEARANCES: Record<ButtonVariant, ButtonAppearance> = {
   text: { mode: "text", textColor: "accent" },
   destructive: { mode: "text", textColor: "error" },
 };
-/** Paper truncates a label to one line, so the scale is limited to what fits a 320 dp screen. */
-const MAX_FONT_SCALE = 1.4;
 
 type Props = {
   label: string;
@@ -41,7 +39,7 @@ export function Button({ label, onPress, variant = "primary", icon, disabled, st
       accessibilityLabel={label}
       textColor={colors[textColor]}
       buttonColor={fillColor && colors[fillColor]}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
       style={[styles.button, { borderColor: colors.accentBorder }, style]}
       contentStyle={styles.content}
       labelStyle={styles.label}

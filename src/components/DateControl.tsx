@@ -1,16 +1,14 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/theme/metrics";
+import { HEADER_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Touchable } from "./Touchable";
-
-const MAX_FONT_SCALE = 1.3;
-const NARROW_WINDOW_WIDTH = 360;
+import { useIsNarrowWindow } from "./useIsNarrowWindow";
 
 type Props = {
   label: string;
@@ -27,7 +25,7 @@ type Props = {
 export function DateControl(props: Props): ReactElement {
   const { label, stepUnit, hasPrevious, hasNext, isToday, onStep, onOpenPicker, onSelectToday } = props;
   const { colors } = useTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.row}>
       <IconButton
@@ -40,7 +38,7 @@ export function DateControl(props: Props): ReactElement {
         {!isNarrow && <Icon name="calendar-outline" size={18} />}
         <AppText
           variant={isNarrow ? "captionStrong" : "value"}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
           style={styles.label}
         >
           {label}
@@ -53,7 +51,7 @@ export function DateControl(props: Props): ReactElement {
         onPress={() => onSelectToday()}
         style={[styles.todayButton, { backgroundColor: colors.controlBackground, borderColor: colors.accentBorder }]}
       >
-        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
           Today
         </AppText>
       </Touchable>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "@/theme/metrics";
+import { HEADER_MAX_FONT_SCALE, SPACING } from "@/theme/metrics";
 
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -24,10 +24,10 @@ export function ScreenHeader({ overline, title, onBack, actions }: Props): React
         </View>
       )}
       <View style={styles.text}>
-        <AppText variant="label" color="accent" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <AppText variant="label" color="accent" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
           {overline}
         </AppText>
-        <AppText role="heading" variant="title" color="textHighlight">
+        <AppText role="heading" variant="title" color="textHighlight" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
           {title}
         </AppText>
       </View>

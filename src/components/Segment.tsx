@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/theme/metrics";
+import { CONTROL_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
-
-const MAX_FONT_SCALE = 1.4;
 
 type Props = {
   role: "radio" | "tab" | "checkbox";
@@ -40,7 +38,7 @@ export function Segment({ role, label, spokenLabel, isSelected, onPress, style, 
       <AppText
         variant="bodyStrong"
         color={isSelected ? "textHighlight" : "textSecondary"}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -2,13 +2,11 @@ import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/theme/metrics";
+import { CONTROL_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
 import { AppText } from "./AppText";
 import { ErrorText } from "./ErrorText";
-
-const MAX_FONT_SCALE = 1.4;
 
 type Props = Omit<TextInputProps, "label" | "error" | "mode" | "style"> & {
   label: string;
@@ -25,7 +23,7 @@ export function TextField(props: Props): ReactElement {
   const { isDark } = useTheme();
   return (
     <View style={[styles.field, style]}>
-      <AppText aria-hidden variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText aria-hidden variant="caption" color="textSecondary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
         {label}
       </AppText>
       <TextInput
@@ -33,7 +31,7 @@ export function TextField(props: Props): ReactElement {
         accessibilityLabel={spokenLabel ?? label}
         error={isInvalid}
         keyboardAppearance={isDark ? "dark" : "light"}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         outlineStyle={styles.outline}
         style={styles.input}
         {...inputProps}

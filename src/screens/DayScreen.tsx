@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 
 import { DateControl } from "@/components/DateControl";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { ActivityIndexCard } from "@/features/day/components/ActivityIndexCard";
 import { DaySwipeArea } from "@/features/day/components/DaySwipeArea";
 import { EventTimesCards } from "@/features/day/components/EventTimesCards";
 import { IndexTermsCard } from "@/features/day/components/IndexTermsCard";
 import { MoonPhaseCard } from "@/features/day/components/MoonPhaseCard";
-import { RatingCard } from "@/features/day/components/RatingCard";
 import { SkyPanel } from "@/features/day/components/SkyPanel";
 import { ShootingHoursCard } from "@/features/hunting/components/ShootingHoursCard";
 import { CurrentLocationNotice } from "@/features/locations/components/CurrentLocationNotice";
@@ -54,7 +54,7 @@ export function DayScreen({ location }: { location: Location }): ReactElement {
     <ScreenLayout header={header}>
       <CurrentLocationNotice location={location} />
       <DaySwipeArea onSwipe={stepDate}>
-        <RatingCard location={location} day={day} isToday={isToday} />
+        <ActivityIndexCard location={location} day={day} isToday={isToday} />
         {location.shootingHours !== undefined && (
           <ShootingHoursCard location={location} offsets={location.shootingHours} date={date} isToday={isToday} />
         )}

@@ -4,7 +4,7 @@ import type { Services } from "@/services/Services";
 import { useServices } from "@/services/ServicesContext";
 import type { CalendarDate } from "@/utils/calendarDate";
 import { createStore, type ReadableStore } from "@/utils/createStore";
-import { MINUTE_MS, SECOND_MS } from "@/utils/durations";
+import { floorToMinute, SECOND_MS } from "@/utils/durations";
 import { getLocalDate } from "@/utils/timeZone";
 
 import { useRequiredContext } from "./useRequiredContext";
@@ -44,7 +44,7 @@ function useClockValue<Value>(select: (state: ClockState) => Value): Value {
 
 /** Returns the start of the current minute, so the caller re-renders once a minute. */
 export function useNowMs(): number {
-  return useClockValue(({ nowMs }) => Math.floor(nowMs / MINUTE_MS) * MINUTE_MS);
+  return useClockValue(({ nowMs }) => floorToMinute(nowMs));
 }
 
 /** Returns the current date in `timeZone`, so the caller re-renders once a day. */

@@ -24,10 +24,6 @@ export function useSettingsStore(): SettingsStore {
   return useRequiredContext(SettingsContext, "SettingsProvider");
 }
 
-export function useSettings(): Settings {
-  return useStoreValue(useSettingsStore(), (settings) => settings);
-}
-
 /** Returns one setting, so that a change to another does not re-render the caller. */
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
   return useStoreValue(useSettingsStore(), (settings) => settings[name]);

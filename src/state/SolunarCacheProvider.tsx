@@ -18,7 +18,7 @@ export function SolunarCacheProvider({ children }: PropsWithChildren): ReactElem
   const [cache] = useState(() => createSolunarCache(services, (id) => findLocation(locationStore.getState(), id)));
 
   useInitialLoad(cache);
-  useEffect(() => locationStore.subscribe(cache.dropStaleEntries), [locationStore, cache]);
+  useEffect(() => locationStore.subscribe(cache.dropObsoleteEntries), [locationStore, cache]);
   useEffect(() => cache.cancelPendingWrite, [cache]);
 
   return <SolunarCacheContext value={cache}>{children}</SolunarCacheContext>;

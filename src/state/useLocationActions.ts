@@ -27,7 +27,7 @@ export function useLocationActions(): LocationActions {
       },
       async deleteLocation(locationId) {
         const index = locationStore.getState().savedLocations.findIndex(({ id }) => id === locationId);
-        await locationStore.removeLocation(locationId);
+        await locationStore.deleteLocation(locationId);
 
         const { savedLocations } = locationStore.getState();
         const nextLocation = savedLocations[index] ?? savedLocations[0];

@@ -3,10 +3,10 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** A half-open interval of Unix time: it contains `startMs` and excludes `endMs`. */
-export type TimeInterval = { startMs: number; endMs: number };
+export function roundToMinute(timestampMs: number): number {
+  return Math.round(timestampMs / MINUTE_MS) * MINUTE_MS;
+}
 
-/** Returns the position of `timestampMs` in `interval`: 0 at its start and 1 at its end. An empty interval gives 0. */
-export function getIntervalFraction({ startMs, endMs }: TimeInterval, timestampMs: number): number {
-  return startMs === endMs ? 0 : (timestampMs - startMs) / (endMs - startMs);
+export function floorToMinute(timestampMs: number): number {
+  return Math.floor(timestampMs / MINUTE_MS) * MINUTE_MS;
 }

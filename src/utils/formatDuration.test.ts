@@ -1,13 +1,13 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "./durations";
-import { formatAge, formatCountdown } from "./formatDuration";
+import { formatAge, formatDuration } from "./formatDuration";
 
 test.each([
   [1, "1 min"],
   [38 * MINUTE_MS, "38 min"],
   [HOUR_MS - 1, "1 h"],
   [125 * MINUTE_MS, "2 h 5 min"],
-])("formatCountdown(%d) returns %s", (remainingMs, expected) => {
-  expect(formatCountdown(remainingMs)).toBe(expected);
+])("formatDuration(%d) returns %s", (remainingMs, expected) => {
+  expect(formatDuration(remainingMs)).toBe(expected);
 });
 
 test.each([

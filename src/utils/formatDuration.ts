@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "./durations";
 import { formatCount } from "./formatCount";
 
 /** Returns "38 min", "2 h" or "2 h 5 min". Rounds up, so a running countdown never reads "0 min". */
-export function formatCountdown(remainingMs: number): string {
+export function formatDuration(remainingMs: number): string {
   const totalMinutes = Math.ceil(remainingMs / MINUTE_MS);
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;

@@ -1,4 +1,5 @@
-import { DAY_MS, MINUTE_MS, type TimeInterval } from "./durations";
+import { DAY_MS, MINUTE_MS } from "./durations";
+import type { TimeInterval } from "./timeInterval";
 import { getWallTimeMs } from "./timeZone";
 
 export type ClockFormat = "12" | "24";

@@ -1,7 +1,8 @@
 import moment from "moment-timezone";
 
 import { type CalendarDate, getUtcDate, getUtcMidnightMs } from "./calendarDate";
-import { DAY_MS, MINUTE_MS, type TimeInterval } from "./durations";
+import { DAY_MS, MINUTE_MS } from "./durations";
+import type { TimeInterval } from "./timeInterval";
 
 /** `moment.tz.zone` normalizes the name on every call, which costs more than the offset lookup that follows it. */
 const zonesByName = new Map<string, moment.MomentZone>();

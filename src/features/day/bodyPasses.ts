@@ -1,9 +1,9 @@
 import type { Body, Observer } from "@/features/astronomy/coordinates";
 import { findBodyEvents } from "@/features/astronomy/findBodyEvents";
 import { getHorizontalPosition } from "@/features/astronomy/getHorizontalPosition";
-import { getGapMs } from "@/features/solunar/periodIntervals";
 import { getPointAtBearing } from "@/utils/compass";
-import { DAY_MS, HOUR_MS, type TimeInterval } from "@/utils/durations";
+import { DAY_MS, HOUR_MS } from "@/utils/durations";
+import { areOverlapping, type TimeInterval } from "@/utils/timeInterval";
 
 /** Returns the intervals from rise to set that overlap `dateInterval`, each cut off one day outside it. */
 export function findBodyPasses(body: Body, observer: Observer, dateInterval: TimeInterval): TimeInterval[] {
@@ -19,7 +19,7 @@ export function findBodyPasses(body: Body, observer: Observer, dateInterval: Tim
     }
   }
   if (riseMs !== null) passes.push({ startMs: riseMs, endMs: searchEndMs });
-  return passes.filter((pass) => getGapMs(pass, dateInterval) < 0);
+  return passes.filter((pass) => areOverlapping(pass, dateInterval));
 }
 
 /** Returns an SVG path along a circle of `radius` through the azimuths that `body` covers during `pass`. */

@@ -1,9 +1,9 @@
 import { getLightSpans } from "@/features/solunar/getLightSpans";
 import { getPolarText } from "@/features/solunar/labels";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
-import type { TimeInterval } from "@/utils/durations";
 import { formatCount } from "@/utils/formatCount";
 import { formatTime, type TimeFormat } from "@/utils/formatTime";
+import type { TimeInterval } from "@/utils/timeInterval";
 
 /** Returns the spoken summary of the timeline. */
 export function describeTimeline(day: SolunarDay, dateInterval: TimeInterval, timeFormat: TimeFormat): string {

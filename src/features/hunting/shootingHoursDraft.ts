@@ -4,12 +4,12 @@ import { parseOffsetMinutes } from "./parseOffsetMinutes";
 
 export type ShootingHoursDraft = { isEnabled: boolean; beforeSunriseText: string; afterSunsetText: string };
 
-const DEFAULT_OFFSET_MINUTES = 30;
+const DEFAULT_MINUTES_BEFORE_SUNRISE = 30;
 
 export function createShootingHoursDraft(shootingHours: ShootingHours | undefined): ShootingHoursDraft {
   return {
     isEnabled: shootingHours !== undefined,
-    beforeSunriseText: String(shootingHours?.minutesBeforeSunrise ?? DEFAULT_OFFSET_MINUTES),
+    beforeSunriseText: String(shootingHours?.minutesBeforeSunrise ?? DEFAULT_MINUTES_BEFORE_SUNRISE),
     // The narrower preset is the default, so that an unreviewed window never runs past sunset.
     afterSunsetText: String(shootingHours?.minutesAfterSunset ?? 0),
   };

@@ -3,7 +3,8 @@ import { findNextEvent } from "@/features/solunar/findNextEvent";
 import type { SolunarLocation } from "@/features/solunar/SolunarDay";
 import { addDays, type CalendarDate } from "@/utils/calendarDate";
 import { type Countdown, getCountdown } from "@/utils/countdown";
-import { DAY_MS, MINUTE_MS, type TimeInterval } from "@/utils/durations";
+import { DAY_MS, MINUTE_MS } from "@/utils/durations";
+import type { TimeInterval } from "@/utils/timeInterval";
 import { getDateInterval, getLocalDate } from "@/utils/timeZone";
 
 export type ShootingWindow = ({ ok: true } & TimeInterval) | { ok: false; errorCode: "noSunrise" | "noSunset" };

@@ -1,7 +1,7 @@
-import type { RangeErrorCode } from "./computeMagnitude";
+import type { AngleRangeErrorCode } from "./computeMagnitude";
 
 export type CoordinatesErrorCode =
-  | RangeErrorCode
+  | AngleRangeErrorCode
   | "emptyText"
   | "textTooLong"
   | "unrecognizedFormat"

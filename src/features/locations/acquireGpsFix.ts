@@ -2,7 +2,7 @@ import type { Gps, GpsFix } from "@/services/Gps";
 import type { Unsubscribe } from "@/utils/createStore";
 import { SECOND_MS } from "@/utils/durations";
 
-import { roundCoordinates } from "./computeMagnitude";
+import { roundCoordinatesForStorage } from "./computeMagnitude";
 
 export type GpsErrorCode = "permissionDenied" | "servicesOff" | "timeout" | "unavailable";
 
@@ -53,7 +53,7 @@ export function acquireGpsFix(gps: Gps, { shouldPrompt, onStatus, onError }: Acq
     if (isStopped || (bestAccuracyM !== undefined && accuracyM >= bestAccuracyM)) return;
     bestAccuracyM = accuracyM;
     if (accuracyM <= TARGET_ACCURACY_M) stopReceiver();
-    onStatus({ state: "fixed", fix: { ...fix, ...roundCoordinates(fix) } });
+    onStatus({ state: "fixed", fix: { ...fix, ...roundCoordinatesForStorage(fix) } });
   }
 
   async function startReceiver(): Promise<void> {

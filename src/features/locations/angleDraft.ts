@@ -1,8 +1,9 @@
+import { normalizeNumericText } from "@/utils/normalizeNumericText";
+
 import { applySign, AXES, type Axis, getHemisphere, type Hemisphere } from "./axes";
-import { computeMagnitude, type RangeErrorCode, STORED_DECIMAL_COUNT } from "./computeMagnitude";
+import { computeMagnitude, type AngleRangeErrorCode, STORED_DECIMAL_COUNT } from "./computeMagnitude";
 import { convertDegreesToDms, type Dms } from "./dms";
 import type { CoordinateFormat } from "./formatCoordinates";
-import { normalizeCoordinateText } from "./normalizeCoordinateText";
 
 export const ANGLE_FIELDS = ["degrees", "minutes", "seconds"] as const;
 
@@ -15,7 +16,7 @@ export type AngleField = (typeof ANGLE_FIELDS)[number];
 export type AngleDraft = Record<AngleField, string> & { format: CoordinateFormat; hemisphere: Hemisphere | null };
 
 export type AngleErrorCode =
-  | RangeErrorCode
+  | AngleRangeErrorCode
   | "degreesRequired"
   | "hemisphereRequired"
   | "notANumber"
@@ -31,7 +32,7 @@ const BLANK_FIELDS = { degrees: "", minutes: "", seconds: "" };
 const UNIT_PATTERNS: Record<AngleField, RegExp> = { degrees: / ?°$/, minutes: / ?'$/, seconds: / ?"$/ };
 /** A sign or a hemisphere letter in the degrees field. */
 const DIRECTION_PATTERNS: Record<Axis, RegExp> = { lat: /^[-+NS]|[NS]$/, lon: /^[-+EW]|[EW]$/ };
-const FIELD_BY_RANGE_ERROR: Record<RangeErrorCode, AngleField> = {
+const FIELD_BY_RANGE_ERROR: Record<AngleRangeErrorCode, AngleField> = {
   latitudeOutOfRange: "degrees",
   longitudeOutOfRange: "degrees",
   minutesOutOfRange: "minutes",
@@ -55,14 +56,14 @@ export function getSelectedHemisphere(draft: AngleDraft, axis: Axis): Hemisphere
 }
 
 function getTypedHemisphere(degreesText: string, axis: Axis): Hemisphere | null {
-  const direction = DIRECTION_PATTERNS[axis].exec(normalizeCoordinateText(degreesText))?.[0];
+  const direction = DIRECTION_PATTERNS[axis].exec(normalizeNumericText(degreesText))?.[0];
   if (direction === undefined) return null;
   const { positive, negative } = AXES[axis];
   return direction === "-" || direction === negative ? negative : positive;
 }
 
 function removeDirection(degreesText: string, axis: Axis): string {
-  return normalizeCoordinateText(degreesText).replace(DIRECTION_PATTERNS[axis], "").trim();
+  return normalizeNumericText(degreesText).replace(DIRECTION_PATTERNS[axis], "").trim();
 }
 
 /** A typed sign or letter selects the hemisphere, and deleting it clears that selection. */
@@ -78,7 +79,7 @@ export function setHemisphere(draft: AngleDraft, axis: Axis, hemisphere: Hemisph
 }
 
 function getNumberText(draft: AngleDraft, axis: Axis, field: AngleField): string {
-  const text = field === "degrees" ? removeDirection(draft.degrees, axis) : normalizeCoordinateText(draft[field]);
+  const text = field === "degrees" ? removeDirection(draft.degrees, axis) : normalizeNumericText(draft[field]);
   return text.replace(UNIT_PATTERNS[field], "").replace(",", ".");
 }
 

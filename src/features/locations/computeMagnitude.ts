@@ -8,16 +8,17 @@ const WHOLE_SECOND_DECIMAL_COUNT = 4;
 /** The unsigned components of an angle. One that the input omits is `undefined`. */
 export type AngleComponents = { degrees: number; minutes?: number; seconds?: number };
 
-export type RangeErrorCode = "latitudeOutOfRange" | "longitudeOutOfRange" | "minutesOutOfRange" | "secondsOutOfRange";
+export type AngleRangeErrorCode =
+  "latitudeOutOfRange" | "longitudeOutOfRange" | "minutesOutOfRange" | "secondsOutOfRange";
 
-type MagnitudeResult = { ok: true; magnitudeDeg: number } | { ok: false; errorCode: RangeErrorCode };
+type MagnitudeResult = { ok: true; magnitudeDeg: number } | { ok: false; errorCode: AngleRangeErrorCode };
 
 function roundAngle(angleDeg: number, decimalCount: number): number {
   // Adding 0 converts -0 to 0.
   return Number(angleDeg.toFixed(decimalCount)) + 0;
 }
 
-export function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
+export function roundCoordinatesForStorage({ lat, lon }: Coordinates): Coordinates {
   return { lat: roundAngle(lat, STORED_DECIMAL_COUNT), lon: roundAngle(lon, STORED_DECIMAL_COUNT) };
 }
 

@@ -128,7 +128,7 @@ describe("applyLookupResult", () => {
   test("does not restore a deleted location", async () => {
     const { store, storage } = await setUpStore();
 
-    await Promise.all([store.removeLocation(RIVER.id), store.applyLookupResult(RIVER, { isUS: false })]);
+    await Promise.all([store.deleteLocation(RIVER.id), store.applyLookupResult(RIVER, { isUS: false })]);
 
     expect(getNames(await loadStore(storage))).toEqual([]);
   });

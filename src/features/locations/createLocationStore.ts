@@ -15,7 +15,7 @@ import {
   MAX_LOCATION_COUNT,
 } from "./Location";
 import { EMPTY_LOCATIONS_STATE, findLocation, type LocationsState, replaceLocation } from "./LocationsState";
-import { deleteLocation, readLocations, writeLocations } from "./locationStorage";
+import { deleteStoredLocation, readLocations, writeLocations } from "./locationStorage";
 
 /** A fix this close to the stored one is GPS jitter, not a move. */
 const MAX_JITTER_KM = 1;
@@ -30,7 +30,7 @@ export type LocationStore = ReadableStore<LocationsState> & {
   /** Adds all of `newLocations` or none. Rejects with `RangeError` above `MAX_LOCATION_COUNT`. */
   addLocations(newLocations: readonly NewLocation[]): Promise<Location[]>;
   updateLocation(locationId: string, changes: LocationChanges): Promise<void>;
-  removeLocation(locationId: string): Promise<void>;
+  deleteLocation(locationId: string): Promise<void>;
   /** Stores a GPS fix as the current location, whose `updatedAt` is the time of its last fix. */
   recordFix(fix: Coordinates): Promise<void>;
   /** Stores what a weather provider reported for `target`, unless that location has since moved or been deleted. */
@@ -86,8 +86,8 @@ export function createLocationStore({ storage, clock, localization, createUuid }
     await saveLocation(updatedLocation);
   }
 
-  async function removeLocation(locationId: string): Promise<void> {
-    await deleteLocation(storage, locationId);
+  async function deleteLocation(locationId: string): Promise<void> {
+    await deleteStoredLocation(storage, locationId);
     setState({ ...getState(), savedLocations: getState().savedLocations.filter(({ id }) => id !== locationId) });
   }
 
@@ -119,7 +119,7 @@ export function createLocationStore({ storage, clock, localization, createUuid }
     load: () => enqueue(load),
     addLocations: (newLocations) => enqueue(() => addLocations(newLocations)),
     updateLocation: (locationId, changes) => enqueue(() => updateLocation(locationId, changes)),
-    removeLocation: (locationId) => enqueue(() => removeLocation(locationId)),
+    deleteLocation: (locationId) => enqueue(() => deleteLocation(locationId)),
     recordFix: (fix) => enqueue(() => recordFix(fix)),
     applyLookupResult: (target, result) => enqueue(() => applyLookupResult(target, result)),
   };

@@ -1,5 +1,5 @@
 import type { AngleErrorCode } from "./angleDraft";
-import type { RangeErrorCode } from "./computeMagnitude";
+import type { AngleRangeErrorCode } from "./computeMagnitude";
 import type { CoordinatesErrorCode } from "./CoordinatesResult";
 import { MAX_NAME_LENGTH, type NameErrorCode } from "./parseLocationName";
 
@@ -8,7 +8,7 @@ export const NAME_ERROR_MESSAGES: Record<NameErrorCode, string> = {
   nameTooLong: `A name can have up to ${MAX_NAME_LENGTH} characters.`,
 };
 
-const RANGE_ERROR_MESSAGES: Record<RangeErrorCode, string> = {
+const RANGE_ERROR_MESSAGES: Record<AngleRangeErrorCode, string> = {
   latitudeOutOfRange: "Latitude can’t be more than 90° north or south.",
   longitudeOutOfRange: "Longitude can’t be more than 180° east or west.",
   minutesOutOfRange: "Minutes must be between 0 and 59.",

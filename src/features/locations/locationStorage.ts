@@ -40,6 +40,6 @@ export async function writeLocations(storage: KeyValueStorage, locations: readon
   );
 }
 
-export function deleteLocation(storage: KeyValueStorage, locationId: string): Promise<void> {
+export function deleteStoredLocation(storage: KeyValueStorage, locationId: string): Promise<void> {
   return storage.multiRemove([KEY_PREFIX + locationId]);
 }

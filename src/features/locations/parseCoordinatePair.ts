@@ -1,8 +1,9 @@
+import { normalizeNumericText } from "@/utils/normalizeNumericText";
+
 import { applySign, AXES, type Axis } from "./axes";
 import { computeMagnitude } from "./computeMagnitude";
 import type { CoordinatesErrorCode, CoordinatesResult } from "./CoordinatesResult";
 import { type AngleMatch, matchAngle } from "./matchAngle";
-import { normalizeCoordinateText } from "./normalizeCoordinateText";
 import { standardizeNotation } from "./standardizeNotation";
 
 type AnglePair = [AngleMatch, AngleMatch];
@@ -64,7 +65,7 @@ function hasMixedNotations([first, second]: AnglePair): boolean {
 
 /** Parses text that holds two angles and nothing else. Latitude is first unless labels or hemispheres say otherwise. */
 export function parseCoordinatePair(pairText: string): CoordinatesResult {
-  const standardText = standardizeNotation(normalizeCoordinateText(pairText));
+  const standardText = standardizeNotation(normalizeNumericText(pairText));
   if (AMBIGUOUS_HEMISPHERE_PATTERN.test(standardText)) return { ok: false, errorCode: "hemisphereAmbiguous" };
   if (AMBIGUOUS_COMMA_PATTERN.test(standardText) || AMBIGUOUS_DASH_PATTERN.test(standardText)) {
     return { ok: false, errorCode: "ambiguousSeparator" };

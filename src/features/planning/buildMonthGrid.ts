@@ -1,8 +1,8 @@
+import { computeSolunarDays } from "@/features/solunar/computeSolunarDays";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
 import { addDays, type CalendarDate, getMonthRange, getWeekday, listDates } from "@/utils/calendarDate";
 import { formatDate } from "@/utils/formatDate";
 
-import { computeSolunarDays } from "./computeSolunarDays";
 import { WEEK_DAY_COUNT } from "./dateRanges";
 
 type MonthGrid = {

@@ -6,7 +6,7 @@ import { formatDailyWind } from "@/features/weather/wind";
 import { MINUTE_MS } from "@/utils/durations";
 import { formatCount } from "@/utils/formatCount";
 import { formatDate } from "@/utils/formatDate";
-import { formatCountdown } from "@/utils/formatDuration";
+import { formatDuration } from "@/utils/formatDuration";
 import { formatCompactTimeRange, formatTimeRange, type TimeFormat } from "@/utils/formatTime";
 import { formatPercent, formatTemperature, type Units } from "@/utils/formatUnits";
 import { getDateInterval } from "@/utils/timeZone";
@@ -21,7 +21,7 @@ export function formatSpokenSummary(day: SolunarDay): string {
   return `${formatDate(day.date, "spoken")}, ${formatCount(day.index, "star")}, ${day.phaseName}`;
 }
 
-export function describeWeekDay(day: SolunarDay, timeFormat: TimeFormat): WeekDayDescription {
+export function describeWeekRow(day: SolunarDay, timeFormat: TimeFormat): WeekDayDescription {
   const dateInterval = getDateInterval(day.date, timeFormat.timeZone);
   const formatPeriods = (periods: Period[]): string[] =>
     periods.length === 0
@@ -52,7 +52,7 @@ function formatReason(day: SolunarDay): string {
   const sentences = day.indexTerms.flatMap(describeIndexTerm);
   const overlapMinutes = getSunOverlapMinutes(day);
   if (overlapMinutes > 0) {
-    sentences.push(`${formatCountdown(overlapMinutes * MINUTE_MS)} of activity near sunrise or sunset.`);
+    sentences.push(`${formatDuration(overlapMinutes * MINUTE_MS)} of activity near sunrise or sunset.`);
   }
   return sentences.join(" ") || "No boost from the moon’s phase, sunrise or sunset.";
 }

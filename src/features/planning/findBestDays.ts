@@ -1,7 +1,7 @@
+import { computeSolunarDays } from "@/features/solunar/computeSolunarDays";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
 import { type CalendarDate, type DateRange, getWeekday, listDates } from "@/utils/calendarDate";
 
-import { computeSolunarDays } from "./computeSolunarDays";
 import { getRangeErrorCode, MAX_SEARCH_DAY_COUNT } from "./dateRanges";
 import { getSunOverlapMinutes } from "./getSunOverlapMinutes";
 

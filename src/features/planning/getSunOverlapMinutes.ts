@@ -1,7 +1,7 @@
-import { getGapMs } from "@/features/solunar/periodIntervals";
 import { getPeriodInterval } from "@/features/solunar/periods";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import { HOUR_MS, MINUTE_MS } from "@/utils/durations";
+import { getGapMs } from "@/utils/timeInterval";
 
 /** Returns the whole minutes that the periods of `day` spend within an hour of a sunrise or sunset. */
 export function getSunOverlapMinutes(day: SolunarDay): number {

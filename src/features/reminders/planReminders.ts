@@ -1,7 +1,6 @@
 import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
 import { getLightSpans } from "@/features/solunar/getLightSpans";
 import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
-import { getGapMs } from "@/features/solunar/periodIntervals";
 import { getPeriodInterval, listPeriods } from "@/features/solunar/periods";
 import type { Period, SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
 import type { LocalNotification } from "@/services/Notifications";
@@ -12,6 +11,7 @@ import { HOUR_MS, MINUTE_MS } from "@/utils/durations";
 import { formatCount } from "@/utils/formatCount";
 import { formatDate } from "@/utils/formatDate";
 import { type ClockFormat, formatTime, formatTimeRange, type TimeFormat } from "@/utils/formatTime";
+import { areOverlapping } from "@/utils/timeInterval";
 import { getDateInterval, getLocalDate, getZoneAbbreviation, isSkippedDate } from "@/utils/timeZone";
 
 import type { ReminderKind, ReminderOptions } from "./ReminderOptions";
@@ -48,7 +48,7 @@ function createPeriodEvent(period: Period, timeFormat: TimeFormat): ReminderEven
 
 function overlapsDaylight(period: Period, day: SolunarDay, timeZone: string): boolean {
   const lightSpans = getLightSpans(day, getDateInterval(day.date, timeZone));
-  return lightSpans.some((span) => span.level !== "night" && getGapMs(span, getPeriodInterval(period)) < 0);
+  return lightSpans.some((span) => span.level !== "night" && areOverlapping(span, getPeriodInterval(period)));
 }
 
 function listDayReminders(day: SolunarDay, { location, options, clock }: ReminderRequest): Reminder[] {

@@ -1,8 +1,9 @@
 import { PERIOD_KIND_LABELS, PERIOD_TRIGGER_LABELS } from "@/features/solunar/labels";
 import { getPeriodInterval, listPeriods } from "@/features/solunar/periods";
 import type { Period } from "@/features/solunar/SolunarDay";
-import { MINUTE_MS, type TimeInterval } from "@/utils/durations";
+import { MINUTE_MS } from "@/utils/durations";
 import { formatTime } from "@/utils/formatTime";
+import type { TimeInterval } from "@/utils/timeInterval";
 import { getZoneAbbreviation } from "@/utils/timeZone";
 
 import { buildPeriodUid } from "./buildPeriodUid";

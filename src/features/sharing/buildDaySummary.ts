@@ -1,10 +1,10 @@
 import { buildEventRows } from "@/features/day/buildEventRows";
-import { getIndexLabel, getPolarText, PERIOD_TRIGGER_LABELS } from "@/features/solunar/labels";
+import { getActivityIndexLabel, getPolarText, PERIOD_TRIGGER_LABELS } from "@/features/solunar/labels";
 import { clipPeriod, listPeriods } from "@/features/solunar/periods";
 import type { Period } from "@/features/solunar/SolunarDay";
-import type { TimeInterval } from "@/utils/durations";
 import { formatDate } from "@/utils/formatDate";
 import { formatTimeRange } from "@/utils/formatTime";
+import type { TimeInterval } from "@/utils/timeInterval";
 import { getDateInterval, getZoneAbbreviation } from "@/utils/timeZone";
 
 import { describeSharedLocation, type SharedLocationTexts } from "./describeSharedLocation";
@@ -38,7 +38,7 @@ export function buildDaySummary(sharedDay: SharedDay): DaySummary {
     ...describeSharedLocation(sharedDay),
     dateText: formatDate(day.date, "full"),
     zoneText: describeZone(dateInterval, location.timeZone),
-    indexLabel: getIndexLabel(day.index),
+    indexLabel: getActivityIndexLabel(day.index),
     phaseText: `${day.phaseName} · ${Math.round(100 * day.illumination)}% lit`,
     periodRows: listPeriods(day).map((period) => ({
       kind: period.kind,

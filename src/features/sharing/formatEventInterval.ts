@@ -1,6 +1,6 @@
-import type { TimeInterval } from "@/utils/durations";
 import { formatDate } from "@/utils/formatDate";
 import { formatTime, formatTimeRange, type TimeFormat } from "@/utils/formatTime";
+import type { TimeInterval } from "@/utils/timeInterval";
 import { getLocalDate } from "@/utils/timeZone";
 
 /** Returns "Oct 17, 1:14–3:14 AM", or "Oct 12, 10:12 PM – Oct 13, 12:12 AM" if `interval` crosses midnight. */

@@ -1,9 +1,10 @@
 import type { BodyEvent } from "@/features/astronomy/findBodyEvents";
 import type { Lunation } from "@/features/astronomy/moonPhases";
 import { DAY_MS, MINUTE_MS } from "@/utils/durations";
+import { getGapMs } from "@/utils/timeInterval";
 
 import { findNearestSunPairing } from "./findNearestSunPairing";
-import { getGapMs, type PeriodInterval } from "./periodIntervals";
+import type { PeriodInterval } from "./periodIntervals";
 import type { IndexTerm } from "./SolunarDay";
 
 type IndexInputs = { noonMs: number; lunation: Lunation; periods: PeriodInterval[]; sunEvents: BodyEvent[] };

@@ -24,7 +24,7 @@ export type SolunarCache = {
   /** Computes a miss synchronously and schedules a write. */
   getDay(location: SolunarLocation, date: CalendarDate): SolunarDay;
   /** Drops the entries of locations that have moved or been deleted. */
-  dropStaleEntries(): void;
+  dropObsoleteEntries(): void;
   cancelPendingWrite(): void;
 };
 
@@ -54,7 +54,7 @@ export function createSolunarCache(
     );
   }
 
-  function dropStaleEntries(): void {
+  function dropObsoleteEntries(): void {
     const validEntries = entries.filter((entry) => {
       const coordinates = findCoordinates(entry.day.locationId);
       return coordinates !== null && areCoordinatesEqual(entry, coordinates);
@@ -70,7 +70,7 @@ export function createSolunarCache(
         ({ day, ...location }) => findEntry({ ...location, id: day.locationId }, day.date) === undefined,
       );
       entries = [...absentEntries, ...entries].slice(-MAX_ENTRY_COUNT);
-      dropStaleEntries();
+      dropObsoleteEntries();
     },
     getDay(location, date) {
       const cachedEntry = findEntry(location, date);
@@ -79,7 +79,7 @@ export function createSolunarCache(
       replaceEntries([...entries, { lat: location.lat, lon: location.lon, timeZone: location.timeZone, day }]);
       return day;
     },
-    dropStaleEntries,
+    dropObsoleteEntries,
     cancelPendingWrite: () => clearTimeout(writeTimer),
   };
 }

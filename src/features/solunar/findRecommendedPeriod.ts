@@ -1,8 +1,8 @@
 import type { BodyEvent } from "@/features/astronomy/findBodyEvents";
-import type { TimeInterval } from "@/utils/durations";
+import { areOverlapping, type TimeInterval } from "@/utils/timeInterval";
 
 import { findNearestSunPairing } from "./findNearestSunPairing";
-import { getGapMs, type PeriodInterval } from "./periodIntervals";
+import type { PeriodInterval } from "./periodIntervals";
 
 /**
  * Returns the parts of `dateInterval` from civil dawn to civil dusk. A date with neither event is returned whole, which
@@ -32,6 +32,8 @@ export function findRecommendedPeriod(
   dateInterval: TimeInterval,
 ): PeriodInterval | null {
   const dawnToDuskIntervals = getDawnToDuskIntervals(sunEvents, dateInterval);
-  const candidates = periods.filter((period) => dawnToDuskIntervals.some((interval) => getGapMs(period, interval) < 0));
+  const candidates = periods.filter((period) =>
+    dawnToDuskIntervals.some((interval) => areOverlapping(period, interval)),
+  );
   return findNearestSunPairing(candidates, sunEvents)?.period ?? null;
 }

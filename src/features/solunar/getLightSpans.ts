@@ -1,4 +1,4 @@
-import type { TimeInterval } from "@/utils/durations";
+import type { TimeInterval } from "@/utils/timeInterval";
 
 import type { LightLevel, SolunarDay, SolunarEventKind } from "./SolunarDay";
 

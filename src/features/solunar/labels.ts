@@ -15,7 +15,7 @@ export const PERIOD_TRIGGER_LABELS: Record<Period["trigger"], string> = {
   set: "Moonset",
 };
 
-export function getIndexLabel(activityIndex: number): string {
+export function getActivityIndexLabel(activityIndex: number): string {
   const label = INDEX_LABELS[activityIndex];
   if (label === undefined) {
     throw new RangeError(`activityIndex must be an integer from 0 to ${MAX_ACTIVITY_INDEX}, received ${activityIndex}`);

@@ -1,5 +1,6 @@
 import type { BodyEvent, BodyEventKind } from "@/features/astronomy/findBodyEvents";
-import { MINUTE_MS, type TimeInterval } from "@/utils/durations";
+import { MINUTE_MS } from "@/utils/durations";
+import { areOverlapping, type TimeInterval } from "@/utils/timeInterval";
 
 import type { Period } from "./SolunarDay";
 
@@ -15,11 +16,6 @@ const PERIOD_DEFINITIONS: Partial<Record<BodyEventKind, Pick<Period, "kind" | "t
   moonset: { kind: "minor", trigger: "set" },
 };
 
-/** Returns the time between the facing edges of two intervals, or minus the duration of their overlap. */
-export function getGapMs(first: TimeInterval, second: TimeInterval): number {
-  return Math.max(first.startMs, second.startMs) - Math.min(first.endMs, second.endMs);
-}
-
 /** Returns the periods centred on `moonEvents` that overlap `dateInterval`, unclipped. */
 export function createPeriodIntervals(moonEvents: BodyEvent[], dateInterval: TimeInterval): PeriodInterval[] {
   const periods: PeriodInterval[] = [];
@@ -30,7 +26,7 @@ export function createPeriodIntervals(moonEvents: BodyEvent[], dateInterval: Tim
     const peakMs = event.timestampMs;
     const halfDurationMs = HALF_DURATIONS_MS[kind];
     const period = { kind, trigger, peakMs, startMs: peakMs - halfDurationMs, endMs: peakMs + halfDurationMs };
-    if (getGapMs(period, dateInterval) < 0) periods.push(period);
+    if (areOverlapping(period, dateInterval)) periods.push(period);
   }
   return periods;
 }

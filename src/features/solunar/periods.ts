@@ -1,5 +1,5 @@
 import { addDays, clampDate } from "@/utils/calendarDate";
-import type { TimeInterval } from "@/utils/durations";
+import type { TimeInterval } from "@/utils/timeInterval";
 import { getLocalDate } from "@/utils/timeZone";
 
 import { computeSolunarDay } from "./computeSolunarDay";

@@ -1,6 +1,6 @@
 import type { PrincipalPhase } from "@/features/astronomy/computePhaseInstantMs";
 import { findNextPrincipalPhase } from "@/features/astronomy/moonPhases";
-import type { TimeInterval } from "@/utils/durations";
+import type { TimeInterval } from "@/utils/timeInterval";
 
 import type { PhaseName } from "./SolunarDay";
 

@@ -1,5 +1,6 @@
 import type { Point } from "@/utils/compass";
-import { DAY_MS, getIntervalFraction, HOUR_MS } from "@/utils/durations";
+import { DAY_MS, HOUR_MS } from "@/utils/durations";
+import { getIntervalFraction } from "@/utils/timeInterval";
 
 import { findPressureSample, listPressureSamples, type PressureSample } from "./pressure";
 import type { WeatherSnapshot } from "./WeatherSnapshot";

@@ -3,7 +3,7 @@ import type { Services } from "@/services/Services";
 
 import { fetchJson, hasHttpStatus } from "./fetchJson";
 import { parseNwsForecastUrl, parseNwsWindRows } from "./parseNwsResponse";
-import { roundCoordinates } from "./roundCoordinates";
+import { roundCoordinatesForRequest } from "./roundCoordinatesForRequest";
 import type { UsWindRow } from "./WeatherSnapshot";
 
 const BASE_URL = "https://api.weather.gov/";
@@ -35,7 +35,7 @@ export function createNwsClient(services: Pick<Services, "fetch" | "userAgent" |
   }
 
   async function fetchWind(coordinates: Coordinates, signal: AbortSignal): Promise<UsWindResult> {
-    const { lat, lon } = roundCoordinates(coordinates);
+    const { lat, lon } = roundCoordinatesForRequest(coordinates);
     try {
       const forecastUrl = parseNwsForecastUrl(await requestJson(`${BASE_URL}points/${lat},${lon}`, signal));
       return { isUS: true, rows: forecastUrl === null ? [] : await fetchRows(forecastUrl, signal) };

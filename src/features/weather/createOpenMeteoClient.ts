@@ -1,11 +1,12 @@
 import type { Coordinates } from "@/features/locations/Location";
 import type { Services } from "@/services/Services";
-import { HOUR_MS, SECOND_MS, type TimeInterval } from "@/utils/durations";
+import { HOUR_MS, SECOND_MS } from "@/utils/durations";
+import type { TimeInterval } from "@/utils/timeInterval";
 import { isKnownTimeZone } from "@/utils/timeZone";
 
 import { fetchJson, hasHttpStatus } from "./fetchJson";
 import { FORECAST_VARIABLES, type GlobalForecast, parseOpenMeteoForecast } from "./parseOpenMeteoForecast";
-import { roundCoordinates } from "./roundCoordinates";
+import { roundCoordinatesForRequest } from "./roundCoordinatesForRequest";
 
 const FORECAST_URL = "https://api.open-meteo.com/v1/forecast";
 const MAX_BACKOFF_MS = HOUR_MS;
@@ -19,7 +20,7 @@ type ForecastResult = Omit<GlobalForecast, "timeZone"> & { timeZone?: string };
 type OpenMeteoClient = { fetchForecast(coordinates: Coordinates, signal: AbortSignal): Promise<ForecastResult> };
 
 function buildForecastUrl(coordinates: Coordinates): string {
-  const { lat, lon } = roundCoordinates(coordinates);
+  const { lat, lon } = roundCoordinatesForRequest(coordinates);
   const parameters = [
     `latitude=${lat}`,
     `longitude=${lon}`,

@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS } from "@/utils/durations";
 import { createWeatherStores, NOW_MS } from "../../../__tests__/support/weatherFixtures";
 import { ANNECY, createLocation, RIVER } from "../../../dev/sampleData";
 
-const TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 const NEW_LOCATION = createLocation({ id: "new", timeZone: "Europe/London", needsTimeZoneRefresh: true });
 
 let stores;
@@ -97,7 +97,7 @@ test.each(["notFound", "rateLimited", "serverError", "networkError", "timeout", 
     stores.weather.behavior = behavior;
 
     await startRefresh(RIVER.id, { isForced: true });
-    await jest.advanceTimersByTimeAsync(TIMEOUT_MS);
+    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
     expect(getStatus()).toBe("failed");
     expect(getSnapshot()).toBe(snapshot);
@@ -131,14 +131,14 @@ describe("when the US lookup of a second refresh does not respond", () => {
   });
 
   test("has global wind only after the timeout", async () => {
-    await jest.advanceTimersByTimeAsync(TIMEOUT_MS);
+    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
     expect(getSnapshot().source).toBe("global");
     expect(getSnapshot().usWind).toBeUndefined();
   });
 
   test("leaves isUS unchanged", async () => {
-    await jest.advanceTimersByTimeAsync(TIMEOUT_MS);
+    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
     expect(getLocation(RIVER.id).isUS).toBe(true);
   });
@@ -146,7 +146,7 @@ describe("when the US lookup of a second refresh does not respond", () => {
 
 test.each([
   ["moved", (locationStore) => locationStore.updateLocation(RIVER.id, { lat: ANNECY.lat, lon: ANNECY.lon })],
-  ["deleted", (locationStore) => locationStore.removeLocation(RIVER.id)],
+  ["deleted", (locationStore) => locationStore.deleteLocation(RIVER.id)],
 ])("discards a late response for a %s location", async (_description, changeLocation) => {
   stores.weather.latencyMs = 5000;
   await startRefresh();

@@ -7,13 +7,13 @@ import { createStore, type ReadableStore } from "@/utils/createStore";
 import { createNwsClient } from "./createNwsClient";
 import { createOpenMeteoClient } from "./createOpenMeteoClient";
 import type { SnapshotStore } from "./createSnapshotStore";
-import { TIMEOUT_MS } from "./fetchJson";
+import { REQUEST_TIMEOUT_MS } from "./fetchJson";
 import { isFreshAt, type WeatherSnapshot } from "./WeatherSnapshot";
 
 /** Open-Meteo's limit on concurrent requests. */
 const MAX_IN_FLIGHT_COUNT = 5;
 /** A refresh sends at most four requests. It lasts longer only if the app was suspended, which stops its timers. */
-const MAX_REFRESH_DURATION_MS = 4 * TIMEOUT_MS;
+const MAX_REFRESH_DURATION_MS = 4 * REQUEST_TIMEOUT_MS;
 
 export type RefreshStatus = "idle" | "refreshing" | "failed";
 

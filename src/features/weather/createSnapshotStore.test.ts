@@ -79,7 +79,7 @@ test("an invalid index leaves no unlisted snapshot behind", async () => {
 
 test.each([
   ["moved", (locationStore) => locationStore.updateLocation(RIVER.id, { lat: 45.51 })],
-  ["deleted", (locationStore) => locationStore.removeLocation(RIVER.id)],
+  ["deleted", (locationStore) => locationStore.deleteLocation(RIVER.id)],
 ])("drops the snapshot of a %s location", async (_description, changeLocation) => {
   await changeLocation(stores.locationStore);
 

@@ -1,7 +1,7 @@
 import type { Fetch, FetchOptions, FetchResponse } from "@/services/Fetch";
 import { SECOND_MS } from "@/utils/durations";
 
-export const TIMEOUT_MS = 10 * SECOND_MS;
+export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
 class HttpError extends Error {
   readonly response: FetchResponse;
@@ -26,7 +26,7 @@ async function readJson(fetch: Fetch, url: string, options: FetchOptions): Promi
   return JSON.parse(bodyText);
 }
 
-/** Rejects with `HttpError` for a status other than 200. `TIMEOUT_MS` covers the headers and the body together. */
+/** Rejects with `HttpError` for a status other than 200. `REQUEST_TIMEOUT_MS` covers the headers and the body together. */
 export function fetchJson(fetch: Fetch, url: string, { headers, signal }: FetchOptions): Promise<unknown> {
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -40,7 +40,10 @@ export function fetchJson(fetch: Fetch, url: string, { headers, signal }: FetchO
     if (signal.aborted) return cancelRequest();
 
     signal.addEventListener("abort", cancelRequest);
-    timer = setTimeout(() => abortRequest(`The request exceeded the timeout of ${TIMEOUT_MS} ms`), TIMEOUT_MS);
+    timer = setTimeout(
+      () => abortRequest(`The request exceeded the timeout of ${REQUEST_TIMEOUT_MS} ms`),
+      REQUEST_TIMEOUT_MS,
+    );
     readJson(fetch, url, { headers, signal: controller.signal }).then(resolve, reject);
   }).finally(() => clearTimeout(timer));
 }

@@ -1,5 +1,6 @@
-import { HOUR_MS, type TimeInterval } from "@/utils/durations";
+import { HOUR_MS } from "@/utils/durations";
 import { formatPressure, type PressureUnit } from "@/utils/formatUnits";
+import type { TimeInterval } from "@/utils/timeInterval";
 
 import type { WeatherSnapshot } from "./WeatherSnapshot";
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@/utils/durations";
+import { floorToMinute } from "@/utils/durations";
 import { formatDate } from "@/utils/formatDate";
 import { formatAge } from "@/utils/formatDuration";
 import { formatTime, type TimeFormat } from "@/utils/formatTime";
@@ -8,7 +8,7 @@ import type { WeatherSnapshot } from "./WeatherSnapshot";
 
 /** Rounds down, as the app's clock does, so that a fetch never appears to be in the future. */
 function getFetchMinuteMs({ fetchedAt }: WeatherSnapshot): number {
-  return Math.floor(Date.parse(fetchedAt) / MINUTE_MS) * MINUTE_MS;
+  return floorToMinute(Date.parse(fetchedAt));
 }
 
 /** Returns "Updated 4 min ago". */

@@ -7,7 +7,7 @@ import { buildPassPath, findBodyPasses } from "@/features/day/bodyPasses";
 import type { ColorName } from "@/theme/palettes";
 import { useTheme } from "@/theme/ThemeContext";
 import { getPointAtBearing } from "@/utils/compass";
-import type { TimeInterval } from "@/utils/durations";
+import type { TimeInterval } from "@/utils/timeInterval";
 
 const APPEARANCES: Record<Body, { arcColor: ColorName; markerColor: ColorName; markerRadius: number }> = {
   sun: { arcColor: "accent", markerColor: "sun", markerRadius: 8 },

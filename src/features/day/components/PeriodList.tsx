@@ -11,8 +11,8 @@ import { clipPeriod } from "@/features/solunar/periods";
 import type { Period, SolunarDay } from "@/features/solunar/SolunarDay";
 import { useTimeFormat } from "@/state/SettingsProvider";
 import { SPACING } from "@/theme/metrics";
-import type { TimeInterval } from "@/utils/durations";
 import { formatTimeRange } from "@/utils/formatTime";
+import type { TimeInterval } from "@/utils/timeInterval";
 
 import { PeriodWeather } from "./PeriodWeather";
 

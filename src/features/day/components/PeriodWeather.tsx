@@ -5,12 +5,12 @@ import { PreferredWindBadge } from "@/features/hunting/components/PreferredWindB
 import { isPreferredWind } from "@/features/hunting/preferredWinds";
 import type { Location } from "@/features/locations/Location";
 import { getConditionsAt } from "@/features/weather/getConditionsAt";
-import { useUnits } from "@/features/weather/hooks/useUnits";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
 import { formatWind } from "@/features/weather/wind";
 import { useNowMs } from "@/state/ClockProvider";
-import type { TimeInterval } from "@/utils/durations";
+import { useUnits } from "@/state/useUnits";
 import { formatTemperature } from "@/utils/formatUnits";
+import type { TimeInterval } from "@/utils/timeInterval";
 
 type Props = { location: Location; interval: TimeInterval };
 

@@ -12,8 +12,8 @@ import { formatWind, getUpwindBearingDeg } from "@/features/weather/wind";
 import { useNowMs } from "@/state/ClockProvider";
 import { useSetting, useTimeFormat } from "@/state/SettingsProvider";
 import type { ColorName } from "@/theme/palettes";
-import type { TimeInterval } from "@/utils/durations";
 import { formatTime } from "@/utils/formatTime";
+import type { TimeInterval } from "@/utils/timeInterval";
 
 import { SkyDial } from "./SkyDial";
 

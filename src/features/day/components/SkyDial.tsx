@@ -6,7 +6,7 @@ import { COMPASS_LABEL_MARGIN, CompassRose } from "@/components/CompassRose";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
 import { useTheme } from "@/theme/ThemeContext";
-import type { TimeInterval } from "@/utils/durations";
+import type { TimeInterval } from "@/utils/timeInterval";
 
 import { BodyTrack } from "./BodyTrack";
 

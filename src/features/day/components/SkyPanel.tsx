@@ -6,7 +6,8 @@ import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import { useNowMs } from "@/state/ClockProvider";
 import { useResumeEffect } from "@/state/useResumeEffect";
 import { getUtcMidnightMs } from "@/utils/calendarDate";
-import { DAY_MS, MINUTE_MS, type TimeInterval } from "@/utils/durations";
+import { DAY_MS, MINUTE_MS } from "@/utils/durations";
+import type { TimeInterval } from "@/utils/timeInterval";
 import { getDateInterval, getInstantAtWallTime } from "@/utils/timeZone";
 
 import { PeriodList } from "./PeriodList";

@@ -5,8 +5,9 @@ import { AppText } from "@/components/AppText";
 import { useSetting } from "@/state/SettingsProvider";
 import { COMPACT_MAX_FONT_SCALE } from "@/theme/metrics";
 import { type CalendarDate, getUtcMidnightMs } from "@/utils/calendarDate";
-import { getIntervalFraction, HOUR_MS } from "@/utils/durations";
+import { HOUR_MS } from "@/utils/durations";
 import type { ClockFormat } from "@/utils/formatTime";
+import { getIntervalFraction } from "@/utils/timeInterval";
 import { getDateInterval, getInstantAtWallTime } from "@/utils/timeZone";
 
 const LABEL_STEP_MS = 6 * HOUR_MS;

@@ -10,14 +10,15 @@ import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import { useTimeFormat } from "@/state/SettingsProvider";
 import { MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
-import { getIntervalFraction, MINUTE_MS, type TimeInterval } from "@/utils/durations";
+import { MINUTE_MS } from "@/utils/durations";
 import { formatTime } from "@/utils/formatTime";
+import { getIntervalFraction, type TimeInterval } from "@/utils/timeInterval";
 
 import { FAILURE_RANGE_Y, SCRUB_ACTIVATION_RANGE_X } from "./gestureThresholds";
 import { TimelineAxis } from "./TimelineAxis";
 
 const BAR_HEIGHT = 38;
-const BUTTON_STEP_MS = 30 * MINUTE_MS;
+const SCRUB_STEP_MS = 30 * MINUTE_MS;
 const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 type Props = {
@@ -63,7 +64,7 @@ export function TimelineScrubber(props: Props): ReactElement {
           aria-valuetext={formatTime(cursorMs, timeFormat)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
-            onScrub(cursorMs + (nativeEvent.actionName === "increment" ? BUTTON_STEP_MS : -BUTTON_STEP_MS))
+            onScrub(cursorMs + (nativeEvent.actionName === "increment" ? SCRUB_STEP_MS : -SCRUB_STEP_MS))
           }
           onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width)}
           style={styles.touchArea}
@@ -79,7 +80,7 @@ export function TimelineScrubber(props: Props): ReactElement {
           <IconButton
             icon="play-back-outline"
             label="30 minutes earlier"
-            onPress={() => onScrub(cursorMs - BUTTON_STEP_MS)}
+            onPress={() => onScrub(cursorMs - SCRUB_STEP_MS)}
           />
           <Button
             variant="text"
@@ -90,7 +91,7 @@ export function TimelineScrubber(props: Props): ReactElement {
           <IconButton
             icon="play-forward-outline"
             label="30 minutes later"
-            onPress={() => onScrub(cursorMs + BUTTON_STEP_MS)}
+            onPress={() => onScrub(cursorMs + SCRUB_STEP_MS)}
           />
         </View>
       )}

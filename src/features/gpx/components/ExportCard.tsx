@@ -4,11 +4,11 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { buildGpx } from "@/features/gpx/buildGpx";
-import { useExclusiveAction } from "@/features/gpx/hooks/useExclusiveAction";
 import { useServices } from "@/services/ServicesContext";
 import { useDeviceTimeZone, useToday } from "@/state/ClockProvider";
 import { useSavedLocations } from "@/state/LocationsProvider";
 import { useSnackbar } from "@/state/SnackbarProvider";
+import { useExclusiveAction } from "@/state/useExclusiveAction";
 import { formatCount } from "@/utils/formatCount";
 
 export function ExportCard(): ReactElement {

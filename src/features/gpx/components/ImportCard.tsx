@@ -4,13 +4,13 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Notice } from "@/components/Notice";
-import { useExclusiveAction } from "@/features/gpx/hooks/useExclusiveAction";
 import { describeImportError } from "@/features/gpx/importMessages";
 import { type ImportError, type ImportPlan, type ImportResult, planImport } from "@/features/gpx/planImport";
 import { MAX_FILE_BYTE_COUNT } from "@/features/gpx/readWaypointElements";
 import type { PickedFile } from "@/services/Files";
 import { useServices } from "@/services/ServicesContext";
 import { useLocationStore } from "@/state/LocationsProvider";
+import { useExclusiveAction } from "@/state/useExclusiveAction";
 
 type Props = { onPlanReady(plan: ImportPlan): void };
 

@@ -2,11 +2,11 @@ import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/Button";
 import { ErrorText } from "@/components/ErrorText";
-import { useExclusiveAction } from "@/features/gpx/hooks/useExclusiveAction";
 import type { NewLocation } from "@/features/locations/createLocationStore";
 import { useServices } from "@/services/ServicesContext";
 import { useLocationStore } from "@/state/LocationsProvider";
 import { useSnackbar } from "@/state/SnackbarProvider";
+import { useExclusiveAction } from "@/state/useExclusiveAction";
 import { formatCount } from "@/utils/formatCount";
 
 type Props = { newLocations: readonly NewLocation[]; onSaved(): void; onDismiss(): void };

@@ -10,7 +10,7 @@ import { useNowMs } from "@/state/ClockProvider";
 import { useTimeFormat } from "@/state/SettingsProvider";
 import { SPACING } from "@/theme/metrics";
 import type { CalendarDate } from "@/utils/calendarDate";
-import { formatCountdown } from "@/utils/formatDuration";
+import { formatDuration } from "@/utils/formatDuration";
 import { formatTime, type TimeFormat } from "@/utils/formatTime";
 import { getLocalDate } from "@/utils/timeZone";
 
@@ -54,7 +54,7 @@ function ShootingCountdown({ location, offsets }: CountdownProps): ReactElement 
   if (countdown === null) return null;
   return (
     <AppText variant="bodyStrong" color="accent">
-      {countdown.hasStarted ? "Ends" : "Starts"} in {formatCountdown(countdown.remainingMs)}
+      {countdown.hasStarted ? "Ends" : "Starts"} in {formatDuration(countdown.remainingMs)}
     </AppText>
   );
 }

@@ -16,7 +16,7 @@ import { formatAge } from "@/utils/formatDuration";
 
 import { GpsErrorNotice } from "./GpsErrorNotice";
 import { LocationCard } from "./LocationCard";
-import { LocationOutlook } from "./LocationOutlook";
+import { LocationSummary } from "./LocationSummary";
 
 type Props = { isActive: boolean; onEnterManually(): void };
 
@@ -54,7 +54,7 @@ export function CurrentLocationRow({ isActive, onEnterManually }: Props): ReactE
       >
         {location !== null && (
           <>
-            <LocationOutlook location={location} />
+            <LocationSummary location={location} />
             <FixStatusText location={location} />
           </>
         )}

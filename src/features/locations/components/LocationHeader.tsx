@@ -10,13 +10,10 @@ import { Touchable } from "@/components/Touchable";
 import { formatCoordinates } from "@/features/locations/formatCoordinates";
 import type { Location } from "@/features/locations/Location";
 import { useSetting } from "@/state/SettingsProvider";
-import { MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
+import { HEADER_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
 import { type CalendarDate, getUtcMidnightMs } from "@/utils/calendarDate";
 import { DAY_MS } from "@/utils/durations";
 import { getInstantAtWallTime, getZoneAbbreviation } from "@/utils/timeZone";
-
-/** The header does not scroll, so its growth is limited. */
-const MAX_FONT_SCALE = 1.3;
 
 type Props = {
   location: Location;
@@ -46,14 +43,14 @@ export function LocationHeader({ location, date }: Props): ReactElement {
             <AppText
               variant="smallTitle"
               color="textHighlight"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
               style={styles.name}
             >
               {location.name}
             </AppText>
             <Icon name="chevron-down" size={16} />
           </View>
-          <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
             {subtitle}
           </AppText>
         </View>

@@ -6,7 +6,7 @@ import type { Location } from "@/features/locations/Location";
 import { useSetting } from "@/state/SettingsProvider";
 
 import { LocationCard } from "./LocationCard";
-import { LocationOutlook } from "./LocationOutlook";
+import { LocationSummary } from "./LocationSummary";
 import { SwipeToDelete } from "./SwipeToDelete";
 
 export type LocationAction = "activate" | "rename" | "edit" | "editHuntingOptions" | "delete";
@@ -42,7 +42,7 @@ export const SavedLocationRow = memo(function SavedLocationRow(props: Props): Re
         onPress={() => onOpen(location.id)}
         action={<OverflowMenu label={`Options for ${location.name}`} items={menuItems} />}
       >
-        <LocationOutlook location={location} />
+        <LocationSummary location={location} />
       </LocationCard>
     </SwipeToDelete>
   );

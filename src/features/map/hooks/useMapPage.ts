@@ -1,6 +1,6 @@
 import { type RefObject, useCallback, useEffect, useRef, useState } from "react";
 
-import { roundCoordinates } from "@/features/locations/computeMagnitude";
+import { roundCoordinatesForStorage } from "@/features/locations/computeMagnitude";
 import type { Coordinates } from "@/features/locations/Location";
 import { buildCommandScript, type MapCommand, parseMapMessage } from "@/features/map/mapProtocol";
 import { centerViewport, getInitialViewport } from "@/features/map/viewports";
@@ -56,7 +56,7 @@ export function useMapPage(webViewRef: RefObject<MapWebViewHandle | null>, optio
   }, [lat, lon, sendCommand]);
 
   function dropPin(coordinates: Coordinates): void {
-    visiblePinRef.current = roundCoordinates(coordinates);
+    visiblePinRef.current = roundCoordinatesForStorage(coordinates);
     haptics.playImpact();
     onPinChange(visiblePinRef.current);
   }

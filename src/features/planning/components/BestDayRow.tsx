@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { describeBestDay, formatSpokenSummary } from "@/features/planning/dayDescriptions";
+import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
-import { StarRating } from "@/features/solunar/components/StarRating";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
 import { useTimeFormat } from "@/state/SettingsProvider";
 import type { CalendarDate } from "@/utils/calendarDate";
@@ -34,7 +34,7 @@ export function BestDayRow({ location, day, rank, onSelectDate }: Props): ReactE
       }
       accessory={
         <>
-          <StarRating activityIndex={day.index} starSize={14} />
+          <ActivityIndexStars activityIndex={day.index} starSize={14} />
           <MoonIcon size={20} illumination={day.illumination} isWaxing={day.isWaxing} lat={location.lat} />
         </>
       }

@@ -10,7 +10,7 @@ import {
   createDateRange,
   getRangeErrorCode,
   MAX_SEARCH_DAY_COUNT,
-  type RangeErrorCode,
+  type DateRangeErrorCode,
 } from "@/features/planning/dateRanges";
 import type { SolunarLocation } from "@/features/solunar/SolunarDay";
 import { SPACING } from "@/theme/metrics";
@@ -32,7 +32,7 @@ const DAY_COUNT_OPTIONS: SegmentOption<SearchOptions["dayCount"]>[] = [
 ];
 const MIN_WINDOW_WIDTH_FOR_ONE_ROW = 375;
 
-const RANGE_ERROR_MESSAGES: Record<RangeErrorCode, string> = {
+const RANGE_ERROR_MESSAGES: Record<DateRangeErrorCode, string> = {
   rangeReversed: "The last day comes before the first. Pick a later last day.",
   rangeTooLong: `That is more than ${MAX_SEARCH_DAY_COUNT} days. Pick a shorter range.`,
 };

@@ -4,17 +4,17 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import type { Location } from "@/features/locations/Location";
-import { describeWeekDay, formatForecast, formatSpokenSummary } from "@/features/planning/dayDescriptions";
+import { describeWeekRow, formatForecast, formatSpokenSummary } from "@/features/planning/dayDescriptions";
+import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
-import { StarRating } from "@/features/solunar/components/StarRating";
 import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import { WeatherIcon } from "@/features/weather/components/WeatherIcon";
 import { describeWeatherCode } from "@/features/weather/describeWeatherCode";
-import { useUnits } from "@/features/weather/hooks/useUnits";
 import type { DailyRow } from "@/features/weather/WeatherSnapshot";
 import { useTimeFormat } from "@/state/SettingsProvider";
+import { useUnits } from "@/state/useUnits";
 import { SPACING } from "@/theme/metrics";
 import type { CalendarDate } from "@/utils/calendarDate";
 
@@ -33,7 +33,7 @@ type Props = {
 export const WeekRow = memo(function WeekRow(props: Props): ReactElement {
   const { location, day, forecast, isHighlighted, onSelectDate } = props;
   const units = useUnits();
-  const { dateText, sunText, periodTexts } = describeWeekDay(day, useTimeFormat(location.timeZone));
+  const { dateText, sunText, periodTexts } = describeWeekRow(day, useTimeFormat(location.timeZone));
   const spokenPeriods = PERIOD_KINDS.map((kind) => `${PERIOD_KIND_LABELS[kind]}: ${periodTexts[kind].join(", ")}`);
   const forecastText = forecast && formatForecast(forecast, units);
   const spokenForecast = forecast === null ? [] : [describeWeatherCode(forecast.code).label, forecastText];
@@ -50,7 +50,7 @@ export const WeekRow = memo(function WeekRow(props: Props): ReactElement {
           <AppText variant="value" style={styles.date}>
             {dateText}
           </AppText>
-          <StarRating activityIndex={day.index} starSize={15} />
+          <ActivityIndexStars activityIndex={day.index} starSize={15} />
         </>
       }
       accessory={

@@ -1,20 +1,20 @@
 import { type ReactElement, useMemo } from "react";
 
 import type { Location } from "@/features/locations/Location";
-import { computeSolunarDays } from "@/features/planning/computeSolunarDays";
 import { createDateRange, WEEK_DAY_COUNT } from "@/features/planning/dateRanges";
+import { computeSolunarDays } from "@/features/solunar/computeSolunarDays";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
+import { ForecastFooter } from "@/features/weather/components/ForecastFooter";
 import { findDailyRow } from "@/features/weather/forecastRows";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
 import { useToday } from "@/state/ClockProvider";
 import { type CalendarDate, listDates } from "@/utils/calendarDate";
 
-import { ForecastFooter } from "./ForecastFooter";
-import { IndexChart } from "./IndexChart";
+import { ActivityIndexChart } from "./ActivityIndexChart";
 import { WeekRow } from "./WeekRow";
 
 /** Returns the highest activity index, or `null` if all `days` have the same one. */
-function getBestIndex(days: SolunarDay[]): number | null {
+function getHighlightedActivityIndex(days: SolunarDay[]): number | null {
   const maxIndex = Math.max(...days.map((day) => day.index));
   return days.every((day) => day.index === maxIndex) ? null : maxIndex;
 }
@@ -26,13 +26,13 @@ export function WeekView({ location, startDate, onSelectDate }: Props): ReactEle
     () => computeSolunarDays(location, listDates(createDateRange(startDate, WEEK_DAY_COUNT))),
     [location, startDate],
   );
-  const bestIndex = getBestIndex(days);
+  const highlightedActivityIndex = getHighlightedActivityIndex(days);
   const snapshot = useWeatherSnapshot(location);
   const today = useToday(location.timeZone);
   const hasForecast = snapshot !== null && days.some((day) => findDailyRow(snapshot, day.date, today) !== null);
   return (
     <>
-      <IndexChart days={days} bestIndex={bestIndex} onSelectDate={onSelectDate} />
+      <ActivityIndexChart days={days} highlightedActivityIndex={highlightedActivityIndex} onSelectDate={onSelectDate} />
       {/* Index keys let a week change update the native views instead of recreating them. */}
       {days.map((day, rowIndex) => (
         <WeekRow
@@ -40,7 +40,7 @@ export function WeekView({ location, startDate, onSelectDate }: Props): ReactEle
           location={location}
           day={day}
           forecast={findDailyRow(snapshot, day.date, today)}
-          isHighlighted={day.index === bestIndex}
+          isHighlighted={day.index === highlightedActivityIndex}
           onSelectDate={onSelectDate}
         />
       ))}

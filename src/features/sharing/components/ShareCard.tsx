@@ -5,8 +5,8 @@ import { BrandMark } from "@/components/BrandMark";
 import { ScreenBackground } from "@/components/ScreenBackground";
 import { buildDaySummary } from "@/features/sharing/buildDaySummary";
 import type { SharedDay } from "@/features/sharing/SharedDay";
+import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
-import { StarRating } from "@/features/solunar/components/StarRating";
 import { TimelineBar } from "@/features/solunar/components/TimelineBar";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
@@ -60,7 +60,7 @@ export function ShareCard({ sharedDay, imageRef }: Props): ReactElement {
               <UnscaledText variant="largeHeadline" color="textHighlight">
                 {summary.indexLabel}
               </UnscaledText>
-              <StarRating activityIndex={day.index} starSize={21} />
+              <ActivityIndexStars activityIndex={day.index} starSize={21} />
               <UnscaledText variant="footnote" color="textSecondary">
                 {summary.phaseText}
               </UnscaledText>

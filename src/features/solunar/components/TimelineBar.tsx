@@ -7,7 +7,8 @@ import { clipPeriod } from "@/features/solunar/periods";
 import type { LightLevel, Period, SolunarDay } from "@/features/solunar/SolunarDay";
 import type { ColorName } from "@/theme/palettes";
 import { useTheme } from "@/theme/ThemeContext";
-import { getIntervalFraction, MINUTE_MS, type TimeInterval } from "@/utils/durations";
+import { MINUTE_MS } from "@/utils/durations";
+import { getIntervalFraction, type TimeInterval } from "@/utils/timeInterval";
 import { getDateInterval } from "@/utils/timeZone";
 
 import { PERIOD_COLORS } from "./periodColors";

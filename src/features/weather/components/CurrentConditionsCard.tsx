@@ -3,9 +3,10 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { useIsNarrowWindow } from "@/components/useIsNarrowWindow";
+import { WrappingColumn } from "@/components/WrappingColumn";
 import { describeWeatherCode } from "@/features/weather/describeWeatherCode";
 import type { Conditions } from "@/features/weather/getConditionsAt";
-import { useIsNarrowWindow } from "@/features/weather/hooks/useIsNarrowWindow";
 import { formatSnapshotAge } from "@/features/weather/snapshotLabels";
 import type { WeatherSnapshot } from "@/features/weather/WeatherSnapshot";
 import { useNowMs } from "@/state/ClockProvider";
@@ -14,7 +15,6 @@ import { SPACING } from "@/theme/metrics";
 import { formatPercent, formatTemperature } from "@/utils/formatUnits";
 
 import { WeatherIcon } from "./WeatherIcon";
-import { WrappingColumn } from "./WrappingColumn";
 
 type Props = { snapshot: WeatherSnapshot; conditions: Conditions };
 

@@ -3,11 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { WrappingColumn } from "@/components/WrappingColumn";
 import { describeWeatherCode } from "@/features/weather/describeWeatherCode";
 import { listDailyRows } from "@/features/weather/forecastRows";
-import { useUnits } from "@/features/weather/hooks/useUnits";
 import type { DailyRow, WeatherSnapshot } from "@/features/weather/WeatherSnapshot";
 import { formatDailyWind } from "@/features/weather/wind";
+import { useUnits } from "@/state/useUnits";
 import { SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 import type { CalendarDate } from "@/utils/calendarDate";
@@ -17,7 +18,6 @@ import { formatPercent, formatTemperature } from "@/utils/formatUnits";
 import { PrecipitationChance } from "./PrecipitationChance";
 import { TemperatureRangeBar, type TemperatureScale } from "./TemperatureRangeBar";
 import { WeatherIcon } from "./WeatherIcon";
-import { WrappingColumn } from "./WrappingColumn";
 
 type RowProps = { row: DailyRow; isToday: boolean; scale: TemperatureScale };
 

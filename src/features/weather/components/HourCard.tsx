@@ -7,9 +7,9 @@ import { PREFERRED_WIND_LABEL, PreferredWindBadge } from "@/features/hunting/com
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
 import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import { describeWeatherCode } from "@/features/weather/describeWeatherCode";
-import { useUnits } from "@/features/weather/hooks/useUnits";
 import type { HourItem } from "@/features/weather/listHourItems";
 import { formatCompactWind, formatWind } from "@/features/weather/wind";
+import { useUnits } from "@/state/useUnits";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 import { formatPercent, formatTemperature } from "@/utils/formatUnits";

@@ -6,15 +6,16 @@ import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Notice } from "@/components/Notice";
 import { Touchable } from "@/components/Touchable";
+import { WrappingColumn } from "@/components/WrappingColumn";
 import type { Location } from "@/features/locations/Location";
 import { describeWeatherCode } from "@/features/weather/describeWeatherCode";
 import { isForecastDate } from "@/features/weather/forecastRows";
-import { useUnits } from "@/features/weather/hooks/useUnits";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
 import { formatSnapshotAge } from "@/features/weather/snapshotLabels";
 import { summarizeDate } from "@/features/weather/summarizeDate";
 import { useNowMs, useToday } from "@/state/ClockProvider";
 import { useTimeFormat } from "@/state/SettingsProvider";
+import { useUnits } from "@/state/useUnits";
 import { SPACING } from "@/theme/metrics";
 import type { CalendarDate } from "@/utils/calendarDate";
 
@@ -22,7 +23,6 @@ import { HourStrip } from "./HourStrip";
 import { MissingWeatherNotice } from "./MissingWeatherNotice";
 import { WeatherAttribution } from "./WeatherAttribution";
 import { WeatherIcon } from "./WeatherIcon";
-import { WrappingColumn } from "./WrappingColumn";
 
 type Props = { location: Location; date: CalendarDate; onPress(): void };
 

@@ -4,8 +4,9 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { SectionLabel } from "@/components/SectionLabel";
+import { useIsNarrowWindow } from "@/components/useIsNarrowWindow";
+import { WrappingColumn } from "@/components/WrappingColumn";
 import type { Conditions } from "@/features/weather/getConditionsAt";
-import { useIsNarrowWindow } from "@/features/weather/hooks/useIsNarrowWindow";
 import { CALM_TEXT, getUpwindBearingDeg, isCalm } from "@/features/weather/wind";
 import { useSetting } from "@/state/SettingsProvider";
 import { SPACING } from "@/theme/metrics";
@@ -14,7 +15,6 @@ import { formatWindSpeed } from "@/utils/formatUnits";
 
 import { WindCompass } from "./WindCompass";
 import { WindStreaks } from "./WindStreaks";
-import { WrappingColumn } from "./WrappingColumn";
 
 type Props = Pick<ViewProps, "onLayout"> & { conditions: Conditions; timeLabel: string; isVisible: boolean };
 

@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
+import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
-import { StarRating } from "@/features/solunar/components/StarRating";
 import { getPhaseAppearance } from "@/features/widget/phaseIndex";
 import type { WidgetDay, WidgetPeriod } from "@/features/widget/WidgetEntry";
 import { SPACING } from "@/theme/metrics";
@@ -33,7 +33,7 @@ export function WidgetColumns({ day, nextPeriod, remainingMs }: Props): ReactEle
           </FixedText>
           <MoonIcon size={20} {...getPhaseAppearance(day.phaseIndex)} />
         </View>
-        <StarRating activityIndex={day.activityIndex} starSize={14} />
+        <ActivityIndexStars activityIndex={day.activityIndex} starSize={14} />
         <View>
           <FixedText variant="captionStrong" color={PERIOD_COLORS[nextPeriod.kind]}>
             {nextPeriod.label}

@@ -7,7 +7,7 @@ import { useNowMs } from "@/state/ClockProvider";
 import { useSetting } from "@/state/SettingsProvider";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { ThemeContext, THEMES, useTheme } from "@/theme/ThemeContext";
-import { formatCountdown } from "@/utils/formatDuration";
+import { formatDuration } from "@/utils/formatDuration";
 
 import { WidgetColumns } from "./WidgetColumns";
 
@@ -19,7 +19,7 @@ export function WidgetPreview(): ReactElement | null {
 
   const { day, nextPeriod } = entry;
   const remainingMs = entry.countdownEndMs - entry.startsAtMs;
-  const countdownText = `${nextPeriod.label.toLowerCase()} ${formatCountdown(remainingMs)}`;
+  const countdownText = `${nextPeriod.label.toLowerCase()} ${formatDuration(remainingMs)}`;
   // The widget is always dark, but its preview keeps the Red theme to preserve dark adaptation.
   const theme = appTheme.isDark ? appTheme : THEMES.dark;
   const { backgroundBottom: backgroundColor, border: borderColor } = theme.colors;

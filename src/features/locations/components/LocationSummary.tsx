@@ -5,26 +5,26 @@ import { AppText } from "@/components/AppText";
 import { CurrentWindStatus } from "@/features/hunting/components/CurrentWindStatus";
 import { hasPreferredWinds } from "@/features/hunting/preferredWinds";
 import type { Location } from "@/features/locations/Location";
+import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
-import { StarRating } from "@/features/solunar/components/StarRating";
 import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
 import { getPeriodCountdown, type PeriodCountdown } from "@/features/solunar/getPeriodCountdown";
 import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import { useNowMs, useToday } from "@/state/ClockProvider";
 import { SPACING } from "@/theme/metrics";
 import { clampDate } from "@/utils/calendarDate";
-import { formatCountdown } from "@/utils/formatDuration";
+import { formatDuration } from "@/utils/formatDuration";
 
 function formatPeriodCountdown({ period, hasStarted, remainingMs }: PeriodCountdown): string {
   const kindLabel = PERIOD_KIND_LABELS[period.kind];
-  const duration = formatCountdown(remainingMs);
+  const duration = formatDuration(remainingMs);
   return hasStarted ? `${kindLabel} now, ${duration} left` : `${kindLabel} in ${duration}`;
 }
 
 type Props = { location: Location };
 
 /** Today's activity index, the current or next period and the wind. A countdown is comparable across time zones. */
-export function LocationOutlook({ location }: Props): ReactElement {
+export function LocationSummary({ location }: Props): ReactElement {
   const today = useToday(location.timeZone);
   const nowMs = useNowMs();
   // The list bypasses the solunar cache, because scrolling it would evict every other entry.
@@ -33,7 +33,7 @@ export function LocationOutlook({ location }: Props): ReactElement {
   return (
     <>
       <View style={styles.row}>
-        <StarRating activityIndex={day.index} />
+        <ActivityIndexStars activityIndex={day.index} />
         {countdown !== null && (
           <AppText variant="captionStrong" color={PERIOD_COLORS[countdown.period.kind]} style={styles.countdown}>
             {formatPeriodCountdown(countdown)}

@@ -1,5 +1,6 @@
-import { useSetting } from "@/state/SettingsProvider";
 import type { Units } from "@/utils/formatUnits";
+
+import { useSetting } from "./SettingsProvider";
 
 export function useUnits(): Units {
   return {

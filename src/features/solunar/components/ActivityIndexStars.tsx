@@ -22,7 +22,10 @@ const STAR_PATHS = Array.from({ length: MAX_ACTIVITY_INDEX }, (_, starIndex) => 
 
 type Props = { activityIndex: number; starSize?: number };
 
-export const StarRating = memo(function StarRating({ activityIndex, starSize = 16 }: Props): ReactElement {
+export const ActivityIndexStars = memo(function ActivityIndexStars({
+  activityIndex,
+  starSize = 16,
+}: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <View accessible role="img" aria-label={`${activityIndex} of ${MAX_ACTIVITY_INDEX} stars`}>

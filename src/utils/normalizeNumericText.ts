@@ -9,7 +9,7 @@ function convertToAsciiDigit(character: string): string {
 }
 
 /** Returns `text` in upper case on one line, with a single form of each digit, sign and unit symbol. */
-export function normalizeCoordinateText(text: string): string {
+export function normalizeNumericText(text: string): string {
   return text
     .replace(/[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, "")
     .replace(/[\uff01-\uff5e]/g, (character) => String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET))

@@ -3,29 +3,29 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
-import { StarRating } from "@/features/solunar/components/StarRating";
 import { getPeriodCountdown } from "@/features/solunar/getPeriodCountdown";
-import { getIndexLabel, PERIOD_KIND_LABELS, PERIOD_TRIGGER_LABELS } from "@/features/solunar/labels";
+import { getActivityIndexLabel, PERIOD_KIND_LABELS, PERIOD_TRIGGER_LABELS } from "@/features/solunar/labels";
 import { clipPeriod } from "@/features/solunar/periods";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
 import { useNowMs } from "@/state/ClockProvider";
 import { useTimeFormat } from "@/state/SettingsProvider";
 import { SPACING } from "@/theme/metrics";
-import { formatCountdown } from "@/utils/formatDuration";
+import { formatDuration } from "@/utils/formatDuration";
 import { formatTimeRange } from "@/utils/formatTime";
 import { getDateInterval } from "@/utils/timeZone";
 
 type DayProps = { location: SolunarLocation; day: SolunarDay };
 
-export function RatingCard({ location, day, isToday }: DayProps & { isToday: boolean }): ReactElement {
+export function ActivityIndexCard({ location, day, isToday }: DayProps & { isToday: boolean }): ReactElement {
   return (
     <Card isHighlighted style={styles.card}>
       <View style={styles.rating}>
         <AppText role="heading" variant="largeHeadline" color="textHighlight">
-          {getIndexLabel(day.index)}
+          {getActivityIndexLabel(day.index)}
         </AppText>
-        <StarRating activityIndex={day.index} starSize={21} />
+        <ActivityIndexStars activityIndex={day.index} starSize={21} />
       </View>
       {isToday ? <LiveCountdown location={location} /> : <RecommendedPeriod location={location} day={day} />}
     </Card>
@@ -42,7 +42,7 @@ function LiveCountdown({ location }: { location: SolunarLocation }): ReactElemen
         {PERIOD_KIND_LABELS[period.kind]} {hasStarted ? "ends" : "starts"} in
       </AppText>
       <AppText variant="largeValue" color="textHighlight">
-        {formatCountdown(remainingMs)}
+        {formatDuration(remainingMs)}
       </AppText>
     </View>
   );

@@ -4,6 +4,6 @@ import type { Coordinates } from "@/features/locations/Location";
 const DECIMAL_COUNT = 3;
 
 /** Returns the coordinates that are sent to a weather provider. */
-export function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
+export function roundCoordinatesForRequest({ lat, lon }: Coordinates): Coordinates {
   return { lat: Number(lat.toFixed(DECIMAL_COUNT)), lon: Number(lon.toFixed(DECIMAL_COUNT)) };
 }

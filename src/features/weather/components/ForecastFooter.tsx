@@ -2,11 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { WeatherAttribution } from "@/features/weather/components/WeatherAttribution";
 import { formatSnapshotAge } from "@/features/weather/snapshotLabels";
 import type { WeatherSnapshot } from "@/features/weather/WeatherSnapshot";
 import { useNowMs } from "@/state/ClockProvider";
 import { SPACING } from "@/theme/metrics";
+
+import { WeatherAttribution } from "./WeatherAttribution";
 
 export function ForecastFooter({ snapshot }: { snapshot: WeatherSnapshot }): ReactElement {
   const nowMs = useNowMs();

@@ -5,7 +5,7 @@ import { Rect, Svg } from "react-native-svg";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Touchable } from "@/components/Touchable";
-import { getIndexLabel, MAX_ACTIVITY_INDEX } from "@/features/solunar/labels";
+import { getActivityIndexLabel, MAX_ACTIVITY_INDEX } from "@/features/solunar/labels";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import { COMPACT_MAX_FONT_SCALE, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
@@ -17,16 +17,16 @@ const BAR_WIDTH = 26;
 const BAR_HEIGHT_PER_POINT = 13;
 const LABELS_HEIGHT = 44;
 
-type Props = { days: SolunarDay[]; bestIndex: number | null; onSelectDate(date: CalendarDate): void };
+type Props = { days: SolunarDay[]; highlightedActivityIndex: number | null; onSelectDate(date: CalendarDate): void };
 
-export function IndexChart({ days, bestIndex, onSelectDate }: Props): ReactElement {
+export function ActivityIndexChart({ days, highlightedActivityIndex, onSelectDate }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <Card role="group" aria-label="Rating by day" style={styles.card}>
       {days.map(({ date, index }, columnIndex) => (
         <Touchable
           key={columnIndex}
-          aria-label={`${formatDate(date, "longWeekday")}: ${formatCount(index, "star")}, ${getIndexLabel(index)}`}
+          aria-label={`${formatDate(date, "longWeekday")}: ${formatCount(index, "star")}, ${getActivityIndexLabel(index)}`}
           onPress={() => onSelectDate(date)}
           style={styles.column}
         >
@@ -39,7 +39,7 @@ export function IndexChart({ days, bestIndex, onSelectDate }: Props): ReactEleme
               height={index * BAR_HEIGHT_PER_POINT}
               rx={6}
               fill={colors.accent}
-              fillOpacity={index === bestIndex ? 1 : 0.58}
+              fillOpacity={index === highlightedActivityIndex ? 1 : 0.58}
             />
           </Svg>
           <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>

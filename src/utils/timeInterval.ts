@@ -1,0 +1,16 @@
+/** A half-open interval of Unix time: it contains `startMs` and excludes `endMs`. */
+export type TimeInterval = { startMs: number; endMs: number };
+
+/** Returns the position of `timestampMs` in `interval`: 0 at its start and 1 at its end. An empty interval gives 0. */
+export function getIntervalFraction({ startMs, endMs }: TimeInterval, timestampMs: number): number {
+  return startMs === endMs ? 0 : (timestampMs - startMs) / (endMs - startMs);
+}
+
+/** Returns the time between the facing edges of two intervals, or minus the duration of their overlap. */
+export function getGapMs(first: TimeInterval, second: TimeInterval): number {
+  return Math.max(first.startMs, second.startMs) - Math.min(first.endMs, second.endMs);
+}
+
+export function areOverlapping(first: TimeInterval, second: TimeInterval): boolean {
+  return getGapMs(first, second) < 0;
+}
