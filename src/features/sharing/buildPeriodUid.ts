@@ -1,5 +1,5 @@
 import { EPHEMERIDES } from "@/features/astronomy/ephemeris";
-import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
+import { CURRENT_LOCATION_ID, type Location } from "@/features/locations/Location";
 import type { Period } from "@/features/solunar/SolunarDay";
 
 /** The moon's typical local hour angle at each trigger. */

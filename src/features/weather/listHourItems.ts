@@ -2,7 +2,7 @@ import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
 import { getPeriodInterval } from "@/features/solunar/periods";
 import type { Period, SolunarLocation } from "@/features/solunar/SolunarDay";
 import { clampDate } from "@/utils/calendarDate";
-import { roundToMinute } from "@/utils/countdown";
+import { roundToMinute } from "@/utils/durations";
 import { getLocalDate } from "@/utils/timeZone";
 
 import { type ForecastHour, listUpcomingHours } from "./forecastRows";
