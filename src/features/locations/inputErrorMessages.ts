@@ -1,6 +1,9 @@
+import { formatCount } from "@/utils/formatCount";
+
 import type { AngleErrorCode } from "./angleDraft";
 import type { AngleRangeErrorCode } from "./computeMagnitude";
 import type { CoordinatesErrorCode } from "./CoordinatesResult";
+import { MAX_TEXT_LENGTH } from "./parseCoordinates";
 import { MAX_NAME_LENGTH, type NameErrorCode } from "./parseLocationName";
 
 export const NAME_ERROR_MESSAGES: Record<NameErrorCode, string> = {
@@ -29,12 +32,16 @@ export const PASTE_ERROR_MESSAGES: Record<CoordinatesErrorCode, string> = {
   ...RANGE_ERROR_MESSAGES,
   latitudeOutOfRange: `${RANGE_ERROR_MESSAGES.latitudeOutOfRange} Check that it comes before longitude.`,
   emptyText: "There’s nothing to paste. Copy coordinates or a map link, and allow pasting if your phone asks.",
-  textTooLong: "The copied text is over 2,000 characters. Copy only the coordinates.",
+  textTooLong: `The copied text is over ${formatCount(MAX_TEXT_LENGTH, "character")}. Copy only the coordinates.`,
   unrecognizedFormat:
     "The copied text isn’t a latitude and longitude, such as 45.5, -122.6. Addresses, UTM and plus codes can’t be read.",
   singleAngle: "The copied text reads as only one coordinate. Copy both, such as 45.5, -122.6.",
   ambiguousSeparator:
     "Those numbers can be read in more than one way. Put a comma and a space between latitude and longitude.",
+  ambiguousSign:
+    "The dash before the first number may or may not be a minus sign. Leave it out, or put it right against the number.",
+  ambiguousContext: "Other words or numbers in the copied text make the position unclear. Copy only the coordinates.",
+  longitudeFirst: "The copied text seems to put longitude first. Enter each number in its own field.",
   hemisphereMissing: "Only one coordinate has N, S, E or W. Give both a letter, or neither.",
   hemisphereAmbiguous: "“O” means east in some languages and west in others. Use E or W.",
   signConflict: "A plus or minus sign contradicts the N, S, E or W beside it. Remove the one that’s wrong.",

@@ -13,6 +13,8 @@ type AngleResult = { ok: true; angleDeg: number } | { ok: false; errorCode: Coor
 const AMBIGUOUS_COMMA_PATTERN = /^[+-]?\d+,\d+,\d+$/;
 /** In "45.5 - 122.6" and "45.5-122.6" the dash can be a separator or a sign. */
 const AMBIGUOUS_DASH_PATTERN = /^[^A-Z]*[\d°'"](?:-| - )[^A-Z]*$/;
+/** In "- 45.5, 122.6" and "LAT - 45.5" the dash can be punctuation or a sign. */
+const AMBIGUOUS_SIGN_PATTERN = /^\D*- \d/;
 /** O is east in German and Dutch, and west in French, Spanish, Italian and Portuguese. */
 const AMBIGUOUS_HEMISPHERE_PATTERN = /[\d°'"] ?O$|\bO ?\d/;
 
@@ -50,6 +52,8 @@ function computeCoordinates([first, second]: AnglePair): CoordinatesResult {
   if ((first.hemisphere === undefined) !== (second.hemisphere === undefined)) {
     return { ok: false, errorCode: "hemisphereMissing" };
   }
+  if ((first.namedAxes.length === 0) !== (second.namedAxes.length === 0))
+    return { ok: false, errorCode: "axisConflict" };
   const isLongitudeFirst = first.namedAxes.includes("lon");
   const latitude = computeAngle(isLongitudeFirst ? second : first, "lat");
   if (!latitude.ok) return latitude;
@@ -59,8 +63,10 @@ function computeCoordinates([first, second]: AnglePair): CoordinatesResult {
 }
 
 /** "12 45.5 -122.6" is more likely a row number and a pair than 12°45.5' and -122.6°. */
-function hasMixedNotations([first, second]: AnglePair): boolean {
-  return (first.minutes === undefined) !== (second.minutes === undefined);
+function hasUnmarkedExtraComponent([first, second]: AnglePair, text: string): boolean {
+  const hasExtraMinutes = (first.minutes === undefined) !== (second.minutes === undefined);
+  const hasExtraSeconds = (first.seconds === undefined) !== (second.seconds === undefined);
+  return (hasExtraMinutes && !text.includes("'")) || (hasExtraSeconds && !text.includes('"'));
 }
 
 /** Parses text that holds two angles and nothing else. Latitude is first unless labels or hemispheres say otherwise. */
@@ -77,7 +83,8 @@ export function parseCoordinatePair(pairText: string): CoordinatesResult {
 
   const [pair, ...otherPairs] = findAnglePairs(text);
   if (pair === undefined) return { ok: false, errorCode: "unrecognizedFormat" };
-  if (otherPairs.length > 0 || (hasMixedNotations(pair) && !text.includes("'"))) {
+  if (AMBIGUOUS_SIGN_PATTERN.test(text)) return { ok: false, errorCode: "ambiguousSign" };
+  if (otherPairs.length > 0 || hasUnmarkedExtraComponent(pair, text)) {
     return { ok: false, errorCode: "ambiguousSeparator" };
   }
   return computeCoordinates(pair);

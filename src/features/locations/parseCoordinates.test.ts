@@ -123,6 +123,58 @@ describe("links and messages", () => {
   });
 });
 
+describe("a position beside ordinary words", () => {
+  test.each([
+    "Deer stand 44.5123, -89.5456",
+    "44.5123, -89.5456 (deer stand)",
+    "44.5123, -89.5456 - deer stand",
+    "Meet at 44.5123, -89.5456 tomorrow at 5:30!",
+    "Heron's 44.5123, - 89.5456",
+    '"Oak" 44.5123 -89.5456 "new stand"',
+    "Ridge north: 44.5123, -89.5456",
+    "Hütte 44,5123; -89,5456",
+    "GPS 44.5123, -89.5456",
+    "• 44.5123, -89.5456 🦌",
+    "- N44.5123 W89.5456",
+    "N44°30.738' W89°32.736' WGS84",
+    "Oak stand\nLatitude: 44.5123\nLongitude: -89.5456",
+    "Long Lake 2\nLat: 44.5123\nLon: -89.5456\nAlt: 1,300 ft",
+    "Go north 2 miles, then west 1.5 miles to 44.5123, -89.5456.",
+  ])("is read from %j", (text) => {
+    expect(parseCoordinates(text)).toEqual({ ok: true, lat: 44.5123, lon: -89.5456 });
+  });
+
+  test.each([
+    ["ambiguousSign", "- 44.5123, -89.5456"],
+    ["ambiguousSign", "– 44.5123, -89.5456"],
+    ["ambiguousSign", "Stand: - 44.5123, -89.5456"],
+    ["ambiguousSign", "Stand-44.5123, -89.5456"],
+    ["ambiguousSign", "Lat - 44.5123, Lon - 89.5456"],
+    ["multiplePositions", "Stand 44.5123, -89.5456\nTruck: 44.6, -89.7"],
+    ["multiplePositions", "Stand: 44.5123, -89.5456 Truck: 44.6, -89.7"],
+    ["multiplePositions", "Stand 44.5123, -89.5456\nhttps://maps.google.com/?q=44.6,-89.7"],
+    ["multiplePositions", "Temp: 45.5, 50.1\nStand 44.5123, -89.5456"],
+    ["ambiguousContext", "Stand 44.5, -89.5\nTruck: 44.6, -89.7"],
+    ["ambiguousContext", "Stand 94.5123, -89.5456\nTruck: 44.6, -89.7"],
+    ["ambiguousContext", "44.5123 by -89.5456\nTruck: 44.6, -89.7"],
+    ["ambiguousContext", "Minnows cost 12.50, 13.75 with tax"],
+    ["ambiguousContext", "Stand 2 44.5123, -89.5456"],
+    ["ambiguousContext", "Stand 2 44 30.738, -89 32.736"],
+    ["ambiguousContext", "N44°30' W89°32' 5 miles in"],
+    ["ambiguousContext", "Heron's 44.5123 - 89.5456"],
+    ["ambiguousContext", "Lake Long 44.5123, -89.5456"],
+    ["ambiguousContext", "Stand 44.5123, 89.5456 (W)"],
+    ["ambiguousContext", "Puesto 44.5123, 89.5456 Oeste"],
+    ["latitudeOutOfRange", "Stand -122.6123, 45.5123"],
+    ["longitudeFirst", "POINT(-89.5456 44.5123)"],
+    ["longitudeFirst", '"coordinates": [-89.5456, 44.5123]'],
+    ["longitudeFirst", "Lon/lat is -89.5456, 44.5123"],
+    ["unrecognizedFormat", "Take Highway 51 N, 10 W"],
+  ])("returns %s for %j", (errorCode, text) => {
+    expect(parseCoordinates(text)).toEqual({ ok: false, errorCode });
+  });
+});
+
 describe("errors", () => {
   test.each([
     ["emptyText", " \n"],
@@ -206,6 +258,17 @@ describe("properties", () => {
         expect(parseCoordinates(text)).toEqual({ ok: true, ...coordinates });
       },
     );
+
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  test("ordinary words around a position do not change the result", () => {
+    const words = fc.constantFrom("", "Meet at", "Sam's", "(new stand)", "nest", "•", "🦆", "Озеро", "later.", "\n");
+    const property = fc.property(createCoordinatesArbitrary(1e4), words, words, ({ lat, lon }, prefix, suffix) => {
+      const text = `${prefix} ${lat.toFixed(4)}, ${lon.toFixed(4)} ${suffix}`;
+
+      expect(parseCoordinates(text)).toEqual({ ok: true, lat, lon });
+    });
 
     fc.assert(property, PROPERTY_OPTIONS);
   });

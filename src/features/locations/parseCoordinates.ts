@@ -2,30 +2,28 @@ import type { CoordinatesResult } from "./CoordinatesResult";
 import { getDistanceKm } from "./getDistanceKm";
 import { parseCoordinatePair } from "./parseCoordinatePair";
 import { parseMapLink } from "./parseMapLink";
+import { parseMessagePairs } from "./parseMessagePairs";
 
-const MAX_TEXT_LENGTH = 2000;
+export const MAX_TEXT_LENGTH = 2000;
 /** Covers the rounding between two notations of one position. */
 const SAME_POSITION_TOLERANCE_KM = 0.03;
 
 const LINK_PATTERN = /\b(?:https?:\/\/|geo:)[^\s<>]+/gi;
 /** The start of a link as an address bar shows it, without its scheme. */
 const BARE_LINK_PATTERN = /^(?=(?:[a-z]+\.)+[a-z]+\/)/i;
-/** Distinguishes coordinates within a message from its dates, times and measurements. */
-const COORDINATE_HINT_PATTERN = /\d[.,]\d{3}|\d[.,]\d+[,;] ?[-−]?\d+[.,]\d|[NS].*\d.*[EW]/;
 
-/** Returns the result for each line of a message that can hold coordinates, without a caption such as "Camp:". */
-function parseMessageLines(message: string): CoordinatesResult[] {
-  return message
-    .split(/[\r\n]+/)
-    .filter((line) => COORDINATE_HINT_PATTERN.test(line))
-    .map((line) => {
-      const hasAxisLabel = /\b(?:lat|latitude|lon|long|lng|longitude)\b\W*:/i.test(line);
-      return parseCoordinatePair(hasAxisLabel ? line : line.replace(/^.*: /, ""));
-    });
+/** A failed result is never ignored, because it can be the position that the user meant. */
+function selectPosition(results: CoordinatesResult[]): CoordinatesResult | undefined {
+  const positions = results.filter((result) => result.ok);
+  const [position] = positions;
+  if (position === undefined) return results[0];
+  const isUnique = positions.every((other) => getDistanceKm(position, other) <= SAME_POSITION_TOLERANCE_KM);
+  if (!isUnique) return { ok: false, errorCode: "multiplePositions" };
+  return positions.length === results.length ? position : { ok: false, errorCode: "ambiguousContext" };
 }
 
 /**
- * Reads one position from copied text: a coordinate pair, a map link, or a shared message that has either on a line.
+ * Reads one position from copied text: a coordinate pair, a map link, or a shared message that contains either.
  * Text with more than one reading is an error.
  */
 export function parseCoordinates(text: string): CoordinatesResult {
@@ -37,10 +35,9 @@ export function parseCoordinates(text: string): CoordinatesResult {
   if (pairResult.ok) return pairResult;
 
   const linkResults = (message.match(LINK_PATTERN) ?? []).map(parseMapLink);
-  const results = [...linkResults, ...parseMessageLines(message.replace(LINK_PATTERN, "\n"))];
-  const [position, ...otherPositions] = results.filter((result) => result.ok);
-  if (position === undefined) return linkResults[0] ?? pairResult;
-
-  const isUnique = otherPositions.every((other) => getDistanceKm(position, other) <= SAME_POSITION_TOLERANCE_KM);
-  return isUnique ? position : { ok: false, errorCode: "multiplePositions" };
+  const results = [
+    ...linkResults.filter((result) => result.ok || result.errorCode !== "linkWithoutCoordinates"),
+    ...parseMessagePairs(message.replace(LINK_PATTERN, "\n")),
+  ];
+  return selectPosition(results) ?? linkResults[0] ?? pairResult;
 }

@@ -19,6 +19,8 @@ const GENERAL_REWRITES: Rewrite[] = [
 
 /** These are unambiguous only where hemispheres, and not signs, give the direction. */
 const HEMISPHERE_REWRITES: Rewrite[] = [
+  // A list item: - 45.5N 122.6W
+  [/^- /, ""],
   // 45.5N - 122.6W
   [/ - /g, ","],
   // 40-26-46N
