@@ -45,6 +45,26 @@ describe("manual entry", () => {
     expect(getSaveButton()).toBeDisabled();
   });
 
+  test("decimal minutes without seconds are stored to 6 decimals", async () => {
+    const services = await launchEditor();
+    await enterText("Name", "Reef");
+    await pressControl("radio", "DMS");
+
+    await enterDms("Latitude", ["40", "26.767", "", "North"]);
+    await enterDms("Longitude", ["079", "58.933", "", "West"]);
+    await pressButton("Save");
+
+    expect(await readStoredLocations(services)).toMatchObject([{ lat: 40.446117, lon: -79.982217 }]);
+  });
+
+  test("the keyboard of the minutes field has a decimal key", async () => {
+    await launchEditor();
+
+    await pressControl("radio", "DMS");
+
+    expect(screen.getByLabelText("Latitude minutes")).toHaveProp("keyboardType", "decimal-pad");
+  });
+
   test("a name of 41 characters shows an error and disables Save", async () => {
     await launchEditor();
 
@@ -142,7 +162,7 @@ describe("saving", () => {
 });
 
 describe("Back", () => {
-  test("leaves an unchanged draft without a question", async () => {
+  test("leaves an unchanged draft without a confirmation dialog", async () => {
     await launchEditor();
 
     await pressButton("Back");

@@ -2,7 +2,7 @@ import type { Gps, GpsFix } from "@/services/Gps";
 import type { Unsubscribe } from "@/utils/createStore";
 import { SECOND_MS } from "@/utils/durations";
 
-import { roundCoordinatesForStorage } from "./computeMagnitude";
+import { roundCoordinatesForStorage } from "./roundCoordinatesForStorage";
 
 export type GpsErrorCode = "permissionDenied" | "servicesOff" | "timeout" | "unavailable";
 

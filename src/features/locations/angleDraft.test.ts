@@ -55,6 +55,9 @@ describe("DMS", () => {
     [["40", "26", "46"], 40.4461],
     [["40", "26", "46,02"], 40.446117],
     [["40", "", ""], 40],
+    [["40", "26", ""], 40.433333],
+    [["40", "26.767", ""], 40.446117],
+    [["40", "26,767'", " "], 40.446117],
     [["0", "30", "0", "S"], -0.5],
     [["89", "59", "59.99"], 89.999997],
   ])("reads %j as %d", (fields, angleDeg) => {
@@ -68,7 +71,8 @@ describe("DMS", () => {
     ["tooManySecondDecimals", ["40", "0", "59.995"], "seconds"],
     ["latitudeOutOfRange", ["90", "0", "1"], "degrees"],
     ["notAnInteger", ["40.5", "0", "0"], "degrees"],
-    ["notAnInteger", ["40", "26.5", "0"], "minutes"],
+    ["decimalMinutesWithSeconds", ["40", "26.5", "0"], "minutes"],
+    ["tooManyMinuteDecimals", ["40", "26.123456", ""], "minutes"],
     ["notANumber", ["40", "-5", "0"], "minutes"],
     ["hemisphereRequired", ["40", "26", "46", null], null],
   ])("returns %s for %j", (errorCode, fields, field) => {

@@ -1,9 +1,10 @@
 import { normalizeNumericText } from "@/utils/normalizeNumericText";
 
 import { applySign, AXES, type Axis, getHemisphere, type Hemisphere } from "./axes";
-import { computeMagnitude, type AngleRangeErrorCode, STORED_DECIMAL_COUNT } from "./computeMagnitude";
+import { computeMagnitude, type AngleRangeErrorCode } from "./computeMagnitude";
 import { convertDegreesToDms, type Dms } from "./dms";
 import type { CoordinateFormat } from "./formatCoordinates";
+import { STORED_DECIMAL_COUNT } from "./roundCoordinatesForStorage";
 
 export const ANGLE_FIELDS = ["degrees", "minutes", "seconds"] as const;
 
@@ -21,13 +22,16 @@ export type AngleErrorCode =
   | "hemisphereRequired"
   | "notANumber"
   | "notAnInteger"
+  | "decimalMinutesWithSeconds"
   | "tooManyDecimals"
+  | "tooManyMinuteDecimals"
   | "tooManySecondDecimals";
 
 /** `field` holds the invalid text, and is `null` if the input is only incomplete. */
-type AngleError = { ok: false; errorCode: AngleErrorCode; field: AngleField | null };
+export type AngleError = { ok: false; errorCode: AngleErrorCode; field: AngleField | null };
 
-const SECOND_DECIMAL_COUNT = 2;
+export const MINUTE_DECIMAL_COUNT = 5;
+export const SECOND_DECIMAL_COUNT = 2;
 const BLANK_FIELDS = { degrees: "", minutes: "", seconds: "" };
 const UNIT_PATTERNS: Record<AngleField, RegExp> = { degrees: / ?°$/, minutes: / ?'$/, seconds: / ?"$/ };
 /** A sign or a hemisphere letter in the degrees field. */
@@ -87,12 +91,19 @@ function countDecimals(numberText: string): number {
   return numberText.split(".")[1]?.length ?? 0;
 }
 
+function hasSeconds(draft: AngleDraft): boolean {
+  return draft.seconds.trim() !== "";
+}
+
 function getSyntaxErrorCode(draft: AngleDraft, axis: Axis, field: AngleField): AngleErrorCode | null {
   const text = getNumberText(draft, axis, field);
   if (!/^\d*\.?\d*$/.test(text)) return "notANumber";
   if (draft.format === "decimal") return countDecimals(text) > STORED_DECIMAL_COUNT ? "tooManyDecimals" : null;
   if (field === "seconds") return countDecimals(text) > SECOND_DECIMAL_COUNT ? "tooManySecondDecimals" : null;
-  return countDecimals(text) > 0 ? "notAnInteger" : null;
+  if (countDecimals(text) === 0) return null;
+  if (field === "degrees") return "notAnInteger";
+  if (hasSeconds(draft)) return "decimalMinutesWithSeconds";
+  return countDecimals(text) > MINUTE_DECIMAL_COUNT ? "tooManyMinuteDecimals" : null;
 }
 
 function parseMagnitude(draft: AngleDraft, axis: Axis): { ok: true; magnitudeDeg: number } | AngleError {
@@ -102,7 +113,7 @@ function parseMagnitude(draft: AngleDraft, axis: Axis): { ok: true; magnitudeDeg
   }
   // The leading zero makes a blank field and a lone decimal point 0.
   const [degrees = 0, minutes, seconds] = ANGLE_FIELDS.map((field) => Number(`0${getNumberText(draft, axis, field)}`));
-  const result = computeMagnitude(draft.format === "dms" ? { degrees, minutes, seconds } : { degrees }, axis);
+  const result = computeMagnitude(hasSeconds(draft) ? { degrees, minutes, seconds } : { degrees, minutes }, axis);
   if (!result.ok) return { ...result, field: FIELD_BY_RANGE_ERROR[result.errorCode] };
   const hasDegrees = /\d/.test(getNumberText(draft, axis, "degrees"));
   return hasDegrees ? result : { ok: false, errorCode: "degreesRequired", field: null };

@@ -1,7 +1,6 @@
 import { AXES, type Axis } from "./axes";
-import type { Coordinates } from "./Location";
+import { roundAngle, STORED_DECIMAL_COUNT } from "./roundCoordinatesForStorage";
 
-export const STORED_DECIMAL_COUNT = 6;
 /** One second is 0.00028°, so further decimals would claim a precision that the input lacks. */
 const WHOLE_SECOND_DECIMAL_COUNT = 4;
 
@@ -12,15 +11,6 @@ export type AngleRangeErrorCode =
   "latitudeOutOfRange" | "longitudeOutOfRange" | "minutesOutOfRange" | "secondsOutOfRange";
 
 type MagnitudeResult = { ok: true; magnitudeDeg: number } | { ok: false; errorCode: AngleRangeErrorCode };
-
-function roundAngle(angleDeg: number, decimalCount: number): number {
-  // Adding 0 converts -0 to 0.
-  return Number(angleDeg.toFixed(decimalCount)) + 0;
-}
-
-export function roundCoordinatesForStorage({ lat, lon }: Coordinates): Coordinates {
-  return { lat: roundAngle(lat, STORED_DECIMAL_COUNT), lon: roundAngle(lon, STORED_DECIMAL_COUNT) };
-}
 
 /** Checks the range of each component, and returns unsigned decimal degrees at the stored precision. */
 export function computeMagnitude(components: AngleComponents, axis: Axis): MagnitudeResult {

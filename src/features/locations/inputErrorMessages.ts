@@ -1,10 +1,11 @@
 import { formatCount } from "@/utils/formatCount";
 
-import type { AngleErrorCode } from "./angleDraft";
+import { type AngleErrorCode, MINUTE_DECIMAL_COUNT, SECOND_DECIMAL_COUNT } from "./angleDraft";
 import type { AngleRangeErrorCode } from "./computeMagnitude";
 import type { CoordinatesErrorCode } from "./CoordinatesResult";
 import { MAX_TEXT_LENGTH } from "./parseCoordinates";
 import { MAX_NAME_LENGTH, type NameErrorCode } from "./parseLocationName";
+import { STORED_DECIMAL_COUNT } from "./roundCoordinatesForStorage";
 
 export const NAME_ERROR_MESSAGES: Record<NameErrorCode, string> = {
   nameRequired: "Enter a name.",
@@ -23,9 +24,11 @@ export const ANGLE_ERROR_MESSAGES: Record<AngleErrorCode, string> = {
   degreesRequired: "Enter the degrees.",
   hemisphereRequired: "Choose a hemisphere.",
   notANumber: "Enter one number in each field.",
-  notAnInteger: "Degrees and minutes must be whole numbers.",
-  tooManyDecimals: "Use up to 6 decimals.",
-  tooManySecondDecimals: "Seconds can have up to 2 decimals.",
+  notAnInteger: "Degrees must be a whole number. For decimal degrees, choose Decimal.",
+  decimalMinutesWithSeconds: "Leave seconds empty when minutes have decimals.",
+  tooManyDecimals: `Use up to ${STORED_DECIMAL_COUNT} decimals.`,
+  tooManyMinuteDecimals: `Minutes can have up to ${MINUTE_DECIMAL_COUNT} decimals.`,
+  tooManySecondDecimals: `Seconds can have up to ${SECOND_DECIMAL_COUNT} decimals.`,
 };
 
 export const PASTE_ERROR_MESSAGES: Record<CoordinatesErrorCode, string> = {

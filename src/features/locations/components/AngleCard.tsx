@@ -9,6 +9,7 @@ import { TextField } from "@/components/TextField";
 import {
   ANGLE_FIELDS,
   type AngleDraft,
+  type AngleError,
   type AngleField,
   convertAngleDraft,
   getSelectedHemisphere,
@@ -28,7 +29,18 @@ const OTHER_FORMAT_PREFIXES = { decimal: "Check the Decimal entry. ", dms: "Chec
 function getKeyboardType(format: CoordinateFormat, field: AngleField): KeyboardTypeOptions {
   // The decimal pad of iOS has no minus key.
   if (format === "decimal") return Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
-  return field === "seconds" ? "decimal-pad" : "number-pad";
+  return field === "degrees" ? "number-pad" : "decimal-pad";
+}
+
+/** Incomplete input gets a hint, and invalid input gets an alert. */
+function AngleErrorText({ error, prefix }: { error: AngleError; prefix: string }): ReactElement {
+  const message = prefix + ANGLE_ERROR_MESSAGES[error.errorCode];
+  if (error.field !== null) return <ErrorText>{message}</ErrorText>;
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {message}
+    </AppText>
+  );
 }
 
 type Props = {
@@ -46,8 +58,7 @@ export function AngleCard({ axis, format, draft, onChangeText, onChangeHemispher
   const result = parseAngleDraft(draft, axis);
   const error = result.ok || isAngleDraftBlank(draft) ? null : result;
   const isEditedFormat = draft.format === format;
-  const message =
-    error && (isEditedFormat ? "" : OTHER_FORMAT_PREFIXES[draft.format]) + ANGLE_ERROR_MESSAGES[error.errorCode];
+  const errorPrefix = isEditedFormat ? "" : OTHER_FORMAT_PREFIXES[draft.format];
 
   return (
     <Card title={AXIS_LABELS[axis]}>
@@ -77,14 +88,7 @@ export function AngleCard({ axis, format, draft, onChangeText, onChangeHemispher
           style={styles.hemispheres}
         />
       </View>
-      {message !== null &&
-        (error?.field === null ? (
-          <AppText variant="caption" color="textSecondary">
-            {message}
-          </AppText>
-        ) : (
-          <ErrorText>{message}</ErrorText>
-        ))}
+      {error !== null && <AngleErrorText error={error} prefix={errorPrefix} />}
     </Card>
   );
 }

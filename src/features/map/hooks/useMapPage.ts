@@ -1,7 +1,7 @@
 import { type RefObject, useCallback, useEffect, useRef, useState } from "react";
 
-import { roundCoordinatesForStorage } from "@/features/locations/computeMagnitude";
 import type { Coordinates } from "@/features/locations/Location";
+import { roundCoordinatesForStorage } from "@/features/locations/roundCoordinatesForStorage";
 import { buildCommandScript, type MapCommand, parseMapMessage } from "@/features/map/mapProtocol";
 import { centerViewport, getInitialViewport } from "@/features/map/viewports";
 import type { MapWebViewHandle } from "@/services/MapWebView";
