@@ -7,7 +7,21 @@ import { parseLocationName } from "@/features/locations/parseLocationName";
 import { buildGpx } from "./buildGpx";
 import { createLocation, RIVER } from "../../../dev/sampleData";
 
-const SPECIAL_TEXTS = ["&amp;", "&#65;", "&nbsp;", "<trk>", "]]>", "<!--", "$&", "'", '"', " ", "\ud83e", "\uffff"];
+const SPECIAL_TEXTS = [
+  "&amp;",
+  "&#65;",
+  "&nbsp;",
+  "<trk>",
+  "]]>",
+  "<!--",
+  "$&",
+  "'",
+  '"',
+  " ",
+  "\ud83e",
+  "\uffff",
+  "\ufffd",
+];
 
 const nameArbitrary = fc
   .array(fc.oneof(fc.string({ unit: "binary", maxLength: 3 }), fc.constantFrom(...SPECIAL_TEXTS)))

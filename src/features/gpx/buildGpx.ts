@@ -4,8 +4,6 @@ import type { Location } from "@/features/locations/Location";
 
 const GPX_NAMESPACE = "http://www.topografix.com/GPX/1/1";
 const EXTENSION_NAMESPACE = "urn:moonwake:gpx:1";
-/** Matches an unpaired surrogate or a noncharacter that XML cannot represent, even as a character reference. */
-const NON_XML_CHARACTER_PATTERN = /[\ud800-\udfff\ufffe\uffff]/gu;
 const MAX_DECIMAL_COUNT = 30;
 
 // The builder escapes text and omits `undefined` values.
@@ -17,16 +15,11 @@ function formatDegrees(angleDeg: number): string {
   return text.includes("e") ? angleDeg.toFixed(MAX_DECIMAL_COUNT) : text;
 }
 
-function formatCodeUnits(text: string): string {
-  return Array.from({ length: text.length }, (_, index) => text.charCodeAt(index)).join(" ");
-}
-
 function buildWaypointElement(location: Location): object {
-  const xmlName = location.name.replace(NON_XML_CHARACTER_PATTERN, "\ufffd");
   return {
     "@_lat": formatDegrees(location.lat),
     "@_lon": formatDegrees(location.lon),
-    name: xmlName,
+    name: location.name,
     extensions: {
       moonwake: {
         "@_xmlns": EXTENSION_NAMESPACE,
@@ -35,7 +28,6 @@ function buildWaypointElement(location: Location): object {
         timeZone: location.needsTimeZoneRefresh ? undefined : location.timeZone,
         shootingHours: location.shootingHours,
         preferredWinds: location.preferredWinds?.join(" "),
-        nameCodeUnits: xmlName === location.name ? undefined : formatCodeUnits(location.name),
       },
     },
   };

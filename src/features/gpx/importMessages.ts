@@ -1,5 +1,5 @@
 import { MAX_LOCATION_COUNT } from "@/features/locations/Location";
-import { formatCount } from "@/utils/formatCount";
+import { formatCount, formatInteger } from "@/utils/formatCount";
 
 import type { ImportError } from "./planImport";
 import { type GpxErrorCode, MAX_FILE_SIZE_MB, MAX_WAYPOINT_COUNT } from "./readWaypointElements";
@@ -12,7 +12,8 @@ const LIMIT_TITLE = `Moonwake holds up to ${formatCount(MAX_LOCATION_COUNT, "pla
 const FILE_ERROR_DESCRIPTIONS: Record<GpxErrorCode | "readFailed", ErrorDescription> = {
   readFailed: {
     title: "Couldn’t open that file",
-    message: "If it’s in cloud storage, download it to this phone and try again.",
+    message:
+      "If it’s in cloud storage, download it to this phone first. Otherwise, save or export it as UTF-8 and try again.",
   },
   fileTooLarge: {
     title: `That file is over ${MAX_FILE_SIZE_MB} MB`,
@@ -54,7 +55,7 @@ export const WAYPOINT_ERROR_MESSAGES: Record<WaypointErrorCode, string> = {
 export function describeImportError(error: ImportError): ErrorDescription {
   if (error.errorCode !== "locationLimitExceeded") return FILE_ERROR_DESCRIPTIONS[error.errorCode];
   const newText = formatCount(error.newLocationCount, "new place");
-  const availableText = error.availableCount === 0 ? "no room left" : `room for ${error.availableCount}`;
+  const availableText = error.availableCount === 0 ? "no room left" : `room for ${formatInteger(error.availableCount)}`;
   return {
     title: LIMIT_TITLE,
     message: `That file has ${newText}, and you have ${availableText}. Export fewer, or delete some saved places.`,

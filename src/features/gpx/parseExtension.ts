@@ -5,12 +5,9 @@ import { isKnownTimeZone } from "@/utils/timeZone";
 
 import { findChild, findChildText } from "./xmlNodes";
 
-const MAX_CODE_UNIT = 0xffff;
-
 const extensionSchema = v.object({
   ...v.pick(locationSchema, ["source", "isUS", "shootingHours", "preferredWinds"]).entries,
   timeZone: v.optional(v.string()),
-  nameCodeUnits: v.optional(v.array(v.pipe(v.number(), v.maxValue(MAX_CODE_UNIT)))),
 });
 
 /** Returns NaN, which the schema rejects, unless `text` consists of digits. */
@@ -30,7 +27,6 @@ export function parseExtension(element: unknown): v.InferOutput<typeof extension
   const timeZone = findChildText(element, "timeZone");
   const shootingHours = findChild(element, "shootingHours");
   const preferredWinds = findChildText(element, "preferredWinds");
-  const nameCodeUnits = findChildText(element, "nameCodeUnits");
   const result = v.safeParse(extensionSchema, {
     source: findChildText(element, "source"),
     isUS: findChildText(element, "isUS") === "true",
@@ -42,7 +38,6 @@ export function parseExtension(element: unknown): v.InferOutput<typeof extension
       },
     }),
     ...(preferredWinds !== undefined && { preferredWinds: splitList(preferredWinds) }),
-    ...(nameCodeUnits !== undefined && { nameCodeUnits: splitList(nameCodeUnits).map(parseInteger) }),
   });
   return result.success ? result.output : null;
 }

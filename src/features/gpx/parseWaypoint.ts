@@ -1,39 +1,38 @@
-import { splitGraphemes } from "unicode-segmenter/grapheme";
 import * as v from "valibot";
 
 import { coordinatesSchema } from "@/features/locations/Location";
 import { MAX_NAME_LENGTH, parseLocationName } from "@/features/locations/parseLocationName";
+import { truncateToGraphemes } from "@/utils/truncateText";
 
 import { parseExtension } from "./parseExtension";
+import { FOREIGN_NAME_ELEMENT } from "./parseRootElement";
 import type { SkippedWaypoint, Waypoint } from "./Waypoint";
 import { findChild, findChildText } from "./xmlNodes";
 
 /** Also accepts the exponent and the decimal comma that some exporters write. */
 const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
+const NAME_SOURCES = ["name", FOREIGN_NAME_ELEMENT, "desc", "cmt"];
 
 function parseDegrees(text: string): number | null {
   return DECIMAL_PATTERN.test(text) ? Number(text.replace(",", ".")) : null;
 }
 
-function truncateName(text: string): string {
-  const graphemes: string[] = [];
-  for (const grapheme of splitGraphemes(text.replace(/\s+/g, " "))) {
-    if (graphemes.length === MAX_NAME_LENGTH - 1) break;
-    graphemes.push(grapheme);
+/** Returns the first text of `element` that the location editor accepts as a name, truncated if necessary. */
+function findName(element: unknown): string | undefined {
+  for (const childName of NAME_SOURCES) {
+    const text = findChildText(element, childName) ?? "";
+    let result = parseLocationName(text);
+    if (!result.ok && result.errorCode === "nameTooLong") {
+      result = parseLocationName(truncateToGraphemes(text.replace(/\s+/g, " "), MAX_NAME_LENGTH));
+    }
+    if (result.ok) return result.name;
   }
-  return `${graphemes.join("").trimEnd()}…`;
-}
-
-/** Returns a name that the location editor accepts: `text`, truncated if necessary, or else `fallbackName`. */
-function normalizeName(text: string, fallbackName: string): string {
-  let result = parseLocationName(text);
-  if (!result.ok && result.errorCode === "nameTooLong") result = parseLocationName(truncateName(text));
-  return result.ok ? result.name : fallbackName;
+  return undefined;
 }
 
 /** Reads a `wpt` element. `waypointIndex` is its position in the file, which names a waypoint that has no name. */
 export function parseWaypoint(element: unknown, waypointIndex: number): Waypoint | SkippedWaypoint {
-  const name = normalizeName(findChildText(element, "name") ?? "", `Waypoint ${waypointIndex + 1}`);
+  const name = findName(element) ?? `Waypoint ${waypointIndex + 1}`;
 
   const latText = findChildText(element, "@_lat");
   const lonText = findChildText(element, "@_lon");
@@ -47,7 +46,5 @@ export function parseWaypoint(element: unknown, waypointIndex: number): Waypoint
   if (extensionElement === undefined) return { name, lat, lon };
   const extension = parseExtension(extensionElement);
   if (extension === null) return { name, errorCode: "extensionInvalid" };
-  const { nameCodeUnits = [], ...locationFields } = extension;
-  const exactName = nameCodeUnits.map((codeUnit) => String.fromCharCode(codeUnit)).join("");
-  return { name: normalizeName(exactName, name), lat, lon, ...locationFields };
+  return { name, lat, lon, ...extension };
 }

@@ -8,11 +8,24 @@ test.each([
   ["the same name and position", "River", 45.5, 1],
   ["the same name and a rounded position", "River", 45.500004, 1],
   ["the same name only", "River", 45.501, 0],
-  ["the same position only", "Ramp", 45.5, 0],
+  ["the same position only", "Ramp", 45.5, 1],
+  ["a rounded position only", "Ramp", 45.499995, 1],
 ])("counts the duplicates of a waypoint with %s", (_description, name, lat, expectedCount) => {
   const plan = planImport(wrapInGpx(buildWaypointXml(name, lat, RIVER.lon)), [RIVER]);
 
   expect(plan.duplicateWaypoints).toHaveLength(expectedCount);
+});
+
+test("adds differently named waypoints that share a position in one file", () => {
+  const xml = wrapInGpx(buildWaypointXml("Pond", 1, 2) + buildWaypointXml("Blind", 1, 2));
+
+  expect(planImport(xml, []).newLocations).toHaveLength(2);
+});
+
+test("restores an exported location that shares only its position with a saved one", () => {
+  const plan = planImport(buildGpx([{ ...RIVER, name: "Ramp" }, RIVER]), [RIVER]);
+
+  expect(plan.newLocations).toMatchObject([{ name: "Ramp" }]);
 });
 
 test("adds a waypoint once if another app's file repeats it", () => {

@@ -13,6 +13,14 @@ test.each([
   ["a byte-order mark", `\ufeff${wrapInGpx(POND_XML)}`],
   ["blank lines before the declaration", `\n\n${wrapInGpx(POND_XML)}`],
   ["CRLF line endings", wrapInGpx(POND_XML).replaceAll("\n", "\r\n")],
+  ["NUL padding", `${wrapInGpx(POND_XML)}\r\n\0\0\0`],
+  ["an end-of-file character", `${wrapInGpx(POND_XML)}\x1a`],
+  ["a foreign name element", wrapInGpx(POND_XML.replace("<name>", "<x:name>A</x:name><name>"))],
+  [
+    "a foreign name element and namespace prefixes",
+    `<g:gpx><g:wpt g:lat="45.5" g:lon="-122.6"><x:name>A</x:name><g:sym/><g:name>Pond</g:name></g:wpt></g:gpx>`,
+  ],
+  ["a prefix on the waypoint only", wrapInGpx(`<g:wpt lat="45.5" lon="-122.6"><g:name>Pond</g:name></g:wpt>`)],
   ["a document type", `<!DOCTYPE gpx><gpx>${POND_XML}</gpx>`],
   ["ASCII text declared as Latin-1", wrapInGpx(POND_XML).replace("UTF-8", "ISO-8859-1")],
   ["namespace prefixes", `<g:gpx xmlns:g="x"><g:wpt lat="45.5" lon="-122.6"><g:name>Pond</g:name></g:wpt></g:gpx>`],
@@ -46,6 +54,14 @@ test.each([
   ["🦆".repeat(41), `${"🦆".repeat(39)}…`],
 ])("reads the name %j as %j", (nameXml, expectedName) => {
   expect(parseGpx(wrapInGpx(buildWaypointXml(nameXml, 1, 2))).waypoints[0].name).toBe(expectedName);
+});
+
+test.each([
+  ["<cmt>Deep</cmt><desc>Big hole</desc>", "Big hole"],
+  ["<name> </name><cmt>Deep</cmt>", "Deep"],
+  ["<name>001</name><desc>Big hole</desc>", "001"],
+])("names a waypoint with %s %j", (childrenXml, expectedName) => {
+  expect(parseGpx(wrapInGpx(`<wpt lat="1" lon="2">${childrenXml}</wpt>`)).waypoints[0].name).toBe(expectedName);
 });
 
 test("numbers a waypoint without a name by its position in the file", () => {
@@ -83,6 +99,12 @@ test.each([
   ["two concatenated documents", "xmlMalformed", `<gpx>${POND_XML}</gpx>`.repeat(2)],
   ["2,001 waypoints", "tooManyWaypoints", wrapInGpx(POND_XML.repeat(2001))],
   ["11 MB of text", "fileTooLarge", wrapInGpx(POND_XML + buildTrackXml(110_000))],
+  [
+    "Latin-1 letters without a declared encoding",
+    "encodingUnsupported",
+    Buffer.from(`<gpx>${buildWaypointXml("Café", 1, 2)}</gpx>`, "latin1").toString(),
+  ],
+  ["a binary file", "notGpx", Buffer.from([0x50, 0x4b, 0x03, 0x04, 0xff]).toString()],
   ["UTF-16", "encodingUnsupported", Buffer.from(`\ufeff${MIXED_GPX}`, "utf16le").toString()],
   [
     "Latin-1 letters",

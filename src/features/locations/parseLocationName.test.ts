@@ -21,3 +21,7 @@ test.each(["", " \n", "\u200b\u00a0"])("returns nameRequired for %j", (text) => 
 test("puts a pasted name on one line", () => {
   expect(parseLocationName("  Duck\r\n\tblind ")).toEqual({ ok: true, name: "Duck blind" });
 });
+
+test.each(["\ud83e", "\udd86", "\uffff"])("removes the invalid code point %j", (character) => {
+  expect(parseLocationName(`Pond 🦆 ${character}`)).toEqual({ ok: true, name: "Pond 🦆" });
+});

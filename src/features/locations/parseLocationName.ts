@@ -6,12 +6,17 @@ export const MAX_NAME_LENGTH = 40;
 const MAX_NAME_CODE_UNIT_COUNT = MAX_NAME_LENGTH * 16;
 
 const INVISIBLE_TEXT_PATTERN = /^[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u3164\ufe0f]*$/;
+/** Matches an unpaired surrogate or a noncharacter, which a GPX export could not represent. */
+const NON_XML_CHARACTER_PATTERN = /[\ud800-\udfff\ufffe\uffff]/gu;
 
 export type NameErrorCode = "nameRequired" | "nameTooLong";
 
-/** Trims `text`, and replaces each run of white space or control characters with one space. */
+/** Trims `text`, removes invalid code points, and replaces each run of white space or control characters with a space. */
 export function parseLocationName(text: string): { ok: true; name: string } | { ok: false; errorCode: NameErrorCode } {
-  const name = text.replace(/[\s\u0000-\u001f\u007f-\u009f]+/g, " ").trim();
+  const name = text
+    .replace(NON_XML_CHARACTER_PATTERN, "")
+    .replace(/[\s\u0000-\u001f\u007f-\u009f]+/g, " ")
+    .trim();
   if (INVISIBLE_TEXT_PATTERN.test(name)) return { ok: false, errorCode: "nameRequired" };
   const isTooLong = name.length > MAX_NAME_CODE_UNIT_COUNT || countGraphemes(name) > MAX_NAME_LENGTH;
   return isTooLong ? { ok: false, errorCode: "nameTooLong" } : { ok: true, name };

@@ -21,7 +21,7 @@ export function ImportCard({ onPlanReady }: Props): ReactElement {
 
   async function planFileImport(file: PickedFile): Promise<ImportResult> {
     if ((file.byteCount ?? 0) > MAX_FILE_BYTE_COUNT) return { ok: false, errorCode: "fileTooLarge" };
-    return planImport(await file.readText(), store.getState().savedLocations);
+    return planImport(await file.readText(), store.getState().savedLocations, reportError);
   }
 
   const { isRunning, runAction: chooseFile } = useExclusiveAction(async () => {

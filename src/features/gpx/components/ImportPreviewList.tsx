@@ -27,7 +27,7 @@ const GROUPS: Record<GroupName, Group> = {
   },
   duplicateWaypoints: {
     label: "Duplicate",
-    description: "These are already saved, or repeated in the file, and will be skipped.",
+    description: "These spots are already saved, maybe under another name, or repeat in the file. They’ll be skipped.",
     emptyText: "This file has no duplicates.",
     icon: "copy-outline",
     color: "textSecondary",
