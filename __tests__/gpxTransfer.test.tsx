@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 
 import { readLocations } from "@/features/locations/locationStorage";
 
@@ -55,7 +56,7 @@ describe("export", () => {
     expect(await readStoredFields(newServices)).toEqual(await readStoredFields(oldServices));
   });
 
-  test("has nothing to add to the install that made it", async () => {
+  test("re-importing an export finds only duplicates", async () => {
     const services = await launchTransferScreen(LOCATIONS);
     await pressButton("Export 4 places");
 
@@ -115,17 +116,27 @@ describe("import", () => {
     expect(await readStoredFields(services)).toHaveLength(4);
   });
 
-  test("adds nothing when the write fails, and everything on a retry", async () => {
+  async function saveWithFailingWrite() {
     const services = await launchTransferScreen();
     await chooseFile(services, MIXED_GPX);
-
     services.storage.shouldFailWrite = () => true;
     await pressButton("Add 3 places");
+    services.storage.shouldFailWrite = () => false;
+    return services;
+  }
+
+  test("adds nothing when the write fails", async () => {
+    const services = await saveWithFailingWrite();
+
     expect(screen.getByText(/nothing was added/)).toBeOnTheScreen();
     expect(await readStoredFields(services)).toHaveLength(1);
+  });
 
-    services.storage.shouldFailWrite = () => false;
+  test("adds every location when a failed write is retried", async () => {
+    const services = await saveWithFailingWrite();
+
     await pressButton("Add 3 places");
+
     expect(await readStoredFields(services)).toHaveLength(4);
   });
 
@@ -156,16 +167,91 @@ describe("import", () => {
   });
 });
 
+describe("leaving the preview", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test("Android Back returns to the import card", async () => {
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    await chooseFile(await launchTransferScreen(), MIXED_GPX);
+
+    act(() => addListener.mock.calls.forEach(([, listener]) => listener()));
+    await advanceTime();
+
+    expect(screen.getByRole("button", { name: "Choose GPX file" })).toBeOnTheScreen();
+  });
+
+  test("the iOS swipe returns to the import card", async () => {
+    await chooseFile(await launchTransferScreen(), MIXED_GPX);
+
+    fireEvent(screen.getByText("Review import"), "nativeDismissCancelled", { nativeEvent: { dismissCount: 1 } });
+    await advanceTime();
+
+    expect(screen.getByRole("button", { name: "Choose GPX file" })).toBeOnTheScreen();
+  });
+
+  test("a day link opens the Day view", async () => {
+    const services = await launchTransferScreen();
+    await chooseFile(services, MIXED_GPX);
+
+    act(() => services.links.emitUrl("moonwake://day"));
+    await advanceTime();
+
+    expect(screen.getByLabelText("Day tab")).toBeSelected();
+  });
+});
+
+describe("after a failed read of the locations", () => {
+  async function launchWithFailedRead() {
+    const services = await launchApp({ locations: [RIVER], prepare: ({ storage }) => (storage.failsReads = true) });
+    services.storage.failsReads = false;
+    await pressButton("Import GPX");
+    return services;
+  }
+
+  test("shows the failure instead of import and export", async () => {
+    await launchWithFailedRead();
+
+    expect(screen.getByText(/^Couldn’t open your/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Choose GPX file|Keep a backup/)).toBeNull();
+  });
+
+  test("detects duplicates after Try again", async () => {
+    const services = await launchWithFailedRead();
+
+    await pressButton("Try again");
+    await chooseFile(services, MIXED_GPX);
+
+    expect(screen.getByRole("tab", { name: "Duplicate, 1" })).toBeOnTheScreen();
+  });
+});
+
 describe("rejected files", () => {
   test.each([
     ["That isn’t a GPX file", "name,lat,lon"],
     ["That file has only tracks or routes", wrapInGpx(buildTrackXml(5))],
     ["That GPX file is damaged or cut short", MIXED_GPX.slice(0, -10)],
-    [/1,?000 new places, and you have room for 999/, wrapInGpx(buildNumberedWaypointsXml(1000))],
+    [/1,000 new places, and you have room for 999/, wrapInGpx(buildNumberedWaypointsXml(1000))],
   ])("shows %s", async (expectedText, fileText) => {
     await chooseFile(await launchTransferScreen(), fileText);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("reports the parser's error for a damaged file", async () => {
+    const services = await launchTransferScreen();
+
+    await chooseFile(services, MIXED_GPX.slice(0, -10));
+
+    expect(services.reportError).toHaveBeenCalledWith(expect.any(Error));
+  });
+
+  test("names the encoding when the file cannot be read as text", async () => {
+    const services = await launchTransferScreen();
+    services.files.pickedFile = { byteCount: 100, readText: () => Promise.reject(new Error("Invalid encoding")) };
+
+    await pressButton("Choose GPX file");
+
+    expect(screen.getByText(/export it as UTF-8/)).toBeOnTheScreen();
   });
 
   test("rejects a file over 10 MB without reading it", async () => {
