@@ -37,7 +37,7 @@ export const PASTE_ERROR_MESSAGES: Record<CoordinatesErrorCode, string> = {
   emptyText: "There’s nothing to paste. Copy coordinates or a map link, and allow pasting if your phone asks.",
   textTooLong: `The copied text is over ${formatCount(MAX_TEXT_LENGTH, "character")}. Copy only the coordinates.`,
   unrecognizedFormat:
-    "The copied text isn’t a latitude and longitude, such as 45.5, -122.6. Addresses, UTM and plus codes can’t be read.",
+    "The copied text isn’t a latitude and longitude, such as 45.5, -122.6. Copy only the coordinates. Addresses, UTM and plus codes can’t be read.",
   singleAngle: "The copied text reads as only one coordinate. Copy both, such as 45.5, -122.6.",
   ambiguousSeparator:
     "Those numbers can be read in more than one way. Put a comma and a space between latitude and longitude.",

@@ -6,7 +6,8 @@ import { AXIS_LABEL, splitAtWords } from "./splitAtWords";
 
 const AMBIGUOUS_CONTEXT: CoordinatesResult = { ok: false, errorCode: "ambiguousContext" };
 
-const PRECISE_ANGLE = String.raw`(?:\d[.,]\d{3}|° ?\d+(?:[.,]\d+)?')`;
+/** A comma before only three digits can be a thousands separator. */
+const PRECISE_ANGLE = String.raw`(?:\d\.\d{3}|\d,\d{4}|° ?\d+(?:[.,]\d+)?')`;
 /** Two numbers that each have three decimals, or degrees and minutes, as prices and temperatures do not. */
 const PRECISE_PAIR_PATTERN = new RegExp(`${PRECISE_ANGLE}.*${PRECISE_ANGLE}`);
 /** Two decimal numbers with more than a space between them. */
