@@ -4,7 +4,7 @@ import { type AddressInfo, createServer } from "node:net";
 
 const START_TIMEOUT_MS = 120_000;
 
-export type DevServer = { url: string; stop(): void };
+type DevServer = { url: string; stop(): void };
 
 async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, "127.0.0.1");

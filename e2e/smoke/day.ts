@@ -1,6 +1,8 @@
+import assert from "node:assert/strict";
+
 import { RIVER } from "../../dev/sampleData";
 import type { BrowserCase } from "../BrowserCase";
-import { dragHorizontally, pressButton, waitForText } from "../pageActions";
+import { dragHorizontally, openTab, scrollToText, waitForText } from "../pageActions";
 
 export const cases: BrowserCase[] = [
   {
@@ -21,12 +23,14 @@ export const cases: BrowserCase[] = [
     },
   },
   {
-    name: "the scenario menu restarts the app with the selected failure",
+    name: "opening a date from the week shows the top of a scrolled Day view",
+    locations: [RIVER],
     async run(page) {
-      await pressButton(page, "Open the scenario menu");
-      await page.getByRole("radio", { name: "failingReads" }).click();
-      await pressButton(page, "Restart with this scenario");
-      await waitForText(page, "Couldn’t open your saved places");
+      await scrollToText(page, "Why 3 stars");
+      await openTab(page, "Week");
+      await page.getByText("Mon 18").click();
+      const box = await page.getByText("Top period").boundingBox();
+      assert.ok(box !== null && box.y > 0, `The first card must be in the viewport, received y = ${box?.y}`);
     },
   },
 ];
