@@ -44,7 +44,7 @@ test("resume refreshes the fix without a permission request", async () => {
   expect(services.gps.permissionRequestCount).toBe(0);
 });
 
-test("the row says when the permission has been withdrawn", async () => {
+test("the row says when the permission has been revoked", async () => {
   await launchWithLastFix("permissionDenied");
 
   await openTab("Locations");
@@ -52,7 +52,7 @@ test("the row says when the permission has been withdrawn", async () => {
   expect(screen.getByText("Last fix 3 h ago · Location permission is off")).toBeOnTheScreen();
 });
 
-test("the row says when the fix has become old", async () => {
+test("the row says when the fix is stale", async () => {
   await launchWithLastFix("fix");
   await openTab("Locations");
 
@@ -82,4 +82,14 @@ test("a late first fix does not replace a location opened since", async () => {
   await openTab("Locations");
 
   expect(screen.getByRole("button", { name: "River" })).toHaveTextContent(/Active/);
+});
+
+test("the Day view says when the permission has been revoked", async () => {
+  const services = await launchApp();
+  await pressButton("Use GPS");
+  services.gps.behavior = "permissionDenied";
+
+  await resumeApp(services);
+
+  expect(screen.getByText("Location permission is off")).toBeOnTheScreen();
 });

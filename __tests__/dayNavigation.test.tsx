@@ -100,7 +100,7 @@ describe("the countdown", () => {
     expect(screen.getByRole("timer")).toHaveTextContent(/^Major starts in3 h \d+ min$/);
   });
 
-  test("is replaced by the top period on another date", async () => {
+  test("is replaced by the recommended period on another date", async () => {
     await launchApp({ locations: [RIVER], now: "2027-10-16T09:00:00-07:00" });
 
     await pressButton("Next day");
@@ -127,22 +127,16 @@ describe("today", () => {
     expect(screen.getByText("Mon, Oct 18, 2027")).toBeOnTheScreen();
   });
 
-  test("replaces a selected date that passed in the background", async () => {
-    const services = await launchApp({ locations: [RIVER] });
-    await pressButton("Next day");
-
-    await resumeApp(services, "2027-10-20T05:30:00-07:00");
-
-    expect(screen.getByText("Wed, Oct 20, 2027")).toBeOnTheScreen();
-  });
-
-  test("does not replace a selected date that is still in the future", async () => {
+  test.each([
+    ["keeps the selected date after 10 minutes", "2027-10-17T09:12:00-07:00", "Tue, Oct 19, 2027"],
+    ["replaces the selected date after a night", "2027-10-18T05:30:00-07:00", "Mon, Oct 18, 2027"],
+  ])("a resume %s", async (_name, resumeTime, expectedDate) => {
     const services = await launchApp({ locations: [RIVER] });
     await pressButton("Next day");
     await pressButton("Next day");
 
-    await resumeApp(services, "2027-10-18T05:30:00-07:00");
+    await resumeApp(services, resumeTime);
 
-    expect(screen.getByText("Tue, Oct 19, 2027")).toBeOnTheScreen();
+    expect(screen.getByText(expectedDate)).toBeOnTheScreen();
   });
 });

@@ -131,7 +131,7 @@ describe("with 1,000 locations", () => {
     expect(screen.getByText("No place has that name")).toBeOnTheScreen();
   });
 
-  test("another location is refused before any input", async () => {
+  test("another location is rejected before any input", async () => {
     await pressButton("New place");
 
     expect(screen.getByText("You’ve reached the limit of 1,000 places")).toBeOnTheScreen();

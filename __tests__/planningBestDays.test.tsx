@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { RIVER } from "../dev/sampleData";
-import { advanceTime, launchApp } from "./support/launchApp";
+import { advanceTime, launchApp, resumeApp } from "./support/launchApp";
 import { openTab, pressButton, pressControl } from "./support/userActions";
 
 const SEARCH_DURATION_MS = 100;
@@ -24,12 +24,12 @@ async function pickEndDate(year, monthName, dayOfMonth) {
 
 const getResultLabels = () => screen.queryAllByLabelText(/^Number \d+: /).map((row) => row.props.accessibilityLabel);
 
-test("the first result gives its top period and the reason", async () => {
+test("the first result gives its recommended period and the reason", async () => {
   await openBestDays();
 
   expect(getResultLabels()[0]).toBe(
     "Number 1: Friday, October 29, 2027, 4 stars, New moon. Top period: Minor 5:12–6:12 PM. " +
-      "Within a day of new moon. 2 h of activity near sunrise or sunset.",
+      "Within 1 day of new moon. 2 h of activity near sunrise or sunset.",
   );
 });
 
@@ -109,4 +109,17 @@ test("a range without a weekend says what to change", async () => {
   await pressControl("switch", "Weekends only");
 
   expect(screen.getByText("Pick a longer range, or turn off Weekends only.")).toBeOnTheScreen();
+});
+
+test("the search returns to today after an opened result and a long absence", async () => {
+  const services = await launchApp({ locations: [RIVER] });
+  await openTab("Week");
+  await pressControl("tab", "Best days");
+  await advanceTime(1000);
+  await pressButton(/October 29, 2027/);
+
+  await resumeApp(services, "2027-11-05T12:00:00-07:00");
+  await openTab("Week");
+
+  expect(screen.getByText("From Nov 5, 2027")).toBeOnTheScreen();
 });

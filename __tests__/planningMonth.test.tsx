@@ -19,7 +19,7 @@ async function openPickerAtMonth(decadeLabel, year, monthName) {
 }
 
 describe("Month", () => {
-  test("marks the selected date and gives its rating and phase", async () => {
+  test("marks the selected date and gives its activity index and phase", async () => {
     await openMonth();
 
     expect(screen.getByLabelText("Sunday, October 17, 2027, 3 stars, Waning gibbous, today")).toBeSelected();

@@ -27,7 +27,7 @@ test("lists seven rows from the selected date", async () => {
   expect(getRowDates()).toEqual(["Sun 17", "Mon 18", "Tue 19", "Wed 20", "Thu 21", "Fri 22", "Sat 23"]);
 });
 
-test("a row shows the rating, the periods, sunrise and sunset", async () => {
+test("a row shows the activity index, the periods, sunrise and sunset", async () => {
   await openWeek();
 
   const row = within(getRows()[0]);
@@ -112,4 +112,12 @@ test("the last week ends at the last date of 2100", async () => {
 
   expect(getRowDates()).toEqual(["Wed 29", "Thu 30", "Fri 31"]);
   expect(screen.getByRole("button", { name: "Next week" })).toBeDisabled();
+});
+
+test("marks the date on which the clocks change", async () => {
+  await launchApp({ locations: [RIVER], now: "2027-11-05T12:00:00-07:00" });
+
+  await openTab("Week");
+
+  expect(screen.getByRole("button", { name: /^Sunday, November 7.*Clocks change to PST$/ })).toBeOnTheScreen();
 });

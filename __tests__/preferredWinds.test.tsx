@@ -59,10 +59,15 @@ test("marks an hour card that has a preferred wind", async () => {
 });
 
 describe("the Locations list", () => {
-  test("shows Wind unknown without a cached snapshot, and sends no request", async () => {
-    const services = await launchOnLocations([RIVER, preferEveryWind(ANNECY)]);
+  test("shows Wind unknown without a cached snapshot", async () => {
+    await launchOnLocations([RIVER, preferEveryWind(ANNECY)]);
 
     expect(screen.getByText("Wind unknown")).toBeOnTheScreen();
+  });
+
+  test("sends no request when it opens", async () => {
+    const services = await launchOnLocations([RIVER, preferEveryWind(ANNECY)]);
+
     expect(countForecastRequests(services)).toBe(0);
   });
 
@@ -93,7 +98,7 @@ describe("the Locations list", () => {
     expect(new Set(forecastUrls).size).toBe(25);
   });
 
-  test("waits for each forecast, and stops after a failure", async () => {
+  test("stops a refresh at the first timeout", async () => {
     const services = await launchOnLocations([RIVER, ...createNumberedLocations(3).map(preferEveryWind)]);
     services.weather.behavior = "timeout";
 

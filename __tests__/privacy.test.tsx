@@ -26,8 +26,9 @@ test("requests go only to the two weather hosts, over HTTPS", async () => {
 });
 
 test("no request bypasses the injected fetch", async () => {
-  const globalFetch = jest.fn();
-  Object.defineProperty(globalThis, "fetch", { value: globalFetch, configurable: true });
+  const globalFetch = jest
+    .spyOn(globalThis, "fetch")
+    .mockRejectedValue(new Error("Unexpected call to the global fetch"));
 
   await runSession();
 
@@ -57,5 +58,5 @@ test("the only request headers are Accept and User-Agent", async () => {
 
   const headerNames = weather.requests.flatMap(({ headers }) => Object.keys(headers));
 
-  expect(["Accept", "User-Agent"]).toEqual(expect.arrayContaining(headerNames));
+  expect(new Set(headerNames)).toEqual(new Set(["Accept", "User-Agent"]));
 });

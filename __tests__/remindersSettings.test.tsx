@@ -145,7 +145,7 @@ describe("permission", () => {
     expect(links.openSettingsCount).toBe(1);
   });
 
-  test("a withdrawn permission is shown on resume, without a prompt", async () => {
+  test("a revoked permission is shown on resume, without a prompt", async () => {
     const services = await launchInSettings();
 
     services.notifications.permission = "requestable";

@@ -64,6 +64,7 @@ test("a failed save keeps the input and says so", async () => {
 test.each([
   ["06:40", "Starts in 20 min"],
   ["18:40", "Ends in 11 min"],
+  ["21:01", "Tomorrow’s start: 7:01 AM, in 10 h"],
 ])("at %s the countdown reads %s", async (time, expectedText) => {
   await launchApp({ locations: [{ ...RIVER, shootingHours }], now: `2027-10-17T${time}:00-07:00` });
 
@@ -88,4 +89,13 @@ test("says that a polar date has no sunrise", async () => {
   await launchApp({ locations: [{ ...TROMSO, shootingHours }], now: "2026-12-21T12:00:00Z" });
 
   expect(screen.getByText("No sunrise on this date")).toBeOnTheScreen();
+});
+
+test("Settings opens the options of the active location", async () => {
+  await launchApp({ locations: [{ ...RIVER, shootingHours }] });
+  await openTab("Settings");
+
+  await pressButton(/^Shooting hours and wind/);
+
+  expect(screen.getByRole("switch", { name: "Show shooting hours" })).toBeChecked();
 });

@@ -133,3 +133,48 @@ test("the app opens when the settings and every cache hold truncated JSON", asyn
 
   expect(screen.getByLabelText("Sunrise: 7:29 AM")).toBeOnTheScreen();
 });
+
+describe("a GPS fix", () => {
+  test("after a failed read keeps the stored options of the current location", async () => {
+    const locations = [{ ...RIVER, id: "current", preferredWinds: ["N"] }];
+    const services = await launchApp({ locations, prepare: ({ storage }) => (storage.failsReads = true) });
+    services.storage.failsReads = false;
+
+    await pressButton("Use GPS");
+
+    expect(await readStoredLocations(services)).toMatchObject([{ id: "current", preferredWinds: ["N"] }]);
+  });
+
+  test("never overwrites a current location of a newer version", async () => {
+    const [key, storedText] = ["moonwake/locations/current", '{"version":2,"data":{}}'];
+    const services = await launchApp({ prepare: ({ storage }) => storage.entries.set(key, storedText) });
+
+    await pressButton("Use GPS");
+
+    expect(services.storage.entries.get(key)).toBe(storedText);
+  });
+});
+
+describe("with settings that cannot be loaded", () => {
+  async function restartWithNewerSettings() {
+    const settings = { remindersEnabled: true, reminderLocationId: RIVER.id };
+    const services = await launchApp({ locations: [RIVER], settings });
+    services.storage.entries.set("moonwake/settings", '{"version":2,"data":{}}');
+    await restartApp(services);
+    return services;
+  }
+
+  test("the pending reminders stay", async () => {
+    const { notifications } = await restartWithNewerSettings();
+
+    expect(await notifications.listPendingIds()).not.toEqual([]);
+  });
+
+  test("Settings says so", async () => {
+    await restartWithNewerSettings();
+
+    await openTab("Settings");
+
+    expect(screen.getByText("Couldn’t open your settings")).toBeOnTheScreen();
+  });
+});

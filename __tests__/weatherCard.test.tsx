@@ -79,7 +79,8 @@ test("acceptance check 9: reopening offline shows the cached weather with its ag
   await restartOffline(services, 3 * HOUR_MS);
 
   expect(screen.getByLabelText(/^Weather: 63°/)).toBeOnTheScreen();
-  expect(screen.getByText("Updated 3 h ago")).toBeOnTheScreen();
+  // The sky compass and the weather card each show the age.
+  expect(screen.getAllByText("Updated 3 h ago")).toHaveLength(2);
   expectSolunarDataOfToday();
 });
 

@@ -57,7 +57,7 @@ function findModifier(node, modifierType) {
   return node.props.modifiers.find(({ $type }) => $type === modifierType);
 }
 
-test("acceptance check 11: the small widget shows the location, rating, next period and sun times", async () => {
+test("acceptance check 11: the small widget shows the location, activity index, next period and sun times", async () => {
   const [{ props }] = await publishTimeline();
 
   expect(listTexts(renderNodes(props))).toEqual(SUMMARY_TEXTS);
@@ -163,7 +163,7 @@ test("publishes no null for polar dates, because UserDefaults rejects it", async
 });
 
 test("publishes less than 256 KB for the longest name and texts", async () => {
-  // These coordinates and this date gave the largest timeline among 2,500 random samples.
+  // This timeline is within 1% of the limit.
   const location = { ...RIVER, lat: -61, lon: 12, id: "00000000-0000-4000-8000-000000000001", name: "湖".repeat(40) };
 
   const timeline = await publishTimeline(location, "2041-08-11T08:00:00.000Z");

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { DialogUnderlay } from "@/components/DialogUnderlay";
 import { ErrorBoundary } from "@/components/ErrorBoundary";
 import { WidgetSynchronizer } from "@/features/widget/components/WidgetSynchronizer";
 import { RootNavigator } from "@/navigation/RootNavigator";
@@ -29,7 +30,9 @@ function ThemedApp(): ReactElement {
     <ThemeProvider themeName={useSetting("theme")}>
       <GestureHandlerRootView>
         <ErrorBoundary onError={reportError}>
-          <RootNavigator />
+          <DialogUnderlay>
+            <RootNavigator />
+          </DialogUnderlay>
           <WidgetSynchronizer />
         </ErrorBoundary>
         <SnackbarHost />

@@ -14,7 +14,7 @@ import { FakeMapWebView } from "./FakeMapWebView";
 import appConfig from "../../app.json";
 import { createFakeWeather, type FakeWeather } from "./weather/createFakeWeather";
 
-export type FakeServices = Services & {
+type FakeServices = Services & {
   weather: FakeWeather;
   storage: FakeStorage;
   localization: FakeLocalization;

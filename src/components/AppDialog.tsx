@@ -6,12 +6,14 @@ import { RADIUS, SCREEN_PADDING, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
 import { AppText } from "./AppText";
+import { useDialogRegistration } from "./DialogUnderlay";
 
 type Props = { title: string; onDismiss(): void; actions: ReactNode; children: ReactNode };
 
 /** A dialog that is open while it is mounted and stays above the keyboard. Android Back dismisses it. */
 export function AppDialog({ title, onDismiss, actions, children }: Props): ReactElement {
   const { colors } = useTheme();
+  useDialogRegistration();
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 
+import { CONTROL_MAX_FONT_SCALE } from "@/theme/metrics";
+
 import { AppDialog } from "./AppDialog";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
@@ -27,7 +29,9 @@ export function ConfirmDialog(props: Props): ReactElement {
         </>
       }
     >
-      <AppText color="textSecondary">{message}</AppText>
+      <AppText color="textSecondary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+        {message}
+      </AppText>
     </AppDialog>
   );
 }

@@ -6,6 +6,7 @@ import { SPACING } from "@/theme/metrics";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
+import { useAnnouncement } from "./useAnnouncement";
 
 type Props = {
   icon: IconName;
@@ -19,8 +20,9 @@ type Props = {
 
 /** A card for an empty, offline or error state. */
 export function Notice({ icon, title, message, isError = false, children }: Props): ReactElement {
+  useAnnouncement(isError ? title : null);
   return (
-    <Card aria-live="polite">
+    <Card>
       <View style={styles.row}>
         <Icon name={icon} size={26} color={isError ? "error" : "textSecondary"} />
         <View style={styles.text}>

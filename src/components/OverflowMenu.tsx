@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactElement, useEffect, useState } from "react";
+import { BackHandler, Platform, StyleSheet } from "react-native";
 import { Menu } from "react-native-paper";
 
 import { RADIUS } from "@/theme/metrics";
@@ -19,12 +19,24 @@ export function OverflowMenu({ label, items }: Props): ReactElement {
     <IconButton icon="ellipsis-vertical" color="textSecondary" label={label} onPress={() => setIsOpen(true)} />
   );
 
+  // Paper's own listener lets the same press reach the navigator, which would leave the tab.
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      setIsOpen(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
   // A Paper menu that mounts closed runs its closing animation, which cancels an opening during that time.
   if (!isOpen) return button;
   return (
     <Menu
       visible
       anchor={button}
+      // In an edge-to-edge window the anchor's position already includes the status bar.
+      statusBarHeight={0}
       onDismiss={() => setIsOpen(false)}
       contentStyle={[styles.menu, { borderColor: colors.controlBorder }]}
     >

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -7,7 +7,8 @@ import { CARD_GAP, SCREEN_PADDING, SPACING } from "@/theme/metrics";
 import { ScreenBackground } from "./ScreenBackground";
 import { useScrollContentStyle } from "./useScrollContentStyle";
 
-type Props = Pick<ScrollViewProps, "refreshControl" | "scrollEnabled"> & {
+type Props = Pick<ScrollViewProps, "scrollEnabled"> & {
+  scrollViewRef?: Ref<ScrollView>;
   /** Stays above the scrolling content. */
   header?: ReactNode;
   /** Stays below the scrolling content and above the keyboard. */
@@ -18,7 +19,14 @@ type Props = Pick<ScrollViewProps, "refreshControl" | "scrollEnabled"> & {
 };
 
 /** The scaffold of every screen: background, safe areas, keyboard avoidance and scrolling. */
-export function ScreenLayout({ header, footer, isScrollable = true, children, ...scrollProps }: Props): ReactElement {
+export function ScreenLayout({
+  scrollViewRef,
+  header,
+  footer,
+  isScrollable = true,
+  children,
+  ...scrollProps
+}: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const contentStyle = useScrollContentStyle();
   const hasFooter = footer !== undefined;
@@ -30,6 +38,7 @@ export function ScreenLayout({ header, footer, isScrollable = true, children, ..
         {header !== undefined && <View style={styles.header}>{header}</View>}
         {isScrollable ? (
           <ScrollView
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, contentStyle, hasFooter && styles.contentAboveFooter]}
             {...scrollProps}

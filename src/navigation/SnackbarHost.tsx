@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 
+import { useAnnouncement } from "@/components/useAnnouncement";
 import { useSnackbar, useSnackbarMessage } from "@/state/SnackbarProvider";
 import { RADIUS, TAB_BAR_HEIGHT } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
@@ -11,6 +12,8 @@ export function SnackbarHost(): ReactElement | null {
   const { colors } = useTheme();
   const message = useSnackbarMessage();
   const { dismissMessage } = useSnackbar();
+  // On Android the snackbar is a live region.
+  useAnnouncement(Platform.OS === "ios" ? message : null);
   if (message === null) return null;
   return (
     <Snackbar

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
+import type { ScrollView } from "react-native";
 
 import { DateControl } from "@/components/DateControl";
 import { ScreenLayout } from "@/components/ScreenLayout";
@@ -27,10 +28,19 @@ export function DayScreen({ location }: { location: Location }): ReactElement {
   const day = useSolunarDay(location, date);
   const isToday = date === today;
 
+  // Stepping keeps the scroll offset, to compare one card across dates. Any other change starts at the top.
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isSteppingRef = useRef(false);
+  useEffect(() => {
+    if (!isSteppingRef.current) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    isSteppingRef.current = false;
+  }, [location.id, date]);
+
   function stepDate(direction: -1 | 1): void {
     const nextDate = clampDate(addDays(date, direction));
     if (nextDate === date) return;
     haptics.playSelection();
+    isSteppingRef.current = true;
     selectDate(nextDate);
   }
 
@@ -51,7 +61,7 @@ export function DayScreen({ location }: { location: Location }): ReactElement {
   );
 
   return (
-    <ScreenLayout header={header}>
+    <ScreenLayout header={header} scrollViewRef={scrollViewRef}>
       <CurrentLocationNotice location={location} />
       <DaySwipeArea onSwipe={stepDate}>
         <ActivityIndexCard location={location} day={day} isToday={isToday} />

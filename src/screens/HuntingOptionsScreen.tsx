@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useState } from "react";
+import { Keyboard } from "react-native";
 
 import { Button } from "@/components/Button";
 import { ScreenHeader } from "@/components/ScreenHeader";
@@ -25,13 +26,15 @@ function HuntingOptionsForm({ location, onClose }: { location: Location; onClose
   const [isSaved, setIsSaved] = useState(false);
   const hoursResult = parseShootingHoursDraft(draft.hours);
 
-  // An effect runs after the render that releases DiscardChangesGuard.
+  // An effect runs after the render that sets `hasChanges` to false.
   useEffect(() => {
     if (isSaved) onClose();
   }, [isSaved, onClose]);
 
   async function saveOptions(): Promise<void> {
     if (!hoursResult.ok) return;
+    // The keyboard would cover a failure message.
+    Keyboard.dismiss();
     try {
       await store.updateLocation(location.id, {
         shootingHours: hoursResult.shootingHours,

@@ -18,12 +18,12 @@ export function LocationEditorScreen({ navigation, route }: StackScreenProps<"Lo
   const original = useLocation(locationId);
   const [draft, setDraft] = useState(() => createLocationDraft(original));
   const [isMapTouched, setIsMapTouched] = useState(false);
-  // Read once, so that saving the last permitted location does not show the refusal.
+  // Read once, so that saving the last permitted location does not show `LocationLimitNotice`.
   const [isOverLimit] = useState(locationId === null && store.getState().savedLocations.length >= MAX_LOCATION_COUNT);
   const { saveStatus, saveLocation } = useSaveLocation(locationId);
   const isSaved = saveStatus === "saved";
 
-  // An effect runs after the render that releases DiscardChangesGuard.
+  // An effect runs after the render that sets `hasChanges` to false.
   useEffect(() => {
     if (isSaved) navigation.popTo("Tabs", { screen: "Day" });
   }, [isSaved, navigation]);

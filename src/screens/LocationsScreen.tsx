@@ -12,13 +12,11 @@ import { CurrentLocationRow } from "@/features/locations/components/CurrentLocat
 import { LocationFilterField } from "@/features/locations/components/LocationFilterField";
 import { LocationList } from "@/features/locations/components/LocationList";
 import { StorageNotice } from "@/features/locations/components/StorageNotice";
-import { filterLocations } from "@/features/locations/filterLocations";
+import { filterLocations, MIN_FILTERABLE_COUNT } from "@/features/locations/filterLocations";
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
 import { WeatherAttribution } from "@/features/weather/components/WeatherAttribution";
 import { useActiveLocation, useSavedLocations } from "@/state/LocationsProvider";
 import { formatCount } from "@/utils/formatCount";
-
-const MIN_FILTERABLE_COUNT = 8;
 
 export function LocationsScreen(): ReactElement {
   const navigation = useNavigation();

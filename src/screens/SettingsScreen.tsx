@@ -5,6 +5,8 @@ import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { HuntingOptionsCard } from "@/features/hunting/components/HuntingOptionsCard";
+import { StorageNotice } from "@/features/locations/components/StorageNotice";
 import { ReminderSettingsCard } from "@/features/reminders/components/ReminderSettingsCard";
 import { SettingControl } from "@/features/settings/components/SettingControl";
 import { ThemePicker } from "@/features/settings/components/ThemePicker";
@@ -14,6 +16,7 @@ export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   return (
     <ScreenLayout header={<ScreenHeader overline="Moonwake" title="Settings" />}>
+      <StorageNotice />
       <Card title="Theme">
         <ThemePicker />
       </Card>
@@ -28,6 +31,7 @@ export function SettingsScreen(): ReactElement {
         <SettingControl name="weekStart" />
       </Card>
       <ReminderSettingsCard />
+      <HuntingOptionsCard />
       <WidgetSettingsCard />
       <Card>
         <ListRow

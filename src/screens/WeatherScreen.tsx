@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect } from "react";
 import { ScrollView } from "react-native";
 
 import { AppRefreshControl } from "@/components/AppRefreshControl";
@@ -12,6 +12,7 @@ import { WeatherDetails } from "@/features/weather/components/WeatherDetails";
 import { useWeatherRefresh } from "@/features/weather/hooks/useWeatherRefresh";
 import type { StackScreenProps } from "@/navigation/routes";
 import { useActiveLocation } from "@/state/LocationsProvider";
+import { useExclusiveAction } from "@/state/useExclusiveAction";
 import { useWeatherStores } from "@/state/WeatherProvider";
 
 const SCROLL_THROTTLE_MS = 16;
@@ -27,15 +28,9 @@ function LocationWeather({ location, onBack }: { location: Location; onBack(): v
   const { refreshWeather } = useWeatherStores().refreshCoordinator;
   const { forceRefresh } = useWeatherRefresh(location.id);
   // The indicator shifts the content on iOS, so only a refresh that the user requested shows it.
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRunning: isRefreshing, runAction: refreshWithIndicator } = useExclusiveAction(forceRefresh);
 
   useEffect(() => void refreshWeather(location.id), [refreshWeather, location.id]);
-
-  async function refreshWithIndicator(): Promise<void> {
-    setIsRefreshing(true);
-    await forceRefresh();
-    setIsRefreshing(false);
-  }
 
   const refreshButton = (
     <IconButton icon="refresh" label="Refresh weather" disabled={isRefreshing} onPress={refreshWithIndicator} />

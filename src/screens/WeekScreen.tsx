@@ -20,6 +20,8 @@ const SEGMENT_OPTIONS: SegmentOption<PlanningSegment>[] = [
   { value: "bestDays", label: "Best days" },
 ];
 
+type OpenedResult = { date: CalendarDate; searchStartDate: CalendarDate; today: CalendarDate };
+
 export function WeekScreen({ location }: { location: Location }): ReactElement {
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<TabParamList, "Week">>();
@@ -27,16 +29,17 @@ export function WeekScreen({ location }: { location: Location }): ReactElement {
   const [segment, setSegment] = useState<PlanningSegment>("week");
   const [searchOptions, setSearchOptions] = useState(DEFAULT_SEARCH_OPTIONS);
   // Opening a best day selects it. The search keeps its start date, so the user returns to the same results.
-  const [retainedStartDate, setRetainedStartDate] = useState<CalendarDate | null>(null);
-  const date = retainedStartDate ?? selectedDate;
+  const [openedResult, setOpenedResult] = useState<OpenedResult | null>(null);
+  const isResultOpen = openedResult?.date === selectedDate && openedResult.today === today;
+  const date = isResultOpen ? openedResult.searchStartDate : selectedDate;
 
   function changeDate(nextDate: CalendarDate): void {
-    setRetainedStartDate(null);
+    setOpenedResult(null);
     selectDate(nextDate);
   }
 
   function changeSegment(nextSegment: PlanningSegment): void {
-    if (nextSegment !== "bestDays") setRetainedStartDate(null);
+    if (nextSegment !== "bestDays") setOpenedResult(null);
     setSegment(nextSegment);
   }
 
@@ -54,13 +57,13 @@ export function WeekScreen({ location }: { location: Location }): ReactElement {
   );
 
   function openBestDay(dayDate: CalendarDate): void {
-    setRetainedStartDate(date);
+    setOpenedResult({ date: dayDate, searchStartDate: date, today });
     openDay(dayDate);
   }
 
   const header = (
     <>
-      <LocationHeader location={location} date={date} />
+      <LocationHeader location={location} date={date} hasShareButton={segment !== "bestDays"} />
       <PlanningDateControl
         segment={segment}
         date={date}

@@ -13,7 +13,7 @@ const MARK_HEIGHT_FRACTION = 0.14;
 export function WelcomeScreen(): ReactElement {
   const { height } = useWindowDimensions();
   return (
-    <ScreenLayout footer={<FirstLocationActions />}>
+    <ScreenLayout>
       <StorageNotice />
       <View style={styles.hero}>
         <BrandMark size={Math.round(height * MARK_HEIGHT_FRACTION)} />
@@ -27,6 +27,7 @@ export function WelcomeScreen(): ReactElement {
           Best times to hunt, fish and watch birds, anywhere on Earth. No account needed.
         </AppText>
       </View>
+      <FirstLocationActions />
     </ScreenLayout>
   );
 }

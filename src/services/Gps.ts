@@ -15,5 +15,5 @@ export type Gps = {
   /** The device-wide switch, which is independent of the app's permission. */
   hasServicesEnabled(): Promise<boolean>;
   /** Reports fixes until unsubscribed. It has no timeout. */
-  watchPosition(onFix: (fix: GpsFix) => void): Promise<Unsubscribe>;
+  watchPosition(onFix: (fix: GpsFix) => void, onError: (error: unknown) => void): Promise<Unsubscribe>;
 };

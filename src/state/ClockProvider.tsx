@@ -8,6 +8,7 @@ import { floorToMinute, SECOND_MS } from "@/utils/durations";
 import { getLocalDate } from "@/utils/timeZone";
 
 import { useRequiredContext } from "./useRequiredContext";
+import { useResumeEffect } from "./useResumeEffect";
 import { useStoreValue } from "./useStoreValue";
 
 type ClockState = { nowMs: number; deviceTimeZone: string };
@@ -30,10 +31,7 @@ export function ClockProvider({ children }: PropsWithChildren): ReactElement {
     );
     return () => clearInterval(timer);
   }, [services, store]);
-  useEffect(
-    () => services.lifecycle.subscribeToResume(() => store.setState(readClockState(services))),
-    [services, store],
-  );
+  useResumeEffect(() => store.setState(readClockState(services)));
 
   return <ClockContext value={store}>{children}</ClockContext>;
 }

@@ -1,18 +1,17 @@
 import { createContext, type PropsWithChildren, type ReactElement, useCallback, useEffect } from "react";
 
 import type { GpsFix } from "@/services/Gps";
-import { useServices } from "@/services/ServicesContext";
 
 import { useLocationStore } from "./LocationsProvider";
 import { useSnackbar } from "./SnackbarProvider";
 import { type GpsAcquisition, useGpsAcquisition } from "./useGpsAcquisition";
 import { useRequiredContext } from "./useRequiredContext";
+import { useResumeEffect } from "./useResumeEffect";
 
 const CurrentLocationContext = createContext<GpsAcquisition | null>(null);
 
 /** Stores each fix as the current location. Once that exists, it is refreshed on launch and on resume, with no prompt. */
 export function CurrentLocationProvider({ children }: PropsWithChildren): ReactElement {
-  const { lifecycle } = useServices();
   const store = useLocationStore();
   const { showFailure } = useSnackbar();
 
@@ -27,13 +26,11 @@ export function CurrentLocationProvider({ children }: PropsWithChildren): ReactE
   const acquisition = useGpsAcquisition(recordFix);
   const { refreshFix } = acquisition;
 
-  useEffect(() => {
-    function refreshCurrentLocation(): void {
-      if (store.getState().currentLocation !== null) refreshFix();
-    }
-    refreshCurrentLocation();
-    return lifecycle.subscribeToResume(refreshCurrentLocation);
-  }, [lifecycle, store, refreshFix]);
+  const refreshCurrentLocation = useCallback(() => {
+    if (store.getState().currentLocation !== null) refreshFix();
+  }, [store, refreshFix]);
+  useEffect(refreshCurrentLocation, [refreshCurrentLocation]);
+  useResumeEffect(refreshCurrentLocation);
 
   return <CurrentLocationContext value={acquisition}>{children}</CurrentLocationContext>;
 }

@@ -4,12 +4,12 @@ import type { Location } from "@/features/locations/Location";
 import { createReminderScheduler, type ReminderScheduler } from "@/features/reminders/createReminderScheduler";
 import { useServices } from "@/services/ServicesContext";
 
-import { useLocation, useLocationStore } from "./LocationsProvider";
+import { useLocation } from "./LocationsProvider";
 import { useSetting } from "./SettingsProvider";
 import { useSnackbar } from "./SnackbarProvider";
+import { useHasLoadFailed } from "./useHasLoadFailed";
 import { useRequiredContext } from "./useRequiredContext";
 import { useResumeEffect } from "./useResumeEffect";
-import { useStoreValue } from "./useStoreValue";
 
 const RemindersContext = createContext<ReminderScheduler | null>(null);
 
@@ -26,7 +26,7 @@ export function RemindersProvider({ children }: PropsWithChildren): ReactElement
   const options = useSetting("reminderOptions");
   const clock = useSetting("clock");
   const location = useReminderLocation();
-  const hasLoadFailed = useStoreValue(useLocationStore(), (state) => state.hasLoadFailed);
+  const hasLoadFailed = useHasLoadFailed();
 
   const synchronizeReminders = useCallback(() => {
     // The location is unknown after a failed load, and the pending reminders are still valid.

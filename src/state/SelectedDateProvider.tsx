@@ -1,13 +1,25 @@
-import { createContext, type PropsWithChildren, type ReactElement, useCallback, useState, useSyncExternalStore } from "react";
-
 import { useIsFocused } from "@react-navigation/native";
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useCallback,
+  useState,
+  useSyncExternalStore,
+} from "react";
+
 import { useServices } from "@/services/ServicesContext";
 import { addDays, type CalendarDate, clampDate } from "@/utils/calendarDate";
 import { createStore, type Store, type Unsubscribe } from "@/utils/createStore";
-import { getLocalDate, isSkippedDate } from "@/utils/timeZone";
+import { HOUR_MS } from "@/utils/durations";
+import { isSkippedDate } from "@/utils/timeZone";
 
 import { useToday } from "./ClockProvider";
 import { useRequiredContext } from "./useRequiredContext";
+import { useResumeEffect } from "./useResumeEffect";
+
+/** A resume after this time shows today, so that an evening's planning date is not taken for the next morning. */
+const SELECTION_TTL_MS = 4 * HOUR_MS;
 
 /** Null follows today. */
 type DateSelection = { date: CalendarDate; selectedAtMs: number } | null;
@@ -23,14 +35,16 @@ const SelectedDateContext = createContext<Store<DateSelection> | null>(null);
 
 export function SelectedDateProvider({ children }: PropsWithChildren): ReactElement {
   const [store] = useState(() => createStore<DateSelection>(null));
+  const { clock } = useServices();
+  useResumeEffect(() => {
+    const selection = store.getState();
+    if (selection !== null && clock.getNowMs() - selection.selectedAtMs >= SELECTION_TTL_MS) store.setState(null);
+  });
   return <SelectedDateContext value={store}>{children}</SelectedDateContext>;
 }
 
-/** After midnight a selection stays only if it is still in the future, so the app never resumes on a past date. */
 function resolveDate(selection: DateSelection, today: CalendarDate, timeZone: string): CalendarDate {
   if (selection === null) return clampDate(today);
-  const isExpired = selection.date < today && getLocalDate(selection.selectedAtMs, timeZone) < today;
-  if (isExpired) return clampDate(today);
   return isSkippedDate(selection.date, timeZone) ? addDays(selection.date, 1) : selection.date;
 }
 

@@ -5,6 +5,8 @@ import type { GpsFix } from "@/services/Gps";
 import { useServices } from "@/services/ServicesContext";
 import type { Unsubscribe } from "@/utils/createStore";
 
+import { useResumeEffect } from "./useResumeEffect";
+
 export type GpsAcquisition = {
   /** Null before the first acquisition. */
   status: GpsStatus | null;
@@ -19,7 +21,7 @@ export type GpsAcquisition = {
  * have changed the system settings. `onFix` must be memoized.
  */
 export function useGpsAcquisition(onFix: (fix: GpsFix) => void): GpsAcquisition {
-  const { gps, lifecycle, reportError } = useServices();
+  const { gps, reportError } = useServices();
   const [status, setStatus] = useState<GpsStatus | null>(null);
   const stopRef = useRef<Unsubscribe>(null);
 
@@ -40,11 +42,9 @@ export function useGpsAcquisition(onFix: (fix: GpsFix) => void): GpsAcquisition 
   const requestFix = useCallback(() => startAcquisition(true), [startAcquisition]);
   const refreshFix = useCallback(() => startAcquisition(false), [startAcquisition]);
 
-  const hasFailed = status?.state === "failed";
-  useEffect(
-    () => (hasFailed ? lifecycle.subscribeToResume(refreshFix) : undefined),
-    [hasFailed, lifecycle, refreshFix],
-  );
+  useResumeEffect(() => {
+    if (status?.state === "failed") refreshFix();
+  });
   useEffect(() => () => stopRef.current?.(), []);
 
   return useMemo(() => ({ status, requestFix, refreshFix }), [status, requestFix, refreshFix]);

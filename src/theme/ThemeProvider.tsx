@@ -2,6 +2,7 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { Cinzel_700Bold } from "@expo-google-fonts/cinzel/700Bold";
 import { PlayfairDisplay_600SemiBold } from "@expo-google-fonts/playfair-display/600SemiBold";
 import { useFonts } from "expo-font";
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { type ComponentProps, type ReactElement, type ReactNode, useEffect, useMemo } from "react";
 import { PaperProvider } from "react-native-paper";
@@ -34,6 +35,7 @@ export function ThemeProvider({ themeName, children }: Props): ReactElement | nu
   const { reportError } = useServices();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const theme = THEMES[themeName];
+  const barContentStyle = theme.isDark ? "light" : "dark";
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
 
   useEffect(() => {
@@ -45,7 +47,8 @@ export function ThemeProvider({ themeName, children }: Props): ReactElement | nu
     <ThemeContext value={theme}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-          <StatusBar style={theme.isDark ? "light" : "dark"} />
+          <StatusBar style={barContentStyle} />
+          <NavigationBar style={barContentStyle} />
           {children}
         </PaperProvider>
       </SafeAreaProvider>

@@ -69,3 +69,8 @@ export function clampDate(date: CalendarDate): CalendarDate {
   if (date > MAX_DATE) return MAX_DATE;
   return date;
 }
+
+/** Returns the range of `dayCount` dates from `startDate`, or fewer at the end of the supported dates. */
+export function createDateRange(startDate: CalendarDate, dayCount: number): DateRange {
+  return { startDate, endDate: clampDate(addDays(startDate, dayCount - 1)) };
+}

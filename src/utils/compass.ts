@@ -3,7 +3,7 @@ const COMPASS_POINTS = [
   "N", "NNE", "NE", "ENE", "E", "ESE", "SE", "SSE", "S", "SSW", "SW", "WSW", "W", "WNW", "NW", "NNW",
 ] as const;
 
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 export type Point = { x: number; y: number };
 
 /** Returns the nearest of the 16 compass points. `bearingDeg` runs clockwise from north and may be outside 0 to 360. */

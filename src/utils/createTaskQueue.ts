@@ -1,4 +1,4 @@
-export type TaskQueue = { enqueue<Result>(task: () => Promise<Result>): Promise<Result> };
+type TaskQueue = { enqueue<Result>(task: () => Promise<Result>): Promise<Result> };
 
 /** Creates a queue that runs tasks one at a time, in call order. A rejection reaches only that task's caller. */
 export function createTaskQueue(): TaskQueue {

@@ -3,8 +3,8 @@ import { type CalendarDate, clampDate, getUtcDate } from "./calendarDate";
 const DAY_LINK_BASE = "moonwake://day";
 const DAY_LINK_PATTERN = /^moonwake:\/\/day\/?(?:\?([^#]*))?(?:#.*)?$/;
 
-/** An absent `locationId` means the active location, and an absent `date` means today. */
-export type DayLink = { locationId?: string; date?: CalendarDate };
+/** A link without `date` opens today. One without `locationId` opens today at the active location. */
+type DayLink = { locationId?: string; date?: CalendarDate };
 
 function isSupportedDate(text: string): boolean {
   const timestampMs = Date.parse(text);

@@ -1,5 +1,7 @@
 import * as v from "valibot";
 
+import type { KeyValueStorage } from "@/services/KeyValueStorage";
+
 const envelopeSchema = v.object({ version: v.number(), data: v.optional(v.unknown()) });
 const envelopeTextSchema = v.pipe(v.string(), v.parseJson(), envelopeSchema);
 
@@ -21,4 +23,26 @@ export function decodeRecord<Schema extends v.GenericSchema>(
   if (envelope.output.version > version) return { status: "newerVersion" };
   const result = v.safeParse(schema, envelope.output.data);
   return result.success ? { status: "valid", data: result.output } : { status: "invalid" };
+}
+
+/**
+ * Returns the data under `key`, or null if there is none, for a caller that is about to replace it. Unreadable text is
+ * first copied to a key of its own. Rejects for a newer format version, which must not be replaced.
+ */
+export async function readRecordForUpdate<Schema extends v.GenericSchema>(
+  storage: KeyValueStorage,
+  { key, version, schema }: { key: string; version: number; schema: Schema },
+  nowMs: number,
+): Promise<v.InferOutput<Schema> | null> {
+  const text = await storage.getItem(key);
+  if (text === null) return null;
+  const record = decodeRecord(text, version, schema);
+  if (record.status === "valid") return record.data;
+  if (record.status === "newerVersion") throw createNewerVersionError(key, version);
+  await storage.setItem(`unreadable/${nowMs}/${key}`, text);
+  return null;
+}
+
+export function createNewerVersionError(key: string, version: number): Error {
+  return new Error(`The format version of ${key} is greater than ${version}`);
 }

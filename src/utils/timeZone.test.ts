@@ -1,7 +1,7 @@
 import { HOUR_MS } from "./durations";
 import {
   getDateInterval,
-  getInstantAtWallTime,
+  getInstantAtLocalHour,
   getLocalDate,
   getZoneAbbreviation,
   isKnownTimeZone,
@@ -28,11 +28,11 @@ test("a date whose midnight is skipped starts at 01:00", () => {
 });
 
 test.each([
-  ["the earlier instant of a repeated time", "2026-11-01T01:30Z", "2026-11-01T01:30-07:00"],
-  ["the transition for a skipped time", "2026-03-08T02:30Z", "2026-03-08T03:00-07:00"],
-  ["the new offset after a transition", "2026-03-08T12:00Z", "2026-03-08T12:00-07:00"],
-])("getInstantAtWallTime uses %s", (_, wallTime, expectedTime) => {
-  expect(getInstantAtWallTime(Date.parse(wallTime), "America/Los_Angeles")).toBe(Date.parse(expectedTime));
+  ["the earlier instant of a repeated time", "2026-11-01", 1.5, "2026-11-01T01:30-07:00"],
+  ["the transition for a skipped time", "2026-03-08", 2.5, "2026-03-08T03:00-07:00"],
+  ["the new offset after a transition", "2026-03-08", 12, "2026-03-08T12:00-07:00"],
+])("getInstantAtLocalHour uses %s", (_, date, hour, expectedTime) => {
+  expect(getInstantAtLocalHour(date, hour, "America/Los_Angeles")).toBe(Date.parse(expectedTime));
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import moment from "moment-timezone";
 
 import { type CalendarDate, getUtcDate, getUtcMidnightMs } from "./calendarDate";
-import { DAY_MS, MINUTE_MS } from "./durations";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "./durations";
 import type { TimeInterval } from "./timeInterval";
 
 /** `moment.tz.zone` normalizes the name on every call, which costs more than the offset lookup that follows it. */
@@ -41,11 +41,11 @@ export function getWallTimeMs(timestampMs: number, timeZone: string): number {
 }
 
 /**
- * Returns the first instant at which the local clock reads `wallTimeMs` or later. That is the earlier instant of a
+ * Returns the first instant at which the local clock reads `hour` on `date`. That is the earlier instant of a
  * repeated reading, and the transition instant for a skipped reading.
  */
-export function getInstantAtWallTime(wallTimeMs: number, timeZone: string): number {
-  return findFirstInstantMs(getZone(timeZone), wallTimeMs);
+export function getInstantAtLocalHour(date: CalendarDate, hour: number, timeZone: string): number {
+  return findFirstInstantMs(getZone(timeZone), getUtcMidnightMs(date) + hour * HOUR_MS);
 }
 
 export function getLocalDate(timestampMs: number, timeZone: string): CalendarDate {

@@ -16,7 +16,7 @@ export const WEATHER_BEHAVIORS = [
   "truncated",
 ] as const;
 
-export type WeatherBehavior = (typeof WEATHER_BEHAVIORS)[number];
+type WeatherBehavior = (typeof WEATHER_BEHAVIORS)[number];
 
 export type FakeWeather = {
   fetch: Fetch;

@@ -1,3 +1,4 @@
+import { RAD_PER_DEG } from "@/features/astronomy/angles";
 import type { Coordinates } from "@/features/locations/Location";
 import { DAY_MS, HOUR_MS } from "@/utils/durations";
 
@@ -18,7 +19,6 @@ export type SampleOptions = {
   hasNullValues: boolean;
 };
 
-const RAD_PER_DEG = Math.PI / 180;
 const YEAR_MS = 365.2422 * DAY_MS;
 const MARCH_EQUINOX_MS = Date.UTC(2000, 2, 20, 7, 35);
 const PRESSURE_CYCLE_MS = 110 * HOUR_MS;

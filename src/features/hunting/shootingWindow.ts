@@ -32,13 +32,13 @@ export function getShootingCountdown(
   location: SolunarLocation,
   offsets: ShootingHours,
   nowMs: number,
-): Countdown | null {
+): (Countdown & { date: CalendarDate }) | null {
   const today = getLocalDate(nowMs, location.timeZone);
-  const remainingWindows = [-1, 0, 1]
-    .map((dayOffset) => computeShootingWindow(location, addDays(today, dayOffset), offsets))
-    .filter((window) => window.ok)
+  const remainingWindows = [addDays(today, -1), today, addDays(today, 1)]
+    .map((date) => ({ date, ...computeShootingWindow(location, date, offsets) }))
+    .filter((shootingWindow) => shootingWindow.ok)
     .filter(({ endMs }) => endMs > nowMs);
   // In a short night two windows overlap, and the later one decides the end.
-  const window = remainingWindows.findLast(({ startMs }) => startMs <= nowMs) ?? remainingWindows[0];
-  return window === undefined ? null : getCountdown(window, nowMs);
+  const targetWindow = remainingWindows.findLast(({ startMs }) => startMs <= nowMs) ?? remainingWindows[0];
+  return targetWindow === undefined ? null : { date: targetWindow.date, ...getCountdown(targetWindow, nowMs) };
 }

@@ -2,6 +2,7 @@ import * as v from "valibot";
 
 /** The `id` of the location that follows the device's GPS. Saved locations have a UUID. */
 export const CURRENT_LOCATION_ID = "current";
+export const CURRENT_LOCATION_NAME = "Current location";
 export const MAX_LOCATION_COUNT = 1000;
 export const MAX_SHOOTING_OFFSET_MINUTES = 120;
 /** Clockwise from north, 45 degrees apart. */
@@ -14,7 +15,7 @@ export const coordinatesSchema = v.object({
 
 const shootingOffsetSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_SHOOTING_OFFSET_MINUTES));
 
-export const shootingHoursSchema = v.object({
+const shootingHoursSchema = v.object({
   minutesBeforeSunrise: shootingOffsetSchema,
   minutesAfterSunset: shootingOffsetSchema,
 });

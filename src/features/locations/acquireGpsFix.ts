@@ -13,7 +13,7 @@ type AcquireOptions = {
   /** Whether a missing permission is requested, which is right only in response to a tap. */
   shouldPrompt: boolean;
   onStatus(status: GpsStatus): void;
-  /** Receives the cause of an `unavailable` status. */
+  /** Receives the cause of an `unavailable` status, and each error that the receiver reports while it searches. */
   onError(error: unknown): void;
 };
 
@@ -65,7 +65,7 @@ export function acquireGpsFix(gps: Gps, { shouldPrompt, onStatus, onError }: Acq
     if (isStopped) return;
 
     timeoutId = setTimeout(() => (bestAccuracyM === undefined ? reportFailure("timeout") : stopReceiver()), TIMEOUT_MS);
-    unsubscribe = await gps.watchPosition(reportFix);
+    unsubscribe = await gps.watchPosition(reportFix, onError);
     if (isStopped) stopReceiver();
   }
 

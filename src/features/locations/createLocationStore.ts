@@ -10,19 +10,20 @@ import {
   areCoordinatesEqual,
   type Coordinates,
   CURRENT_LOCATION_ID,
+  CURRENT_LOCATION_NAME,
   type Location,
   locationSchema,
   MAX_LOCATION_COUNT,
 } from "./Location";
 import { EMPTY_LOCATIONS_STATE, findLocation, type LocationsState, replaceLocation } from "./LocationsState";
-import { deleteStoredLocation, readLocations, writeLocations } from "./locationStorage";
+import { deleteStoredLocation, readCurrentLocationForUpdate, readLocations, writeLocations } from "./locationStorage";
 
 /** A fix this close to the stored one is GPS jitter, not a move. */
 const MAX_JITTER_KM = 1;
 
-export type LocationChanges = Partial<Omit<Location, "id" | "createdAt" | "updatedAt">>;
+type LocationChanges = Partial<Omit<Location, "id" | "createdAt" | "updatedAt">>;
 export type NewLocation = LocationChanges & Pick<Location, "name" | "lat" | "lon" | "source">;
-export type LookupResult = { timeZone?: string; isUS?: boolean };
+type LookupResult = { timeZone?: string; isUS?: boolean };
 
 /** Operations run in call order. Each changes the state only after its write succeeds, and otherwise rejects. */
 export type LocationStore = ReadableStore<LocationsState> & {
@@ -81,6 +82,10 @@ export function createLocationStore({ storage, clock, localization, createUuid }
   async function updateLocation(locationId: string, changes: LocationChanges): Promise<void> {
     const location = findLocation(getState(), locationId);
     if (location === null) throw new RangeError(`locationId must identify a location, received ${locationId}`);
+    await saveChanges(location, changes);
+  }
+
+  async function saveChanges(location: Location, changes: LocationChanges): Promise<void> {
     const updatedLocation = { ...location, ...changes, updatedAt: new Date(clock.getNowMs()).toISOString() };
     if (!areCoordinatesEqual(location, updatedLocation)) updatedLocation.needsTimeZoneRefresh = true;
     await saveLocation(updatedLocation);
@@ -91,14 +96,15 @@ export function createLocationStore({ storage, clock, localization, createUuid }
     setState({ ...getState(), savedLocations: getState().savedLocations.filter(({ id }) => id !== locationId) });
   }
 
-  function recordFix({ lat, lon }: Coordinates): Promise<void> {
-    const { currentLocation } = getState();
+  async function recordFix({ lat, lon }: Coordinates): Promise<void> {
+    const currentLocation =
+      getState().currentLocation ?? (await readCurrentLocationForUpdate(storage, clock.getNowMs()));
     if (currentLocation === null) {
-      const fields: NewLocation = { name: "Current location", source: "gps", lat, lon };
+      const fields: NewLocation = { name: CURRENT_LOCATION_NAME, source: "gps", lat, lon };
       return saveLocation(buildLocation(CURRENT_LOCATION_ID, fields, clock.getNowMs(), localization.getTimeZone()));
     }
     const hasMoved = getDistanceKm(currentLocation, { lat, lon }) > MAX_JITTER_KM;
-    return updateLocation(CURRENT_LOCATION_ID, hasMoved ? { lat, lon } : {});
+    return saveChanges(currentLocation, hasMoved ? { lat, lon } : {});
   }
 
   async function applyLookupResult(target: Coordinates & { id: string }, result: LookupResult): Promise<void> {

@@ -1,5 +1,8 @@
 import type { Location } from "./Location";
 
+/** A shorter list has no filter field. */
+export const MIN_FILTERABLE_COUNT = 8;
+
 /** Removes case, Latin diacritics and apostrophes, which a phone keyboard makes slow or inconsistent to type. */
 function foldText(text: string): string {
   return text

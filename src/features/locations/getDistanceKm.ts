@@ -1,7 +1,8 @@
+import { RAD_PER_DEG } from "@/features/astronomy/angles";
+
 import type { Coordinates } from "./Location";
 
 const EARTH_MEAN_RADIUS_KM = 6371;
-const RAD_PER_DEG = Math.PI / 180;
 
 /** Returns the great-circle distance by the haversine formula. */
 export function getDistanceKm(from: Coordinates, to: Coordinates): number {

@@ -3,7 +3,7 @@ import { formatAge } from "@/utils/formatDuration";
 
 import { type GpsErrorCode, type GpsStatus, isPoorFix } from "./acquireGpsFix";
 
-export type GpsText = { title: string; message: string };
+type GpsText = { title: string; message: string };
 
 const OLD_FIX_AGE_MS = HOUR_MS;
 

@@ -1,13 +1,13 @@
 import type { KeyValueStorage } from "@/services/KeyValueStorage";
-import { decodeRecord, encodeRecord } from "@/utils/storedRecord";
+import { decodeRecord, encodeRecord, readRecordForUpdate } from "@/utils/storedRecord";
 
-import { type Location, locationSchema } from "./Location";
+import { CURRENT_LOCATION_ID, type Location, locationSchema } from "./Location";
 
 // Each location has its own key, so no write can replace or damage a different location, readable or not.
 const KEY_PREFIX = "moonwake/locations/";
 const FORMAT_VERSION = 1;
 
-export type StoredLocations = {
+type StoredLocations = {
   /** In order of creation. */
   locations: Location[];
   invalidRecordCount: number;
@@ -29,6 +29,12 @@ export async function readLocations(storage: KeyValueStorage): Promise<StoredLoc
     invalidRecordCount: records.filter((record) => record.status === "invalid").length,
     newerVersionRecordCount: records.filter((record) => record.status === "newerVersion").length,
   };
+}
+
+/** The current location is the only one whose key can hold a record that is absent from memory. */
+export function readCurrentLocationForUpdate(storage: KeyValueStorage, nowMs: number): Promise<Location | null> {
+  const format = { key: KEY_PREFIX + CURRENT_LOCATION_ID, version: FORMAT_VERSION, schema: locationSchema };
+  return readRecordForUpdate(storage, format, nowMs);
 }
 
 /** Writes every one of `locations` or none. */

@@ -1,19 +1,25 @@
-import { formatSunTimes, PERIOD_KIND_LABELS } from "@/features/solunar/labels";
+import { describeIndexTerm, formatSunTimes, PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import { clipPeriod } from "@/features/solunar/periods";
 import type { IndexTerm, Period, SolunarDay } from "@/features/solunar/SolunarDay";
 import type { DailyRow } from "@/features/weather/WeatherSnapshot";
 import { formatDailyWind } from "@/features/weather/wind";
-import { MINUTE_MS } from "@/utils/durations";
+import { DAY_MS, MINUTE_MS } from "@/utils/durations";
 import { formatCount } from "@/utils/formatCount";
 import { formatDate } from "@/utils/formatDate";
 import { formatDuration } from "@/utils/formatDuration";
 import { formatCompactTimeRange, formatTimeRange, type TimeFormat } from "@/utils/formatTime";
 import { formatPercent, formatTemperature, type Units } from "@/utils/formatUnits";
-import { getDateInterval } from "@/utils/timeZone";
+import type { TimeInterval } from "@/utils/timeInterval";
+import { getDateInterval, getZoneAbbreviation } from "@/utils/timeZone";
 
 import { getSunOverlapMinutes } from "./getSunOverlapMinutes";
 
-type WeekDayDescription = { dateText: string; sunText: string; periodTexts: Record<Period["kind"], string[]> };
+type WeekRowDescription = {
+  dateText: string;
+  sunText: string;
+  clockChangeText: string | null;
+  periodTexts: Record<Period["kind"], string[]>;
+};
 type BestDayDescription = { dateText: string; recommendedPeriodText: string; reasonText: string };
 
 /** Returns "Sunday, October 17, 2027, 3 stars, Waning gibbous". */
@@ -21,7 +27,12 @@ export function formatSpokenSummary(day: SolunarDay): string {
   return `${formatDate(day.date, "spoken")}, ${formatCount(day.index, "star")}, ${day.phaseName}`;
 }
 
-export function describeWeekRow(day: SolunarDay, timeFormat: TimeFormat): WeekDayDescription {
+/** Returns "Clocks change to PST" for a date with a UTC offset transition, and otherwise null. */
+function describeClockChange({ startMs, endMs }: TimeInterval, timeZone: string): string | null {
+  return endMs - startMs === DAY_MS ? null : `Clocks change to ${getZoneAbbreviation(endMs, timeZone)}`;
+}
+
+export function describeWeekRow(day: SolunarDay, timeFormat: TimeFormat): WeekRowDescription {
   const dateInterval = getDateInterval(day.date, timeFormat.timeZone);
   const formatPeriods = (periods: Period[]): string[] =>
     periods.length === 0
@@ -30,6 +41,7 @@ export function describeWeekRow(day: SolunarDay, timeFormat: TimeFormat): WeekDa
   return {
     dateText: formatDate(day.date, "weekdayDay"),
     sunText: formatSunTimes(day, timeFormat),
+    clockChangeText: describeClockChange(dateInterval, timeFormat.timeZone),
     periodTexts: { major: formatPeriods(day.majors), minor: formatPeriods(day.minors) },
   };
 }
@@ -41,15 +53,12 @@ export function formatForecast(forecast: DailyRow, { tempUnit, windUnit }: Units
 }
 
 /** Omits the base term, and the sunrise or sunset term, which the overlap minutes state more exactly. */
-function describeIndexTerm({ reason, points }: IndexTerm): string[] {
-  const distanceText = points === 2 ? "a day" : "3 days";
-  if (reason === "newMoon") return [`Within ${distanceText} of new moon.`];
-  if (reason === "fullMoon") return [`Within ${distanceText} of full moon.`];
-  return reason === "majorNearMinor" ? ["A major and a minor fall close together."] : [];
-}
+const RANKING_REASONS: IndexTerm["reason"][] = ["newMoon", "fullMoon", "majorNearMinor"];
 
-function formatReason(day: SolunarDay): string {
-  const sentences = day.indexTerms.flatMap(describeIndexTerm);
+function formatRankingReason(day: SolunarDay): string {
+  const sentences = day.indexTerms
+    .filter(({ reason }) => RANKING_REASONS.includes(reason))
+    .map((term) => `${describeIndexTerm(term)}.`);
   const overlapMinutes = getSunOverlapMinutes(day);
   if (overlapMinutes > 0) {
     sentences.push(`${formatDuration(overlapMinutes * MINUTE_MS)} of activity near sunrise or sunset.`);
@@ -64,6 +73,6 @@ export function describeBestDay(day: SolunarDay, timeFormat: TimeFormat): BestDa
   return {
     dateText: formatDate(day.date, "full"),
     recommendedPeriodText: day.recommendedPeriod === null ? "None" : formatPeriod(day.recommendedPeriod),
-    reasonText: formatReason(day),
+    reasonText: formatRankingReason(day),
   };
 }

@@ -8,7 +8,7 @@ import { planReminders, type Reminder, type ReminderRequest } from "./planRemind
 /** If a trigger passes while its call is in flight, iOS rejects the call and Android deletes the pending notification. */
 const MIN_TRIGGER_DELAY_MS = 2 * SECOND_MS;
 
-export type ReminderStatus =
+type ReminderStatus =
   | { state: "idle" }
   | { state: "scheduled"; reminders: Reminder[] }
   | { state: "permissionMissing"; canPrompt: boolean }

@@ -4,7 +4,7 @@ import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import { getPeriodInterval, listPeriods } from "@/features/solunar/periods";
 import type { Period, SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
 import type { LocalNotification } from "@/services/Notifications";
-import { addDays, clampDate, listDates } from "@/utils/calendarDate";
+import { clampDate, createDateRange, listDates } from "@/utils/calendarDate";
 import { buildDayLink } from "@/utils/dayLink";
 import { HOUR_MS, MINUTE_MS, roundToMinute } from "@/utils/durations";
 import { formatCount } from "@/utils/formatCount";
@@ -80,7 +80,7 @@ export function planReminders(request: ReminderRequest, nowMs: number): Reminder
   const startDate = clampDate(getLocalDate(earliestStartMs, location.timeZone));
   const reminders: Reminder[] = [];
 
-  for (const date of listDates({ startDate, endDate: clampDate(addDays(startDate, PLAN_DAY_COUNT)) })) {
+  for (const date of listDates(createDateRange(startDate, PLAN_DAY_COUNT))) {
     if (isSkippedDate(date, location.timeZone)) continue;
     const newReminders = listDayReminders(computeSolunarDay(location, date), request)
       .filter(({ eventStartMs }) => eventStartMs >= earliestStartMs)

@@ -7,6 +7,8 @@ import type { Settings } from "./Settings";
 import { readSettings, writeSettings } from "./settingsStorage";
 
 export type SettingsStore = ReadableStore<Settings> & {
+  /** True after a failed `load`, until one succeeds. */
+  loadFailureStore: ReadableStore<boolean>;
   /** Reads the stored settings. If it rejects, the defaults stay in effect and it can be called again. */
   load(): Promise<void>;
   /** Applies `changes` at once, then stores them. If it rejects, the next update stores them too. */
@@ -16,15 +18,23 @@ export type SettingsStore = ReadableStore<Settings> & {
 export function createSettingsStore(services: Pick<Services, "storage" | "clock" | "localization">): SettingsStore {
   const { storage, clock, localization } = services;
   const { getState, setState, subscribe } = createStore(getDefaultSettings(localization.getPreferences()));
+  const loadFailureStore = createStore(false);
   const queue = createTaskQueue();
   const changesSinceLaunch: Partial<Settings> = {};
 
   return {
     getState,
     subscribe,
+    loadFailureStore,
     async load() {
-      const storedSettings = await queue.enqueue(() => readSettings(storage));
-      setState({ ...getState(), ...storedSettings, ...changesSinceLaunch });
+      try {
+        const storedSettings = await queue.enqueue(() => readSettings(storage));
+        setState({ ...getState(), ...storedSettings, ...changesSinceLaunch });
+        loadFailureStore.setState(false);
+      } catch (error) {
+        loadFailureStore.setState(true);
+        throw error;
+      }
     },
     update(changes) {
       Object.assign(changesSinceLaunch, changes);

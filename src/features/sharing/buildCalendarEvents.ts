@@ -1,7 +1,7 @@
 import { PERIOD_KIND_LABELS, PERIOD_TRIGGER_LABELS } from "@/features/solunar/labels";
 import { getPeriodInterval, listPeriods } from "@/features/solunar/periods";
 import type { Period } from "@/features/solunar/SolunarDay";
-import { MINUTE_MS } from "@/utils/durations";
+import { roundToMinute } from "@/utils/durations";
 import { formatTime } from "@/utils/formatTime";
 import type { TimeInterval } from "@/utils/timeInterval";
 import { getZoneAbbreviation } from "@/utils/timeZone";
@@ -11,11 +11,6 @@ import { describeSharedLocation } from "./describeSharedLocation";
 import type { SharedDay } from "./SharedDay";
 
 type CalendarEvent = TimeInterval & { uid: string; kind: Period["kind"]; title: string; description: string };
-
-/** Event times with seconds would determine the coordinates to within about a kilometre. */
-function roundToMinute(timestampMs: number): number {
-  return Math.round(timestampMs / MINUTE_MS) * MINUTE_MS;
-}
 
 /** Returns an event for each unclipped period. A period that crosses midnight has the same event on both dates. */
 export function buildCalendarEvents(sharedDay: SharedDay): CalendarEvent[] {
@@ -29,6 +24,7 @@ export function buildCalendarEvents(sharedDay: SharedDay): CalendarEvent[] {
     return {
       uid: buildPeriodUid(location, period),
       kind: period.kind,
+      // Times with seconds would determine the coordinates to within about a kilometre.
       startMs: roundToMinute(startMs),
       endMs: roundToMinute(endMs),
       title: `${PERIOD_KIND_LABELS[period.kind]} period · ${locationName}`,

@@ -1,5 +1,10 @@
 import { buildEventRows } from "@/features/day/buildEventRows";
-import { getActivityIndexLabel, getPolarText, PERIOD_TRIGGER_LABELS } from "@/features/solunar/labels";
+import {
+  formatIllumination,
+  getActivityIndexLabel,
+  getPolarText,
+  PERIOD_TRIGGER_LABELS,
+} from "@/features/solunar/labels";
 import { clipPeriod, listPeriods } from "@/features/solunar/periods";
 import type { Period } from "@/features/solunar/SolunarDay";
 import { formatDate } from "@/utils/formatDate";
@@ -39,7 +44,7 @@ export function buildDaySummary(sharedDay: SharedDay): DaySummary {
     dateText: formatDate(day.date, "full"),
     zoneText: describeZone(dateInterval, location.timeZone),
     indexLabel: getActivityIndexLabel(day.index),
-    phaseText: `${day.phaseName} · ${Math.round(100 * day.illumination)}% lit`,
+    phaseText: `${day.phaseName} · ${formatIllumination(day)}`,
     periodRows: listPeriods(day).map((period) => ({
       kind: period.kind,
       rangeText: formatTimeRange(clipPeriod(period, dateInterval), timeFormat),

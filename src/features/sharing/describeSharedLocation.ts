@@ -9,6 +9,8 @@ export type SharedLocationTexts = { locationName: string; coordinatesText: strin
 
 /** Returns true if `name` contains the whole degrees of both `lat` and `lon`, as decimal and DMS notations do. */
 function hasCoordinatesInName({ name, lat, lon }: Location): boolean {
+  // Two long numbers can be a position in a notation without separators, such as NMEA or UTM.
+  if ((name.match(/\d{4,}/g) ?? []).length >= 2) return true;
   const integers = (name.match(/\d+/g) ?? []).map(Number);
   const latIndex = integers.indexOf(Math.trunc(Math.abs(lat)));
   const lonIndex = integers.lastIndexOf(Math.trunc(Math.abs(lon)));

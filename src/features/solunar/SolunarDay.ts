@@ -61,7 +61,7 @@ export type SolunarDay = {
   /** True if local noon lies between a new moon and the following full moon. */
   isWaxing: boolean;
   moonAgeDays: number;
-  /** The activity index (0 to 5): the sum of the points of `indexTerms`. */
+  /** The activity index (1 to 5): the sum of the points of `indexTerms`. */
   index: number;
   /** The terms that scored at least one point. */
   indexTerms: IndexTerm[];

@@ -1,9 +1,9 @@
 import { compareEventTimes, findBodyEvents } from "@/features/astronomy/findBodyEvents";
 import { getMoonIllumination } from "@/features/astronomy/getMoonIllumination";
 import { findLunation } from "@/features/astronomy/moonPhases";
-import { type CalendarDate, getUtcMidnightMs, MAX_DATE, MIN_DATE } from "@/utils/calendarDate";
+import { type CalendarDate, MAX_DATE, MIN_DATE } from "@/utils/calendarDate";
 import { DAY_MS } from "@/utils/durations";
-import { getDateInterval, getInstantAtWallTime } from "@/utils/timeZone";
+import { getDateInterval, getInstantAtLocalHour } from "@/utils/timeZone";
 
 import { computeIndexTerms } from "./computeIndexTerms";
 import { findRecommendedPeriod } from "./findRecommendedPeriod";
@@ -61,7 +61,7 @@ export function computeSolunarDay(location: SolunarLocation, date: CalendarDate)
   const periods = createPeriodIntervals(moonEvents, dateInterval);
   const recommendedPeriod = findRecommendedPeriod(periods, sunEvents, dateInterval);
 
-  const noonMs = getInstantAtWallTime(getUtcMidnightMs(date) + DAY_MS / 2, location.timeZone);
+  const noonMs = getInstantAtLocalHour(date, 12, location.timeZone);
   const lunation = findLunation(noonMs);
   const indexTerms = computeIndexTerms({ noonMs, lunation, periods, sunEvents });
 

@@ -1,6 +1,6 @@
 import { formatCompactTime, type TimeFormat } from "@/utils/formatTime";
 
-import type { Period, SolunarDay } from "./SolunarDay";
+import type { IndexTerm, Period, SolunarDay } from "./SolunarDay";
 
 const INDEX_LABELS = ["Poor", "Fair", "Average", "Good", "Very good", "Excellent"];
 
@@ -40,4 +40,28 @@ export function formatSunTimes(day: SolunarDay, timeFormat: TimeFormat): string 
     ({ kind, time }) => `${kind === "sunrise" ? "Rise" : "Set"} ${formatEventTime(time)}`,
   );
   return getPolarText(day) ?? labelledTimes.join(" · ");
+}
+
+export function describeIndexTerm({ reason, points }: IndexTerm): string {
+  switch (reason) {
+    case "base":
+      return "Every day starts with";
+    case "newMoon":
+    case "fullMoon":
+      return `Within ${points === 2 ? "1 day" : "3 days"} of ${reason === "newMoon" ? "new" : "full"} moon`;
+    case "sunrise":
+    case "sunset":
+      return `A period falls near ${reason}`;
+    case "majorNearMinor":
+      return "A major falls near a minor";
+  }
+}
+
+/** Returns "Major starts in" or "Minor ends in". */
+export function formatCountdownLabel(kind: Period["kind"], hasStarted: boolean): string {
+  return `${PERIOD_KIND_LABELS[kind]} ${hasStarted ? "ends" : "starts"} in`;
+}
+
+export function formatIllumination({ illumination }: SolunarDay): string {
+  return `${Math.round(100 * illumination)}% lit`;
 }

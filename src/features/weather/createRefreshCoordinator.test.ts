@@ -157,3 +157,13 @@ test.each([
 
   expect(getSnapshot()).toBeUndefined();
 });
+
+test("a snapshot becomes stale at local midnight", async () => {
+  jest.setSystemTime(new Date("2027-10-17T23:50:00-07:00"));
+  await startRefresh();
+  jest.setSystemTime(new Date("2027-10-18T00:05:00-07:00"));
+
+  await startRefresh();
+
+  expect(countForecastRequests()).toBe(2);
+});

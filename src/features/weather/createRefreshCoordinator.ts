@@ -3,6 +3,7 @@ import { areCoordinatesEqual, type Location } from "@/features/locations/Locatio
 import { findLocation, resolveTimeZone } from "@/features/locations/LocationsState";
 import type { Services } from "@/services/Services";
 import { createStore, type ReadableStore } from "@/utils/createStore";
+import { getLocalDate } from "@/utils/timeZone";
 
 import { createNwsClient } from "./createNwsClient";
 import { createOpenMeteoClient } from "./createOpenMeteoClient";
@@ -57,7 +58,11 @@ export function createRefreshCoordinator(
   function isStale(location: Location): boolean {
     const snapshot = snapshotStore.getState().get(location.id);
     if (snapshot === undefined || location.needsTimeZoneRefresh) return true;
-    return !isFreshAt(snapshot, clock.getNowMs()) || !areCoordinatesEqual(snapshot, location);
+    const nowMs = clock.getNowMs();
+    // A snapshot from before midnight lacks the last date of the forecast range.
+    const isFromToday =
+      getLocalDate(Date.parse(snapshot.fetchedAt), snapshot.timeZone) === getLocalDate(nowMs, snapshot.timeZone);
+    return !isFromToday || !isFreshAt(snapshot, nowMs) || !areCoordinatesEqual(snapshot, location);
   }
 
   /** Resolves to the new snapshot, or to null after a failure or a cancellation. */

@@ -1,7 +1,6 @@
-import { type CalendarDate, getUtcMidnightMs } from "@/utils/calendarDate";
-import { HOUR_MS } from "@/utils/durations";
+import type { CalendarDate } from "@/utils/calendarDate";
 import { formatPercent, formatTemperature, type Units } from "@/utils/formatUnits";
-import { getInstantAtWallTime, getLocalDate } from "@/utils/timeZone";
+import { getInstantAtLocalHour, getLocalDate } from "@/utils/timeZone";
 
 import { findDailyRow, type ForecastHour, listUpcomingHours } from "./forecastRows";
 import { getConditionsAt } from "./getConditionsAt";
@@ -53,7 +52,7 @@ function summarizeOtherDate(snapshot: WeatherSnapshot, options: SummaryOptions):
       `Wind ${formatDailyWind(row, units.windUnit)}`,
     ],
     hours: SAMPLE_HOURS.flatMap((hour) => {
-      const startMs = getInstantAtWallTime(getUtcMidnightMs(date) + hour * HOUR_MS, timeZone);
+      const startMs = getInstantAtLocalHour(date, hour, timeZone);
       const conditions = getConditionsAt(snapshot, startMs, nowMs);
       return conditions === null ? [] : { ...conditions, startMs };
     }),

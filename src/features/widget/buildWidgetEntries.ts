@@ -1,11 +1,11 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
-import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
+import { formatCountdownLabel } from "@/features/solunar/labels";
 import { getPeriodInterval } from "@/features/solunar/periods";
 import type { Period } from "@/features/solunar/SolunarDay";
 import { getCountdown } from "@/utils/countdown";
 import { buildDayLink } from "@/utils/dayLink";
-import { MINUTE_MS, roundToMinute } from "@/utils/durations";
+import { floorToMinute, roundToMinute } from "@/utils/durations";
 import { formatCount } from "@/utils/formatCount";
 import { type ClockFormat, formatCompactTimeRange, type TimeFormat } from "@/utils/formatTime";
 import { getDateInterval } from "@/utils/timeZone";
@@ -49,7 +49,7 @@ function buildDay({ placeName, index, phaseName, dateText, sunText, periods }: W
 function buildCountdown(period: Period, startsAtMs: number, timeFormat: TimeFormat): WidgetCountdown {
   const interval = getPeriodInterval(period);
   const { hasStarted, remainingMs } = getCountdown(interval, startsAtMs);
-  const label = `${PERIOD_KIND_LABELS[period.kind]} ${hasStarted ? "ends" : "starts"} in`.toUpperCase();
+  const label = formatCountdownLabel(period.kind, hasStarted).toUpperCase();
   return {
     nextPeriod: { kind: period.kind, label, timeText: formatCompactTimeRange(interval, timeFormat) },
     countdownEndMs: startsAtMs + remainingMs,
@@ -65,7 +65,7 @@ export function buildWidgetEntries(
   nowMs: number,
   options: WidgetTimelineOptions & { clock: ClockFormat },
 ): WidgetEntry[] {
-  const minuteStartMs = nowMs - (nowMs % MINUTE_MS);
+  const minuteStartMs = floorToMinute(nowMs);
   const url = buildDayLink({ locationId: location?.id });
   if (location === null) return [{ startsAtMs: minuteStartMs, url, message: NO_LOCATION_MESSAGE }];
 

@@ -1,8 +1,8 @@
-import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
+import { computeSolunarDays } from "@/features/solunar/computeSolunarDays";
 import { formatSunTimes, PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import { getPeriodInterval, listPeriods } from "@/features/solunar/periods";
 import type { Period, SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
-import { addDays, type CalendarDate, MAX_DATE } from "@/utils/calendarDate";
+import { createDateRange, listDates } from "@/utils/calendarDate";
 import { formatDate } from "@/utils/formatDate";
 import { type ClockFormat, formatCompactTimeRange, type TimeFormat } from "@/utils/formatTime";
 import { getDateInterval, getLocalDate } from "@/utils/timeZone";
@@ -48,11 +48,6 @@ function listStartTimes(day: SolunarDay, timeZone: string, now: Date): string[] 
   return [...times].filter((time) => time >= firstTime && time < endTime).sort();
 }
 
-function computeDays(location: SolunarLocation, firstDate: CalendarDate, dayCount: number): SolunarDay[] {
-  const dates = Array.from({ length: dayCount }, (_, dayOffset) => addDays(firstDate, dayOffset));
-  return dates.filter((date) => date <= MAX_DATE).map((date) => computeSolunarDay(location, date));
-}
-
 /** Returns the payload for `now`, then one for every period start, period end and local midnight, in time order. */
 export function buildWidgetTimeline(
   location: WidgetLocation,
@@ -62,7 +57,8 @@ export function buildWidgetTimeline(
   const { name: placeName, timeZone } = location;
   const builtAt = now.toISOString();
   // The additional date supplies `nextPeriod` for the end of the last date.
-  const days = computeDays(location, getLocalDate(now.getTime(), timeZone), dayCount + 1);
+  const dateRange = createDateRange(getLocalDate(now.getTime(), timeZone), dayCount + 1);
+  const days = computeSolunarDays(location, listDates(dateRange));
 
   return days.slice(0, dayCount).flatMap((day, dayIndex) => {
     const { date, index, sunrise, sunset, phaseName } = day;

@@ -15,6 +15,7 @@ import { deviceLinks } from "./deviceLinks";
 import { deviceLocalization } from "./deviceLocalization";
 import { DeviceMapWebView } from "./DeviceMapWebView";
 import { deviceSharing } from "./deviceSharing";
+import { installCryptoPolyfill } from "./installCryptoPolyfill";
 
 function reportError(error: unknown): void {
   console.warn(error);
@@ -22,6 +23,7 @@ function reportError(error: unknown): void {
 
 /** Creates the device services whose native modules Expo Go includes. */
 export function createCoreServices(): Omit<Services, "widgetPublisher"> {
+  installCryptoPolyfill();
   const appVersion = Constants.expoConfig?.version;
   if (appVersion === undefined) throw new Error("expo.version is missing from the app configuration");
   return {

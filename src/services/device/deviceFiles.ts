@@ -1,8 +1,9 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
-import { shareAsync } from "expo-sharing";
+import { File } from "expo-file-system";
 
 import type { Files } from "@/services/Files";
+
+import { shareCachedFile } from "./shareCachedFile";
 
 export const deviceFiles: Files = {
   async pickFile() {
@@ -14,10 +15,6 @@ export const deviceFiles: Files = {
     const file = new File(asset.uri);
     return { byteCount: file.size, readText: () => file.text() };
   },
-  async shareTextFile({ fileName, mimeType, text }) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    file.write(text);
-    await shareAsync(file.uri, { mimeType });
-  },
+  shareTextFile: ({ fileName, mimeType, text }) =>
+    shareCachedFile({ fileName, mimeType, content: text, encoding: "utf8" }),
 };

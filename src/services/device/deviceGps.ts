@@ -16,9 +16,11 @@ export const deviceGps: Gps = {
   hasPermission: async () => (await ExpoLocation.getForegroundPermissionsAsync()).granted,
   requestPermission: async () => (await ExpoLocation.requestForegroundPermissionsAsync()).granted,
   hasServicesEnabled: ExpoLocation.hasServicesEnabledAsync,
-  async watchPosition(onFix) {
-    const subscription = await ExpoLocation.watchPositionAsync(WATCH_OPTIONS, ({ coords }) =>
-      onFix({ lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy }),
+  async watchPosition(onFix, onError) {
+    const subscription = await ExpoLocation.watchPositionAsync(
+      WATCH_OPTIONS,
+      ({ coords }) => onFix({ lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy }),
+      onError,
     );
     return () => subscription.remove();
   },

@@ -6,7 +6,12 @@ import { Card } from "@/components/Card";
 import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
 import { getPeriodCountdown } from "@/features/solunar/getPeriodCountdown";
-import { getActivityIndexLabel, PERIOD_KIND_LABELS, PERIOD_TRIGGER_LABELS } from "@/features/solunar/labels";
+import {
+  formatCountdownLabel,
+  getActivityIndexLabel,
+  PERIOD_KIND_LABELS,
+  PERIOD_TRIGGER_LABELS,
+} from "@/features/solunar/labels";
 import { clipPeriod } from "@/features/solunar/periods";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
 import { useNowMs } from "@/state/ClockProvider";
@@ -21,7 +26,7 @@ type DayProps = { location: SolunarLocation; day: SolunarDay };
 export function ActivityIndexCard({ location, day, isToday }: DayProps & { isToday: boolean }): ReactElement {
   return (
     <Card isHighlighted style={styles.card}>
-      <View style={styles.rating}>
+      <View style={styles.activityIndex}>
         <AppText role="heading" variant="largeHeadline" color="textHighlight">
           {getActivityIndexLabel(day.index)}
         </AppText>
@@ -39,7 +44,7 @@ function LiveCountdown({ location }: { location: SolunarLocation }): ReactElemen
   return (
     <View accessible role="timer" style={styles.period}>
       <AppText variant="label" color={PERIOD_COLORS[period.kind]} style={styles.periodText}>
-        {PERIOD_KIND_LABELS[period.kind]} {hasStarted ? "ends" : "starts"} in
+        {formatCountdownLabel(period.kind, hasStarted)}
       </AppText>
       <AppText variant="largeValue" color="textHighlight">
         {formatDuration(remainingMs)}
@@ -69,7 +74,7 @@ function RecommendedPeriod({ location, day }: DayProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
-  rating: { gap: SPACING.xs },
+  activityIndex: { gap: SPACING.xs },
   period: { flexGrow: 1, flexShrink: 1, alignItems: "flex-end", gap: 2 },
   periodText: { textAlign: "right" },
 });

@@ -37,5 +37,5 @@ export function EventTimesCards({ location, day }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  card: { flexGrow: 1, paddingHorizontal: 11 },
 });

@@ -5,6 +5,7 @@ import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { findLunation } from "@/features/astronomy/moonPhases";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
+import { formatIllumination } from "@/features/solunar/labels";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
 import { SPACING } from "@/theme/metrics";
 import type { CalendarDate } from "@/utils/calendarDate";
@@ -24,7 +25,7 @@ type Props = { location: SolunarLocation; day: SolunarDay };
 
 export function MoonPhaseCard({ location, day }: Props): ReactElement {
   const details = [
-    `${Math.round(100 * day.illumination)}% lit`,
+    formatIllumination(day),
     `${day.moonAgeDays.toFixed(1)} days old`,
     describeNextSyzygy(day.date, location.timeZone),
   ];

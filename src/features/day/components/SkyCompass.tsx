@@ -8,6 +8,8 @@ import type { Location } from "@/features/locations/Location";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import { getConditionsAt } from "@/features/weather/getConditionsAt";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
+import { formatSnapshotAge } from "@/features/weather/snapshotLabels";
+import { isFreshAt } from "@/features/weather/WeatherSnapshot";
 import { formatWind, getUpwindBearingDeg } from "@/features/weather/wind";
 import { useNowMs } from "@/state/ClockProvider";
 import { useSetting, useTimeFormat } from "@/state/SettingsProvider";
@@ -29,12 +31,17 @@ export function SkyCompass({ location, day, dateInterval, timestampMs, isNow }: 
   const { width, fontScale } = useWindowDimensions();
   const timeFormat = useTimeFormat(location.timeZone);
   const windUnit = useSetting("windUnit");
-  const conditions = getConditionsAt(useWeatherSnapshot(location), timestampMs, useNowMs());
+  const snapshot = useWeatherSnapshot(location);
+  const nowMs = useNowMs();
+  const conditions = getConditionsAt(snapshot, timestampMs, nowMs);
+  const ageText = snapshot === null || isFreshAt(snapshot, nowMs) ? undefined : formatSnapshotAge(snapshot, nowMs);
 
   return (
     <View>
       <View style={styles.readoutRow}>
-        {conditions !== null && <Readout label="Wind" color="wind" value={formatWind(conditions, windUnit)} />}
+        {conditions !== null && (
+          <Readout label="Wind" color="wind" value={formatWind(conditions, windUnit)} note={ageText} />
+        )}
         <Readout
           isAtEnd
           label={isNow ? "Now" : "Sky at"}
@@ -69,18 +76,23 @@ export function SkyCompass({ location, day, dateInterval, timestampMs, isNow }: 
   );
 }
 
-type ReadoutProps = { label: string; value: string; color: ColorName; isAtEnd?: boolean };
+type ReadoutProps = { label: string; value: string; color: ColorName; note?: string; isAtEnd?: boolean };
 
-function Readout({ label, value, color, isAtEnd = false }: ReadoutProps): ReactElement {
+function Readout({ label, value, color, note, isAtEnd = false }: ReadoutProps): ReactElement {
   const textStyle = isAtEnd && styles.endAligned;
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={styles.readout}>
+    <View accessible aria-label={`${label}: ${value}`} accessibilityHint={note} style={styles.readout}>
       <AppText variant="label" color={color} style={textStyle}>
         {label}
       </AppText>
       <AppText variant="captionStrong" style={textStyle}>
         {value}
       </AppText>
+      {note !== undefined && (
+        <AppText variant="footnote" color="textSecondary" style={textStyle}>
+          {note}
+        </AppText>
+      )}
     </View>
   );
 }

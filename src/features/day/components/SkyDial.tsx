@@ -56,7 +56,7 @@ export function SkyDial({ location, day, dateInterval, timestampMs, windDirDeg, 
         <BodyTrack body="moon" radius={radius * MOON_TRACK_RATIO} {...trackProps} />
         <BodyTrack body="sun" radius={radius * SUN_TRACK_RATIO} {...trackProps} />
         {windDirDeg !== null && (
-          <Path d={`M0 ${-radius + 15}l-9 -22l9 5l9 -5Z`} transform={`rotate(${windDirDeg})`} fill={colors.wind} />
+          <Path d={`M0 ${-radius + 20}l-9 -22l9 5l9 -5Z`} transform={`rotate(${windDirDeg})`} fill={colors.wind} />
         )}
       </Svg>
       <View style={styles.center}>

@@ -5,10 +5,9 @@ import type { Location } from "@/features/locations/Location";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import { useNowMs } from "@/state/ClockProvider";
 import { useResumeEffect } from "@/state/useResumeEffect";
-import { getUtcMidnightMs } from "@/utils/calendarDate";
-import { DAY_MS, MINUTE_MS } from "@/utils/durations";
+import { MINUTE_MS } from "@/utils/durations";
 import type { TimeInterval } from "@/utils/timeInterval";
-import { getDateInterval, getInstantAtWallTime } from "@/utils/timeZone";
+import { getDateInterval, getInstantAtLocalHour } from "@/utils/timeZone";
 
 import { PeriodList } from "./PeriodList";
 import { SkyCompass } from "./SkyCompass";
@@ -38,7 +37,7 @@ export function SkyPanel({ location, day, isToday }: Props): ReactElement {
   useResumeEffect(resetScrub);
 
   const isScrubbed = scrubbedMs !== null && scrubbedMs >= dateInterval.startMs && scrubbedMs < dateInterval.endMs;
-  const defaultCursorMs = isToday ? nowMs : getInstantAtWallTime(getUtcMidnightMs(day.date) + DAY_MS / 2, timeZone);
+  const defaultCursorMs = isToday ? nowMs : getInstantAtLocalHour(day.date, 12, timeZone);
   const cursorMs = isScrubbed ? scrubbedMs : defaultCursorMs;
   if (scrubbedMs !== null && !isScrubbed) resetScrub();
 

@@ -4,13 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { useSetting } from "@/state/SettingsProvider";
 import { COMPACT_MAX_FONT_SCALE } from "@/theme/metrics";
-import { type CalendarDate, getUtcMidnightMs } from "@/utils/calendarDate";
-import { HOUR_MS } from "@/utils/durations";
+import type { CalendarDate } from "@/utils/calendarDate";
 import type { ClockFormat } from "@/utils/formatTime";
 import { getIntervalFraction } from "@/utils/timeInterval";
-import { getDateInterval, getInstantAtWallTime } from "@/utils/timeZone";
+import { getDateInterval, getInstantAtLocalHour } from "@/utils/timeZone";
 
-const LABEL_STEP_MS = 6 * HOUR_MS;
+const LABEL_STEP_HOURS = 6;
 const LABEL_WIDTH = 60;
 const LABELS: Record<ClockFormat, { start: string; inner: string[]; end: string }> = {
   "12": { start: "12 AM", inner: ["6 AM", "Noon", "6 PM"], end: "12 AM" },
@@ -32,7 +31,7 @@ export const TimelineAxis = memo(function TimelineAxis({ date, timeZone }: Props
     <View aria-hidden style={styles.axis}>
       <AppText {...TEXT_PROPS}>{start}</AppText>
       {inner.map((label, index) => {
-        const timestampMs = getInstantAtWallTime(getUtcMidnightMs(date) + (index + 1) * LABEL_STEP_MS, timeZone);
+        const timestampMs = getInstantAtLocalHour(date, (index + 1) * LABEL_STEP_HOURS, timeZone);
         const left = `${100 * getIntervalFraction(dateInterval, timestampMs)}%` as const;
         return (
           <AppText key={label} {...TEXT_PROPS} style={[styles.innerLabel, { left }]}>

@@ -16,11 +16,11 @@ import { getLocalDate } from "@/utils/timeZone";
 
 const ERROR_MESSAGES = { noSunrise: "No sunrise on this date", noSunset: "No sunset within 24 hours of sunrise" };
 
-function formatWindow(window: ShootingWindow, date: CalendarDate, timeFormat: TimeFormat): string {
-  if (!window.ok) return ERROR_MESSAGES[window.errorCode];
-  const startSuffix = getLocalDate(window.startMs, timeFormat.timeZone) < date ? " (day before)" : "";
-  const endSuffix = getLocalDate(window.endMs, timeFormat.timeZone) > date ? " (next day)" : "";
-  return `${formatTime(window.startMs, timeFormat)}${startSuffix}–${formatTime(window.endMs, timeFormat)}${endSuffix}`;
+function formatWindow(shootingWindow: ShootingWindow, date: CalendarDate, timeFormat: TimeFormat): string {
+  if (!shootingWindow.ok) return ERROR_MESSAGES[shootingWindow.errorCode];
+  const startSuffix = getLocalDate(shootingWindow.startMs, timeFormat.timeZone) < date ? " (day before)" : "";
+  const endSuffix = getLocalDate(shootingWindow.endMs, timeFormat.timeZone) > date ? " (next day)" : "";
+  return `${formatTime(shootingWindow.startMs, timeFormat)}${startSuffix}–${formatTime(shootingWindow.endMs, timeFormat)}${endSuffix}`;
 }
 
 function formatOffsets({ minutesBeforeSunrise, minutesAfterSunset }: ShootingHours): string {
@@ -50,11 +50,20 @@ export function ShootingHoursCard({ location, offsets, date, isToday }: Props): 
 }
 
 function ShootingCountdown({ location, offsets }: CountdownProps): ReactElement | null {
-  const countdown = getShootingCountdown(location, offsets, useNowMs());
+  const timeFormat = useTimeFormat(location.timeZone);
+  const nowMs = useNowMs();
+  const countdown = getShootingCountdown(location, offsets, nowMs);
   if (countdown === null) return null;
+  const { date, hasStarted, remainingMs } = countdown;
+  const targetText = formatTime(nowMs + remainingMs, timeFormat);
+  // The card prints today's window, so a countdown for an adjacent date states its own clock time.
+  const [startText, endText] =
+    date === getLocalDate(nowMs, location.timeZone)
+      ? ["Starts", "Ends"]
+      : [`Tomorrow’s start: ${targetText},`, `Yesterday’s end: ${targetText},`];
   return (
     <AppText variant="bodyStrong" color="accent">
-      {countdown.hasStarted ? "Ends" : "Starts"} in {formatDuration(countdown.remainingMs)}
+      {hasStarted ? endText : startText} in {formatDuration(remainingMs)}
     </AppText>
   );
 }

@@ -7,7 +7,7 @@ import { type MenuItem, OverflowMenu } from "@/components/OverflowMenu";
 import { formatCoordinates } from "@/features/locations/formatCoordinates";
 import { getFixWarning } from "@/features/locations/gpsTexts";
 import { useOpenCurrentLocation } from "@/features/locations/hooks/useOpenCurrentLocation";
-import { CURRENT_LOCATION_ID, type Location } from "@/features/locations/Location";
+import { CURRENT_LOCATION_ID, CURRENT_LOCATION_NAME, type Location } from "@/features/locations/Location";
 import { useNowMs } from "@/state/ClockProvider";
 import { useCurrentLocationGps } from "@/state/CurrentLocationProvider";
 import { useLocation } from "@/state/LocationsProvider";
@@ -40,7 +40,7 @@ export function CurrentLocationRow({ isActive, onEnterManually }: Props): ReactE
   return (
     <>
       <LocationCard
-        name="Current location"
+        name={CURRENT_LOCATION_NAME}
         description={location === null ? promptText : formatCoordinates(location, coordFormat)}
         isActive={isActive}
         onPress={openCurrentLocation}
@@ -48,7 +48,7 @@ export function CurrentLocationRow({ isActive, onEnterManually }: Props): ReactE
           location === null ? (
             <IconButton icon="locate" label="Use GPS" disabled={isSearching} onPress={openCurrentLocation} />
           ) : (
-            <OverflowMenu label="Options for Current location" items={menuItems} />
+            <OverflowMenu label={`Options for ${CURRENT_LOCATION_NAME}`} items={menuItems} />
           )
         }
       >

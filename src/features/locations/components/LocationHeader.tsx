@@ -11,21 +11,21 @@ import { formatCoordinates } from "@/features/locations/formatCoordinates";
 import type { Location } from "@/features/locations/Location";
 import { useSetting } from "@/state/SettingsProvider";
 import { HEADER_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
-import { type CalendarDate, getUtcMidnightMs } from "@/utils/calendarDate";
-import { DAY_MS } from "@/utils/durations";
-import { getInstantAtWallTime, getZoneAbbreviation } from "@/utils/timeZone";
+import type { CalendarDate } from "@/utils/calendarDate";
+import { getInstantAtLocalHour, getZoneAbbreviation } from "@/utils/timeZone";
 
 type Props = {
   location: Location;
   /** The header shows the zone abbreviation that is in effect at noon on this date. */
   date: CalendarDate;
+  hasShareButton?: boolean;
 };
 
 /** The active location's name, coordinates and zone, which open the Locations tab, and the share button. */
-export function LocationHeader({ location, date }: Props): ReactElement {
+export function LocationHeader({ location, date, hasShareButton = true }: Props): ReactElement {
   const navigation = useNavigation();
   const coordFormat = useSetting("coordFormat");
-  const noonMs = getInstantAtWallTime(getUtcMidnightMs(date) + DAY_MS / 2, location.timeZone);
+  const noonMs = getInstantAtLocalHour(date, 12, location.timeZone);
   const abbreviation = getZoneAbbreviation(noonMs, location.timeZone);
   const zoneText = location.needsTimeZoneRefresh ? `${abbreviation} (phone’s time zone)` : abbreviation;
   const subtitle = `${formatCoordinates(location, coordFormat)} · ${zoneText}`;
@@ -55,14 +55,16 @@ export function LocationHeader({ location, date }: Props): ReactElement {
           </AppText>
         </View>
       </Touchable>
-      <View style={styles.shareButton}>
-        <IconButton
-          icon="share-outline"
-          label="Share this day"
-          color="textSecondary"
-          onPress={() => navigation.navigate("ShareDay")}
-        />
-      </View>
+      {hasShareButton && (
+        <View style={styles.shareButton}>
+          <IconButton
+            icon="share-outline"
+            label="Share this day"
+            color="textSecondary"
+            onPress={() => navigation.navigate("ShareDay")}
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -7,13 +7,12 @@ import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { TextField } from "@/components/TextField";
-import { filterLocations } from "@/features/locations/filterLocations";
+import { filterLocations, MIN_FILTERABLE_COUNT } from "@/features/locations/filterLocations";
 import { formatCoordinates } from "@/features/locations/formatCoordinates";
 import { useSavedLocations } from "@/state/LocationsProvider";
 import { useSetting } from "@/state/SettingsProvider";
 import { SPACING } from "@/theme/metrics";
 
-const MIN_SEARCHABLE_LOCATION_COUNT = 8;
 const LIST_HEIGHT_FRACTION = 0.42;
 const LIST_HEIGHT_FRACTION_WITH_KEYBOARD = 0.2;
 
@@ -60,7 +59,7 @@ export function LocationPickerDialog(props: Props): ReactElement {
       onDismiss={onDismiss}
       actions={<Button variant="text" label="Cancel" onPress={onDismiss} />}
     >
-      {locations.length >= MIN_SEARCHABLE_LOCATION_COUNT && (
+      {locations.length >= MIN_FILTERABLE_COUNT && (
         <TextField
           label="Search places"
           value={query}

@@ -7,6 +7,7 @@ import { PASTE_ERROR_MESSAGES } from "@/features/locations/inputErrorMessages";
 import type { Coordinates } from "@/features/locations/Location";
 import { parseCoordinates } from "@/features/locations/parseCoordinates";
 import { useServices } from "@/services/ServicesContext";
+import { CONTROL_MAX_FONT_SCALE } from "@/theme/metrics";
 
 type Props = { onPaste(coordinates: Coordinates): void };
 
@@ -37,7 +38,9 @@ export function PasteCoordinatesButton({ onPaste }: Props): ReactElement {
           onDismiss={dismissError}
           actions={<Button variant="text" label="OK" onPress={dismissError} />}
         >
-          <AppText color="textSecondary">{errorMessage}</AppText>
+          <AppText color="textSecondary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+            {errorMessage}
+          </AppText>
         </AppDialog>
       )}
     </>

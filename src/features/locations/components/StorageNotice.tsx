@@ -5,19 +5,25 @@ import { Notice } from "@/components/Notice";
 import { useLocationStore } from "@/state/LocationsProvider";
 import { useSettingsStore } from "@/state/SettingsProvider";
 import { useSnackbar } from "@/state/SnackbarProvider";
+import { useHasLoadFailed } from "@/state/useHasLoadFailed";
 import { useStoreValue } from "@/state/useStoreValue";
 import { formatCount } from "@/utils/formatCount";
 
-/** Explains why stored locations are absent from the list. It renders nothing if all of them loaded. */
+/** Explains why stored locations or settings are absent. It renders nothing if everything loaded. */
 export function StorageNotice(): ReactElement {
   const locationStore = useLocationStore();
   const settingsStore = useSettingsStore();
   const { showFailure } = useSnackbar();
-  const { hasLoadFailed, invalidRecordCount, newerVersionRecordCount } = useStoreValue(locationStore, (state) => state);
+  const hasLoadFailed = useHasLoadFailed();
+  const {
+    hasLoadFailed: haveLocationsFailed,
+    invalidRecordCount,
+    newerVersionRecordCount,
+  } = useStoreValue(locationStore, (state) => state);
 
   function reloadUserData(): void {
     Promise.all([settingsStore.load(), locationStore.load()]).catch((error: unknown) => {
-      showFailure("Still can’t open your places. Try restarting your phone.", error);
+      showFailure("That didn’t work. Try restarting your phone or updating Moonwake.", error);
     });
   }
 
@@ -27,7 +33,7 @@ export function StorageNotice(): ReactElement {
         <Notice
           isError
           icon="alert-circle-outline"
-          title="Couldn’t open your saved places"
+          title={haveLocationsFailed ? "Couldn’t open your saved places" : "Couldn’t open your settings"}
           message="Nothing has been deleted."
         >
           <Button variant="secondary" label="Try again" onPress={reloadUserData} />

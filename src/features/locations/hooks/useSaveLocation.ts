@@ -15,7 +15,7 @@ export function useSaveLocation(locationId: string | null): LocationSaver {
   const store = useLocationStore();
   const { activateLocation } = useLocationActions();
   const [saveStatus, setSaveStatus] = useState<SaveStatus>("idle");
-  // A second tap can arrive before the render that disables Save.
+  // The lock outlasts a successful write, because a second tap can arrive while the screen closes.
   const isLockedRef = useRef(false);
 
   async function writeLocation(fields: LocationFields): Promise<void> {

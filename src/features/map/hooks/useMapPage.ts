@@ -26,7 +26,7 @@ type MapPage = {
   dropPinAtCenter(): void;
 };
 
-/** Keeps the page in `webViewRef` in step with `pin`, and reports the pins that the user drops on it. */
+/** Synchronizes the page in `webViewRef` with `pin`, and reports the pins that the user drops on it. */
 export function useMapPage(webViewRef: RefObject<MapWebViewHandle | null>, options: MapPageOptions): MapPage {
   const { pin, fallbackCenter, onPinChange } = options;
   const { haptics, reportError } = useServices();

@@ -6,15 +6,10 @@ import { ErrorText } from "@/components/ErrorText";
 import { ListRow } from "@/components/ListRow";
 import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
 import { SwitchRow } from "@/components/SwitchRow";
-import {
-  createDateRange,
-  getRangeErrorCode,
-  MAX_SEARCH_DAY_COUNT,
-  type DateRangeErrorCode,
-} from "@/features/planning/dateRanges";
+import { type DateRangeErrorCode, getRangeErrorCode, MAX_SEARCH_DAY_COUNT } from "@/features/planning/dateRanges";
 import type { SolunarLocation } from "@/features/solunar/SolunarDay";
 import { SPACING } from "@/theme/metrics";
-import type { CalendarDate } from "@/utils/calendarDate";
+import { type CalendarDate, createDateRange } from "@/utils/calendarDate";
 import { formatDate } from "@/utils/formatDate";
 
 import { BestDayList } from "./BestDayList";

@@ -12,9 +12,8 @@ import { COMPACT_MAX_FONT_SCALE } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 import { type CalendarDate, getDateParts } from "@/utils/calendarDate";
 
-/** Shades indices 4 and 5. A stronger shade takes the red theme's text below 4.5:1 contrast. */
-const MAX_SHADE_OPACITY = 0.26;
-const SHADE_OPACITIES_BY_INDEX = [0, 0, 0.06, 0.14];
+/** An opacity above 0.26 takes the red theme's text below 4.5:1 contrast. */
+const SHADE_OPACITIES_BY_INDEX = [0, 0, 0.06, 0.14, 0.26, 0.26];
 
 type Props = {
   day: SolunarDay;
@@ -27,7 +26,7 @@ type Props = {
 export const CalendarCell = memo(function CalendarCell(props: Props): ReactElement {
   const { day, lat, isSelected, isToday, onSelectDate } = props;
   const { colors } = useTheme();
-  const backgroundColor = applyOpacity(colors.accent, SHADE_OPACITIES_BY_INDEX[day.index] ?? MAX_SHADE_OPACITY);
+  const backgroundColor = applyOpacity(colors.accent, SHADE_OPACITIES_BY_INDEX[day.index] ?? 0);
   return (
     <Touchable
       aria-label={`${formatSpokenSummary(day)}${isToday ? ", today" : ""}`}
@@ -45,15 +44,19 @@ export const CalendarCell = memo(function CalendarCell(props: Props): ReactEleme
         {getDateParts(day.date).dayOfMonth}
       </AppText>
       <MoonIcon size={17} illumination={day.illumination} isWaxing={day.isWaxing} lat={lat} />
-      <CompactRating activityIndex={day.index} />
+      <CompactActivityIndex activityIndex={day.index} />
     </Touchable>
   );
 });
 
-const CompactRating = memo(function CompactRating({ activityIndex }: { activityIndex: number }): ReactElement {
+const CompactActivityIndex = memo(function CompactActivityIndex({
+  activityIndex,
+}: {
+  activityIndex: number;
+}): ReactElement {
   const color = activityIndex >= 3 ? "textHighlight" : "textSecondary";
   return (
-    <View style={styles.rating}>
+    <View style={styles.activityIndex}>
       <AppText variant="footnote" color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {activityIndex}
       </AppText>
@@ -68,5 +71,5 @@ const styles = StyleSheet.create({
   cell: { flex: 1, alignItems: "center", gap: 2, paddingVertical: 4, borderRadius: CELL_RADIUS },
   selectionOutline: { position: "absolute", inset: 0, borderWidth: 1.5, borderRadius: CELL_RADIUS },
   todayBadge: { minWidth: 26, textAlign: "center", borderRadius: 9, overflow: "hidden" },
-  rating: { flexDirection: "row", alignItems: "center", gap: 1 },
+  activityIndex: { flexDirection: "row", alignItems: "center", gap: 1 },
 });

@@ -1,8 +1,16 @@
 import type { ReactElement } from "react";
 
 import { DateControl } from "@/components/DateControl";
-import { createDateRange, WEEK_DAY_COUNT } from "@/features/planning/dateRanges";
-import { addDays, addMonths, type CalendarDate, getMonthRange, MAX_DATE, MIN_DATE } from "@/utils/calendarDate";
+import { WEEK_DAY_COUNT } from "@/features/planning/dateRanges";
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  createDateRange,
+  getMonthRange,
+  MAX_DATE,
+  MIN_DATE,
+} from "@/utils/calendarDate";
 import { formatDate, formatDateRange } from "@/utils/formatDate";
 
 export type PlanningSegment = "week" | "month" | "bestDays";

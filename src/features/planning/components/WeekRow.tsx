@@ -33,7 +33,7 @@ type Props = {
 export const WeekRow = memo(function WeekRow(props: Props): ReactElement {
   const { location, day, forecast, isHighlighted, onSelectDate } = props;
   const units = useUnits();
-  const { dateText, sunText, periodTexts } = describeWeekRow(day, useTimeFormat(location.timeZone));
+  const { dateText, sunText, clockChangeText, periodTexts } = describeWeekRow(day, useTimeFormat(location.timeZone));
   const spokenPeriods = PERIOD_KINDS.map((kind) => `${PERIOD_KIND_LABELS[kind]}: ${periodTexts[kind].join(", ")}`);
   const forecastText = forecast && formatForecast(forecast, units);
   const spokenForecast = forecast === null ? [] : [describeWeatherCode(forecast.code).label, forecastText];
@@ -41,7 +41,9 @@ export const WeekRow = memo(function WeekRow(props: Props): ReactElement {
     <DayCard
       day={day}
       timeZone={location.timeZone}
-      spokenLabel={[formatSpokenSummary(day), ...spokenPeriods, `Daylight: ${sunText}`, ...spokenForecast].join(". ")}
+      spokenLabel={[formatSpokenSummary(day), ...spokenPeriods, `Daylight: ${sunText}`, ...spokenForecast]
+        .concat(clockChangeText ?? [])
+        .join(". ")}
       isHighlighted={isHighlighted}
       onSelectDate={onSelectDate}
       heading={
@@ -78,6 +80,11 @@ export const WeekRow = memo(function WeekRow(props: Props): ReactElement {
           </View>
         ))}
       </View>
+      {clockChangeText !== null && (
+        <AppText variant="captionStrong" color="textHighlight">
+          {clockChangeText}
+        </AppText>
+      )}
       {forecast !== null && (
         <View style={styles.forecast}>
           <WeatherIcon code={forecast.code} size={18} />

@@ -1,22 +1,26 @@
 import { type ReactElement, useMemo } from "react";
 
 import type { Location } from "@/features/locations/Location";
-import { createDateRange, WEEK_DAY_COUNT } from "@/features/planning/dateRanges";
+import { WEEK_DAY_COUNT } from "@/features/planning/dateRanges";
 import { computeSolunarDays } from "@/features/solunar/computeSolunarDays";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import { ForecastFooter } from "@/features/weather/components/ForecastFooter";
 import { findDailyRow } from "@/features/weather/forecastRows";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
 import { useToday } from "@/state/ClockProvider";
-import { type CalendarDate, listDates } from "@/utils/calendarDate";
+import { type CalendarDate, createDateRange, listDates } from "@/utils/calendarDate";
 
 import { ActivityIndexChart } from "./ActivityIndexChart";
 import { WeekRow } from "./WeekRow";
 
-/** Returns the highest activity index, or `null` if all `days` have the same one. */
+const MIN_HIGHLIGHTED_ACTIVITY_INDEX = 3;
+
+/** Returns the highest activity index, or `null` if it is too low to highlight or all `days` have it. */
 function getHighlightedActivityIndex(days: SolunarDay[]): number | null {
-  const maxIndex = Math.max(...days.map((day) => day.index));
-  return days.every((day) => day.index === maxIndex) ? null : maxIndex;
+  const maxActivityIndex = Math.max(...days.map((day) => day.index));
+  return maxActivityIndex < MIN_HIGHLIGHTED_ACTIVITY_INDEX || days.every((day) => day.index === maxActivityIndex)
+    ? null
+    : maxActivityIndex;
 }
 
 type Props = { location: Location; startDate: CalendarDate; onSelectDate(date: CalendarDate): void };

@@ -1,7 +1,6 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
-import { ListRow } from "@/components/ListRow";
-import { LocationPickerDialog } from "@/features/locations/components/LocationPickerDialog";
+import { LocationPickerRow } from "@/features/locations/components/LocationPickerRow";
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
 import { useLocation } from "@/state/LocationsProvider";
 import { useReminderLocation } from "@/state/RemindersProvider";
@@ -11,29 +10,18 @@ export function ReminderLocationRow(): ReactElement {
   const location = useReminderLocation();
   const currentLocation = useLocation(CURRENT_LOCATION_ID);
   const updateSettings = useUpdateSettings();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const currentLocationOption = currentLocation && {
     locationId: currentLocation.id,
     label: currentLocation.name,
     description: "Where you last opened Moonwake",
   };
   return (
-    <>
-      <ListRow
-        icon="location-outline"
-        label="Reminder place"
-        description={location?.name ?? "None chosen"}
-        onPress={() => setIsDialogOpen(true)}
-      />
-      {isDialogOpen && (
-        <LocationPickerDialog
-          title="Reminder place"
-          firstOption={currentLocationOption}
-          selectedLocationId={location?.id ?? null}
-          onSelect={(reminderLocationId) => updateSettings({ reminderLocationId })}
-          onDismiss={() => setIsDialogOpen(false)}
-        />
-      )}
-    </>
+    <LocationPickerRow
+      title="Reminder place"
+      description={location?.name ?? "None chosen"}
+      firstOption={currentLocationOption}
+      selectedLocationId={location?.id ?? null}
+      onSelect={(reminderLocationId) => updateSettings({ reminderLocationId })}
+    />
   );
 }

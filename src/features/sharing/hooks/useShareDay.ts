@@ -6,6 +6,7 @@ import { buildShareText } from "@/features/sharing/buildShareText";
 import type { SharedDay, ShareFormat } from "@/features/sharing/SharedDay";
 import { useServices } from "@/services/ServicesContext";
 import { useSnackbar } from "@/state/SnackbarProvider";
+import { useExclusiveAction } from "@/state/useExclusiveAction";
 
 type ShareDayControls = {
   /** Attach to the view that the `image` format captures. */
@@ -17,7 +18,6 @@ export function useShareDay(sharedDay: SharedDay): ShareDayControls {
   const { clock, files, sharing } = useServices();
   const { showFailure } = useSnackbar();
   const imageRef = useRef<View>(null);
-  const isSharingRef = useRef(false);
 
   function openShareSheet(format: ShareFormat): Promise<void> {
     const baseName = `moonwake-${sharedDay.day.date}`;
@@ -36,18 +36,14 @@ export function useShareDay(sharedDay: SharedDay): ShareDayControls {
     }
   }
 
-  async function shareDay(format: ShareFormat): Promise<void> {
-    // Android rejects a second request while a share sheet is open.
-    if (isSharingRef.current) return;
-    isSharingRef.current = true;
+  // Android rejects a second request while a share sheet is open.
+  const { runAction: shareDay } = useExclusiveAction(async (format: ShareFormat) => {
     try {
       await openShareSheet(format);
     } catch (error) {
       showFailure("Couldn’t share this day. Try again.", error);
-    } finally {
-      isSharingRef.current = false;
     }
-  }
+  });
 
   return { imageRef, shareDay };
 }

@@ -17,6 +17,17 @@ type Props = {
 export function MissingWeatherNotice({ locationId, expiredSnapshot }: Props): ReactElement {
   const { status, isConnected, forceRefresh } = useWeatherRefresh(locationId);
   const nowMs = useNowMs();
+  if (status === "idle" && expiredSnapshot !== null) {
+    return (
+      <Notice
+        icon="cloud-download-outline"
+        title="The saved forecast has run out"
+        message={formatSnapshotAge(expiredSnapshot, nowMs)}
+      >
+        <Button variant="secondary" label="Update weather" onPress={forceRefresh} />
+      </Notice>
+    );
+  }
   if (status !== "failed") {
     return <Notice icon="cloud-download-outline" title="Getting the weather…" message="This takes a few seconds." />;
   }

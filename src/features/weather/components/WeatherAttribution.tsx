@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
@@ -8,13 +8,11 @@ import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 
 const OPEN_METEO_URL = "https://open-meteo.com/";
 
-type Props = { style?: StyleProp<ViewStyle> };
-
 /** The link that Open-Meteo's licence (CC BY 4.0) requires beside every display of its data. */
-export function WeatherAttribution({ style }: Props): ReactElement {
+export function WeatherAttribution(): ReactElement {
   const openUrl = useOpenUrl();
   return (
-    <Touchable role="link" onPress={() => openUrl(OPEN_METEO_URL)} style={[styles.link, style]}>
+    <Touchable role="link" onPress={() => openUrl(OPEN_METEO_URL)} style={styles.link}>
       <AppText variant="footnote" color="textSecondary" style={styles.text}>
         Weather data by Open-Meteo.com
       </AppText>

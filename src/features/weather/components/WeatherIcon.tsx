@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 
 import { Icon, type IconName } from "@/components/Icon";
 import { describeWeatherCode, type WeatherCategory } from "@/features/weather/describeWeatherCode";
-import type { ColorName } from "@/theme/palettes";
 
 const DAY_ICONS: Record<WeatherCategory, IconName> = {
   clear: "sunny-outline",
@@ -21,9 +20,9 @@ const NIGHT_ICONS: Record<WeatherCategory, IconName> = {
   partlyCloudy: "cloudy-night-outline",
 };
 
-type Props = { code: number | null; isDay?: boolean | null; size?: number; color?: ColorName };
+type Props = { code: number | null; isDay?: boolean | null; size?: number };
 
-export function WeatherIcon({ code, isDay, size, color = "textHighlight" }: Props): ReactElement {
+export function WeatherIcon({ code, isDay, size }: Props): ReactElement {
   const icons = isDay === false ? NIGHT_ICONS : DAY_ICONS;
-  return <Icon name={icons[describeWeatherCode(code).category]} size={size} color={color} />;
+  return <Icon name={icons[describeWeatherCode(code).category]} size={size} color="textHighlight" />;
 }

@@ -1,9 +1,10 @@
 import moment from "moment";
 import type { ComponentProps, ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
+import { useIsNarrowWindow } from "@/components/useIsNarrowWindow";
 import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
@@ -11,9 +12,6 @@ import { getPhaseAppearance } from "@/features/widget/phaseIndex";
 import type { WidgetDay, WidgetPeriod } from "@/features/widget/WidgetEntry";
 import { SPACING } from "@/theme/metrics";
 import { HOUR_MS } from "@/utils/durations";
-
-/** A narrower window fits only the small widget. */
-const MIN_MEDIUM_WINDOW_WIDTH = 360;
 
 type Props = { day: WidgetDay; nextPeriod: WidgetPeriod; remainingMs: number };
 
@@ -23,7 +21,7 @@ function formatTimer(remainingMs: number): string {
 }
 
 export function WidgetColumns({ day, nextPeriod, remainingMs }: Props): ReactElement {
-  const isMedium = useWindowDimensions().width >= MIN_MEDIUM_WINDOW_WIDTH;
+  const isMedium = !useIsNarrowWindow();
   return (
     <View style={styles.columns}>
       <View style={styles.summary}>

@@ -1,11 +1,10 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { Platform } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
-import { ListRow } from "@/components/ListRow";
-import { LocationPickerDialog } from "@/features/locations/components/LocationPickerDialog";
-import { usePinnedLocation } from "@/features/widget/hooks/useWidgetLocation";
+import { LocationPickerRow } from "@/features/locations/components/LocationPickerRow";
+import { useSelectedWidgetLocation } from "@/features/widget/hooks/useWidgetLocation";
 import { useUpdateSettings } from "@/state/SettingsProvider";
 
 import { WidgetPreview } from "./WidgetPreview";
@@ -22,30 +21,21 @@ const INSTRUCTIONS = Platform.select({
 });
 
 export function WidgetSettingsCard(): ReactElement {
-  const pinnedLocation = usePinnedLocation();
+  const selectedLocation = useSelectedWidgetLocation();
   const updateSettings = useUpdateSettings();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <Card title="Home screen widget">
       <WidgetPreview />
-      <ListRow
-        icon="location-outline"
-        label="Widget place"
-        description={pinnedLocation?.name ?? ACTIVE_LOCATION_OPTION.label}
-        onPress={() => setIsDialogOpen(true)}
+      <LocationPickerRow
+        title="Widget place"
+        description={selectedLocation?.name ?? ACTIVE_LOCATION_OPTION.label}
+        firstOption={ACTIVE_LOCATION_OPTION}
+        selectedLocationId={selectedLocation?.id ?? null}
+        onSelect={(widgetLocationId) => updateSettings({ widgetLocationId })}
       />
       <AppText variant="caption" color="textSecondary">
         {INSTRUCTIONS} It works without a signal for 30 days after you last open the app.
       </AppText>
-      {isDialogOpen && (
-        <LocationPickerDialog
-          title="Widget place"
-          firstOption={ACTIVE_LOCATION_OPTION}
-          selectedLocationId={pinnedLocation?.id ?? null}
-          onSelect={(widgetLocationId) => updateSettings({ widgetLocationId })}
-          onDismiss={() => setIsDialogOpen(false)}
-        />
-      )}
     </Card>
   );
 }

@@ -3,10 +3,9 @@ import { useEffect } from "react";
 import { buildWidgetEntries } from "@/features/widget/buildWidgetEntries";
 import { useWidgetLocation } from "@/features/widget/hooks/useWidgetLocation";
 import { useServices } from "@/services/ServicesContext";
-import { useLocationStore } from "@/state/LocationsProvider";
 import { useSetting } from "@/state/SettingsProvider";
 import { useSnackbar } from "@/state/SnackbarProvider";
-import { useStoreValue } from "@/state/useStoreValue";
+import { useHasLoadFailed } from "@/state/useHasLoadFailed";
 
 /** Lets the screen draw before the timeline is computed, and merges consecutive changes into one publication. */
 const PUBLISH_DELAY_MS = 300;
@@ -17,7 +16,7 @@ export function WidgetSynchronizer(): null {
   const { showFailure } = useSnackbar();
   const location = useWidgetLocation();
   const clock = useSetting("clock");
-  const hasLoadFailed = useStoreValue(useLocationStore(), (state) => state.hasLoadFailed);
+  const hasLoadFailed = useHasLoadFailed();
 
   useEffect(() => {
     // The locations are unknown after a failed load, and the published timeline is still valid.

@@ -3,11 +3,11 @@ import { useActiveLocation, useLocation } from "@/state/LocationsProvider";
 import { useSetting } from "@/state/SettingsProvider";
 
 /** Returns the location chosen for the widget, or null if the widget follows the active location. */
-export function usePinnedLocation(): Location | null {
+export function useSelectedWidgetLocation(): Location | null {
   return useLocation(useSetting("widgetLocationId"));
 }
 
 export function useWidgetLocation(): Location | null {
   const activeLocation = useActiveLocation();
-  return usePinnedLocation() ?? activeLocation;
+  return useSelectedWidgetLocation() ?? activeLocation;
 }

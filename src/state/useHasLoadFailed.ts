@@ -1,0 +1,10 @@
+import { useLocationStore } from "./LocationsProvider";
+import { useSettingsStore } from "./SettingsProvider";
+import { useStoreValue } from "./useStoreValue";
+
+/** Returns true while the locations or the settings in memory are not the stored ones, because a read failed. */
+export function useHasLoadFailed(): boolean {
+  const haveLocationsFailed = useStoreValue(useLocationStore(), (state) => state.hasLoadFailed);
+  const haveSettingsFailed = useStoreValue(useSettingsStore().loadFailureStore, (hasFailed) => hasFailed);
+  return haveLocationsFailed || haveSettingsFailed;
+}
