@@ -1,9 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { createLocation, RIVER, TROMSO } from "../dev/sampleData";
+import { createLocation, REYKJAVIK, RIVER, TROMSO } from "../dev/sampleData";
 import { launchApp } from "./support/launchApp";
-
-const REYKJAVIK = createLocation({ lat: 64.15, lon: -21.94, timeZone: "Atlantic/Reykjavik" });
 
 function launchAtUtcNoon(location, date) {
   return launchApp({ locations: [location], now: `${date}T12:00:00Z` });

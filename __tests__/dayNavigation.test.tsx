@@ -2,11 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { createLocation, RIVER } from "../dev/sampleData";
+import { APIA, RIVER } from "../dev/sampleData";
 import { advanceTime, launchApp, resumeApp } from "./support/launchApp";
 import { pressButton } from "./support/userActions";
-
-const APIA = createLocation({ lat: -13.83, lon: -171.76, timeZone: "Pacific/Apia" });
 
 async function swipeDay(translationX) {
   const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, translationX, velocityX: 0 }));

@@ -158,7 +158,11 @@ describe("a GPS fix", () => {
 describe("with settings that cannot be loaded", () => {
   async function restartWithNewerSettings() {
     const settings = { remindersEnabled: true, reminderLocationId: RIVER.id };
-    const services = await launchApp({ locations: [RIVER], settings });
+    const services = await launchApp({
+      locations: [RIVER],
+      settings,
+      prepare: ({ notifications }) => notifications.requestPermission(),
+    });
     services.storage.entries.set("moonwake/settings", '{"version":2,"data":{}}');
     await restartApp(services);
     return services;

@@ -34,7 +34,9 @@ function listGetterCalls(value) {
 }
 
 test("publishes exactly the fields and types that the Kotlin reads", async () => {
-  await createWidgetPublisher().publishEntries(buildWidgetEntries(RIVER, Date.parse(SAMPLE_NOW), { clock: "12" }));
+  await createWidgetPublisher().publishEntries(
+    buildWidgetEntries(RIVER, Date.parse(SAMPLE_NOW), { clockFormat: "12" }),
+  );
 
   const [entriesJson] = mockPublishEntries.mock.lastCall;
 

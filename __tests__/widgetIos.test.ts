@@ -32,7 +32,7 @@ beforeAll(() => {
 });
 
 async function publishTimeline(location = RIVER, now = SAMPLE_NOW) {
-  await createWidgetPublisher().publishEntries(buildWidgetEntries(location, Date.parse(now), { clock: "12" }));
+  await createWidgetPublisher().publishEntries(buildWidgetEntries(location, Date.parse(now), { clockFormat: "12" }));
   return mockWidget.timeline;
 }
 

@@ -34,6 +34,21 @@ export const ANNECY = createLocation({
   timeZone: "Europe/Paris",
 });
 export const TROMSO = createLocation({ id: "tromso", name: "Tromsø", lat: 69.65, lon: 18.96, timeZone: "Europe/Oslo" });
+export const REYKJAVIK = createLocation({
+  id: "reykjavik",
+  name: "Reykjavík",
+  lat: 64.15,
+  lon: -21.94,
+  timeZone: "Atlantic/Reykjavik",
+});
+export const FAIRBANKS = createLocation({
+  id: "fairbanks",
+  name: "Fairbanks",
+  lat: 64.84,
+  lon: -147.72,
+  timeZone: "America/Anchorage",
+});
+export const APIA = createLocation({ id: "apia", name: "Apia", lat: -13.83, lon: -171.76, timeZone: "Pacific/Apia" });
 export const MIRANDA = createLocation({
   id: "miranda",
   name: "Pūkorokoro Miranda shorebird hide, south",

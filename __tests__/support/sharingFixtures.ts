@@ -6,7 +6,7 @@ import { RIVER } from "../../dev/sampleData";
 
 export function createSharedDay({ location = RIVER, date = "2027-10-17", ...options } = {}) {
   const day = computeSolunarDay(location, date);
-  return { location, day, clock: "12", coordFormat: "decimal", includesCoordinates: false, ...options };
+  return { location, day, clockFormat: "12", coordFormat: "decimal", includesCoordinates: false, ...options };
 }
 
 /** Parses with ical.js, which has no code in common with the library that writes the file. */

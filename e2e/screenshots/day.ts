@@ -1,8 +1,6 @@
-import { createLocation, MIRANDA, RIVER, TROMSO } from "../../dev/sampleData";
+import { MIRANDA, REYKJAVIK, RIVER, TROMSO } from "../../dev/sampleData";
 import type { BrowserCase } from "../BrowserCase";
 import { pressButton, scrollToText, waitForText } from "../pageActions";
-
-const REYKJAVIK = createLocation({ name: "Reykjavík", lat: 64.15, lon: -21.94, timeZone: "Atlantic/Reykjavik" });
 
 export const cases: BrowserCase[] = [
   { name: "day", locations: [RIVER], run: (page) => waitForText(page, "River") },

@@ -41,9 +41,9 @@ function ShareDayForm({ location, onBack }: { location: Location; onBack(): void
   const [includesCoordinates, setIncludesCoordinates] = useState(false);
   const { date } = useSelectedDate(location.timeZone);
   const day = useSolunarDay(location, date);
-  const clock = useSetting("clock");
+  const clockFormat = useSetting("clock");
   const coordFormat = useSetting("coordFormat");
-  const sharedDay = { location, day, clock, coordFormat, includesCoordinates };
+  const sharedDay = { location, day, clockFormat, coordFormat, includesCoordinates };
   const { imageRef, shareDay } = useShareDay(sharedDay);
 
   return (

@@ -24,15 +24,15 @@ export function RemindersProvider({ children }: PropsWithChildren): ReactElement
   );
   const isEnabled = useSetting("remindersEnabled");
   const options = useSetting("reminderOptions");
-  const clock = useSetting("clock");
+  const clockFormat = useSetting("clock");
   const location = useReminderLocation();
   const hasLoadFailed = useHasLoadFailed();
 
   const synchronizeReminders = useCallback(() => {
     // The location is unknown after a failed load, and the pending reminders are still valid.
     if (hasLoadFailed) return;
-    void scheduler.synchronizeReminders(isEnabled && location !== null ? { location, options, clock } : null);
-  }, [scheduler, hasLoadFailed, isEnabled, location, options, clock]);
+    void scheduler.synchronizeReminders(isEnabled && location !== null ? { location, options, clockFormat } : null);
+  }, [scheduler, hasLoadFailed, isEnabled, location, options, clockFormat]);
   useEffect(synchronizeReminders, [synchronizeReminders]);
   useResumeEffect(synchronizeReminders);
 

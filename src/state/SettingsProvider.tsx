@@ -44,6 +44,6 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => void {
 }
 
 export function useTimeFormat(timeZone: string): TimeFormat {
-  const clock = useSetting("clock");
-  return useMemo(() => ({ timeZone, clock }), [timeZone, clock]);
+  const clockFormat = useSetting("clock");
+  return useMemo(() => ({ timeZone, clockFormat }), [timeZone, clockFormat]);
 }

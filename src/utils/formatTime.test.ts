@@ -10,26 +10,26 @@ describe("formatTime", () => {
     ["12:05", "12", "12:05 PM"],
     ["07:29", "24", "07:29"],
   ])("formats %s on the %s-hour clock as %s", (time, clock, expected) => {
-    expect(formatTime(parseLocalTime(time), { timeZone, clock })).toBe(expected);
+    expect(formatTime(parseLocalTime(time), { timeZone, clockFormat })).toBe(expected);
   });
 
   test.each([
     ["11:59:29", "11:59 AM"],
     ["11:59:30", "12:00 PM"],
   ])("rounds %s to %s", (time, expected) => {
-    expect(formatTime(parseLocalTime(time), { timeZone, clock: "12" })).toBe(expected);
+    expect(formatTime(parseLocalTime(time), { timeZone, clockFormat: "12" })).toBe(expected);
   });
 
   test("never rounds into the next date", () => {
-    expect(formatTime(parseLocalTime("23:59:59"), { timeZone, clock: "24" })).toBe("23:59");
+    expect(formatTime(parseLocalTime("23:59:59"), { timeZone, clockFormat: "24" })).toBe("23:59");
   });
 
   test("never rounds to a time that DST skips", () => {
-    expect(formatTime(Date.parse("2026-03-08T01:59:45-08:00"), { timeZone, clock: "24" })).toBe("03:00");
+    expect(formatTime(Date.parse("2026-03-08T01:59:45-08:00"), { timeZone, clockFormat: "24" })).toBe("03:00");
   });
 
   test("formats a negative timestamp", () => {
-    expect(formatTime(Date.parse("1900-01-01T16:36:40-08:00"), { timeZone, clock: "12" })).toBe("4:37 PM");
+    expect(formatTime(Date.parse("1900-01-01T16:36:40-08:00"), { timeZone, clockFormat: "12" })).toBe("4:37 PM");
   });
 });
 
@@ -38,7 +38,7 @@ test.each([
   ["07:30", "12", "7:30 AM"],
   ["07:00", "24", "07:00"],
 ])("formatHour formats %s on the %s-hour clock as %s", (time, clock, expected) => {
-  expect(formatHour(parseLocalTime(time), { timeZone, clock })).toBe(expected);
+  expect(formatHour(parseLocalTime(time), { timeZone, clockFormat })).toBe(expected);
 });
 
 test.each([
@@ -47,12 +47,12 @@ test.each([
   ["22:12", "24:00", "24", "22:12–24:00"],
   ["00:00", "00:00:10", "24", "00:00–00:00"],
 ])("formatTimeRange formats %s to %s on the %s-hour clock as %s", (start, end, clock, expected) => {
-  expect(formatTimeRange(createInterval(start, end), { timeZone, clock })).toBe(expected);
+  expect(formatTimeRange(createInterval(start, end), { timeZone, clockFormat })).toBe(expected);
 });
 
 test.each([
   ["12", "10:32a–12:32p"],
   ["24", "10:32–12:32"],
 ])("formatCompactTimeRange on the %s-hour clock returns %s", (clock, expected) => {
-  expect(formatCompactTimeRange(createInterval("10:32", "12:32"), { timeZone, clock })).toBe(expected);
+  expect(formatCompactTimeRange(createInterval("10:32", "12:32"), { timeZone, clockFormat })).toBe(expected);
 });

@@ -3,7 +3,7 @@ import type { TimeInterval } from "./timeInterval";
 import { getWallTimeMs } from "./timeZone";
 
 export type ClockFormat = "12" | "24";
-export type TimeFormat = { timeZone: string; clock: ClockFormat };
+export type TimeFormat = { timeZone: string; clockFormat: ClockFormat };
 
 type ClockReading = { hour: number; minute: number };
 
@@ -17,8 +17,8 @@ function readClock(timestampMs: number, timeZone: string): ClockReading {
   return { hour: Math.floor(minuteOfDay / 60), minute: minuteOfDay % 60 };
 }
 
-function formatDigits({ hour, minute }: ClockReading, clock: ClockFormat): string {
-  const hourText = clock === "24" ? String(hour).padStart(2, "0") : String(hour % 12 || 12);
+function formatDigits({ hour, minute }: ClockReading, clockFormat: ClockFormat): string {
+  const hourText = clockFormat === "24" ? String(hour).padStart(2, "0") : String(hour % 12 || 12);
   return `${hourText}:${String(minute).padStart(2, "0")}`;
 }
 
@@ -27,10 +27,10 @@ function getMeridiem({ hour }: ClockReading): "AM" | "PM" {
 }
 
 /** Returns "7:29 AM" or "07:29". */
-export function formatTime(timestampMs: number, { timeZone, clock }: TimeFormat): string {
+export function formatTime(timestampMs: number, { timeZone, clockFormat }: TimeFormat): string {
   const reading = readClock(timestampMs, timeZone);
-  const digits = formatDigits(reading, clock);
-  return clock === "24" ? digits : `${digits} ${getMeridiem(reading)}`;
+  const digits = formatDigits(reading, clockFormat);
+  return clockFormat === "24" ? digits : `${digits} ${getMeridiem(reading)}`;
 }
 
 /** Returns "7:29a" or "07:29". */
@@ -47,7 +47,7 @@ export function formatHour(timestampMs: number, timeFormat: TimeFormat): string 
 export function formatTimeRange({ startMs, endMs }: TimeInterval, timeFormat: TimeFormat): string {
   const startText = formatTime(startMs, timeFormat);
   const endText = formatTime(endMs, timeFormat);
-  if (timeFormat.clock === "24") {
+  if (timeFormat.clockFormat === "24") {
     const endsAtMidnight = endText === "00:00" && startText !== endText;
     return `${startText}–${endsAtMidnight ? "24:00" : endText}`;
   }
@@ -58,6 +58,6 @@ export function formatTimeRange({ startMs, endMs }: TimeInterval, timeFormat: Ti
 
 /** Returns "9:51a–11:51a" or "09:51–11:51". */
 export function formatCompactTimeRange(interval: TimeInterval, timeFormat: TimeFormat): string {
-  if (timeFormat.clock === "24") return formatTimeRange(interval, timeFormat);
+  if (timeFormat.clockFormat === "24") return formatTimeRange(interval, timeFormat);
   return `${formatCompactTime(interval.startMs, timeFormat)}–${formatCompactTime(interval.endMs, timeFormat)}`;
 }

@@ -9,3 +9,13 @@ export function truncateToGraphemes(text: string, maxGraphemeCount: number): str
   }
   return text;
 }
+
+/** Returns the whole grapheme clusters that fit `maxCodeUnitCount`, and an ellipsis after them if `text` has more. */
+export function truncateToCodeUnits(text: string, maxCodeUnitCount: number): string {
+  let prefix = "";
+  for (const grapheme of splitGraphemes(text)) {
+    if (prefix.length + grapheme.length > maxCodeUnitCount) return `${prefix}…`;
+    prefix += grapheme;
+  }
+  return text;
+}

@@ -6,9 +6,8 @@ import { HOUR_MS, MINUTE_MS } from "@/utils/durations";
 import { getLocalDate } from "@/utils/timeZone";
 
 import { computeShootingWindow, getShootingCountdown } from "./shootingWindow";
-import { createLocation, RIVER, TROMSO } from "../../../dev/sampleData";
+import { FAIRBANKS, RIVER, TROMSO } from "../../../dev/sampleData";
 
-const FAIRBANKS = createLocation({ lat: 64.84, lon: -147.72, timeZone: "America/Anchorage" });
 const OFFSETS = { minutesBeforeSunrise: 30, minutesAfterSunset: 30 };
 
 test("rounds both bounds inward by less than a minute", () => {

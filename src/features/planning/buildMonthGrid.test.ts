@@ -1,6 +1,5 @@
 import { buildMonthGrid } from "./buildMonthGrid";
-
-const PORTLAND = { id: "portland", lat: 45.5, lon: -122.6, timeZone: "America/Los_Angeles" };
+import { RIVER } from "../../../dev/sampleData";
 
 const getCellDates = ({ weeks }) => weeks.flat().map((day) => day && day.date);
 
@@ -13,7 +12,7 @@ test.each([
   [5, "Fri", 0],
   [6, "Sat", 6],
 ])("weekStart %d starts on %s and puts a Friday in column %d", (weekStart, expectedLabel, expectedColumnIndex) => {
-  const grid = buildMonthGrid(PORTLAND, "2027-10-17", weekStart);
+  const grid = buildMonthGrid(RIVER, "2027-10-17", weekStart);
 
   expect(grid.weekdayLabels[0]).toBe(expectedLabel);
   expect(getCellDates(grid).indexOf("2027-10-01")).toBe(expectedColumnIndex);
@@ -27,14 +26,14 @@ test.each([
   ["1900-01-01", 31, 5],
   ["2100-12-31", 31, 5],
 ])("the month of %s has %d dates in %d full rows", (date, expectedDateCount, expectedRowCount) => {
-  const grid = buildMonthGrid(PORTLAND, date, 0);
+  const grid = buildMonthGrid(RIVER, date, 0);
 
   expect(getCellDates(grid).filter(Boolean)).toHaveLength(expectedDateCount);
   expect(grid.weeks.map((week) => week.length)).toEqual(Array(expectedRowCount).fill(7));
 });
 
 test("leaves the cell of a skipped date empty", () => {
-  const grid = buildMonthGrid({ ...PORTLAND, timeZone: "Pacific/Apia" }, "2011-12-01", 0);
+  const grid = buildMonthGrid({ ...RIVER, timeZone: "Pacific/Apia" }, "2011-12-01", 0);
 
   expect(getCellDates(grid).slice(-3)).toEqual(["2011-12-29", null, "2011-12-31"]);
 });

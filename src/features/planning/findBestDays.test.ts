@@ -2,17 +2,17 @@ import { getWeekday } from "@/utils/calendarDate";
 
 import { findBestDays } from "./findBestDays";
 import { getSunOverlapMinutes } from "./getSunOverlapMinutes";
+import { APIA, RIVER } from "../../../dev/sampleData";
 
-const PORTLAND = { id: "portland", lat: 45.5, lon: -122.6, timeZone: "America/Los_Angeles" };
 const LEAP_YEAR_QUERY = { startDate: "2028-01-01", endDate: "2028-12-31", weekendsOnly: false, maxResultCount: 366 };
 
-async function findDates(queryOverrides, location = PORTLAND) {
+async function findDates(queryOverrides, location = RIVER) {
   const days = await findBestDays(location, { ...LEAP_YEAR_QUERY, ...queryOverrides });
   return days.map(({ date }) => date);
 }
 
 test("ranks by index, then by sun overlap minutes, then by date", async () => {
-  const days = await findBestDays(PORTLAND, LEAP_YEAR_QUERY);
+  const days = await findBestDays(RIVER, LEAP_YEAR_QUERY);
 
   const sortKeys = days.map((day) => `${5 - day.index} ${999 - getSunOverlapMinutes(day)} ${day.date}`);
   expect(sortKeys).toHaveLength(366);
@@ -36,9 +36,7 @@ test.each(["1900-01-01", "2100-12-31"])("searches the single date %s", async (da
 });
 
 test("omits a date that the zone skipped", async () => {
-  const apia = { id: "apia", lat: -13.83, lon: -171.76, timeZone: "Pacific/Apia" };
-
-  expect(await findDates({ startDate: "2011-12-30", endDate: "2011-12-31" }, apia)).toEqual(["2011-12-31"]);
+  expect(await findDates({ startDate: "2011-12-30", endDate: "2011-12-31" }, APIA)).toEqual(["2011-12-31"]);
 });
 
 test.each([
@@ -57,7 +55,7 @@ test("lets a timer run before the search completes", async () => {
 
 test("stops at the next batch when signal is aborted", async () => {
   const controller = new AbortController();
-  const search = findBestDays(PORTLAND, LEAP_YEAR_QUERY, controller.signal);
+  const search = findBestDays(RIVER, LEAP_YEAR_QUERY, controller.signal);
 
   controller.abort();
 

@@ -7,12 +7,12 @@ import { ANNECY, RIVER, SAMPLE_NOW, TROMSO } from "../../../dev/sampleData";
 const NOW_MS = Date.parse(SAMPLE_NOW);
 
 function createRequest(location) {
-  return { location, options: DEFAULT_REMINDER_OPTIONS, clock: "12" };
+  return { location, options: DEFAULT_REMINDER_OPTIONS, clockFormat: "12" };
 }
 
 function setUpScheduler() {
   const clock = { getNowMs: () => NOW_MS };
-  const notifications = Object.assign(createFakeNotifications(clock), { permission: "granted" });
+  const notifications = Object.assign(createFakeNotifications(clockFormat), { permission: "granted" });
   return { notifications, scheduler: createReminderScheduler({ notifications, clock }, jest.fn()) };
 }
 

@@ -11,9 +11,9 @@ import { ANNECY, createLocation, MIRANDA, RIVER, SAMPLE_NOW, TROMSO } from "../.
 const EVERY_EVENT = { kinds: REMINDER_KINDS, isDaylightOnly: false };
 const LONGYEARBYEN = createLocation({ lat: 78.22, lon: 15.63, timeZone: "Arctic/Longyearbyen" });
 
-function createPlan({ location = RIVER, now = SAMPLE_NOW, clock = "12", ...options } = {}) {
+function createPlan({ location = RIVER, now = SAMPLE_NOW, clockFormat = "12", ...options } = {}) {
   return planReminders(
-    { location, clock, options: { ...DEFAULT_REMINDER_OPTIONS, ...options } },
+    { location, clockFormat, options: { ...DEFAULT_REMINDER_OPTIONS, ...options } },
     new Date(now).getTime(),
   );
 }

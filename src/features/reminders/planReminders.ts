@@ -24,7 +24,7 @@ const LATE_DELIVERY_WINDOW_MS = 2 * HOUR_MS;
 export type ReminderRequest = {
   location: SolunarLocation & { name: string };
   options: ReminderOptions;
-  clock: ClockFormat;
+  clockFormat: ClockFormat;
 };
 
 /** `id` identifies the event, so it is the same in every plan and for every lead time. */
@@ -50,14 +50,16 @@ function overlapsDaylight(period: Period, day: SolunarDay, timeZone: string): bo
   return lightSpans.some((span) => span.level !== "night" && areOverlapping(span, getPeriodInterval(period)));
 }
 
-function listDayReminders(day: SolunarDay, { location, options, clock }: ReminderRequest): Reminder[] {
+function listDayReminders(day: SolunarDay, { location, options, clockFormat }: ReminderRequest): Reminder[] {
   if (day.index < options.minActivityIndex) return [];
   const { timeZone } = location;
   const periodEvents = listPeriods(day)
     .filter((period) => options.kinds.includes(period.kind))
     .filter((period) => !options.isDaylightOnly || overlapsDaylight(period, day, timeZone))
-    .map((period) => createPeriodEvent(period, { timeZone, clock }));
-  const civilDawnEvents = options.kinds.includes("civilDawn") ? listCivilDawnEvents(day, { timeZone, clock }) : [];
+    .map((period) => createPeriodEvent(period, { timeZone, clockFormat }));
+  const civilDawnEvents = options.kinds.includes("civilDawn")
+    ? listCivilDawnEvents(day, { timeZone, clockFormat })
+    : [];
 
   return [...periodEvents, ...civilDawnEvents].map(({ kind, startMs, title }) => ({
     id: `${location.id}-${kind}-${startMs}`,

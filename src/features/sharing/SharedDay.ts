@@ -9,7 +9,7 @@ export type ShareFormat = "image" | "text" | "calendar";
 export type SharedDay = {
   location: Location;
   day: SolunarDay;
-  clock: ClockFormat;
+  clockFormat: ClockFormat;
   coordFormat: CoordinateFormat;
   includesCoordinates: boolean;
 };

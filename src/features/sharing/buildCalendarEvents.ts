@@ -14,13 +14,13 @@ type CalendarEvent = TimeInterval & { uid: string; kind: Period["kind"]; title: 
 
 /** Returns an event for each unclipped period. A period that crosses midnight has the same event on both dates. */
 export function buildCalendarEvents(sharedDay: SharedDay): CalendarEvent[] {
-  const { location, day, clock } = sharedDay;
+  const { location, day, clockFormat } = sharedDay;
   const { timeZone } = location;
   const { locationName } = describeSharedLocation(sharedDay);
   return listPeriods(day).map((period) => {
     const { startMs, endMs } = getPeriodInterval(period);
     const peakMs = Date.parse(period.peak);
-    const peakText = `${formatTime(peakMs, { timeZone, clock })} ${getZoneAbbreviation(peakMs, timeZone)}`;
+    const peakText = `${formatTime(peakMs, { timeZone, clockFormat })} ${getZoneAbbreviation(peakMs, timeZone)}`;
     return {
       uid: buildPeriodUid(location, period),
       kind: period.kind,

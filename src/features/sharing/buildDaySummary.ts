@@ -35,8 +35,8 @@ function describeZone({ startMs, endMs }: TimeInterval, timeZone: string): strin
 
 /** Periods are clipped to the date, as on the Day view. */
 export function buildDaySummary(sharedDay: SharedDay): DaySummary {
-  const { location, day, clock } = sharedDay;
-  const timeFormat = { timeZone: location.timeZone, clock };
+  const { location, day, clockFormat } = sharedDay;
+  const timeFormat = { timeZone: location.timeZone, clockFormat };
   const dateInterval = getDateInterval(day.date, location.timeZone);
   const riseAndSetEvents = day.events.filter(({ kind }) => kind === "sunrise" || kind === "sunset");
   return {

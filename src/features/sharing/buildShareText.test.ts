@@ -38,7 +38,7 @@ test("names both zone abbreviations on the date of a UTC offset transition", () 
   expect(buildLines({ date: "2027-11-07" })).toContain("Times in PDT, then PST · Moonwake");
 });
 
-test.each(["45.5, -122.6", "Stand N45 30.000 W122 36.000", "45°30′ N 122°36′ W"])(
+test.each(["45.5, -122.6", "Stand N45 30.000 W122 36.000", "45°30′ N 122°36′ W", "N4530.000 W12236.000"])(
   "replaces the name %j, which contains the coordinates",
   (name) => {
     expect(buildLines({ location: { ...RIVER, name } })[0]).toBe("My spot");

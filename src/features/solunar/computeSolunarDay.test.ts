@@ -9,17 +9,16 @@ import { formatTime } from "@/utils/formatTime";
 import { getDateInterval } from "@/utils/timeZone";
 
 import { computeSolunarDay } from "./computeSolunarDay";
+import { REYKJAVIK, RIVER } from "../../../dev/sampleData";
 
 const createLocation = (lat, lon, timeZone) => ({ id: "test", lat, lon, timeZone });
-const PORTLAND = createLocation(45.5, -122.6, "America/Los_Angeles");
-const REYKJAVIK = createLocation(64.15, -21.94, "Atlantic/Reykjavik");
 const SANTIAGO = createLocation(-33.45, -70.67, "America/Santiago");
 const TROMSO = createLocation(69.6492, 18.9553, "Europe/Oslo");
 
 function getLocalTimes(location, date, kind) {
   return computeSolunarDay(location, date)
     .events.filter((event) => event.kind === kind)
-    .map(({ time }) => formatTime(Date.parse(time), { timeZone: location.timeZone, clock: "24" }));
+    .map(({ time }) => formatTime(Date.parse(time), { timeZone: location.timeZone, clockFormat: "24" }));
 }
 
 describe("events", () => {
@@ -51,7 +50,7 @@ describe("events", () => {
   });
 
   test("are listed in time order", () => {
-    expect(computeSolunarDay(PORTLAND, "2027-10-17").events.map(({ kind }) => kind)).toEqual([
+    expect(computeSolunarDay(RIVER, "2027-10-17").events.map(({ kind }) => kind)).toEqual([
       "moonTransit",
       "civilDawn",
       "sunrise",
@@ -97,7 +96,7 @@ describe("events", () => {
     // The middle dates last 23 h from 01:00, 25 h, 23.5 h and 0 h.
     const examples = [
       [SANTIAGO, "2026-09-05"],
-      [PORTLAND, "2026-10-31"],
+      [RIVER, "2026-10-31"],
       [createLocation(-31.55, 159.08, "Australia/Lord_Howe"), "2026-10-03"],
       [createLocation(-13.83, -171.76, "Pacific/Apia"), "2011-12-29"],
     ];
@@ -118,13 +117,13 @@ describe("events", () => {
   });
 
   test.each([MIN_DATE, MAX_DATE])("are computed on the limit date %s", (date) => {
-    expect(getLocalTimes(PORTLAND, date, "sunrise")).toEqual([expect.stringMatching(/^07:5\d$/)]);
+    expect(getLocalTimes(RIVER, date, "sunrise")).toEqual([expect.stringMatching(/^07:5\d$/)]);
   });
 });
 
 describe("initialLightLevel", () => {
   test.each([
-    ["night", PORTLAND, "2027-10-17"],
+    ["night", RIVER, "2027-10-17"],
     ["twilight", REYKJAVIK, "2026-06-01"],
     ["day", REYKJAVIK, "2026-06-21"],
   ])("is %s before the first change of light", (expectedLevel, location, date) => {
@@ -165,7 +164,7 @@ test.each([
   [{}, "1899-12-31", "date must be between 1900-01-01 and 2100-12-31, received 1899-12-31"],
   [{}, "2101-01-01", "date must be between 1900-01-01 and 2100-12-31, received 2101-01-01"],
 ])("throws RangeError for %p on %s", (locationOverrides, date, expectedMessage) => {
-  const computeDay = () => computeSolunarDay({ ...PORTLAND, ...locationOverrides }, date);
+  const computeDay = () => computeSolunarDay({ ...RIVER, ...locationOverrides }, date);
 
   expect(computeDay).toThrow(RangeError);
   expect(computeDay).toThrow(expectedMessage);

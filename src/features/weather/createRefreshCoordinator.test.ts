@@ -1,10 +1,10 @@
 import { findLocation } from "@/features/locations/LocationsState";
 import { DAY_MS, MINUTE_MS } from "@/utils/durations";
 
+import { REQUEST_TIMEOUT_MS } from "./fetchJson";
 import { createWeatherStores, NOW_MS } from "../../../__tests__/support/weatherFixtures";
 import { ANNECY, createLocation, RIVER } from "../../../dev/sampleData";
 
-const REQUEST_TIMEOUT_MS = 10_000;
 const NEW_LOCATION = createLocation({ id: "new", timeZone: "Europe/London", needsTimeZoneRefresh: true });
 
 let stores;

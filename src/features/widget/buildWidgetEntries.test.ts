@@ -1,8 +1,8 @@
 import { buildWidgetEntries } from "./buildWidgetEntries";
 import { RIVER, SAMPLE_NOW, TROMSO } from "../../../dev/sampleData";
 
-function buildEntries(location, now = SAMPLE_NOW, clock = "12") {
-  return buildWidgetEntries(location, Date.parse(now), { clock });
+function buildEntries(location, now = SAMPLE_NOW, clockFormat = "12") {
+  return buildWidgetEntries(location, Date.parse(now), { clockFormat });
 }
 
 test("formats the first entry in the location's zone", () => {

@@ -1,5 +1,3 @@
-import { splitGraphemes } from "unicode-segmenter/grapheme";
-
 import { formatCountdownLabel } from "@/features/solunar/labels";
 import { getPeriodInterval } from "@/features/solunar/periods";
 import type { Period } from "@/features/solunar/SolunarDay";
@@ -9,6 +7,7 @@ import { floorToMinute, roundToMinute } from "@/utils/durations";
 import { formatCount } from "@/utils/formatCount";
 import { type ClockFormat, formatCompactTimeRange, type TimeFormat } from "@/utils/formatTime";
 import { getDateInterval } from "@/utils/timeZone";
+import { truncateToCodeUnits } from "@/utils/truncateText";
 
 import {
   buildWidgetTimeline,
@@ -24,15 +23,6 @@ const EXPIRED_MESSAGE = "Open Moonwake to refresh";
 
 /** Every entry repeats the name, so this limit keeps the published data under 256 KB. */
 const MAX_NAME_CODE_UNIT_COUNT = 30;
-
-function truncateName(name: string): string {
-  let prefix = "";
-  for (const grapheme of splitGraphemes(name)) {
-    if (prefix.length + grapheme.length > MAX_NAME_CODE_UNIT_COUNT) return `${prefix}…`;
-    prefix += grapheme;
-  }
-  return name;
-}
 
 function buildDay({ placeName, index, phaseName, dateText, sunText, periods }: WidgetPayload, lat: number): WidgetDay {
   return {
@@ -63,15 +53,19 @@ function buildCountdown(period: Period, startsAtMs: number, timeFormat: TimeForm
 export function buildWidgetEntries(
   location: WidgetLocation | null,
   nowMs: number,
-  options: WidgetTimelineOptions & { clock: ClockFormat },
+  options: WidgetTimelineOptions & { clockFormat: ClockFormat },
 ): WidgetEntry[] {
   const minuteStartMs = floorToMinute(nowMs);
   const url = buildDayLink({ locationId: location?.id });
   if (location === null) return [{ startsAtMs: minuteStartMs, url, message: NO_LOCATION_MESSAGE }];
 
   const { name, lat, timeZone } = location;
-  const timeFormat = { timeZone, clock: options.clock };
-  const timeline = buildWidgetTimeline({ ...location, name: truncateName(name) }, new Date(minuteStartMs), options);
+  const timeFormat = { timeZone, clockFormat: options.clockFormat };
+  const timeline = buildWidgetTimeline(
+    { ...location, name: truncateToCodeUnits(name, MAX_NAME_CODE_UNIT_COUNT) },
+    new Date(minuteStartMs),
+    options,
+  );
   const entries = timeline.map(({ startsAt, payload }): WidgetEntry => {
     const startsAtMs = roundToMinute(Date.parse(startsAt));
     if (payload.nextPeriod === null) return { startsAtMs, url, message: EXPIRED_MESSAGE };

@@ -5,7 +5,7 @@ import { findCurrentOrNextPeriod, listPeriods } from "@/features/solunar/periods
 import { addDays } from "@/utils/calendarDate";
 
 import { buildWidgetTimeline } from "./buildWidgetTimeline";
-import { RIVER, SAMPLE_NOW, TROMSO } from "../../../dev/sampleData";
+import { APIA, RIVER, SAMPLE_NOW, TROMSO } from "../../../dev/sampleData";
 
 const NOW = new Date(SAMPLE_NOW);
 const TODAY = computeSolunarDay(RIVER, "2027-10-17");
@@ -72,9 +72,7 @@ test.each([
 });
 
 test("has no entry for a date that the zone skipped", () => {
-  const apia = { ...RIVER, lat: -13.83, lon: -171.76, timeZone: "Pacific/Apia" };
-
-  const timeline = buildWidgetTimeline(apia, new Date("2011-12-29T12:00:00Z"), { dayCount: 3 });
+  const timeline = buildWidgetTimeline(APIA, new Date("2011-12-29T12:00:00Z"), { dayCount: 3 });
 
   expect(new Set(timeline.map(({ payload }) => payload.date))).toEqual(
     new Set(["2011-12-29", "2011-12-31", "2012-01-01"]),

@@ -24,7 +24,7 @@ export type WidgetPayload = Pick<SolunarDay, "date" | "index" | "sunrise" | "sun
     builtAt: string;
   };
 
-export type WidgetTimelineOptions = { clock?: ClockFormat; dayCount?: number };
+export type WidgetTimelineOptions = { clockFormat?: ClockFormat; dayCount?: number };
 
 function formatDayText(day: SolunarDay, timeFormat: TimeFormat): DayText {
   return {
@@ -52,7 +52,7 @@ function listStartTimes(day: SolunarDay, timeZone: string, now: Date): string[] 
 export function buildWidgetTimeline(
   location: WidgetLocation,
   now: Date,
-  { clock = "12", dayCount = DEFAULT_DAY_COUNT }: WidgetTimelineOptions = {},
+  { clockFormat = "12", dayCount = DEFAULT_DAY_COUNT }: WidgetTimelineOptions = {},
 ): { startsAt: string; payload: WidgetPayload }[] {
   const { name: placeName, timeZone } = location;
   const builtAt = now.toISOString();
@@ -62,7 +62,7 @@ export function buildWidgetTimeline(
 
   return days.slice(0, dayCount).flatMap((day, dayIndex) => {
     const { date, index, sunrise, sunset, phaseName } = day;
-    const dayText = formatDayText(day, { timeZone, clock });
+    const dayText = formatDayText(day, { timeZone, clockFormat });
     const candidatePeriods = days.slice(dayIndex, dayIndex + 2).flatMap(listPeriods);
     return listStartTimes(day, timeZone, now).map((startsAt) => {
       const nextPeriod = candidatePeriods.find(({ end }) => end > startsAt) ?? null;

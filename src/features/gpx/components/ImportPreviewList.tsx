@@ -83,9 +83,7 @@ export function ImportPreviewList({ plan }: { plan: ImportPlan }): ReactElement 
           </Segment>
         ))}
       </View>
-      <AppText aria-live="polite" color="textSecondary">
-        {plan[groupName].length > 0 ? group.description : group.emptyText}
-      </AppText>
+      <AppText color="textSecondary">{plan[groupName].length > 0 ? group.description : group.emptyText}</AppText>
     </View>
   );
   return (

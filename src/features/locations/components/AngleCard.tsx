@@ -77,6 +77,7 @@ export function AngleCard({ axis, format, draft, onChangeText, onChangeHemispher
               autoCorrect={false}
               returnKeyType="done"
               style={styles.field}
+              contentStyle={format === "dms" && styles.dmsText}
             />
           ))}
         </View>
@@ -98,6 +99,7 @@ const styles = StyleSheet.create({
   // The fields take nearly all of the spare width. Hemispheres that wrap on a narrow screen fill their own line.
   fields: { flexDirection: "row", gap: SPACING.sm, flexGrow: 100, flexBasis: 130 },
   dmsFields: { flexBasis: 198 },
+  dmsText: { paddingHorizontal: 0, textAlign: "center" },
   field: { flex: 1 },
   hemispheres: { flexGrow: 1, flexBasis: 2 * MIN_TOUCH_SIZE + SPACING.sm, flexWrap: "nowrap" },
 });

@@ -12,7 +12,7 @@ import { useTheme } from "@/theme/ThemeContext";
 
 export function CalendarPreview({ sharedDay }: { sharedDay: SharedDay }): ReactElement {
   const { colors } = useTheme();
-  const timeFormat = { timeZone: sharedDay.location.timeZone, clock: sharedDay.clock };
+  const timeFormat = { timeZone: sharedDay.location.timeZone, clockFormat: sharedDay.clockFormat };
   return (
     <Card title="Calendar events" style={styles.card}>
       {buildCalendarEvents(sharedDay).map((event) => (

@@ -14,7 +14,10 @@ import { WidgetColumns } from "./WidgetColumns";
 /** Draws the entry that the home-screen widget shows now. */
 export function WidgetPreview(): ReactElement | null {
   const appTheme = useTheme();
-  const [entry] = buildWidgetEntries(useWidgetLocation(), useNowMs(), { clock: useSetting("clock"), dayCount: 1 });
+  const [entry] = buildWidgetEntries(useWidgetLocation(), useNowMs(), {
+    clockFormat: useSetting("clock"),
+    dayCount: 1,
+  });
   if (entry === undefined || "message" in entry) return null;
 
   const { day, nextPeriod } = entry;

@@ -15,7 +15,7 @@ export function WidgetSynchronizer(): null {
   const services = useServices();
   const { showFailure } = useSnackbar();
   const location = useWidgetLocation();
-  const clock = useSetting("clock");
+  const clockFormat = useSetting("clock");
   const hasLoadFailed = useHasLoadFailed();
 
   useEffect(() => {
@@ -23,7 +23,7 @@ export function WidgetSynchronizer(): null {
     if (hasLoadFailed) return;
 
     function publishEntries(): void {
-      const entries = buildWidgetEntries(location, services.clock.getNowMs(), { clock });
+      const entries = buildWidgetEntries(location, services.clock.getNowMs(), { clockFormat });
       services.widgetPublisher.publishEntries(entries).catch((error: unknown) => {
         showFailure("Couldn’t update the widget. Reopen Moonwake to try again.", error);
       });
@@ -38,7 +38,7 @@ export function WidgetSynchronizer(): null {
       clearTimeout(timer);
       unsubscribe();
     };
-  }, [services, showFailure, location, clock, hasLoadFailed]);
+  }, [services, showFailure, location, clockFormat, hasLoadFailed]);
 
   return null;
 }
