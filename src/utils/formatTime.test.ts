@@ -9,7 +9,7 @@ describe("formatTime", () => {
     ["00:05", "12", "12:05 AM"],
     ["12:05", "12", "12:05 PM"],
     ["07:29", "24", "07:29"],
-  ])("formats %s on the %s-hour clock as %s", (time, clock, expected) => {
+  ])("formats %s on the %s-hour clock as %s", (time, clockFormat, expected) => {
     expect(formatTime(parseLocalTime(time), { timeZone, clockFormat })).toBe(expected);
   });
 
@@ -37,7 +37,7 @@ test.each([
   ["07:00", "12", "7 AM"],
   ["07:30", "12", "7:30 AM"],
   ["07:00", "24", "07:00"],
-])("formatHour formats %s on the %s-hour clock as %s", (time, clock, expected) => {
+])("formatHour formats %s on the %s-hour clock as %s", (time, clockFormat, expected) => {
   expect(formatHour(parseLocalTime(time), { timeZone, clockFormat })).toBe(expected);
 });
 
@@ -46,13 +46,13 @@ test.each([
   ["11:15", "13:15", "12", "11:15 AM–1:15 PM"],
   ["22:12", "24:00", "24", "22:12–24:00"],
   ["00:00", "00:00:10", "24", "00:00–00:00"],
-])("formatTimeRange formats %s to %s on the %s-hour clock as %s", (start, end, clock, expected) => {
+])("formatTimeRange formats %s to %s on the %s-hour clock as %s", (start, end, clockFormat, expected) => {
   expect(formatTimeRange(createInterval(start, end), { timeZone, clockFormat })).toBe(expected);
 });
 
 test.each([
   ["12", "10:32a–12:32p"],
   ["24", "10:32–12:32"],
-])("formatCompactTimeRange on the %s-hour clock returns %s", (clock, expected) => {
+])("formatCompactTimeRange on the %s-hour clock returns %s", (clockFormat, expected) => {
   expect(formatCompactTimeRange(createInterval("10:32", "12:32"), { timeZone, clockFormat })).toBe(expected);
 });

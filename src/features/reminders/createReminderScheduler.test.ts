@@ -12,7 +12,7 @@ function createRequest(location) {
 
 function setUpScheduler() {
   const clock = { getNowMs: () => NOW_MS };
-  const notifications = Object.assign(createFakeNotifications(clockFormat), { permission: "granted" });
+  const notifications = Object.assign(createFakeNotifications(clock), { permission: "granted" });
   return { notifications, scheduler: createReminderScheduler({ notifications, clock }, jest.fn()) };
 }
 
