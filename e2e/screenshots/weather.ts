@@ -12,6 +12,7 @@ type Step = BrowserCase["run"];
 
 const METRIC_SETTINGS = { tempUnit: "C", windUnit: "kmh", pressureUnit: "hPa", clock: "24" } as const;
 const UNAVAILABLE_TEXT = "Weather unavailable offline";
+const ATTRIBUTION_TEXT = "Weather data by Open-Meteo.com";
 
 async function openWeather(page: Page): Promise<void> {
   await pressButton(page, /^Weather:/);
@@ -42,20 +43,20 @@ function createCase(name: string, setup: AppSetup, ...steps: Step[]): BrowserCas
 }
 
 export const cases: BrowserCase[] = [
-  createCase("weather-card-today", {}, centerText(/^Updated/)),
-  createCase("weather-card-tomorrow", {}, (page) => pressButton(page, "Next day"), centerText(/^Updated/)),
+  createCase("weather-card-today", {}, centerText(ATTRIBUTION_TEXT)),
+  createCase("weather-card-tomorrow", {}, (page) => pressButton(page, "Next day"), centerText(ATTRIBUTION_TEXT)),
   createCase("weather-card-past", {}, (page) => pressButton(page, "Previous day"), centerText(/^Forecast not/)),
   createCase("weather-card-loading", { scenario: { weather: "timeout" } }, centerText(/^Getting the weather/)),
   createCase("weather-card-offline", { scenario: { network: "offline" } }, centerText(UNAVAILABLE_TEXT)),
   createCase("weather-card-error", { scenario: { weather: "serverError" } }, centerText(UNAVAILABLE_TEXT)),
-  createCase("weather-card-stale", {}, restartAfter(3 * HOUR_MS, { network: "offline" }), centerText(/^Updated/)),
+  createCase("weather-card-stale", {}, restartAfter(3 * HOUR_MS, { network: "offline" }), centerText(ATTRIBUTION_TEXT)),
   createCase(
     "weather-card-expired",
     {},
     restartAfter(9 * DAY_MS, { network: "offline" }),
     centerText(UNAVAILABLE_TEXT),
   ),
-  createCase("weather-card-nulls", { scenario: { weather: "nulls" } }, centerText(/^Updated/)),
+  createCase("weather-card-nulls", { scenario: { weather: "nulls" } }, centerText(ATTRIBUTION_TEXT)),
   createCase("weather-top", {}, openWeather),
   createCase("weather-middle", {}, openWeather, (page) => scrollToText(page, /^Pressure$/)),
   createCase("weather-bottom", {}, openWeather, centerText(/^Fetched/)),

@@ -33,7 +33,16 @@ export function WelcomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.md, paddingTop: SPACING.lg },
+  hero: {
+    width: "100%",
+    maxWidth: 310,
+    alignSelf: "center",
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.md,
+    paddingTop: SPACING.lg,
+  },
   wordmark: { textTransform: "uppercase" },
-  centered: { textAlign: "center", maxWidth: 300 },
+  centered: { textAlign: "center" },
 });

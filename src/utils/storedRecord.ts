@@ -5,7 +5,7 @@ import type { KeyValueStorage } from "@/services/KeyValueStorage";
 const envelopeSchema = v.object({ version: v.number(), data: v.optional(v.unknown()) });
 const envelopeTextSchema = v.pipe(v.string(), v.parseJson(), envelopeSchema);
 
-export type DecodedRecord<Data> = { status: "valid"; data: Data } | { status: "invalid" | "newerVersion" };
+type DecodedRecord<Data> = { status: "valid"; data: Data } | { status: "invalid" | "newerVersion" };
 
 /** Serializes `data` in the envelope that every stored value uses. */
 export function encodeRecord(version: number, data: unknown): string {

@@ -14,6 +14,9 @@ import { HEADER_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics"
 import type { CalendarDate } from "@/utils/calendarDate";
 import { getInstantAtLocalHour, getZoneAbbreviation } from "@/utils/timeZone";
 
+/** A longer name is set smaller, because the header does not scroll. */
+const MAX_FULL_SIZE_NAME_LENGTH = 20;
+
 type Props = {
   location: Location;
   /** The header shows the zone abbreviation that is in effect at noon on this date. */
@@ -44,7 +47,7 @@ export function LocationHeader({ location, date, hasShareButton = true }: Props)
               variant="smallTitle"
               color="textHighlight"
               maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-              style={styles.name}
+              style={[styles.name, location.name.length > MAX_FULL_SIZE_NAME_LENGTH && styles.longName]}
             >
               {location.name}
             </AppText>
@@ -75,5 +78,6 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   nameRow: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   name: { flexShrink: 1 },
+  longName: { fontSize: 15, letterSpacing: 0 },
   shareButton: { marginRight: -SPACING.sm },
 });

@@ -31,6 +31,7 @@ export function MapPicker({ onTouchChange, ...pageOptions }: Props): ReactElemen
 
   return (
     <>
+      {hasTileError && <TileErrorNotice onRetry={() => sendCommand({ type: "reloadTiles" })} />}
       <View
         onTouchStart={() => onTouchChange(true)}
         onTouchEnd={() => onTouchChange(false)}
@@ -55,13 +56,10 @@ export function MapPicker({ onTouchChange, ...pageOptions }: Props): ReactElemen
         </View>
         <MapAttribution />
       </View>
-      {hasTileError ? (
-        <TileErrorNotice onRetry={() => sendCommand({ type: "reloadTiles" })} />
-      ) : (
-        <AppText variant="caption" color="textSecondary" style={styles.hint}>
-          Tap to drop a pin, or search by coordinates below.
-        </AppText>
-      )}
+
+      <AppText variant="caption" color="textSecondary" style={styles.hint}>
+        Tap to drop a pin, or search by coordinates below.
+      </AppText>
     </>
   );
 }
