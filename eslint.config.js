@@ -34,7 +34,11 @@ module.exports = defineConfig([
   { ignores: ["android/", "ios/", "dist/", "**/.expo/", "**/*.generated.ts"] },
   expoConfig,
   {
-    settings: { "import/resolver": { typescript: true }, "import/ignore": ["node_modules"] },
+    settings: {
+      "import/resolver": { typescript: true },
+      "import/ignore": ["node_modules"],
+      "import/internal-regex": "^@/",
+    },
     rules: {
       eqeqeq: "error",
       "no-empty": "error",
@@ -45,7 +49,6 @@ module.exports = defineConfig([
         "error",
         {
           groups: ["builtin", "external", "internal", ["parent", "sibling"]],
-          pathGroups: [{ pattern: "@/**", group: "internal" }],
           "newlines-between": "always",
           alphabetize: { order: "asc", caseInsensitive: true },
         },

@@ -1,9 +1,10 @@
+import { type ReactElement, useEffect, useMemo, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+
 import { App } from "@/App";
 import type { Services } from "@/services/Services";
 import { ServicesContext } from "@/services/ServicesContext";
 import { ThemeProvider } from "@/theme/ThemeProvider";
-import { type ReactElement, useEffect, useMemo, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
 
 import { addDeveloperMenuItem } from "./addDeveloperMenuItem";
 import { SampleWeatherStrip } from "./browser/SampleWeatherStrip";

@@ -1,6 +1,7 @@
-import type { Services } from "@/services/Services";
 import { isRunningInExpoGo } from "expo";
 import { Platform } from "react-native";
+
+import type { Services } from "@/services/Services";
 
 import { createFakeServices } from "./fakes/createFakeServices";
 

@@ -1,6 +1,7 @@
+import { type ReactElement, useEffect, useImperativeHandle, useMemo, useRef } from "react";
+
 import type { MapWebViewProps } from "@/services/MapWebView";
 import { useServices } from "@/services/ServicesContext";
-import { type ReactElement, useEffect, useImperativeHandle, useMemo, useRef } from "react";
 
 import { MAP_IFRAME_SCRIPT } from "./mapIframeScript";
 

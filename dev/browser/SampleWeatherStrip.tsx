@@ -1,8 +1,9 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
 import { PALETTES } from "@/theme/palettes";
-import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 type Props = { onPress(): void };
 

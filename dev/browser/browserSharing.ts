@@ -1,5 +1,6 @@
-import type { Sharing } from "@/services/Sharing";
 import { captureRef } from "react-native-view-shot";
+
+import type { Sharing } from "@/services/Sharing";
 
 import { browserFiles } from "./browserFiles";
 

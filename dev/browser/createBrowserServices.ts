@@ -1,9 +1,10 @@
-import { deviceLifecycle } from "@/services/device/deviceLifecycle";
-import { deviceLocalization } from "@/services/device/deviceLocalization";
-import type { Services } from "@/services/Services";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
+
+import { deviceLifecycle } from "@/services/device/deviceLifecycle";
+import { deviceLocalization } from "@/services/device/deviceLocalization";
+import type { Services } from "@/services/Services";
 
 import { browserFiles } from "./browserFiles";
 import { browserSharing } from "./browserSharing";

@@ -1,5 +1,6 @@
-import type { Sharing } from "@/services/Sharing";
 import type { View } from "react-native";
+
+import type { Sharing } from "@/services/Sharing";
 
 export type FakeSharing = Sharing & { sharedTexts: string[]; sharedImages: { view: View; fileName: string }[] };
 

@@ -1,9 +1,10 @@
+import { type ReactElement, useState } from "react";
+
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { type ReactElement, useState } from "react";
 
 import { type Scenario, SCENARIO_OPTIONS } from "./Scenario";
 

@@ -1,7 +1,8 @@
-import type { Coordinates } from "@/features/locations/Location";
-import { getCompassPoint } from "@/utils/compass";
 import lookUpTimeZone from "@photostructure/tz-lookup";
 import moment from "moment-timezone";
+
+import type { Coordinates } from "@/features/locations/Location";
+import { getCompassPoint } from "@/utils/compass";
 
 import type { SampleOptions } from "./getSampleConditions";
 

@@ -1,7 +1,8 @@
+import lookUpTimeZone from "@photostructure/tz-lookup";
+
 import { getUtcDate } from "@/utils/calendarDate";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@/utils/durations";
 import { getWallTimeMs } from "@/utils/timeZone";
-import lookUpTimeZone from "@photostructure/tz-lookup";
 
 import type { SampleConditions, SampleOptions } from "./getSampleConditions";
 
