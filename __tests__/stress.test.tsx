@@ -5,7 +5,7 @@ import { HOUR_MS } from "@/utils/durations";
 
 import { advanceTime, launchApp, restartApp, resumeApp, setConnected } from "./support/launchApp";
 import { addLocation, readStoredLocations, selectMenuItem } from "./support/locationActions";
-import { enterText, openTab, pressButton, pressControl } from "./support/userActions";
+import { enterText, openTab, pressButton, pressControl, pressElement } from "./support/userActions";
 import { WEATHER_BEHAVIORS } from "../dev/fakes/weather/createFakeWeather";
 
 const SEED = 2027;
@@ -66,8 +66,8 @@ async function openLocationAndStepDate(step) {
 async function openPlanning(step) {
   if (!hasTabBar()) return;
   await openTab("Week");
-  if (screen.queryByLabelText("Best days") !== null)
-    await pressControl("tab", pickItem(["Week", "Month", "Best days"], step));
+  const segment = screen.queryByLabelText(pickItem(["Week", "Month", "Best days"], step));
+  if (segment !== null) await pressElement(segment);
 }
 
 async function changeSetting(step) {

@@ -1,6 +1,7 @@
 import { act, screen, within } from "@testing-library/react-native";
 
 import { advanceTime, launchApp, restartApp, resumeApp } from "./support/launchApp";
+import { selectMenuItem } from "./support/locationActions";
 import { enterText, openTab, pressButton, pressControl } from "./support/userActions";
 import { ANNECY, createLocation, RIVER } from "../dev/sampleData";
 
@@ -203,4 +204,15 @@ describe("settings", () => {
 
     expect(screen.getByRole("radio", { name: /^Pond/ })).toHaveAccessibleName(/^Pond 999/);
   });
+});
+
+test("deleting the widget's location in the list publishes the active location", async () => {
+  const services = await launchApp({ locations: [RIVER, ANNECY], settings: { widgetLocationId: ANNECY.id } });
+  await openTab("Locations");
+  await selectMenuItem(ANNECY.name, "Delete");
+
+  await pressButton("Delete");
+  await advanceTime(1000);
+
+  expect(services.widgetPublisher.entries[0].day.locationName).toBe("River");
 });
