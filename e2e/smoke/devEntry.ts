@@ -1,14 +1,16 @@
 import assert from "node:assert/strict";
 
+import type { Page } from "playwright-core";
+
 import type { BrowserCase } from "../BrowserCase";
 import { pressButton, waitForText } from "../pageActions";
 
-/** Requests the bundle as Expo Go and development builds do. */
-async function fetchPhoneBundle(serverUrl: string, platform: string): Promise<string> {
-  const response = await fetch(serverUrl, { headers: { "expo-platform": platform, accept: "application/json" } });
-  const manifest: { launchAsset: { url: string } } = await response.json();
-  const { pathname, search } = new URL(manifest.launchAsset.url);
-  return (await fetch(serverUrl + pathname + search)).text();
+/** Takes the bundle options from the page, because a manifest request makes the Expo CLI contact its own host. */
+async function fetchPhoneBundle(page: Page, platform: string): Promise<string> {
+  const script = page.locator('script[src*=".bundle"]');
+  const bundleUrl = new URL(await script.evaluate((element: HTMLScriptElement) => element.src));
+  bundleUrl.searchParams.set("platform", platform);
+  return (await fetch(bundleUrl.href)).text();
 }
 
 export const cases: BrowserCase[] = [
@@ -24,7 +26,7 @@ export const cases: BrowserCase[] = [
   ...["ios", "android"].map((platform): BrowserCase => ({
     name: `the ${platform} development bundle contains the device services`,
     async run(page) {
-      const bundle = await fetchPhoneBundle(new URL(page.url()).origin, platform);
+      const bundle = await fetchPhoneBundle(page, platform);
       assert.ok(bundle.includes("function createDeviceServices("), "The bundle lacks createDeviceServices");
     },
   })),
