@@ -93,3 +93,15 @@ test("the Day view says when the permission has been revoked", async () => {
 
   expect(screen.getByText("Location permission is off")).toBeOnTheScreen();
 });
+
+test("a resume after a failed refresh starts one acquisition", async () => {
+  const services = await launchApp();
+  await pressButton("Use GPS");
+  services.gps.behavior = "servicesOff";
+  await resumeApp(services);
+  const hasServicesEnabled = jest.spyOn(services.gps, "hasServicesEnabled");
+
+  await resumeApp(services);
+
+  expect(hasServicesEnabled).toHaveBeenCalledTimes(1);
+});

@@ -1,11 +1,11 @@
-import { createContext, useContext } from "react";
+import { createContext } from "react";
+
+import { useRequiredContext } from "@/components/useRequiredContext";
 
 import type { Services } from "./Services";
 
 export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
-  const services = useContext(ServicesContext);
-  if (services === null) throw new Error("useServices requires a ServicesContext ancestor");
-  return services;
+  return useRequiredContext(ServicesContext, "ServicesContext");
 }

@@ -1,11 +1,11 @@
 import { createContext, type PropsWithChildren, type ReactElement, useCallback, useEffect } from "react";
 
+import { useRequiredContext } from "@/components/useRequiredContext";
 import type { GpsFix } from "@/services/Gps";
 
 import { useLocationStore } from "./LocationsProvider";
 import { useSnackbar } from "./SnackbarProvider";
 import { type GpsAcquisition, useGpsAcquisition } from "./useGpsAcquisition";
-import { useRequiredContext } from "./useRequiredContext";
 import { useResumeEffect } from "./useResumeEffect";
 
 const CurrentLocationContext = createContext<GpsAcquisition | null>(null);
@@ -24,13 +24,16 @@ export function CurrentLocationProvider({ children }: PropsWithChildren): ReactE
     [store, showFailure],
   );
   const acquisition = useGpsAcquisition(recordFix);
-  const { refreshFix } = acquisition;
+  const { status, refreshFix } = acquisition;
 
   const refreshCurrentLocation = useCallback(() => {
     if (store.getState().currentLocation !== null) refreshFix();
   }, [store, refreshFix]);
   useEffect(refreshCurrentLocation, [refreshCurrentLocation]);
-  useResumeEffect(refreshCurrentLocation);
+  useResumeEffect(() => {
+    // useGpsAcquisition already repeats a failed acquisition on resume.
+    if (status?.state !== "failed") refreshCurrentLocation();
+  });
 
   return <CurrentLocationContext value={acquisition}>{children}</CurrentLocationContext>;
 }

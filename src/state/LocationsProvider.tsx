@@ -1,5 +1,6 @@
 import { createContext, type PropsWithChildren, type ReactElement, useMemo, useState } from "react";
 
+import { useRequiredContext } from "@/components/useRequiredContext";
 import { createLocationStore, type LocationStore } from "@/features/locations/createLocationStore";
 import type { Location } from "@/features/locations/Location";
 import {
@@ -13,7 +14,6 @@ import { useServices } from "@/services/ServicesContext";
 import { useDeviceTimeZone } from "./ClockProvider";
 import { useSetting } from "./SettingsProvider";
 import { useInitialLoad } from "./useInitialLoad";
-import { useRequiredContext } from "./useRequiredContext";
 import { useStoreValue } from "./useStoreValue";
 
 const LocationsContext = createContext<LocationStore | null>(null);

@@ -1,5 +1,6 @@
 import { createContext, type PropsWithChildren, type ReactElement, useCallback, useEffect, useState } from "react";
 
+import { useRequiredContext } from "@/components/useRequiredContext";
 import type { Location } from "@/features/locations/Location";
 import { createReminderScheduler, type ReminderScheduler } from "@/features/reminders/createReminderScheduler";
 import { useServices } from "@/services/ServicesContext";
@@ -8,7 +9,6 @@ import { useLocation } from "./LocationsProvider";
 import { useSetting } from "./SettingsProvider";
 import { useSnackbar } from "./SnackbarProvider";
 import { useHasLoadFailed } from "./useHasLoadFailed";
-import { useRequiredContext } from "./useRequiredContext";
 import { useResumeEffect } from "./useResumeEffect";
 
 const RemindersContext = createContext<ReminderScheduler | null>(null);

@@ -8,6 +8,7 @@ import {
   useSyncExternalStore,
 } from "react";
 
+import { useRequiredContext } from "@/components/useRequiredContext";
 import { useServices } from "@/services/ServicesContext";
 import { addDays, type CalendarDate, clampDate } from "@/utils/calendarDate";
 import { createStore, type Store, type Unsubscribe } from "@/utils/createStore";
@@ -15,7 +16,6 @@ import { HOUR_MS } from "@/utils/durations";
 import { isSkippedDate } from "@/utils/timeZone";
 
 import { useToday } from "./ClockProvider";
-import { useRequiredContext } from "./useRequiredContext";
 import { useResumeEffect } from "./useResumeEffect";
 
 /** A resume after this time shows today, so that an evening's planning date is not taken for the next morning. */

@@ -1,5 +1,6 @@
 import { createContext, type PropsWithChildren, type ReactElement, useCallback, useMemo, useState } from "react";
 
+import { useRequiredContext } from "@/components/useRequiredContext";
 import { createSettingsStore, type SettingsStore } from "@/features/settings/createSettingsStore";
 import type { Settings } from "@/features/settings/Settings";
 import { useServices } from "@/services/ServicesContext";
@@ -7,7 +8,6 @@ import type { TimeFormat } from "@/utils/formatTime";
 
 import { useSnackbar } from "./SnackbarProvider";
 import { useInitialLoad } from "./useInitialLoad";
-import { useRequiredContext } from "./useRequiredContext";
 import { useStoreValue } from "./useStoreValue";
 
 const SettingsContext = createContext<SettingsStore | null>(null);

@@ -1,9 +1,9 @@
 import { createContext, type PropsWithChildren, type ReactElement, useMemo, useState } from "react";
 
+import { useRequiredContext } from "@/components/useRequiredContext";
 import { useServices } from "@/services/ServicesContext";
 import { createStore, type Store } from "@/utils/createStore";
 
-import { useRequiredContext } from "./useRequiredContext";
 import { useStoreValue } from "./useStoreValue";
 
 type SnackbarActions = {

@@ -1,5 +1,6 @@
 import { createContext, type PropsWithChildren, type ReactElement, useEffect, useState } from "react";
 
+import { useRequiredContext } from "@/components/useRequiredContext";
 import { findLocation } from "@/features/locations/LocationsState";
 import { createSolunarCache, type SolunarCache } from "@/features/solunar/createSolunarCache";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
@@ -8,7 +9,6 @@ import type { CalendarDate } from "@/utils/calendarDate";
 
 import { useLocationStore } from "./LocationsProvider";
 import { useInitialLoad } from "./useInitialLoad";
-import { useRequiredContext } from "./useRequiredContext";
 
 const SolunarCacheContext = createContext<SolunarCache | null>(null);
 

@@ -1,11 +1,11 @@
 import { createContext, type PropsWithChildren, type ReactElement, useEffect, useState } from "react";
 
+import { useRequiredContext } from "@/components/useRequiredContext";
 import { createRefreshCoordinator, type RefreshCoordinator } from "@/features/weather/createRefreshCoordinator";
 import { createSnapshotStore, type SnapshotStore } from "@/features/weather/createSnapshotStore";
 import { useServices } from "@/services/ServicesContext";
 
 import { useActiveLocation, useLocationStore } from "./LocationsProvider";
-import { useRequiredContext } from "./useRequiredContext";
 
 type WeatherStores = { snapshotStore: SnapshotStore; refreshCoordinator: RefreshCoordinator };
 

@@ -34,13 +34,16 @@ export const PRIVACY_TOPICS: Topic[] = [
   },
 ];
 
+export const OPEN_METEO_URL = "https://open-meteo.com/";
+export const MAP_COPYRIGHT_URL = "https://www.openstreetmap.org/copyright";
+
 export const CREDITS = [
-  { name: "Open-Meteo.com", description: "Weather data, CC BY 4.0", url: "https://open-meteo.com/" },
+  { name: "Open-Meteo.com", description: "Weather data, CC BY 4.0", url: OPEN_METEO_URL },
   { name: "US National Weather Service", description: "US wind forecasts", url: "https://www.weather.gov/" },
   {
     name: "© OpenStreetMap contributors",
     description: "Map data, shown with Leaflet",
-    url: "https://www.openstreetmap.org/copyright",
+    url: MAP_COPYRIGHT_URL,
   },
 ];
 

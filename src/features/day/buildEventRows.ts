@@ -2,9 +2,9 @@ import type { Body } from "@/features/astronomy/coordinates";
 import { findNextEvent } from "@/features/solunar/findNextEvent";
 import { getPolarText } from "@/features/solunar/labels";
 import type { SolunarDay, SolunarEventKind, SolunarLocation } from "@/features/solunar/SolunarDay";
-import { formatDate } from "@/utils/formatDate";
+import { formatDateTime } from "@/utils/formatDateTime";
 import { formatTime, type TimeFormat } from "@/utils/formatTime";
-import { getDateInterval, getLocalDate } from "@/utils/timeZone";
+import { getDateInterval } from "@/utils/timeZone";
 
 type EventRow = { label: string; value: string; note?: string };
 
@@ -28,7 +28,7 @@ function getExpectedKinds(body: Body, day: SolunarDay): SolunarEventKind[] {
 
 function describeNextEvent(nextMs: number | null, timeFormat: TimeFormat): string | undefined {
   if (nextMs === null) return undefined;
-  return `Next: ${formatDate(getLocalDate(nextMs, timeFormat.timeZone), "monthDay")}, ${formatTime(nextMs, timeFormat)}`;
+  return `Next: ${formatDateTime(nextMs, timeFormat)}`;
 }
 
 /** Returns a row for each event of `body` in time order, then one for each absent event, with its next occurrence. */

@@ -17,9 +17,9 @@ type AcquireOptions = {
   onError(error: unknown): void;
 };
 
-const TIMEOUT_MS = 20 * SECOND_MS;
+export const GPS_TIMEOUT_MS = 20 * SECOND_MS;
 const TARGET_ACCURACY_M = 25;
-const POOR_ACCURACY_M = 1000;
+export const POOR_ACCURACY_M = 1000;
 
 export function isPoorFix({ accuracyM }: GpsFix): boolean {
   return accuracyM !== null && accuracyM > POOR_ACCURACY_M;
@@ -64,7 +64,10 @@ export function acquireGpsFix(gps: Gps, { shouldPrompt, onStatus, onError }: Acq
       return reportFailure("permissionDenied");
     if (isStopped) return;
 
-    timeoutId = setTimeout(() => (bestAccuracyM === undefined ? reportFailure("timeout") : stopReceiver()), TIMEOUT_MS);
+    timeoutId = setTimeout(
+      () => (bestAccuracyM === undefined ? reportFailure("timeout") : stopReceiver()),
+      GPS_TIMEOUT_MS,
+    );
     unsubscribe = await gps.watchPosition(reportFix, onError);
     if (isStopped) stopReceiver();
   }

@@ -1,7 +1,7 @@
-import { HOUR_MS } from "@/utils/durations";
+import { HOUR_MS, SECOND_MS } from "@/utils/durations";
 import { formatAge } from "@/utils/formatDuration";
 
-import { type GpsErrorCode, type GpsStatus, isPoorFix } from "./acquireGpsFix";
+import { GPS_TIMEOUT_MS, type GpsErrorCode, type GpsStatus, isPoorFix, POOR_ACCURACY_M } from "./acquireGpsFix";
 
 type GpsText = { title: string; message: string };
 
@@ -17,7 +17,7 @@ export const GPS_ERROR_TEXTS: Record<GpsErrorCode, GpsText> = {
     message: "Turn on location in your phone’s settings, then try again.",
   },
   timeout: {
-    title: "No GPS fix after 20 seconds",
+    title: `No GPS fix after ${GPS_TIMEOUT_MS / SECOND_MS} seconds`,
     message: "Move to a spot with a clear view of the sky, then try again.",
   },
   unavailable: { title: "GPS isn’t available", message: "Try again, or enter coordinates yourself." },
@@ -25,7 +25,7 @@ export const GPS_ERROR_TEXTS: Record<GpsErrorCode, GpsText> = {
 
 export const POOR_FIX_TEXT: GpsText = {
   title: "Low GPS accuracy",
-  message: "This fix may be off by more than 1 km, but you can still use it. Open sky and precise location help.",
+  message: `This fix may be off by more than ${POOR_ACCURACY_M / 1000} km, but you can still use it. Open sky and precise location help.`,
 };
 
 /** Returns the warning for the current location's last fix, or `null` if that fix is recent and accurate. */

@@ -3,11 +3,10 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
+import { MAP_COPYRIGHT_URL } from "@/features/about/aboutText";
 import { useOpenUrl } from "@/state/useOpenUrl";
 import { COMPACT_MAX_FONT_SCALE, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
-
-const COPYRIGHT_URL = "https://www.openstreetmap.org/copyright";
 
 export function MapAttribution(): ReactElement {
   const { colors } = useTheme();
@@ -15,7 +14,7 @@ export function MapAttribution(): ReactElement {
   return (
     <Touchable
       role="link"
-      onPress={() => openUrl(COPYRIGHT_URL)}
+      onPress={() => openUrl(MAP_COPYRIGHT_URL)}
       style={[styles.link, { backgroundColor: colors.surface }]}
     >
       <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>

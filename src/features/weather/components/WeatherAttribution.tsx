@@ -3,10 +3,9 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
+import { OPEN_METEO_URL } from "@/features/about/aboutText";
 import { useOpenUrl } from "@/state/useOpenUrl";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
-
-const OPEN_METEO_URL = "https://open-meteo.com/";
 
 /** The link that Open-Meteo's licence (CC BY 4.0) requires beside every display of its data. */
 export function WeatherAttribution(): ReactElement {

@@ -8,6 +8,7 @@ import { Notice } from "@/components/Notice";
 import { Touchable } from "@/components/Touchable";
 import { WrappingColumn } from "@/components/WrappingColumn";
 import type { Location } from "@/features/locations/Location";
+import { FORECAST_DAY_COUNT } from "@/features/weather/createOpenMeteoClient";
 import { describeWeatherCode } from "@/features/weather/describeWeatherCode";
 import { isForecastDate } from "@/features/weather/forecastRows";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
@@ -41,7 +42,7 @@ export function WeatherCard({ location, date, onPress }: Props): ReactElement {
         <Notice
           icon="calendar-clear-outline"
           title="Forecast not available for this date"
-          message="Tap to see the weather for the next 7 days."
+          message={`Tap to see the weather for the next ${FORECAST_DAY_COUNT} days.`}
         />
       </Touchable>
     );
