@@ -2,31 +2,53 @@ const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
 const TEST_FILES = ["**/*.test.ts", "**/*.test.tsx", "**/*.benchmark.tsx", "__tests__/**"];
-const FEATURE_UI_FILES = ["src/features/*/components/**", "src/features/*/hooks/**"];
 
-/** Import specifiers of each layer, from the outermost to the innermost. */
-const LAYER_PATTERNS = {
-  dev: "(^|/)(dev|e2e|__tests__)/",
-  deviceAdapters: "(^|/)device/",
-  screens: "^@/(screens/|App$)",
-  featureUi: "^(@/features/\\w+|\\.)/(components|hooks)/",
-  state: "^@/state/",
-  featureLogic: "^@/features/",
+/** The features from the top layer down. A feature imports only from the rows below its own. */
+const FEATURE_LAYERS = [
+  ["day", "locationList", "locationEditor", "backup", "about"],
+  ["sharing", "widget", "reminders"],
+  ["planning", "log", "waypoints", "map"],
+  ["hunting"],
+  ["weather", "tides"],
+  ["locations"],
+  ["solunar", "selectedDate"],
+  ["settings"],
+  ["coordinates"],
+  ["astronomy"],
+];
+/** The other directories of `src`, in the same order. */
+const UPPER_LAYERS = [["navigation"], ["screens"], ["state"]];
+const LOWER_LAYERS = [["components"], ["hooks"], ["storage"], ["services"], ["theme"], ["utils"]];
+
+const LAYERS = [
+  ...UPPER_LAYERS,
+  ...FEATURE_LAYERS.map((names) => names.map((name) => `features/${name}`)),
+  ...LOWER_LAYERS,
+];
+
+const PARENT_IMPORT = { regex: "^\\.\\./", message: "Import from another directory with its alias." };
+const DEV_IMPORT = { regex: "^@(dev|tests)/", message: "The app must build without dev/ and __tests__/." };
+const ADAPTER_IMPORT = { regex: "^@/services/device/", message: "Only an entry point imports the device adapters." };
+const REACT_IMPORT = {
+  regex: "^(react|@react|expo|@expo)|/(components|hooks)/",
+  message: "Logic is plain TypeScript. Put React code in components/ or hooks/.",
 };
-const REACT_PATTERN = "^(react|@react|expo|@expo|@/(components|navigation)/|@/services/ServicesContext)";
+const TEST_SUPPORT_IMPORT = { regex: "^[./]+/(dev|__tests__|support)/", message: "Use the @dev or @tests alias." };
+const PACKAGE_IMPORT = { regex: "^[^.]", message: "The astronomy module has no dependencies." };
 
-/** Forbids `files` to import the layers from `dev` through `innermostLayer`, and any of `extraPatterns`. */
-function restrictImports(files, innermostLayer, extraPatterns = []) {
-  const layerCount = Object.keys(LAYER_PATTERNS).indexOf(innermostLayer) + 1;
-  const layerRules = [...Object.values(LAYER_PATTERNS).slice(0, layerCount), ...extraPatterns].map((regex) => ({
-    regex,
-    message: "Imports run in one direction; see docs/architecture.md.",
-  }));
-  const aliasRule = { regex: "^\\.\\./", message: "Import from another directory with the @/ alias." };
+/** Limits the imports of `src/<directory>/<glob>`, type imports included, to `directory` and the layers below it. */
+function restrictImports(directory, glob, extraPatterns = []) {
+  const layerIndex = LAYERS.findIndex((layer) => layer.includes(directory));
+  const allowedDirectories = [directory, ...LAYERS.slice(layerIndex + 1).flat()];
+  const upwardImport = {
+    regex: `^@/(?!(${allowedDirectories.join("|")})/)`,
+    message: `${directory} imports only from the layers below it; see docs/architecture.md.`,
+  };
+  const patterns = [upwardImport, PARENT_IMPORT, DEV_IMPORT, ADAPTER_IMPORT, ...extraPatterns];
   return {
-    files,
+    files: [`src/${directory}/${glob}`],
     ignores: TEST_FILES,
-    rules: { "no-restricted-imports": ["error", { patterns: [...layerRules, aliasRule] }] },
+    rules: { "no-restricted-imports": ["error", { patterns }] },
   };
 }
 
@@ -37,7 +59,7 @@ module.exports = defineConfig([
     settings: {
       "import/resolver": { typescript: true },
       "import/ignore": ["node_modules"],
-      "import/internal-regex": "^@/",
+      "import/internal-regex": "^@(dev|tests)?/",
     },
     rules: {
       eqeqeq: "error",
@@ -66,13 +88,22 @@ module.exports = defineConfig([
     },
   },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  { files: ["src/navigation/*Navigator.tsx"], rules: { "@typescript-eslint/no-require-imports": "off" } },
+  { files: TEST_FILES, rules: { "no-restricted-imports": ["error", { patterns: [TEST_SUPPORT_IMPORT] }] } },
   // A later entry replaces an earlier one for the files that both match.
-  restrictImports(["src/**"], "deviceAdapters"),
-  restrictImports(["src/features/**"], "state", [REACT_PATTERN]),
-  restrictImports(["src/features/astronomy/**"], "dev", ["^[^.]"]),
-  restrictImports(FEATURE_UI_FILES, "screens"),
-  restrictImports(["src/state/**"], "featureUi"),
-  restrictImports(["src/services/**"], "state"),
-  restrictImports(["src/components/**", "src/theme/**"], "featureLogic"),
-  restrictImports(["src/utils/**"], "featureLogic", [REACT_PATTERN]),
+  {
+    files: ["src/*/**"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-imports": ["error", { patterns: [{ regex: "^@/", message: "Add this directory to LAYERS." }] }],
+    },
+  },
+  ...[...UPPER_LAYERS, ...LOWER_LAYERS].flat().map((directory) => restrictImports(directory, "**")),
+  ...FEATURE_LAYERS.flat().flatMap((name) => [
+    restrictImports(`features/${name}`, "**", [REACT_IMPORT]),
+    restrictImports(`features/${name}`, "{components,hooks}/**"),
+  ]),
+  restrictImports("features/astronomy", "**", [PACKAGE_IMPORT]),
+  restrictImports("storage", "**", [REACT_IMPORT]),
+  restrictImports("utils", "**", [REACT_IMPORT]),
 ]);

@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
-import { RIVER } from "../dev/sampleData";
-import { launchApp } from "./support/launchApp";
-import { launchEditor, selectMenuItem } from "./support/locationActions";
-import { enterText, openTab } from "./support/userActions";
+import { RIVER } from "@dev/sampleData";
+import { launchApp } from "@tests/support/launchApp";
+import { launchEditor, selectMenuItem } from "@tests/support/locationActions";
+import { enterText, openTab } from "@tests/support/userActions";
 
 test("a field error is announced", async () => {
   await launchEditor();

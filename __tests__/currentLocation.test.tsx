@@ -1,11 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
-
-import { createLocation, RIVER } from "../dev/sampleData";
-import { advanceTime, launchApp, resumeApp } from "./support/launchApp";
-import { getDayHeader } from "./support/locationActions";
-import { openTab, pressButton } from "./support/userActions";
+import { createLocation, RIVER } from "@dev/sampleData";
+import { advanceTime, launchApp, resumeApp } from "@tests/support/launchApp";
+import { getDayHeader } from "@tests/support/locationActions";
+import { openTab, pressButton } from "@tests/support/userActions";
 
 const LAST_FIX = createLocation({
   id: CURRENT_LOCATION_ID,
@@ -44,7 +43,7 @@ test("resume refreshes the fix without a permission request", async () => {
   expect(services.gps.permissionRequestCount).toBe(0);
 });
 
-test("the row says when the permission has been revoked", async () => {
+test("the row renders a warning when the permission has been revoked", async () => {
   await launchWithLastFix("permissionDenied");
 
   await openTab("Locations");
@@ -52,7 +51,7 @@ test("the row says when the permission has been revoked", async () => {
   expect(screen.getByText("Last fix 3 h ago · Location permission is off")).toBeOnTheScreen();
 });
 
-test("the row says when the fix is stale", async () => {
+test("the row renders a warning when the fix is stale", async () => {
   await launchWithLastFix("fix");
   await openTab("Locations");
 
@@ -84,7 +83,7 @@ test("a late first fix does not replace a location opened since", async () => {
   expect(screen.getByRole("button", { name: "River" })).toHaveTextContent(/Active/);
 });
 
-test("the Day view says when the permission has been revoked", async () => {
+test("the Day view renders a notice when the permission has been revoked", async () => {
   const services = await launchApp();
   await pressButton("Use GPS");
   services.gps.behavior = "permissionDenied";

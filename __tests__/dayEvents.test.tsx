@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { createLocation, REYKJAVIK, RIVER, TROMSO } from "../dev/sampleData";
-import { launchApp } from "./support/launchApp";
+import { createLocation, REYKJAVIK, RIVER, TROMSO } from "@dev/sampleData";
+import { launchApp } from "@tests/support/launchApp";
 
 function launchAtUtcNoon(location, date) {
   return launchApp({ locations: [location], now: `${date}T12:00:00Z` });
@@ -47,7 +47,7 @@ test("explains each term of the activity index", async () => {
   expect(screen.getByLabelText("A period falls near sunset: +1")).toBeOnTheScreen();
 });
 
-test("acceptance check 8: a full moon with a major at sunrise shows at least 4 stars", async () => {
+test("acceptance check 8: a full moon with a major at sunrise has an activity index of at least 4", async () => {
   await launchAtUtcNoon(TROMSO, "2026-11-24");
 
   expect(screen.getByText("Full moon")).toBeOnTheScreen();

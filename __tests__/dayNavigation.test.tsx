@@ -2,9 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { APIA, RIVER } from "../dev/sampleData";
-import { advanceTime, launchApp, resumeApp } from "./support/launchApp";
-import { pressButton } from "./support/userActions";
+import { APIA, RIVER } from "@dev/sampleData";
+import { advanceTime, launchApp, resumeApp } from "@tests/support/launchApp";
+import { pressButton } from "@tests/support/userActions";
 
 async function swipeDay(translationX) {
   const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, translationX, velocityX: 0 }));

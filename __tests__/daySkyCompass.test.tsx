@@ -1,15 +1,14 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { buildEventRows } from "@/features/day/buildEventRows";
-
-import { RIVER } from "../dev/sampleData";
-import { advanceTime, launchApp, resumeApp, setConnected } from "./support/launchApp";
-import { pressButton } from "./support/userActions";
+import { buildEventRows } from "@/features/solunar/buildEventRows";
+import { RIVER } from "@dev/sampleData";
+import { advanceTime, launchApp, resumeApp, setConnected } from "@tests/support/launchApp";
+import { pressButton } from "@tests/support/userActions";
 
 // The Day screen calls this function on every render, so any call means that the screen rendered.
-jest.mock("@/features/day/buildEventRows", () => ({
-  buildEventRows: jest.fn(jest.requireActual("@/features/day/buildEventRows").buildEventRows),
+jest.mock("@/features/solunar/buildEventRows", () => ({
+  buildEventRows: jest.fn(jest.requireActual("@/features/solunar/buildEventRows").buildEventRows),
 }));
 
 const DP_PER_HOUR = 10;

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { launchApp, restartApp, resumeApp } from "./support/launchApp";
-import { enterFields, getDayHeader, launchEditor } from "./support/locationActions";
-import { pressButton } from "./support/userActions";
+import { launchApp, restartApp, resumeApp } from "@tests/support/launchApp";
+import { enterFields, getDayHeader, launchEditor } from "@tests/support/locationActions";
+import { pressButton } from "@tests/support/userActions";
 
 test("acceptance check 1: a fresh install offers GPS and Add place, and shows no data", async () => {
   await launchApp();

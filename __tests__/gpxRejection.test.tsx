@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { chooseFile, launchTransferScreen } from "./support/gpxActions";
-import { RIVER } from "../dev/sampleData";
-import { buildNumberedWaypointsXml, buildTrackXml, MIXED_GPX, wrapInGpx } from "../dev/sampleGpx";
-import { launchApp } from "./support/launchApp";
-import { pressButton } from "./support/userActions";
+import { RIVER } from "@dev/sampleData";
+import { buildNumberedWaypointsXml, buildTrackXml, MIXED_GPX, wrapInGpx } from "@dev/sampleGpx";
+import { chooseFile, launchTransferScreen } from "@tests/support/gpxActions";
+import { launchApp } from "@tests/support/launchApp";
+import { pressButton } from "@tests/support/userActions";
 
 describe("after a failed read of the locations", () => {
   async function launchWithFailedRead() {

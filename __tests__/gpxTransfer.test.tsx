@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
-import { chooseFile, launchTransferScreen, readStoredFields } from "./support/gpxActions";
-import { ANNECY, createLocation, RIVER } from "../dev/sampleData";
-import { buildNumberedWaypointsXml, buildWaypointXml, MIXED_GPX, wrapInGpx } from "../dev/sampleGpx";
-import { advanceTime, launchApp } from "./support/launchApp";
-import { pressButton, pressControl } from "./support/userActions";
+import { ANNECY, createLocation, RIVER } from "@dev/sampleData";
+import { buildNumberedWaypointsXml, buildWaypointXml, MIXED_GPX, wrapInGpx } from "@dev/sampleGpx";
+import { chooseFile, launchTransferScreen, readStoredFields } from "@tests/support/gpxActions";
+import { advanceTime, launchApp } from "@tests/support/launchApp";
+import { pressButton, pressControl } from "@tests/support/userActions";
 
 describe("export", () => {
   const LOCATIONS = [

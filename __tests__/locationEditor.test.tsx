@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { ANNECY, RIVER } from "../dev/sampleData";
-import { advanceTime, launchApp } from "./support/launchApp";
+import { ANNECY, RIVER } from "@dev/sampleData";
+import { advanceTime, launchApp } from "@tests/support/launchApp";
 import {
   enterDms,
   enterFields,
@@ -9,8 +9,8 @@ import {
   launchEditor,
   readStoredLocations,
   selectMenuItem,
-} from "./support/locationActions";
-import { enterText, openTab, pressButton, pressControl } from "./support/userActions";
+} from "@tests/support/locationActions";
+import { enterText, openTab, pressButton, pressControl } from "@tests/support/userActions";
 
 const RIVER_FIELDS = { Name: "River", Latitude: "45.5", Longitude: "-122.6" };
 

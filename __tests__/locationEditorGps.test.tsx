@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { advanceTime } from "./support/launchApp";
-import { enterFields, launchEditor, readStoredLocations } from "./support/locationActions";
-import { enterText, pressButton, pressControl } from "./support/userActions";
+import { advanceTime } from "@tests/support/launchApp";
+import { enterFields, launchEditor, readStoredLocations } from "@tests/support/locationActions";
+import { enterText, pressButton, pressControl } from "@tests/support/userActions";
 
 const STORED_FIX = { lat: 45.5012, lon: -122.6034, source: "gps" };
 
@@ -50,7 +50,7 @@ test("Manual entry selects the Manual tab", async () => {
   expect(screen.getByRole("tab", { name: "Manual" })).toBeSelected();
 });
 
-test("says when location services are off", async () => {
+test("renders a notice when location services are off", async () => {
   await launchGpsTab("servicesOff");
 
   expect(screen.getByText("Location services are off")).toBeOnTheScreen();

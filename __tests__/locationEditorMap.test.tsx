@@ -2,10 +2,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildCommandScript } from "@/features/map/mapProtocol";
 import { PALETTES } from "@/theme/palettes";
-
-import { advanceTime, setConnected } from "./support/launchApp";
-import { enterFields, launchEditor, readStoredLocations } from "./support/locationActions";
-import { enterText, pressButton, pressControl } from "./support/userActions";
+import { advanceTime, setConnected } from "@tests/support/launchApp";
+import { enterFields, launchEditor, readStoredLocations } from "@tests/support/locationActions";
+import { enterText, pressButton, pressControl } from "@tests/support/userActions";
 
 const TAP_MESSAGE = { type: "tap", coordinates: { lat: 45.12345678, lon: -122.6 } };
 

@@ -1,10 +1,10 @@
 import { screen, within } from "@testing-library/react-native";
 
-import { createNumberedLocations } from "../dev/createNumberedLocations";
-import { ANNECY, RIVER } from "../dev/sampleData";
-import { launchApp } from "./support/launchApp";
-import { getDayHeader, readStoredLocations, selectMenuItem } from "./support/locationActions";
-import { enterText, openTab, pressButton } from "./support/userActions";
+import { createNumberedLocations } from "@dev/createNumberedLocations";
+import { ANNECY, RIVER, TROMSO } from "@dev/sampleData";
+import { launchApp } from "@tests/support/launchApp";
+import { getDayHeader, readStoredLocations, selectMenuItem } from "@tests/support/locationActions";
+import { enterText, openTab, pressButton } from "@tests/support/userActions";
 
 async function launchList(locations, now) {
   const services = await launchApp({ locations, now });
@@ -82,6 +82,20 @@ describe("deleting", () => {
     expect(getDayHeader()).toHaveAccessibleName(/^Lac d’Annecy/);
   });
 
+  test.each([
+    ["the next location", ANNECY, /^Tromsø/],
+    ["the first location after the last one", TROMSO, /^River/],
+  ])("the active location activates %s", async (_description, activeLocation, expectedName) => {
+    await launchApp({ locations: [RIVER, ANNECY, TROMSO], settings: { activeLocationId: activeLocation.id } });
+    await openTab("Locations");
+
+    await selectMenuItem(activeLocation.name, "Delete");
+    await pressButton("Delete");
+
+    await openTab("Day");
+    expect(getDayHeader()).toHaveAccessibleName(expectedName);
+  });
+
   test("the last location shows the empty state", async () => {
     await launchList([RIVER]);
 
@@ -125,7 +139,7 @@ describe("with 1,000 locations", () => {
     expect(screen.getByText(/^Waypoint/)).toHaveTextContent("Waypoint 999");
   });
 
-  test("the filter says when nothing matches", async () => {
+  test("the filter renders a notice when nothing matches", async () => {
     await enterText("Filter by name", "lake");
 
     expect(screen.getByText("No place has that name")).toBeOnTheScreen();

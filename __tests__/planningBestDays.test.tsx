@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { RIVER } from "../dev/sampleData";
-import { advanceTime, launchApp, resumeApp } from "./support/launchApp";
-import { openTab, pressButton, pressControl } from "./support/userActions";
+import { RIVER } from "@dev/sampleData";
+import { advanceTime, launchApp, resumeApp } from "@tests/support/launchApp";
+import { openTab, pressButton, pressControl } from "@tests/support/userActions";
 
 const SEARCH_DURATION_MS = 100;
 
@@ -93,7 +93,7 @@ test("searches a custom range of 366 days", async () => {
 test.each([
   ["reversed", "2027", 16, "The last day comes before the first. Pick a later last day."],
   ["367-day", "2028", 17, "That is more than 366 days. Pick a shorter range."],
-])("a %s range shows a message in place of results", async (_, year, dayOfMonth, expectedMessage) => {
+])("a %s range shows a message instead of results", async (_, year, dayOfMonth, expectedMessage) => {
   await openBestDays();
 
   await pickEndDate(year, "October", dayOfMonth);
@@ -102,7 +102,7 @@ test.each([
   expect(getResultLabels()).toEqual([]);
 });
 
-test("a range without a weekend says what to change", async () => {
+test("a range without a weekend renders the empty state", async () => {
   await openBestDays({ now: "2027-10-18T19:00:00Z" });
   await pickEndDate("2027", "October", 22);
 

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { RIVER } from "../dev/sampleData";
-import { launchApp } from "./support/launchApp";
-import { openTab, pressButton, pressControl } from "./support/userActions";
+import { RIVER } from "@dev/sampleData";
+import { launchApp } from "@tests/support/launchApp";
+import { openTab, pressButton, pressControl } from "@tests/support/userActions";
 
 async function openMonth(options) {
   await launchApp({ locations: [RIVER], ...options });

@@ -1,8 +1,8 @@
 import { screen, within } from "@testing-library/react-native";
 
-import { RIVER, TROMSO } from "../dev/sampleData";
-import { launchApp } from "./support/launchApp";
-import { openTab, pressButton } from "./support/userActions";
+import { RIVER, TROMSO } from "@dev/sampleData";
+import { launchApp } from "@tests/support/launchApp";
+import { openTab, pressButton } from "@tests/support/userActions";
 
 async function openWeek(options) {
   await launchApp({ locations: [RIVER], ...options });
@@ -92,7 +92,7 @@ test("sunrise moves back an hour in a week across the end of DST", async () => {
 test.each([
   ["2027-06-18T10:00:00Z", "Sun up all day"],
   ["2027-12-18T10:00:00Z", "Sun down all day"],
-])("every row of the polar week from %s says %s", async (now, expectedText) => {
+])("every row of the polar week from %s renders %s", async (now, expectedText) => {
   await openWeek({ locations: [TROMSO], now });
 
   expect(screen.getAllByText(expectedText)).toHaveLength(7);

@@ -2,13 +2,12 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { AppRefreshControl } from "@/components/AppRefreshControl";
 import { WIND_DIRECTIONS } from "@/features/locations/Location";
-
-import { createNumberedLocations } from "../dev/createNumberedLocations";
-import { ANNECY, RIVER } from "../dev/sampleData";
-import { advanceTime, launchApp } from "./support/launchApp";
-import { readStoredLocations, selectMenuItem } from "./support/locationActions";
-import { openTab, pressButton, pressControl } from "./support/userActions";
-import { countForecastRequests, launchWithWeather, openWeather } from "./support/weatherActions";
+import { createNumberedLocations } from "@dev/createNumberedLocations";
+import { ANNECY, RIVER } from "@dev/sampleData";
+import { advanceTime, launchApp } from "@tests/support/launchApp";
+import { readStoredLocations, selectMenuItem } from "@tests/support/locationActions";
+import { openTab, pressButton, pressControl } from "@tests/support/userActions";
+import { countForecastRequests, launchWithWeather, openWeather } from "@tests/support/weatherActions";
 
 function preferEveryWind(location) {
   return { ...location, preferredWinds: [...WIND_DIRECTIONS] };

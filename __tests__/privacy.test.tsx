@@ -1,7 +1,7 @@
-import { launchApp, resumeApp } from "./support/launchApp";
-import { addLocation, readStoredLocations } from "./support/locationActions";
-import { openTab, pressButton } from "./support/userActions";
-import { openWeather } from "./support/weatherActions";
+import { launchApp, resumeApp } from "@tests/support/launchApp";
+import { addLocation, readStoredLocations } from "@tests/support/locationActions";
+import { openTab, pressButton } from "@tests/support/userActions";
+import { openWeather } from "@tests/support/weatherActions";
 
 /** Adds a US location, a French one and a GPS fix, and visits every tab and the Weather screen. */
 async function runSession() {

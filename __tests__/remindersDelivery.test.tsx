@@ -2,23 +2,22 @@ import { act, screen } from "@testing-library/react-native";
 
 import { buildDayLink } from "@/utils/dayLink";
 import { MINUTE_MS } from "@/utils/durations";
-
-import { advanceTime, launchApp, restartApp, resumeApp } from "./support/launchApp";
-import { getDayHeader } from "./support/locationActions";
-import { launchWithReminders, listPendingReminders, toggleReminders } from "./support/reminderActions";
-import { openTab, pressButton, pressControl } from "./support/userActions";
-import { ANNECY, RIVER } from "../dev/sampleData";
+import { ANNECY, RIVER } from "@dev/sampleData";
+import { advanceTime, launchApp, restartApp, resumeApp } from "@tests/support/launchApp";
+import { getDayHeader } from "@tests/support/locationActions";
+import { launchWithReminders, listPendingReminders, toggleReminders } from "@tests/support/reminderActions";
+import { openTab, pressButton, pressControl } from "@tests/support/userActions";
 
 describe("rescheduling", () => {
   test("a restart leaves the same reminders", async () => {
     const services = await launchApp({ locations: [RIVER] });
     await toggleReminders();
     await pressControl("checkbox", "Minors");
-    const expectedReminders = listPendingReminders(services);
+    const expectedReminders = await listPendingReminders(services);
 
     await restartApp(services);
 
-    expect(listPendingReminders(services)).toEqual(expectedReminders);
+    expect(await listPendingReminders(services)).toEqual(expectedReminders);
   });
 
   test("a resume plans from the new time", async () => {
@@ -26,8 +25,8 @@ describe("rescheduling", () => {
 
     await resumeApp(services, "2027-11-28T06:00:00-08:00");
 
-    expect(listPendingReminders(services)[0].body).toMatch(/Nov 28$/);
-    expect(listPendingReminders(services).at(-1).body).toMatch(/Jan/);
+    expect((await listPendingReminders(services))[0].body).toMatch(/Nov 28$/);
+    expect((await listPendingReminders(services)).at(-1).body).toMatch(/Jan/);
   });
 
   test("follows a change of the location's zone", async () => {
@@ -39,22 +38,22 @@ describe("rescheduling", () => {
     services.localization.timeZone = "America/Denver";
     await resumeApp(services);
 
-    expect(listPendingReminders(services)[0].title).toBe("Major 2:41–4:41 PM MDT");
+    expect((await listPendingReminders(services))[0].title).toBe("Major 2:41–4:41 PM MDT");
   });
 
   test("keeps a reminder that is due but not yet delivered", async () => {
     const services = await launchWithReminders();
-    const [dueReminder] = listPendingReminders(services);
+    const [dueReminder] = await listPendingReminders(services);
 
     await resumeApp(services, dueReminder.triggerMs + 40 * MINUTE_MS);
 
-    expect(listPendingReminders(services)[0]).toEqual(dueReminder);
+    expect((await listPendingReminders(services))[0]).toEqual(dueReminder);
     expect(services.reportedErrors).toEqual([]);
   });
 
   test("does not repeat a delivered reminder", async () => {
     const services = await launchWithReminders();
-    const [{ id, triggerMs }] = listPendingReminders(services);
+    const [{ id, triggerMs }] = await listPendingReminders(services);
     services.notifications.pendingNotifications.delete(id);
 
     await resumeApp(services, triggerMs + MINUTE_MS);
@@ -64,22 +63,22 @@ describe("rescheduling", () => {
 
   test("keeps a reminder whose new lead time has already passed", async () => {
     const services = await launchWithReminders({ now: "2027-10-17T13:00:00-07:00" });
-    const [nextReminder] = listPendingReminders(services);
+    const [nextReminder] = await listPendingReminders(services);
 
     await openTab("Settings");
     await pressControl("radio", "120 minutes before");
 
-    expect(listPendingReminders(services)[0]).toEqual(nextReminder);
+    expect((await listPendingReminders(services))[0]).toEqual(nextReminder);
   });
 
   test("keeps the reminders when storage fails to load", async () => {
     const services = await launchWithReminders();
-    const expectedReminders = listPendingReminders(services);
+    const expectedReminders = await listPendingReminders(services);
 
     services.storage.failsReads = true;
     await restartApp(services);
 
-    expect(listPendingReminders(services)).toEqual(expectedReminders);
+    expect(await listPendingReminders(services)).toEqual(expectedReminders);
   });
 });
 
@@ -114,7 +113,7 @@ describe("a tap", () => {
 
   test("opens the reminder's date and location on a warm start", async () => {
     const services = await launchWithReminders({ settings: { reminderLocationId: ANNECY.id } });
-    const { url } = listPendingReminders(services).find(({ body }) => body.endsWith("Oct 19"));
+    const { url } = (await listPendingReminders(services)).find(({ body }) => body.endsWith("Oct 19"));
     await openTab("Settings");
 
     act(() => services.notifications.emitTap(url));

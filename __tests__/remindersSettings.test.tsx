@@ -1,12 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
-
-import { launchApp, resumeApp } from "./support/launchApp";
-import { selectMenuItem } from "./support/locationActions";
-import { launchWithReminders, listPendingReminders, toggleReminders } from "./support/reminderActions";
-import { openTab, pressButton, pressControl } from "./support/userActions";
-import { ANNECY, createLocation, RIVER } from "../dev/sampleData";
+import { ANNECY, createLocation, RIVER } from "@dev/sampleData";
+import { launchApp, resumeApp, waitForSynchronization } from "@tests/support/launchApp";
+import { selectMenuItem } from "@tests/support/locationActions";
+import { launchWithReminders, listPendingReminders, toggleReminders } from "@tests/support/reminderActions";
+import { openTab, pressButton, pressControl } from "@tests/support/userActions";
 
 async function launchInSettings(options) {
   const services = await launchWithReminders(options);
@@ -37,7 +36,7 @@ describe("the switch", () => {
     await toggleReminders();
 
     expect(services.notifications.promptCount).toBe(1);
-    expect(listPendingReminders(services)[0].title).toBe("Major 1:41–3:41 PM PDT");
+    expect((await listPendingReminders(services))[0].title).toBe("Major 1:41–3:41 PM PDT");
   });
 
   test("cancels every reminder when it is turned off", async () => {
@@ -45,7 +44,7 @@ describe("the switch", () => {
 
     await toggleReminders();
 
-    expect(listPendingReminders(services)).toEqual([]);
+    expect(await listPendingReminders(services)).toEqual([]);
   });
 
   test("stays off while no location exists", async () => {
@@ -72,7 +71,7 @@ describe("options", () => {
 
     await pressControl(role, name);
 
-    expect(listPendingReminders(services)).toContainEqual(expect.objectContaining(expectedFields));
+    expect(await listPendingReminders(services)).toContainEqual(expect.objectContaining(expectedFields));
   });
 
   test("shows the date that the reminders reach", async () => {
@@ -80,14 +79,16 @@ describe("options", () => {
 
     await pressControl("checkbox", "First light");
     await pressControl("checkbox", "Majors");
+    await waitForSynchronization();
 
     expect(screen.getByText("Set through Thu, Dec 16")).toBeOnTheScreen();
   });
 
-  test("says when no event matches", async () => {
+  test("renders a notice when no event matches", async () => {
     await launchInSettings();
 
     await pressControl("checkbox", "Majors");
+    await waitForSynchronization();
 
     expect(screen.getByText("None in the next 90 days")).toBeOnTheScreen();
   });
@@ -96,8 +97,8 @@ describe("options", () => {
 describe("location", () => {
   const CURRENT_LOCATION = createLocation({ id: CURRENT_LOCATION_ID, name: "Current location" });
 
-  function listLocationNames(services) {
-    return [...new Set(listPendingReminders(services).map(({ body }) => body.split(" · ")[0]))];
+  async function listLocationNames(services) {
+    return [...new Set((await listPendingReminders(services)).map(({ body }) => body.split(" · ")[0]))];
   }
 
   test.each([ANNECY.name, CURRENT_LOCATION.name])("choosing %s replaces every reminder", async (name) => {
@@ -106,15 +107,15 @@ describe("location", () => {
     await pressButton(/^Reminder place/);
     await pressControl("radio", new RegExp(`^${name}`));
 
-    expect(listLocationNames(services)).toEqual([name]);
+    expect(await listLocationNames(services)).toEqual([name]);
   });
 
-  test("deleting the chosen location turns reminders off and says so", async () => {
+  test("deleting the chosen location turns reminders off and shows a message", async () => {
     const services = await launchWithReminders();
 
     await deleteLocation(RIVER);
 
-    expect(listPendingReminders(services)).toEqual([]);
+    expect(await listPendingReminders(services)).toEqual([]);
     expect(screen.getByText("Reminders were for that place, so they’re now off.")).toBeOnTheScreen();
   });
 
@@ -123,13 +124,13 @@ describe("location", () => {
 
     await deleteLocation(ANNECY);
 
-    expect(listLocationNames(services)).toEqual(["River"]);
+    expect(await listLocationNames(services)).toEqual(["River"]);
   });
 
   test("an unknown reminderLocationId does not fall back to another location", async () => {
     const services = await launchInSettings({ locations: [ANNECY] });
 
-    expect(listPendingReminders(services)).toEqual([]);
+    expect(await listPendingReminders(services)).toEqual([]);
     expect(screen.getByText("Reminders need a place")).toBeOnTheScreen();
   });
 });
@@ -150,6 +151,7 @@ describe("permission", () => {
 
     services.notifications.permission = "requestable";
     await resumeApp(services);
+    await waitForSynchronization();
 
     expect(screen.getByText("Notifications are off")).toBeOnTheScreen();
     expect(services.notifications.promptCount).toBe(0);
@@ -168,6 +170,7 @@ describe("permission", () => {
 
     services.notifications.permission = "granted";
     await resumeApp(services);
+    await waitForSynchronization();
 
     expect(screen.getByText(/^Set through/)).toBeOnTheScreen();
   });

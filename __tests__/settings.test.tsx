@@ -1,10 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { PALETTES } from "@/theme/palettes";
-
-import { RIVER } from "../dev/sampleData";
-import { launchApp, restartApp } from "./support/launchApp";
-import { openTab, pressButton, pressControl } from "./support/userActions";
+import { RIVER } from "@dev/sampleData";
+import { launchApp, restartApp } from "@tests/support/launchApp";
+import { openTab, pressButton, pressControl } from "@tests/support/userActions";
 
 test("the coordinate format applies to the Day header at once", async () => {
   await launchApp({ locations: [RIVER] });

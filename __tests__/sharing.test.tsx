@@ -1,9 +1,9 @@
 import { screen, within } from "@testing-library/react-native";
 
-import { RIVER } from "../dev/sampleData";
-import { launchApp } from "./support/launchApp";
-import { parseIcsEvents } from "./support/sharingFixtures";
-import { pressButton, pressControl } from "./support/userActions";
+import { RIVER } from "@dev/sampleData";
+import { launchApp } from "@tests/support/launchApp";
+import { parseIcsEvents } from "@tests/support/sharingFixtures";
+import { pressButton, pressControl } from "@tests/support/userActions";
 
 const COORDINATES_PATTERN = /45\.5|122\.6/;
 

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { createLocation, RIVER, TROMSO } from "../dev/sampleData";
-import { launchApp, restartApp } from "./support/launchApp";
-import { selectMenuItem } from "./support/locationActions";
-import { enterText, openTab, pressButton, pressControl } from "./support/userActions";
+import { createLocation, RIVER, TROMSO } from "@dev/sampleData";
+import { launchApp, restartApp } from "@tests/support/launchApp";
+import { selectMenuItem } from "@tests/support/locationActions";
+import { enterText, openTab, pressButton, pressControl } from "@tests/support/userActions";
 
 const shootingHours = { minutesBeforeSunrise: 30, minutesAfterSunset: 30 };
 
@@ -50,7 +50,7 @@ test("an offset above 120 minutes shows an error and disables Save", async () =>
   expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
 });
 
-test("a failed save keeps the input and says so", async () => {
+test("a failed save keeps the input and shows a message", async () => {
   const services = await launchOnOptions({ ...RIVER, shootingHours });
   await enterText("Minutes after sunset", "15");
   services.storage.shouldFailWrite = () => true;
@@ -71,7 +71,7 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test("says that local regulations decide", async () => {
+test("renders the regulations disclaimer", async () => {
   await launchApp({ locations: [{ ...RIVER, shootingHours }] });
 
   expect(screen.getByText(/^Your setting: .* Local regulations decide\.$/)).toBeOnTheScreen();
@@ -85,7 +85,7 @@ test("marks an end after midnight", async () => {
   expect(screen.getByText(/^2:\d\d AM–1:\d\d AM \(next day\)$/)).toBeOnTheScreen();
 });
 
-test("says that a polar date has no sunrise", async () => {
+test("renders the noSunrise message on a polar date", async () => {
   await launchApp({ locations: [{ ...TROMSO, shootingHours }], now: "2026-12-21T12:00:00Z" });
 
   expect(screen.getByText("No sunrise on this date")).toBeOnTheScreen();

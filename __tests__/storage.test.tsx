@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { ANNECY, RIVER } from "../dev/sampleData";
-import { advanceTime, launchApp, restartApp } from "./support/launchApp";
-import { addLocation, getDayHeader, readStoredLocations, selectMenuItem } from "./support/locationActions";
-import { openTab, pressButton, pressControl } from "./support/userActions";
+import { ANNECY, RIVER } from "@dev/sampleData";
+import { advanceTime, launchApp, restartApp, waitForSynchronization } from "@tests/support/launchApp";
+import { addLocation, getDayHeader, readStoredLocations, selectMenuItem } from "@tests/support/locationActions";
+import { openTab, pressButton, pressControl } from "@tests/support/userActions";
 
 const ANNECY_KEY = `moonwake/locations/${ANNECY.id}`;
 const POND = { name: "Pond", lat: 44, lon: -121 };
@@ -163,6 +163,7 @@ describe("with settings that cannot be loaded", () => {
       settings,
       prepare: ({ notifications }) => notifications.requestPermission(),
     });
+    await waitForSynchronization();
     services.storage.entries.set("moonwake/settings", '{"version":2,"data":{}}');
     await restartApp(services);
     return services;
@@ -174,7 +175,7 @@ describe("with settings that cannot be loaded", () => {
     expect(await notifications.listPendingIds()).not.toEqual([]);
   });
 
-  test("Settings says so", async () => {
+  test("Settings renders a notice", async () => {
     await restartWithNewerSettings();
 
     await openTab("Settings");

@@ -1,8 +1,7 @@
-import { readLocations } from "@/features/locations/locationStorage";
+import { createLocationCollection } from "@/features/locations/createLocationCollection";
 import { readSettings } from "@/features/settings/settingsStorage";
-
-import version1Records from "./fixtures/storageVersion1.json";
-import { createFakeStorage } from "../dev/fakes/createFakeStorage";
+import { createFakeStorage } from "@dev/fakes/createFakeStorage";
+import version1Records from "@tests/fixtures/storageVersion1.json";
 
 // The fixture is a released format. Never edit it: add a fixture and a migration for each new version.
 function createVersion1Storage() {
@@ -15,9 +14,9 @@ test("reads every field of the version 1 locations", async () => {
     .filter(([key]) => key.startsWith("moonwake/locations/"))
     .map(([, record]) => record.data);
 
-  const { locations } = await readLocations(createVersion1Storage());
+  const { records } = await createLocationCollection(createVersion1Storage()).readAllRecords();
 
-  expect(locations).toEqual(expectedLocations);
+  expect(records).toEqual(expectedLocations);
 });
 
 test("reads every field of the version 1 settings", async () => {

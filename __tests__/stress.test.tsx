@@ -2,11 +2,10 @@ import { screen } from "@testing-library/react-native";
 import * as fc from "fast-check";
 
 import { HOUR_MS } from "@/utils/durations";
-
-import { advanceTime, launchApp, restartApp, resumeApp, setConnected } from "./support/launchApp";
-import { addLocation, readStoredLocations, selectMenuItem } from "./support/locationActions";
-import { enterText, openTab, pressButton, pressControl, pressElement } from "./support/userActions";
-import { WEATHER_BEHAVIORS } from "../dev/fakes/weather/createFakeWeather";
+import { WEATHER_BEHAVIORS } from "@dev/fakes/weather/createFakeWeather";
+import { advanceTime, launchApp, restartApp, resumeApp, setConnected } from "@tests/support/launchApp";
+import { addLocation, readStoredLocations, selectMenuItem } from "@tests/support/locationActions";
+import { enterText, openTab, pressButton, pressControl, pressElement } from "@tests/support/userActions";
 
 const SEED = 2027;
 const ACTION_COUNT = 300;

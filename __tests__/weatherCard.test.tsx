@@ -1,10 +1,9 @@
 import { screen, within } from "@testing-library/react-native";
 
 import { DAY_MS, HOUR_MS } from "@/utils/durations";
-
-import { advanceTime, restartApp, setConnected } from "./support/launchApp";
-import { pressButton } from "./support/userActions";
-import { launchWithWeather } from "./support/weatherActions";
+import { advanceTime, restartApp, setConnected } from "@tests/support/launchApp";
+import { pressButton } from "@tests/support/userActions";
+import { launchWithWeather } from "@tests/support/weatherActions";
 
 const UNAVAILABLE_TEXT = "Weather unavailable offline";
 const NO_FORECAST_TEXT = "Forecast not available for this date";

@@ -1,18 +1,17 @@
 import { act, fireEvent, renderHook, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
+import { useLocationStore } from "@/features/locations/hooks/useLocations";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
-import { ServicesContext } from "@/services/ServicesContext";
-import { useLocationStore } from "@/state/LocationsProvider";
-import { StateProviders } from "@/state/StateProviders";
+import { ServicesContext } from "@/hooks/useServices";
+import { StoresProvider } from "@/state/StoresProvider";
 import { buildDayLink } from "@/utils/dayLink";
 import { HOUR_MS, MINUTE_MS } from "@/utils/durations";
-
-import { advanceTime, restartApp, resumeApp, setConnected } from "./support/launchApp";
-import { pressButton } from "./support/userActions";
-import { countForecastRequests, launchWithWeather, openWeather } from "./support/weatherActions";
-import { createFakeServices } from "../dev/fakes/createFakeServices";
-import { ANNECY, RIVER, seedStorage } from "../dev/sampleData";
+import { createFakeServices } from "@dev/fakes/createFakeServices";
+import { ANNECY, RIVER, seedStorage } from "@dev/sampleData";
+import { advanceTime, restartApp, resumeApp, setConnected } from "@tests/support/launchApp";
+import { pressButton } from "@tests/support/userActions";
+import { countForecastRequests, launchWithWeather, openWeather } from "@tests/support/weatherActions";
 
 async function reconnect(services) {
   await setConnected(services, false);
@@ -48,7 +47,7 @@ test("pulling down refreshes a fresh snapshot", async () => {
   expect(countForecastRequests(services)).toBe(2);
 });
 
-test("a failed refresh keeps the forecast on screen and says so", async () => {
+test("a failed refresh keeps the forecast and renders a notice", async () => {
   const services = await launchWithWeather();
   await openWeather();
   services.weather.behavior = "serverError";
@@ -119,7 +118,7 @@ describe("moving the active location during its US lookup", () => {
     ({ result } = renderHook(() => ({ locationStore: useLocationStore(), snapshot: useWeatherSnapshot(RIVER) }), {
       wrapper: ({ children }) => (
         <ServicesContext value={services}>
-          <StateProviders>{children}</StateProviders>
+          <StoresProvider>{children}</StoresProvider>
         </ServicesContext>
       ),
     }));

@@ -2,11 +2,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 
 import { HOUR_MS } from "@/utils/durations";
-
-import { advanceTime, resumeApp, setConnected } from "./support/launchApp";
-import { pressButton, pressControl } from "./support/userActions";
-import { launchWithWeather, openWeather } from "./support/weatherActions";
-import { ANNECY } from "../dev/sampleData";
+import { ANNECY } from "@dev/sampleData";
+import { advanceTime, resumeApp, setConnected } from "@tests/support/launchApp";
+import { pressButton, pressControl } from "@tests/support/userActions";
+import { launchWithWeather, openWeather } from "@tests/support/weatherActions";
 
 const US_WIND_TITLE = "Wind · US National Weather Service";
 

@@ -1,23 +1,19 @@
 import { act, screen, within } from "@testing-library/react-native";
 
-import { advanceTime, launchApp, restartApp, resumeApp } from "./support/launchApp";
-import { selectMenuItem } from "./support/locationActions";
-import { enterText, openTab, pressButton, pressControl } from "./support/userActions";
-import { ANNECY, createLocation, RIVER } from "../dev/sampleData";
-
-function waitForPublication() {
-  return advanceTime(1000);
-}
+import { ANNECY, createLocation, RIVER } from "@dev/sampleData";
+import { advanceTime, launchApp, restartApp, resumeApp, waitForSynchronization } from "@tests/support/launchApp";
+import { selectMenuItem } from "@tests/support/locationActions";
+import { enterText, openTab, pressButton, pressControl } from "@tests/support/userActions";
 
 async function launchAndPublish(options) {
   const services = await launchApp(options);
-  await waitForPublication();
+  await waitForSynchronization();
   return services;
 }
 
 async function emitUrl(services, url) {
   act(() => services.links.emitUrl(url));
-  await waitForPublication();
+  await waitForSynchronization();
 }
 
 async function openLocationDialog() {
@@ -60,7 +56,7 @@ describe("publishing", () => {
 
     services.storage.failsReads = true;
     await restartApp(services);
-    await waitForPublication();
+    await waitForSynchronization();
 
     expect(services.widgetPublisher.entries[0].day.locationName).toBe("River");
   });
@@ -69,7 +65,7 @@ describe("publishing", () => {
     const services = await launchAndPublish({ locations: [RIVER] });
 
     await resumeApp(services, "2027-11-10T20:00:00Z");
-    await waitForPublication();
+    await waitForSynchronization();
 
     expect(services.widgetPublisher.entries[0].day.dateText).toBe("WED, NOV 10");
   });
@@ -79,7 +75,7 @@ describe("publishing", () => {
 
     await openTab("Settings");
     await pressControl("radio", /^24/);
-    await waitForPublication();
+    await waitForSynchronization();
 
     expect(widgetPublisher.entries[0].day.sunText).toBe("07:29–18:21");
   });
@@ -89,7 +85,7 @@ describe("publishing", () => {
 
     await openTab("Settings");
     await pressControl("radio", /^Light/);
-    await waitForPublication();
+    await waitForSynchronization();
 
     expect(widgetPublisher.publishCount).toBe(1);
   });
@@ -102,7 +98,7 @@ describe("publishing", () => {
 
     services.localization.timeZone = "America/Denver";
     await resumeApp(services);
-    await waitForPublication();
+    await waitForSynchronization();
 
     expect(services.widgetPublisher.entries[0].day.sunText).toBe("8:29a–7:21p");
   });
@@ -116,11 +112,11 @@ describe("publishing", () => {
     expect(widgetPublisher.entries[0].day.locationName).toBe("River");
   });
 
-  test("tells the user when publishing fails", async () => {
+  test("shows a message when publishing fails", async () => {
     const { widgetPublisher } = await launchApp({ locations: [RIVER] });
 
     widgetPublisher.failsPublishing = true;
-    await waitForPublication();
+    await waitForSynchronization();
 
     expect(screen.getByText(/Couldn’t update the widget/)).toBeOnTheScreen();
   });
@@ -175,7 +171,7 @@ describe("settings", () => {
     await openLocationDialog();
 
     await pressControl("radio", /^Lac d’Annecy/);
-    await waitForPublication();
+    await waitForSynchronization();
 
     expect(widgetPublisher.entries[0].day.locationName).toBe(ANNECY.name);
   });
@@ -188,7 +184,7 @@ describe("settings", () => {
     await openLocationDialog();
 
     await pressControl("radio", /^Active place/);
-    await waitForPublication();
+    await waitForSynchronization();
 
     expect(widgetPublisher.entries[0].day.locationName).toBe("River");
   });
@@ -200,7 +196,7 @@ describe("settings", () => {
     await launchApp({ locations });
     await openLocationDialog();
 
-    await enterText("Search places", "999");
+    await enterText("Filter by name", "999");
 
     expect(screen.getByRole("radio", { name: /^Pond/ })).toHaveAccessibleName(/^Pond 999/);
   });

@@ -2,8 +2,8 @@
 import { buildWidgetEntries } from "@/features/widget/buildWidgetEntries";
 import { createWidgetPublisher } from "@/services/device/createWidgetPublisher";
 import { WIDGET_COLORS } from "@/theme/widgetColors";
+import { RIVER, SAMPLE_NOW } from "@dev/sampleData";
 
-import { RIVER, SAMPLE_NOW } from "../dev/sampleData";
 import { findFiles, readText } from "../scripts/files";
 
 const mockPublishEntries = jest.fn();

@@ -4,9 +4,9 @@ import { createContext, runInContext } from "node:vm";
 import { buildWidgetEntries } from "@/features/widget/buildWidgetEntries";
 import { createWidgetPublisher } from "@/services/device/createWidgetPublisher.ios";
 import { WIDGET_COLORS } from "@/theme/widgetColors";
+import { RIVER, SAMPLE_NOW } from "@dev/sampleData";
 
 import appConfig from "../app.json";
-import { RIVER, SAMPLE_NOW } from "../dev/sampleData";
 import { runCommand } from "../scripts/commands";
 import { readText } from "../scripts/files";
 

@@ -2,9 +2,9 @@ import { type ReactElement, useEffect, useMemo, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { App } from "@/App";
+import { ThemeProvider } from "@/components/ThemeProvider";
+import { ServicesContext } from "@/hooks/useServices";
 import type { Services } from "@/services/Services";
-import { ServicesContext } from "@/services/ServicesContext";
-import { ThemeProvider } from "@/theme/ThemeProvider";
 
 import { addDeveloperMenuItem } from "./addDeveloperMenuItem";
 import { SampleWeatherStrip } from "./browser/SampleWeatherStrip";

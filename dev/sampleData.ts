@@ -1,5 +1,5 @@
+import { createLocationCollection } from "@/features/locations/createLocationCollection";
 import type { Location } from "@/features/locations/Location";
-import { writeLocations } from "@/features/locations/locationStorage";
 import type { Settings } from "@/features/settings/Settings";
 import { writeSettings } from "@/features/settings/settingsStorage";
 import type { KeyValueStorage } from "@/services/KeyValueStorage";
@@ -62,8 +62,7 @@ export type UserData = { locations?: readonly Location[]; settings?: Partial<Set
 /** Stores `locations` so that they load in the given order. The first is active unless `settings` names another. */
 export async function seedStorage(storage: KeyValueStorage, { locations = [], settings }: UserData): Promise<void> {
   const createdAtMs = Date.parse(CREATED_AT);
-  await writeLocations(
-    storage,
+  await createLocationCollection(storage).writeRecords(
     locations.map((location, index) => ({ ...location, createdAt: new Date(createdAtMs + index).toISOString() })),
   );
   if (settings !== undefined) await writeSettings(storage, settings, createdAtMs);

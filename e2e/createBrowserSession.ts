@@ -48,15 +48,15 @@ export async function createBrowserSession(): Promise<BrowserSession> {
       context.setDefaultTimeout(ACTION_TIMEOUT_MS);
       context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
 
-      const problems: string[] = [];
-      context.on("weberror", (webError) => problems.push(`Uncaught error: ${webError.error().stack}`));
+      const errorMessages: string[] = [];
+      context.on("weberror", (webError) => errorMessages.push(`Uncaught error: ${webError.error().stack}`));
       context.on("console", (message) => {
-        if (message.type() === "error") problems.push(`Console error: ${message.text()}`);
+        if (message.type() === "error") errorMessages.push(`Console error: ${message.text()}`);
       });
       await context.route(
         (url) => url.origin !== server.url,
         (route) => {
-          problems.push(`Request to another host: ${route.request().url()}`);
+          errorMessages.push(`Request to another host: ${route.request().url()}`);
           return route.abort();
         },
       );
@@ -66,10 +66,10 @@ export async function createBrowserSession(): Promise<BrowserSession> {
         await page.goto(buildAppUrl(server.url, scenario));
         await run(page);
       } catch (error) {
-        problems.push(String(error));
+        errorMessages.push(String(error));
       }
       await context.close();
-      if (problems.length > 0) throw new Error(problems.join("\n"));
+      if (errorMessages.length > 0) throw new Error(errorMessages.join("\n"));
     },
     async close() {
       server.stop();

@@ -3,23 +3,22 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { DialogUnderlay } from "@/components/DialogUnderlay";
 import { ErrorBoundary } from "@/components/ErrorBoundary";
-import { WidgetSynchronizer } from "@/features/widget/components/WidgetSynchronizer";
+import { ThemeProvider } from "@/components/ThemeProvider";
+import { useSetting } from "@/features/settings/hooks/useSettings";
+import { ServicesContext, useServices } from "@/hooks/useServices";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { SnackbarHost } from "@/navigation/SnackbarHost";
 import type { Services } from "@/services/Services";
-import { ServicesContext, useServices } from "@/services/ServicesContext";
-import { useSetting } from "@/state/SettingsProvider";
-import { StateProviders } from "@/state/StateProviders";
-import { ThemeProvider } from "@/theme/ThemeProvider";
+import { StoresProvider } from "@/state/StoresProvider";
 
 type Props = { services: Services };
 
 export function App({ services }: Props): ReactElement {
   return (
     <ServicesContext value={services}>
-      <StateProviders>
+      <StoresProvider>
         <ThemedApp />
-      </StateProviders>
+      </StoresProvider>
     </ServicesContext>
   );
 }
@@ -33,7 +32,6 @@ function ThemedApp(): ReactElement {
           <DialogUnderlay>
             <RootNavigator />
           </DialogUnderlay>
-          <WidgetSynchronizer />
         </ErrorBoundary>
         <SnackbarHost />
       </GestureHandlerRootView>

@@ -1,8 +1,8 @@
-import { readLocations } from "@/features/locations/locationStorage";
+import { RIVER } from "@dev/sampleData";
 
 import { launchApp } from "./launchApp";
+import { readStoredLocations } from "./locationActions";
 import { openTab, pressButton } from "./userActions";
-import { RIVER } from "../../dev/sampleData";
 
 export async function launchTransferScreen(locations = [RIVER]) {
   const services = await launchApp({ locations, prepare: (fakes) => (fakes.reportError = jest.fn()) });
@@ -17,6 +17,6 @@ export async function chooseFile(services, text) {
 }
 
 export async function readStoredFields(services) {
-  const { locations } = await readLocations(services.storage);
+  const locations = await readStoredLocations(services);
   return locations.map(({ id, createdAt, updatedAt, ...fields }) => fields);
 }

@@ -1,13 +1,18 @@
 import { act, render, screen } from "@testing-library/react-native";
 
 import { App } from "@/App";
-
-import { createFakeServices } from "../../dev/fakes/createFakeServices";
-import { SAMPLE_NOW, seedStorage } from "../../dev/sampleData";
+import { SYNCHRONIZATION_DELAY_MS } from "@/features/locations/hooks/useUserDataSynchronization";
+import { createFakeServices } from "@dev/fakes/createFakeServices";
+import { SAMPLE_NOW, seedStorage } from "@dev/sampleData";
 
 /** Runs pending promises and the timers that fall due within `durationMs`. The app's clock advances with them. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Waits until the widget and the reminders reflect the latest change. */
+export function waitForSynchronization() {
+  return advanceTime(SYNCHRONIZATION_DELAY_MS);
 }
 
 async function mountApp(services) {

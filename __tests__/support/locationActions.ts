@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { readLocations } from "@/features/locations/locationStorage";
+import { createLocationCollection } from "@/features/locations/createLocationCollection";
 
 import { advanceTime, launchApp } from "./launchApp";
 import { enterText, openTab, pressButton, pressControl } from "./userActions";
@@ -32,7 +32,7 @@ export async function selectMenuItem(locationName, title) {
 }
 
 export async function readStoredLocations(services) {
-  return (await readLocations(services.storage)).locations;
+  return (await createLocationCollection(services.storage).readAllRecords()).records;
 }
 
 export function getDayHeader() {

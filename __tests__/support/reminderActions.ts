@@ -1,10 +1,11 @@
-import { launchApp } from "./launchApp";
+import { ANNECY, RIVER } from "@dev/sampleData";
+
+import { launchApp, waitForSynchronization } from "./launchApp";
 import { openTab, pressControl } from "./userActions";
-import { ANNECY, RIVER } from "../../dev/sampleData";
 
 /** Launches the app with the permission granted and reminders enabled for `RIVER`. */
-export function launchWithReminders({ settings, prepare, ...options } = {}) {
-  return launchApp({
+export async function launchWithReminders({ settings, prepare, ...options } = {}) {
+  const services = await launchApp({
     locations: [RIVER, ANNECY],
     settings: { remindersEnabled: true, reminderLocationId: RIVER.id, ...settings },
     prepare(services) {
@@ -13,13 +14,17 @@ export function launchWithReminders({ settings, prepare, ...options } = {}) {
     },
     ...options,
   });
+  await waitForSynchronization();
+  return services;
 }
 
 export async function toggleReminders() {
   await openTab("Settings");
   await pressControl("switch", "Reminders");
+  await waitForSynchronization();
 }
 
-export function listPendingReminders({ notifications }) {
+export async function listPendingReminders({ notifications }) {
+  await waitForSynchronization();
   return [...notifications.pendingNotifications.values()].sort((first, second) => first.triggerMs - second.triggerMs);
 }

@@ -4,6 +4,14 @@ import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
 
+// Each export of react-native is a getter that calls require(), which Jest resolves again on every access.
+jest.mock("react-native", () => {
+  const exportsByName = {};
+  return new Proxy(jest.requireActual("react-native"), {
+    get: (actualExports, name) => (exportsByName[name] ??= actualExports[name]),
+  });
+});
+
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
@@ -12,6 +20,8 @@ jest.mock(
 let consoleErrorSpy;
 
 beforeEach(() => {
+  // React's development build captures a stack trace for each element, and Jest raises the limit to 100 frames.
+  Error.stackTraceLimit = 4;
   jest.useFakeTimers();
   consoleErrorSpy = jest.spyOn(console, "error");
 });

@@ -1,8 +1,7 @@
 import ICAL from "ical.js";
 
 import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
-
-import { RIVER } from "../../dev/sampleData";
+import { RIVER } from "@dev/sampleData";
 
 export function createSharedDay({ location = RIVER, date = "2027-10-17", ...options } = {}) {
   const day = computeSolunarDay(location, date);

@@ -1,6 +1,7 @@
+import { RIVER } from "@dev/sampleData";
+
 import { launchApp } from "./launchApp";
 import { pressButton } from "./userActions";
-import { RIVER } from "../../dev/sampleData";
 
 /** Launches the app at `RIVER`, unless `options` has other locations, with `weather` assigned to the fake providers. */
 export function launchWithWeather({ weather, isConnected = true, ...options } = {}) {

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useImperativeHandle, useMemo, useRef } from "react";
 
+import { useServices } from "@/hooks/useServices";
 import type { MapWebViewProps } from "@/services/MapWebView";
-import { useServices } from "@/services/ServicesContext";
 
 import { MAP_IFRAME_SCRIPT } from "./mapIframeScript";
 

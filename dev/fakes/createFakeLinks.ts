@@ -1,6 +1,5 @@
 import type { Links } from "@/services/Services";
-
-import { createEmitter } from "./createEmitter";
+import { createEmitter } from "@/utils/createEmitter";
 
 export type FakeLinks = Links & {
   initialUrl: string | null;

@@ -1,7 +1,7 @@
 import type { Clock, Haptics, Lifecycle, Services } from "@/services/Services";
+import { createEmitter } from "@/utils/createEmitter";
 import { createStore, type Store } from "@/utils/createStore";
 
-import { createEmitter } from "./createEmitter";
 import { createFakeFiles, type FakeFiles } from "./createFakeFiles";
 import { createFakeGps, type FakeGps } from "./createFakeGps";
 import { createFakeLinks, type FakeLinks } from "./createFakeLinks";

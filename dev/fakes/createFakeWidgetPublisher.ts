@@ -1,4 +1,4 @@
-import type { WidgetEntry } from "@/features/widget/WidgetEntry";
+import type { WidgetEntry } from "@/services/WidgetEntry";
 import type { WidgetPublisher } from "@/services/WidgetPublisher";
 
 export type FakeWidgetPublisher = WidgetPublisher & {

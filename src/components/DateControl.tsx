@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { HEADER_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
@@ -8,7 +9,6 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Touchable } from "./Touchable";
-import { useIsNarrowWindow } from "./useIsNarrowWindow";
 
 type Props = {
   label: string;

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+
 import { AppText } from "./AppText";
-import { useAnnouncement } from "./useAnnouncement";
 
 type Props = { children: string };
 

@@ -1,10 +1,10 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
+import { Ionicons, type IoniconsIconName } from "@react-native-vector-icons/ionicons/static";
 import type { ReactElement } from "react";
 
 import type { ColorName } from "@/theme/palettes";
 import { useTheme } from "@/theme/ThemeContext";
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = IoniconsIconName;
 
 type Props = { name: IconName; size?: number; color?: ColorName };
 

@@ -1,17 +1,17 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { SPACING } from "@/theme/metrics";
 
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
-import { useAnnouncement } from "./useAnnouncement";
 
 type Props = {
   icon: IconName;
   title: string;
-  /** Says what to do next. */
+  /** Describes the next action. */
   message?: string;
   isError?: boolean;
   /** Buttons below the text. */

@@ -1,30 +1,32 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native";
+import Svg, { Path } from "react-native-svg";
 
 import { useTheme } from "@/theme/ThemeContext";
 
+const SKY_WIDTH = 400;
+const SKY_HEIGHT = 850;
 const STAR_COUNT = 28;
 
-/** Quadratic steps modulo 100 scatter the stars without a visible lattice, identically on every screen. */
-const STAR_STYLES = Array.from({ length: STAR_COUNT }, (_, index): ViewStyle => ({
-  left: `${(index * index * 37.7 + index * 11.3 + 7) % 100}%`,
-  top: `${(index * 61.8 + 2) % 100}%`,
-  opacity: 0.12 + (index % 4) * 0.08,
-}));
+/** Quadratic steps scatter the stars without a visible lattice. A short line with round caps draws a dot. */
+const STARS_PATH = Array.from({ length: STAR_COUNT }, (_, index) => {
+  const x = (index * index * 151 + index * 45 + 28) % SKY_WIDTH;
+  const y = (index * 525 + 17) % SKY_HEIGHT;
+  return `M${x} ${y}h0.1`;
+}).join("");
 
 export const ScreenBackground = memo(function ScreenBackground(): ReactElement {
   const { colors } = useTheme();
   return (
     <LinearGradient colors={[colors.backgroundTop, colors.backgroundBottom]} style={styles.background}>
-      {STAR_STYLES.map((starStyle, index) => (
-        <View key={index} style={[styles.star, starStyle, { backgroundColor: colors.backgroundStar }]} />
-      ))}
+      <Svg width="100%" height="100%" viewBox={`0 0 ${SKY_WIDTH} ${SKY_HEIGHT}`} preserveAspectRatio="xMidYMid slice">
+        <Path d={STARS_PATH} stroke={colors.backgroundStar} strokeWidth={2} strokeLinecap="round" opacity={0.22} />
+      </Svg>
     </LinearGradient>
   );
 });
 
 const styles = StyleSheet.create({
   background: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "none" },
-  star: { position: "absolute", width: 2, height: 2, borderRadius: 1 },
 });

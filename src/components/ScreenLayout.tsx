@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode, Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useScrollContentStyle } from "@/hooks/useScrollContentStyle";
 import { CARD_GAP, SCREEN_PADDING, SPACING } from "@/theme/metrics";
 
 import { ScreenBackground } from "./ScreenBackground";
-import { useScrollContentStyle } from "./useScrollContentStyle";
 
 type Props = Pick<ScrollViewProps, "scrollEnabled"> & {
   scrollViewRef?: Ref<ScrollView>;

@@ -10,7 +10,7 @@ import { Touchable } from "./Touchable";
 type Props = {
   role: "radio" | "tab" | "checkbox";
   label: string;
-  /** What a screen reader says, if `label` is an abbreviation. */
+  /** The accessibility label, if `label` is an abbreviation. */
   spokenLabel?: string;
   isSelected: boolean;
   onPress(): void;

@@ -10,7 +10,7 @@ import { ErrorText } from "./ErrorText";
 
 type Props = Omit<TextInputProps, "label" | "error" | "mode" | "style"> & {
   label: string;
-  /** What a screen reader says, if `label` alone is ambiguous. */
+  /** The accessibility label, if `label` alone is ambiguous. */
   spokenLabel?: string;
   errorMessage?: string;
   /** Marks the field as invalid when its message is shown elsewhere. */

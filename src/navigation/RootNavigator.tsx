@@ -2,17 +2,10 @@ import { NavigationContainer, useNavigationContainerRef } from "@react-navigatio
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useMemo } from "react";
 
-import { AboutScreen } from "@/screens/AboutScreen";
-import { DatePickerScreen } from "@/screens/DatePickerScreen";
-import { GpxTransferScreen } from "@/screens/GpxTransferScreen";
-import { HuntingOptionsScreen } from "@/screens/HuntingOptionsScreen";
-import { LocationEditorScreen } from "@/screens/LocationEditorScreen";
-import { ShareDayScreen } from "@/screens/ShareDayScreen";
-import { WeatherScreen } from "@/screens/WeatherScreen";
+import type { StackParamList } from "@/screens/routes";
 import { createNavigationTheme } from "@/theme/createNavigationTheme";
 import { useTheme } from "@/theme/ThemeContext";
 
-import type { StackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 import { useDayLinks } from "./useDayLinks";
 
@@ -24,18 +17,28 @@ export function RootNavigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<StackParamList>();
   useDayLinks(navigationRef);
 
+  // `getComponent` evaluates a screen and its libraries when it first opens, which keeps them out of start-up.
   // Every screen is pushed, because a native modal would cover Paper's dialogs and snackbars on iOS.
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="DatePicker" component={DatePickerScreen} />
-        <Stack.Screen name="LocationEditor" component={LocationEditorScreen} />
-        <Stack.Screen name="HuntingOptions" component={HuntingOptionsScreen} />
-        <Stack.Screen name="Weather" component={WeatherScreen} />
-        <Stack.Screen name="ShareDay" component={ShareDayScreen} />
-        <Stack.Screen name="GpxTransfer" component={GpxTransferScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="DatePicker" getComponent={() => require("@/screens/DatePickerScreen").DatePickerScreen} />
+        <Stack.Screen
+          name="LocationEditor"
+          getComponent={() => require("@/screens/LocationEditorScreen").LocationEditorScreen}
+        />
+        <Stack.Screen
+          name="HuntingOptions"
+          getComponent={() => require("@/screens/HuntingOptionsScreen").HuntingOptionsScreen}
+        />
+        <Stack.Screen name="Weather" getComponent={() => require("@/screens/WeatherScreen").WeatherScreen} />
+        <Stack.Screen name="ShareDay" getComponent={() => require("@/screens/ShareDayScreen").ShareDayScreen} />
+        <Stack.Screen
+          name="GpxTransfer"
+          getComponent={() => require("@/screens/GpxTransferScreen").GpxTransferScreen}
+        />
+        <Stack.Screen name="About" getComponent={() => require("@/screens/AboutScreen").AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 
-import { useAnnouncement } from "@/components/useAnnouncement";
-import { useSnackbar, useSnackbarMessage } from "@/state/SnackbarProvider";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useSnackbar, useSnackbarMessage } from "@/hooks/useSnackbar";
 import { RADIUS, TAB_BAR_HEIGHT } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 

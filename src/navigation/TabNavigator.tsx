@@ -6,15 +6,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/AppText";
 import { Icon, type IconName } from "@/components/Icon";
 import { TranslucentFill } from "@/components/TranslucentFill";
+import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 import { DayScreen } from "@/screens/DayScreen";
-import { LocationsScreen } from "@/screens/LocationsScreen";
-import { SettingsScreen } from "@/screens/SettingsScreen";
-import { WeekScreen } from "@/screens/WeekScreen";
-import { WelcomeScreen } from "@/screens/WelcomeScreen";
-import { useActiveLocation } from "@/state/LocationsProvider";
+import type { TabParamList } from "@/screens/routes";
 import { COMPACT_MAX_FONT_SCALE, TAB_BAR_HEIGHT } from "@/theme/metrics";
-
-import type { TabParamList } from "./routes";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -58,14 +53,10 @@ export function TabNavigator(): ReactElement {
         tabBarLabelPosition: "below-icon",
       })}
     >
-      <Tab.Screen name="Day">
-        {() => (location === null ? <WelcomeScreen /> : <DayScreen location={location} />)}
-      </Tab.Screen>
-      <Tab.Screen name="Week">
-        {() => (location === null ? <WelcomeScreen /> : <WeekScreen location={location} />)}
-      </Tab.Screen>
-      <Tab.Screen name="Locations" component={LocationsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Day" component={DayScreen} />
+      <Tab.Screen name="Week" getComponent={() => require("@/screens/WeekScreen").WeekScreen} />
+      <Tab.Screen name="Locations" getComponent={() => require("@/screens/LocationsScreen").LocationsScreen} />
+      <Tab.Screen name="Settings" getComponent={() => require("@/screens/SettingsScreen").SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,20 +1,19 @@
 import type { NavigationContainerRef } from "@react-navigation/native";
 import { useEffect } from "react";
 
+import { useActivateLocation } from "@/features/locations/hooks/useActivateLocation";
+import { useLocationStore } from "@/features/locations/hooks/useLocations";
 import { findLocation } from "@/features/locations/LocationsState";
-import { useServices } from "@/services/ServicesContext";
-import { useLocationStore } from "@/state/LocationsProvider";
-import { useSetSelectedDate } from "@/state/SelectedDateProvider";
-import { useLocationActions } from "@/state/useLocationActions";
+import { useSetSelectedDate } from "@/features/selectedDate/hooks/useSelectedDate";
+import { useServices } from "@/hooks/useServices";
+import type { StackParamList } from "@/screens/routes";
 import { parseDayLink } from "@/utils/dayLink";
-
-import type { StackParamList } from "./routes";
 
 /** Opens the Day view for the link or notification that launched the app, and for each one opened while it runs. */
 export function useDayLinks(navigationRef: NavigationContainerRef<StackParamList>): void {
   const { links, notifications, reportError } = useServices();
   const locationStore = useLocationStore();
-  const { activateLocation } = useLocationActions();
+  const activateLocation = useActivateLocation();
   const setSelectedDate = useSetSelectedDate();
 
   useEffect(() => {

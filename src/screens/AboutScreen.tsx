@@ -6,7 +6,8 @@ import { METHOD_TOPICS, PRIVACY_TOPICS } from "@/features/about/aboutText";
 import { CreditsCard } from "@/features/about/components/CreditsCard";
 import { TopicsCard } from "@/features/about/components/TopicsCard";
 import { VersionCard } from "@/features/about/components/VersionCard";
-import type { StackScreenProps } from "@/navigation/routes";
+
+import type { StackScreenProps } from "./routes";
 
 export function AboutScreen({ navigation }: StackScreenProps<"About">): ReactElement {
   return (

@@ -3,12 +3,13 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
 import { CalendarPicker } from "@/features/planning/components/CalendarPicker";
-import type { StackScreenProps } from "@/navigation/routes";
-import { useActiveLocation } from "@/state/LocationsProvider";
-import { useSelectedDate } from "@/state/SelectedDateProvider";
+import { useSelectedDate } from "@/features/selectedDate/hooks/useSelectedDate";
 import type { CalendarDate } from "@/utils/calendarDate";
+
+import type { StackScreenProps } from "./routes";
 
 type Props = StackScreenProps<"DatePicker">;
 

@@ -13,15 +13,23 @@ import { SkyPanel } from "@/features/day/components/SkyPanel";
 import { ShootingHoursCard } from "@/features/hunting/components/ShootingHoursCard";
 import { CurrentLocationNotice } from "@/features/locations/components/CurrentLocationNotice";
 import { LocationHeader } from "@/features/locations/components/LocationHeader";
+import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
+import { useSelectedDate } from "@/features/selectedDate/hooks/useSelectedDate";
+import { useSolunarDay } from "@/features/solunar/hooks/useSolunarDay";
 import { WeatherCard } from "@/features/weather/components/WeatherCard";
-import { useServices } from "@/services/ServicesContext";
-import { useSelectedDate } from "@/state/SelectedDateProvider";
-import { useSolunarDay } from "@/state/SolunarCacheProvider";
+import { useServices } from "@/hooks/useServices";
 import { addDays, clampDate, MAX_DATE, MIN_DATE } from "@/utils/calendarDate";
 import { formatDate } from "@/utils/formatDate";
 
-export function DayScreen({ location }: { location: Location }): ReactElement {
+import { WelcomeScreen } from "./WelcomeScreen";
+
+export function DayScreen(): ReactElement {
+  const location = useActiveLocation();
+  return location === null ? <WelcomeScreen /> : <LocationDay location={location} />;
+}
+
+function LocationDay({ location }: { location: Location }): ReactElement {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const { date, today, selectDate } = useSelectedDate(location.timeZone);

@@ -3,15 +3,16 @@ import { type ReactElement, useState } from "react";
 
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
-import { ExportCard } from "@/features/gpx/components/ExportCard";
-import { ImportCard } from "@/features/gpx/components/ImportCard";
-import { ImportFooter } from "@/features/gpx/components/ImportFooter";
-import { ImportPreviewList } from "@/features/gpx/components/ImportPreviewList";
-import type { ImportPlan } from "@/features/gpx/planImport";
 import { StorageNotice } from "@/features/locations/components/StorageNotice";
-import type { StackScreenProps } from "@/navigation/routes";
-import { useLocationStore } from "@/state/LocationsProvider";
-import { useStoreValue } from "@/state/useStoreValue";
+import { useLocationStore } from "@/features/locations/hooks/useLocations";
+import { ExportCard } from "@/features/waypoints/components/ExportCard";
+import { ImportCard } from "@/features/waypoints/components/ImportCard";
+import { ImportFooter } from "@/features/waypoints/components/ImportFooter";
+import { ImportPreviewList } from "@/features/waypoints/components/ImportPreviewList";
+import type { ImportPlan } from "@/features/waypoints/planImport";
+import { useStoreValue } from "@/hooks/useStoreValue";
+
+import type { StackScreenProps } from "./routes";
 
 /** The actions that Android Back and the iOS swipe dispatch. */
 const BACK_ACTION_TYPES = ["GO_BACK", "POP"];

@@ -2,16 +2,17 @@ import { type ReactElement, useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { Button } from "@/components/Button";
+import { DiscardChangesGuard } from "@/components/DiscardChangesGuard";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { ShootingHoursFields } from "@/features/hunting/components/ShootingHoursFields";
 import { WindDirectionPicker } from "@/features/hunting/components/WindDirectionPicker";
 import { createShootingHoursDraft, parseShootingHoursDraft } from "@/features/hunting/shootingHoursDraft";
-import { DiscardChangesGuard } from "@/features/locations/components/DiscardChangesGuard";
+import { useLocation, useLocationStore } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
-import type { StackScreenProps } from "@/navigation/routes";
-import { useLocation, useLocationStore } from "@/state/LocationsProvider";
-import { useSnackbar } from "@/state/SnackbarProvider";
+import { useSnackbar } from "@/hooks/useSnackbar";
+
+import type { StackScreenProps } from "./routes";
 
 export function HuntingOptionsScreen({ navigation, route }: StackScreenProps<"HuntingOptions">): ReactElement | null {
   const location = useLocation(route.params.locationId);

@@ -1,16 +1,17 @@
 import { type ReactElement, useEffect, useState } from "react";
 
+import { DiscardChangesGuard } from "@/components/DiscardChangesGuard";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
-import { DiscardChangesGuard } from "@/features/locations/components/DiscardChangesGuard";
-import { LocationForm } from "@/features/locations/components/LocationForm";
-import { LocationLimitNotice } from "@/features/locations/components/LocationLimitNotice";
-import { SaveLocationFooter } from "@/features/locations/components/SaveLocationFooter";
-import { useSaveLocation } from "@/features/locations/hooks/useSaveLocation";
+import { LocationForm } from "@/features/locationEditor/components/LocationForm";
+import { LocationLimitNotice } from "@/features/locationEditor/components/LocationLimitNotice";
+import { SaveLocationFooter } from "@/features/locationEditor/components/SaveLocationFooter";
+import { useSaveLocation } from "@/features/locationEditor/hooks/useSaveLocation";
+import { createLocationDraft, hasUnsavedChanges } from "@/features/locationEditor/locationDraft";
+import { useLocation, useLocationStore } from "@/features/locations/hooks/useLocations";
 import { MAX_LOCATION_COUNT } from "@/features/locations/Location";
-import { createLocationDraft, hasUnsavedChanges } from "@/features/locations/locationDraft";
-import type { StackScreenProps } from "@/navigation/routes";
-import { useLocation, useLocationStore } from "@/state/LocationsProvider";
+
+import type { StackScreenProps } from "./routes";
 
 export function LocationEditorScreen({ navigation, route }: StackScreenProps<"LocationEditor">): ReactElement {
   const { locationId = null } = route.params;

@@ -3,19 +3,19 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 
 import { AppRefreshControl } from "@/components/AppRefreshControl";
 import { Button } from "@/components/Button";
+import { FilterField } from "@/components/FilterField";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { useWindRefresh } from "@/features/hunting/hooks/useWindRefresh";
-import { CurrentLocationRow } from "@/features/locations/components/CurrentLocationRow";
-import { LocationFilterField } from "@/features/locations/components/LocationFilterField";
-import { LocationList } from "@/features/locations/components/LocationList";
+import { CurrentLocationRow } from "@/features/locationList/components/CurrentLocationRow";
+import { LocationList } from "@/features/locationList/components/LocationList";
 import { StorageNotice } from "@/features/locations/components/StorageNotice";
 import { filterLocations, MIN_FILTERABLE_COUNT } from "@/features/locations/filterLocations";
+import { useActiveLocation, useSavedLocations } from "@/features/locations/hooks/useLocations";
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
 import { WeatherAttribution } from "@/features/weather/components/WeatherAttribution";
-import { useActiveLocation, useSavedLocations } from "@/state/LocationsProvider";
 import { formatCount } from "@/utils/formatCount";
 
 export function LocationsScreen(): ReactElement {
@@ -43,7 +43,7 @@ export function LocationsScreen(): ReactElement {
         }
       />
       {(locations.length >= MIN_FILTERABLE_COUNT || filterText !== "") && (
-        <LocationFilterField value={filterText} onChange={setFilterText} />
+        <FilterField value={filterText} onChange={setFilterText} />
       )}
     </>
   );

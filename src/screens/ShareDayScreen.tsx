@@ -7,17 +7,18 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
 import { SwitchRow } from "@/components/SwitchRow";
+import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
+import { useSelectedDate } from "@/features/selectedDate/hooks/useSelectedDate";
+import { useSetting } from "@/features/settings/hooks/useSettings";
 import { buildShareText } from "@/features/sharing/buildShareText";
 import { CalendarPreview } from "@/features/sharing/components/CalendarPreview";
 import { ShareCard } from "@/features/sharing/components/ShareCard";
 import { useShareDay } from "@/features/sharing/hooks/useShareDay";
 import type { ShareFormat } from "@/features/sharing/SharedDay";
-import type { StackScreenProps } from "@/navigation/routes";
-import { useActiveLocation } from "@/state/LocationsProvider";
-import { useSelectedDate } from "@/state/SelectedDateProvider";
-import { useSetting } from "@/state/SettingsProvider";
-import { useSolunarDay } from "@/state/SolunarCacheProvider";
+import { useSolunarDay } from "@/features/solunar/hooks/useSolunarDay";
+
+import type { StackScreenProps } from "./routes";
 
 const FORMAT_OPTIONS: SegmentOption<ShareFormat>[] = [
   { value: "image", label: "Image" },

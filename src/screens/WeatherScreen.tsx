@@ -5,15 +5,16 @@ import { AppRefreshControl } from "@/components/AppRefreshControl";
 import { IconButton } from "@/components/IconButton";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
-import { useScrollContentStyle } from "@/components/useScrollContentStyle";
-import { useScrollVisibility } from "@/components/useScrollVisibility";
+import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
 import { WeatherDetails } from "@/features/weather/components/WeatherDetails";
 import { useWeatherRefresh } from "@/features/weather/hooks/useWeatherRefresh";
-import type { StackScreenProps } from "@/navigation/routes";
-import { useActiveLocation } from "@/state/LocationsProvider";
-import { useExclusiveAction } from "@/state/useExclusiveAction";
-import { useWeatherStores } from "@/state/WeatherProvider";
+import { useWeatherStores } from "@/features/weather/hooks/useWeatherStores";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
+import { useScrollContentStyle } from "@/hooks/useScrollContentStyle";
+import { useScrollVisibility } from "@/hooks/useScrollVisibility";
+
+import type { StackScreenProps } from "./routes";
 
 const SCROLL_THROTTLE_MS = 16;
 

@@ -4,15 +4,18 @@ import { type ReactElement, useCallback, useState } from "react";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
 import { LocationHeader } from "@/features/locations/components/LocationHeader";
+import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
 import { BestDaysView, DEFAULT_SEARCH_OPTIONS } from "@/features/planning/components/BestDaysView";
 import { MonthGrid } from "@/features/planning/components/MonthGrid";
 import { MonthPhasesCard } from "@/features/planning/components/MonthPhasesCard";
 import { PlanningDateControl, type PlanningSegment } from "@/features/planning/components/PlanningDateControl";
 import { WeekView } from "@/features/planning/components/WeekView";
-import type { TabParamList } from "@/navigation/routes";
-import { useSelectedDate } from "@/state/SelectedDateProvider";
+import { useSelectedDate } from "@/features/selectedDate/hooks/useSelectedDate";
 import type { CalendarDate } from "@/utils/calendarDate";
+
+import type { TabParamList } from "./routes";
+import { WelcomeScreen } from "./WelcomeScreen";
 
 const SEGMENT_OPTIONS: SegmentOption<PlanningSegment>[] = [
   { value: "week", label: "Week" },
@@ -22,7 +25,12 @@ const SEGMENT_OPTIONS: SegmentOption<PlanningSegment>[] = [
 
 type OpenedResult = { date: CalendarDate; searchStartDate: CalendarDate; today: CalendarDate };
 
-export function WeekScreen({ location }: { location: Location }): ReactElement {
+export function WeekScreen(): ReactElement {
+  const location = useActiveLocation();
+  return location === null ? <WelcomeScreen /> : <LocationWeek location={location} />;
+}
+
+function LocationWeek({ location }: { location: Location }): ReactElement {
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<TabParamList, "Week">>();
   const { date: selectedDate, today, selectDate } = useSelectedDate(location.timeZone);

@@ -8,7 +8,7 @@ export type LocalePreferences = {
 };
 
 export type Localization = {
-  /** Returns the device's current zone, as a name that moment-timezone knows. */
+  /** Returns the device's current zone, as a name that moment-timezone defines. */
   getTimeZone(): string;
   getPreferences(): LocalePreferences;
 };

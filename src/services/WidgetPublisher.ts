@@ -1,4 +1,4 @@
-import type { WidgetEntry } from "@/features/widget/WidgetEntry";
+import type { WidgetEntry } from "./WidgetEntry";
 
 export type WidgetPublisher = {
   /** Replaces the timeline of the home-screen widgets. `entries` is in time order and is never empty. */

@@ -1,7 +1,7 @@
 import lookUpTimeZone from "@photostructure/tz-lookup";
 import moment from "moment-timezone";
 
-import type { Coordinates } from "@/features/locations/Location";
+import type { Coordinates } from "@/features/coordinates/Coordinates";
 import { getCompassPoint } from "@/utils/compass";
 
 import type { SampleOptions } from "./getSampleConditions";

@@ -1,5 +1,5 @@
 import { RAD_PER_DEG } from "@/features/astronomy/angles";
-import type { Coordinates } from "@/features/locations/Location";
+import type { Coordinates } from "@/features/coordinates/Coordinates";
 import { DAY_MS, HOUR_MS } from "@/utils/durations";
 
 export type SampleConditions = {

@@ -1,3 +1,6 @@
+import { MAP_COPYRIGHT_URL } from "@/features/map/mapCopyrightUrl";
+import { OPEN_METEO_URL } from "@/features/weather/openMeteoUrl";
+
 export type Topic = { heading: string; text: string };
 
 export const METHOD_TOPICS: Topic[] = [
@@ -33,9 +36,6 @@ export const PRIVACY_TOPICS: Topic[] = [
     text: "The map loads pictures of the area that you look at from OpenStreetMap. Like any website, all three services see your IP address, along with the app’s name and version.",
   },
 ];
-
-export const OPEN_METEO_URL = "https://open-meteo.com/";
-export const MAP_COPYRIGHT_URL = "https://www.openstreetmap.org/copyright";
 
 export const CREDITS = [
   { name: "Open-Meteo.com", description: "Weather data, CC BY 4.0", url: OPEN_METEO_URL },

@@ -8,16 +8,19 @@ import type { Body, Observer } from "./coordinates";
 import { findCrossingMs } from "./findCrossingMs";
 import { findCulminations } from "./findCulminations";
 
-export type BodyEventKind =
-  | "civilDawn"
-  | "sunrise"
-  | "sunTransit"
-  | "sunset"
-  | "civilDusk"
-  | "moonrise"
-  | "moonTransit"
-  | "moonset"
-  | "moonUnderfoot";
+export const BODY_EVENT_KINDS = [
+  "civilDawn",
+  "sunrise",
+  "sunTransit",
+  "sunset",
+  "civilDusk",
+  "moonrise",
+  "moonTransit",
+  "moonset",
+  "moonUnderfoot",
+] as const;
+
+export type BodyEventKind = (typeof BODY_EVENT_KINDS)[number];
 
 /** `timestampMs` is a whole second. */
 export type BodyEvent = { kind: BodyEventKind; timestampMs: number };

@@ -1,8 +1,8 @@
 import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
 import { getDateInterval } from "@/utils/timeZone";
+import { MIRANDA, RIVER, TROMSO } from "@dev/sampleData";
 
 import { buildPassPath, findBodyPasses } from "./bodyPasses";
-import { MIRANDA, RIVER, TROMSO } from "../../../dev/sampleData";
 
 function findPasses(body, location, date) {
   return findBodyPasses(body, location, getDateInterval(date, location.timeZone));

@@ -1,6 +1,6 @@
 import type { Location } from "@/features/locations/Location";
-import type { RefreshCoordinator } from "@/features/weather/createRefreshCoordinator";
-import type { SnapshotStore } from "@/features/weather/createSnapshotStore";
+import type { RefreshCoordinator } from "@/features/weather/cache/createRefreshCoordinator";
+import type { SnapshotStore } from "@/features/weather/cache/createSnapshotStore";
 
 export const MAX_WIND_REFRESH_COUNT = 20;
 

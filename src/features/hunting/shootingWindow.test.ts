@@ -4,9 +4,9 @@ import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
 import { addDays } from "@/utils/calendarDate";
 import { HOUR_MS, MINUTE_MS } from "@/utils/durations";
 import { getLocalDate } from "@/utils/timeZone";
+import { FAIRBANKS, RIVER, TROMSO } from "@dev/sampleData";
 
 import { computeShootingWindow, getShootingCountdown } from "./shootingWindow";
-import { FAIRBANKS, RIVER, TROMSO } from "../../../dev/sampleData";
 
 const OFFSETS = { minutesBeforeSunrise: 30, minutesAfterSunset: 30 };
 

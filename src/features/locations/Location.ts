@@ -1,5 +1,7 @@
 import * as v from "valibot";
 
+import { coordinatesSchema } from "@/features/coordinates/Coordinates";
+
 /** The `id` of the location that follows the device's GPS. Saved locations have a UUID. */
 export const CURRENT_LOCATION_ID = "current";
 export const CURRENT_LOCATION_NAME = "Current location";
@@ -7,11 +9,6 @@ export const MAX_LOCATION_COUNT = 1000;
 export const MAX_SHOOTING_OFFSET_MINUTES = 120;
 /** Clockwise from north, 45 degrees apart. */
 export const WIND_DIRECTIONS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"] as const;
-
-export const coordinatesSchema = v.object({
-  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
-  lon: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
-});
 
 const shootingOffsetSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_SHOOTING_OFFSET_MINUTES));
 
@@ -37,12 +34,6 @@ export const locationSchema = v.object({
   updatedAt: v.string(),
 });
 
-/** Decimal degrees; north and east are positive. */
-export type Coordinates = v.InferOutput<typeof coordinatesSchema>;
 export type ShootingHours = v.InferOutput<typeof shootingHoursSchema>;
 export type WindDirection = (typeof WIND_DIRECTIONS)[number];
 export type Location = v.InferOutput<typeof locationSchema>;
-
-export function areCoordinatesEqual(first: Coordinates, second: Coordinates): boolean {
-  return first.lat === second.lat && first.lon === second.lon;
-}

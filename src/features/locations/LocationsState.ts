@@ -1,17 +1,15 @@
 import type { Settings } from "@/features/settings/Settings";
+import type { UnreadableRecordCounts } from "@/storage/createRecordCollection";
 import { isKnownTimeZone } from "@/utils/timeZone";
 
 import { CURRENT_LOCATION_ID, type Location } from "./Location";
 
-export type LocationsState = {
+export type LocationsState = UnreadableRecordCounts & {
   /** In order of creation, without the current location. */
   savedLocations: readonly Location[];
   /** Null until the first GPS fix. */
   currentLocation: Location | null;
   hasLoadFailed: boolean;
-  /** Records that stay in storage although this release cannot read them. */
-  invalidRecordCount: number;
-  newerVersionRecordCount: number;
 };
 
 export const EMPTY_LOCATIONS_STATE: LocationsState = {

@@ -1,5 +1,6 @@
+import { createFakeGps } from "@dev/fakes/createFakeGps";
+
 import { acquireGpsFix, isPoorFix } from "./acquireGpsFix";
-import { createFakeGps } from "../../../dev/fakes/createFakeGps";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

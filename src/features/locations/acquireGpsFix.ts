@@ -1,8 +1,7 @@
+import { roundCoordinatesForStorage } from "@/features/coordinates/roundCoordinatesForStorage";
 import type { Gps, GpsFix } from "@/services/Gps";
 import type { Unsubscribe } from "@/utils/createStore";
 import { SECOND_MS } from "@/utils/durations";
-
-import { roundCoordinatesForStorage } from "./roundCoordinatesForStorage";
 
 export type GpsErrorCode = "permissionDenied" | "servicesOff" | "timeout" | "unavailable";
 

@@ -1,7 +1,8 @@
+import { createFakeLocalization } from "@dev/fakes/createFakeLocalization";
+import { createFakeStorage } from "@dev/fakes/createFakeStorage";
+import { RIVER, SAMPLE_NOW, seedStorage } from "@dev/sampleData";
+
 import { createLocationStore } from "./createLocationStore";
-import { createFakeLocalization } from "../../../dev/fakes/createFakeLocalization";
-import { createFakeStorage } from "../../../dev/fakes/createFakeStorage";
-import { RIVER, SAMPLE_NOW, seedStorage } from "../../../dev/sampleData";
 
 const POND = { name: "Pond", lat: 44, lon: -121, source: "manual" };
 
@@ -13,7 +14,7 @@ async function loadStore(storage) {
     localization: createFakeLocalization(),
     createUuid: () => crypto.randomUUID(),
   });
-  await store.load();
+  await store.loadLocations();
   return store;
 }
 

@@ -1,14 +1,15 @@
 import * as v from "valibot";
 
+import { areCoordinatesEqual, type Coordinates } from "@/features/coordinates/Coordinates";
+import { getDistanceKm } from "@/features/coordinates/getDistanceKm";
 import type { Services } from "@/services/Services";
-import { createStore, type ReadableStore } from "@/utils/createStore";
+import { createEmitter } from "@/utils/createEmitter";
+import { createStore, type ReadableStore, type Unsubscribe } from "@/utils/createStore";
 import { createTaskQueue } from "@/utils/createTaskQueue";
 import { isKnownTimeZone } from "@/utils/timeZone";
 
-import { getDistanceKm } from "./getDistanceKm";
+import { createLocationCollection } from "./createLocationCollection";
 import {
-  areCoordinatesEqual,
-  type Coordinates,
   CURRENT_LOCATION_ID,
   CURRENT_LOCATION_NAME,
   type Location,
@@ -16,7 +17,6 @@ import {
   MAX_LOCATION_COUNT,
 } from "./Location";
 import { EMPTY_LOCATIONS_STATE, findLocation, type LocationsState, replaceLocation } from "./LocationsState";
-import { deleteStoredLocation, readCurrentLocationForUpdate, readLocations, writeLocations } from "./locationStorage";
 
 /** A fix this close to the stored one is GPS jitter, not a move. */
 const MAX_JITTER_KM = 1;
@@ -24,14 +24,17 @@ const MAX_JITTER_KM = 1;
 type LocationChanges = Partial<Omit<Location, "id" | "createdAt" | "updatedAt">>;
 export type NewLocation = LocationChanges & Pick<Location, "name" | "lat" | "lon" | "source">;
 type LookupResult = { timeZone?: string; isUS?: boolean };
+/** `nextLocationId` is that of the following saved location, or of the first if the last one was deleted. */
+export type LocationDeletion = { locationId: string; nextLocationId: string | null };
 
 /** Operations run in call order. Each changes the state only after its write succeeds, and otherwise rejects. */
 export type LocationStore = ReadableStore<LocationsState> & {
-  load(): Promise<void>;
+  loadLocations(): Promise<void>;
   /** Adds all of `newLocations` or none. Rejects with `RangeError` above `MAX_LOCATION_COUNT`. */
   addLocations(newLocations: readonly NewLocation[]): Promise<Location[]>;
   updateLocation(locationId: string, changes: LocationChanges): Promise<void>;
   deleteLocation(locationId: string): Promise<void>;
+  subscribeToDeletions(listener: (deletion: LocationDeletion) => void): Unsubscribe;
   /** Stores a GPS fix as the current location, whose `updatedAt` is the time of its last fix. */
   recordFix(fix: Coordinates): Promise<void>;
   /** Stores what a weather provider reported for `target`, unless that location has since moved or been deleted. */
@@ -43,12 +46,14 @@ type Dependencies = Pick<Services, "storage" | "clock" | "localization" | "creat
 export function createLocationStore({ storage, clock, localization, createUuid }: Dependencies): LocationStore {
   const { getState, setState, subscribe } = createStore(EMPTY_LOCATIONS_STATE);
   const { enqueue } = createTaskQueue();
+  const collection = createLocationCollection(storage);
+  const deletionEmitter = createEmitter<LocationDeletion>();
 
-  async function load(): Promise<void> {
+  async function loadLocations(): Promise<void> {
     try {
-      const { locations, ...recordCounts } = await readLocations(storage);
+      const { records: locations, ...recordCounts } = await collection.readAllRecords();
       setState({
-        savedLocations: locations.filter(({ id }) => id !== CURRENT_LOCATION_ID),
+        savedLocations: locations.filter(({ id }) => id !== CURRENT_LOCATION_ID).sort(compareCreationOrder),
         currentLocation: locations.find(({ id }) => id === CURRENT_LOCATION_ID) ?? null,
         hasLoadFailed: false,
         ...recordCounts,
@@ -61,7 +66,7 @@ export function createLocationStore({ storage, clock, localization, createUuid }
 
   async function saveLocation(location: Location): Promise<void> {
     const validLocation = v.parse(locationSchema, location);
-    await writeLocations(storage, [validLocation]);
+    await collection.writeRecords([validLocation]);
     setState(replaceLocation(getState(), validLocation));
   }
 
@@ -74,7 +79,7 @@ export function createLocationStore({ storage, clock, localization, createUuid }
     const timeZone = localization.getTimeZone();
     // Consecutive creation times preserve the order of the batch across a restart.
     const locations = newLocations.map((fields, index) => buildLocation(createUuid(), fields, nowMs + index, timeZone));
-    await writeLocations(storage, locations);
+    await collection.writeRecords(locations);
     setState({ ...getState(), savedLocations: [...getState().savedLocations, ...locations] });
     return locations;
   }
@@ -92,13 +97,17 @@ export function createLocationStore({ storage, clock, localization, createUuid }
   }
 
   async function deleteLocation(locationId: string): Promise<void> {
-    await deleteStoredLocation(storage, locationId);
-    setState({ ...getState(), savedLocations: getState().savedLocations.filter(({ id }) => id !== locationId) });
+    await collection.deleteRecord(locationId);
+    const index = getState().savedLocations.findIndex(({ id }) => id === locationId);
+    const savedLocations = getState().savedLocations.filter(({ id }) => id !== locationId);
+    setState({ ...getState(), savedLocations });
+    const nextLocation = savedLocations[index] ?? savedLocations[0];
+    deletionEmitter.emit({ locationId, nextLocationId: nextLocation?.id ?? null });
   }
 
   async function recordFix({ lat, lon }: Coordinates): Promise<void> {
     const currentLocation =
-      getState().currentLocation ?? (await readCurrentLocationForUpdate(storage, clock.getNowMs()));
+      getState().currentLocation ?? (await collection.readRecordForUpdate(CURRENT_LOCATION_ID, clock.getNowMs()));
     if (currentLocation === null) {
       const fields: NewLocation = { name: CURRENT_LOCATION_NAME, source: "gps", lat, lon };
       return saveLocation(buildLocation(CURRENT_LOCATION_ID, fields, clock.getNowMs(), localization.getTimeZone()));
@@ -122,13 +131,19 @@ export function createLocationStore({ storage, clock, localization, createUuid }
   return {
     getState,
     subscribe,
-    load: () => enqueue(load),
+    subscribeToDeletions: deletionEmitter.subscribe,
+    loadLocations: () => enqueue(loadLocations),
     addLocations: (newLocations) => enqueue(() => addLocations(newLocations)),
     updateLocation: (locationId, changes) => enqueue(() => updateLocation(locationId, changes)),
     deleteLocation: (locationId) => enqueue(() => deleteLocation(locationId)),
     recordFix: (fix) => enqueue(() => recordFix(fix)),
     applyLookupResult: (target, result) => enqueue(() => applyLookupResult(target, result)),
   };
+}
+
+function compareCreationOrder(first: Location, second: Location): number {
+  if (first.createdAt === second.createdAt) return first.id < second.id ? -1 : 1;
+  return first.createdAt < second.createdAt ? -1 : 1;
 }
 
 /** Throws for fields that would not pass validation when they are read back. */

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { type Coordinates, coordinatesSchema } from "@/features/locations/Location";
+import { type Coordinates, coordinatesSchema } from "@/features/coordinates/Coordinates";
 
 const viewportSchema = v.object({ center: coordinatesSchema, zoom: v.pipe(v.number(), v.finite(), v.minValue(0)) });
 

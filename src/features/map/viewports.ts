@@ -1,4 +1,4 @@
-import type { Coordinates } from "@/features/locations/Location";
+import type { Coordinates } from "@/features/coordinates/Coordinates";
 
 import type { MapViewport } from "./mapProtocol";
 

@@ -1,5 +1,6 @@
+import { RIVER } from "@dev/sampleData";
+
 import { buildMonthGrid } from "./buildMonthGrid";
-import { RIVER } from "../../../dev/sampleData";
 
 const getCellDates = ({ weeks }) => weeks.flat().map((day) => day && day.date);
 

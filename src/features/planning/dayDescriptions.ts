@@ -1,8 +1,8 @@
 import { describeIndexTerm, formatSunTimes, PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import { clipPeriod } from "@/features/solunar/periods";
 import type { IndexTerm, Period, SolunarDay } from "@/features/solunar/SolunarDay";
+import { formatDailyWind } from "@/features/weather/forecast/wind";
 import type { DailyRow } from "@/features/weather/WeatherSnapshot";
-import { formatDailyWind } from "@/features/weather/wind";
 import { DAY_MS, MINUTE_MS } from "@/utils/durations";
 import { formatCount } from "@/utils/formatCount";
 import { formatDate } from "@/utils/formatDate";

@@ -1,8 +1,8 @@
 import { getWeekday } from "@/utils/calendarDate";
+import { APIA, RIVER } from "@dev/sampleData";
 
 import { findBestDays } from "./findBestDays";
 import { getSunOverlapMinutes } from "./getSunOverlapMinutes";
-import { APIA, RIVER } from "../../../dev/sampleData";
 
 const LEAP_YEAR_QUERY = { startDate: "2028-01-01", endDate: "2028-12-31", weekendsOnly: false, maxResultCount: 366 };
 

@@ -1,8 +1,9 @@
+import { DEFAULT_REMINDER_OPTIONS } from "@/features/settings/ReminderOptions";
+import { createFakeNotifications } from "@dev/fakes/createFakeNotifications";
+import { ANNECY, RIVER, SAMPLE_NOW, TROMSO } from "@dev/sampleData";
+
 import { createReminderScheduler } from "./createReminderScheduler";
 import { planReminders } from "./planReminders";
-import { DEFAULT_REMINDER_OPTIONS } from "./ReminderOptions";
-import { createFakeNotifications } from "../../../dev/fakes/createFakeNotifications";
-import { ANNECY, RIVER, SAMPLE_NOW, TROMSO } from "../../../dev/sampleData";
 
 const NOW_MS = Date.parse(SAMPLE_NOW);
 
@@ -13,7 +14,7 @@ function createRequest(location) {
 function setUpScheduler() {
   const clock = { getNowMs: () => NOW_MS };
   const notifications = Object.assign(createFakeNotifications(clock), { permission: "granted" });
-  return { notifications, scheduler: createReminderScheduler({ notifications, clock }, jest.fn()) };
+  return { notifications, scheduler: createReminderScheduler({ notifications, clock, reportError: jest.fn() }) };
 }
 
 async function waitUntilFirstIsScheduled(notifications) {

@@ -21,11 +21,12 @@ export type ReminderScheduler = ReadableStore<ReminderStatus> & {
   activateReminders(): Promise<void>;
 };
 
-/** Runs one operation at a time. A failure sets the `failed` state and calls `onError`; no promise rejects. */
-export function createReminderScheduler(
-  { notifications, clock }: Pick<Services, "notifications" | "clock">,
-  onError: (error: unknown) => void,
-): ReminderScheduler {
+/** Runs one operation at a time. A failure sets the `failed` state and is logged; no promise rejects. */
+export function createReminderScheduler({
+  notifications,
+  clock,
+  reportError,
+}: Pick<Services, "notifications" | "clock" | "reportError">): ReminderScheduler {
   const { getState, setState, subscribe } = createStore<ReminderStatus>({ state: "idle" });
   const queue = createTaskQueue();
   let latestRequest: ReminderRequest | null = null;
@@ -59,7 +60,7 @@ export function createReminderScheduler(
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {
     return queue.enqueue(operation).catch((error: unknown) => {
       setState({ state: "failed" });
-      onError(error);
+      reportError(error);
     });
   }
 

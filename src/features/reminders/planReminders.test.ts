@@ -1,12 +1,12 @@
 import fc from "fast-check";
 
+import { DEFAULT_REMINDER_OPTIONS, REMINDER_KINDS } from "@/features/settings/ReminderOptions";
 import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
 import { parseDayLink } from "@/utils/dayLink";
 import { DAY_MS, HOUR_MS } from "@/utils/durations";
+import { ANNECY, createLocation, MIRANDA, RIVER, SAMPLE_NOW, TROMSO } from "@dev/sampleData";
 
 import { planReminders } from "./planReminders";
-import { DEFAULT_REMINDER_OPTIONS, REMINDER_KINDS } from "./ReminderOptions";
-import { ANNECY, createLocation, MIRANDA, RIVER, SAMPLE_NOW, TROMSO } from "../../../dev/sampleData";
 
 const EVERY_EVENT = { kinds: REMINDER_KINDS, isDaylightOnly: false };
 const LONGYEARBYEN = createLocation({ lat: 78.22, lon: 15.63, timeZone: "Arctic/Longyearbyen" });

@@ -1,3 +1,4 @@
+import type { ReminderKind, ReminderOptions } from "@/features/settings/ReminderOptions";
 import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
 import { getLightSpans } from "@/features/solunar/getLightSpans";
 import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
@@ -12,8 +13,6 @@ import { formatDate } from "@/utils/formatDate";
 import { type ClockFormat, formatTime, formatTimeRange, type TimeFormat } from "@/utils/formatTime";
 import { areOverlapping } from "@/utils/timeInterval";
 import { getDateInterval, getLocalDate, getZoneAbbreviation, isSkippedDate } from "@/utils/timeZone";
-
-import type { ReminderKind, ReminderOptions } from "./ReminderOptions";
 
 export const PLAN_DAY_COUNT = 90;
 /** iOS keeps at most 64 pending notifications. */

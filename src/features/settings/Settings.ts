@@ -1,6 +1,8 @@
 import * as v from "valibot";
 
-import { reminderOptionsSchema } from "@/features/reminders/ReminderOptions";
+import { COORDINATE_FORMAT_OPTIONS } from "@/features/coordinates/formatCoordinates";
+
+import { reminderOptionsSchema } from "./ReminderOptions";
 
 export const settingsSchema = v.object({
   activeLocationId: v.nullable(v.string()),
@@ -9,7 +11,7 @@ export const settingsSchema = v.object({
   windUnit: v.picklist(["mph", "kmh", "kn"]),
   pressureUnit: v.picklist(["hPa", "inHg"]),
   clock: v.picklist(["12", "24"]),
-  coordFormat: v.picklist(["decimal", "dms"]),
+  coordFormat: v.picklist(COORDINATE_FORMAT_OPTIONS.map(({ value }) => value)),
   /** 0 for Sunday through 6 for Saturday. */
   weekStart: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(6)),
   /** `null` follows the active location. */

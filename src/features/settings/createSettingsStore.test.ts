@@ -1,7 +1,8 @@
+import { createFakeLocalization } from "@dev/fakes/createFakeLocalization";
+import { createFakeStorage } from "@dev/fakes/createFakeStorage";
+
 import { createSettingsStore } from "./createSettingsStore";
 import { readSettings } from "./settingsStorage";
-import { createFakeLocalization } from "../../../dev/fakes/createFakeLocalization";
-import { createFakeStorage } from "../../../dev/fakes/createFakeStorage";
 
 const SETTINGS_KEY = "moonwake/settings";
 
@@ -14,7 +15,7 @@ function setUpStore(storedText) {
 test("an invalid field falls back to its default without resetting the others", async () => {
   const { store } = setUpStore('{"version":1,"data":{"clock":"13","theme":"red"}}');
 
-  await store.load();
+  await store.loadSettings();
 
   expect(store.getState()).toMatchObject({ clock: "12", theme: "red" });
 });
@@ -23,7 +24,7 @@ test("an update keeps truncated JSON under another key", async () => {
   const truncatedText = '{"version":1,"data":{"the';
   const { store, storage } = setUpStore(truncatedText);
 
-  await store.update({ clock: "24" });
+  await store.updateSettings({ clock: "24" });
 
   expect([...storage.entries.values()]).toContain(truncatedText);
   expect(await readSettings(storage)).toEqual({ clock: "24" });
@@ -33,7 +34,7 @@ test("an update never overwrites a newer format version", async () => {
   const newerText = '{"version":2,"data":{"theme":"sepia"}}';
   const { store, storage } = setUpStore(newerText);
 
-  await expect(store.update({ clock: "24" })).rejects.toThrow("greater than 1");
+  await expect(store.updateSettings({ clock: "24" })).rejects.toThrow("greater than 1");
 
   expect(storage.entries.get(SETTINGS_KEY)).toBe(newerText);
 });
@@ -41,10 +42,10 @@ test("an update never overwrites a newer format version", async () => {
 test("an update after a failed load keeps the stored fields", async () => {
   const { store, storage } = setUpStore('{"version":1,"data":{"theme":"red"}}');
   storage.failsReads = true;
-  await expect(store.load()).rejects.toThrow();
+  await expect(store.loadSettings()).rejects.toThrow();
   storage.failsReads = false;
 
-  await store.update({ clock: "24" });
+  await store.updateSettings({ clock: "24" });
 
   expect(await readSettings(storage)).toEqual({ theme: "red", clock: "24" });
 });
@@ -52,10 +53,10 @@ test("an update after a failed load keeps the stored fields", async () => {
 test("an update also stores the change of an earlier failed update", async () => {
   const { store, storage } = setUpStore('{"version":1,"data":{}}');
   storage.shouldFailWrite = () => true;
-  await expect(store.update({ theme: "red" })).rejects.toThrow();
+  await expect(store.updateSettings({ theme: "red" })).rejects.toThrow();
   storage.shouldFailWrite = () => false;
 
-  await store.update({ clock: "24" });
+  await store.updateSettings({ clock: "24" });
 
   expect(await readSettings(storage)).toEqual({ theme: "red", clock: "24" });
 });

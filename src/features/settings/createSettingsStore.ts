@@ -7,12 +7,12 @@ import type { Settings } from "./Settings";
 import { readSettings, writeSettings } from "./settingsStorage";
 
 export type SettingsStore = ReadableStore<Settings> & {
-  /** True after a failed `load`, until one succeeds. */
+  /** True after a failed `loadSettings`, until one succeeds. */
   loadFailureStore: ReadableStore<boolean>;
   /** Reads the stored settings. If it rejects, the defaults stay in effect and it can be called again. */
-  load(): Promise<void>;
+  loadSettings(): Promise<void>;
   /** Applies `changes` at once, then stores them. If it rejects, the next update stores them too. */
-  update(changes: Partial<Settings>): Promise<void>;
+  updateSettings(changes: Partial<Settings>): Promise<void>;
 };
 
 export function createSettingsStore(services: Pick<Services, "storage" | "clock" | "localization">): SettingsStore {
@@ -26,7 +26,7 @@ export function createSettingsStore(services: Pick<Services, "storage" | "clock"
     getState,
     subscribe,
     loadFailureStore,
-    async load() {
+    async loadSettings() {
       try {
         const storedSettings = await queue.enqueue(() => readSettings(storage));
         setState({ ...getState(), ...storedSettings, ...changesSinceLaunch });
@@ -36,7 +36,7 @@ export function createSettingsStore(services: Pick<Services, "storage" | "clock"
         throw error;
       }
     },
-    update(changes) {
+    updateSettings(changes) {
       Object.assign(changesSinceLaunch, changes);
       setState({ ...getState(), ...changes });
       return queue.enqueue(() => writeSettings(storage, changesSinceLaunch, clock.getNowMs()));

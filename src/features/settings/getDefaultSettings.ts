@@ -1,6 +1,6 @@
-import { DEFAULT_REMINDER_OPTIONS } from "@/features/reminders/ReminderOptions";
 import type { LocalePreferences } from "@/services/Localization";
 
+import { DEFAULT_REMINDER_OPTIONS } from "./ReminderOptions";
 import type { Settings } from "./Settings";
 
 export function getDefaultSettings(preferences: LocalePreferences): Settings {

@@ -1,14 +1,18 @@
 import * as v from "valibot";
 
 import type { KeyValueStorage } from "@/services/KeyValueStorage";
-import { createNewerVersionError, decodeRecord, encodeRecord, readRecordForUpdate } from "@/utils/storedRecord";
+import { decodeRecord, encodeRecord, type RecordFormat } from "@/storage/recordFormat";
+import { createNewerVersionError, readRecordForUpdate } from "@/storage/storedRecord";
 
 import { type Settings, settingsSchema } from "./Settings";
 
 const SETTINGS_KEY = "moonwake/settings";
-const FORMAT_VERSION = 1;
 
-const fieldsSchema = v.record(v.string(), v.unknown());
+export const SETTINGS_FORMAT: RecordFormat<Record<string, unknown>> = {
+  schema: v.record(v.string(), v.unknown()),
+  firstVersion: 1,
+  migrations: [],
+};
 
 /** Validates each field separately, so that one invalid field does not reset the others. */
 function pickValidSettings(fields: Record<string, unknown>): Partial<Settings> {
@@ -18,8 +22,8 @@ function pickValidSettings(fields: Record<string, unknown>): Partial<Settings> {
 
 /** Returns the settings that the user has chosen. The others are not stored and follow the device's locale. */
 export async function readSettings(storage: KeyValueStorage): Promise<Partial<Settings>> {
-  const record = decodeRecord((await storage.getItem(SETTINGS_KEY)) ?? "", FORMAT_VERSION, fieldsSchema);
-  if (record.status === "newerVersion") throw createNewerVersionError(SETTINGS_KEY, FORMAT_VERSION);
+  const record = decodeRecord(SETTINGS_FORMAT, (await storage.getItem(SETTINGS_KEY)) ?? "");
+  if (record.status === "newerVersion") throw createNewerVersionError(SETTINGS_KEY, SETTINGS_FORMAT);
   return record.status === "valid" ? pickValidSettings(record.data) : {};
 }
 
@@ -29,7 +33,6 @@ export async function writeSettings(
   changes: Partial<Settings>,
   nowMs: number,
 ): Promise<void> {
-  const format = { key: SETTINGS_KEY, version: FORMAT_VERSION, schema: fieldsSchema };
-  const storedFields = await readRecordForUpdate(storage, format, nowMs);
-  await storage.setItem(SETTINGS_KEY, encodeRecord(FORMAT_VERSION, { ...storedFields, ...changes }));
+  const storedFields = await readRecordForUpdate(storage, SETTINGS_KEY, SETTINGS_FORMAT, nowMs);
+  await storage.setItem(SETTINGS_KEY, encodeRecord(SETTINGS_FORMAT, { ...storedFields, ...changes }));
 }

@@ -1,4 +1,4 @@
-import type { CoordinateFormat } from "@/features/locations/formatCoordinates";
+import type { CoordinateFormat } from "@/features/coordinates/formatCoordinates";
 import type { Location } from "@/features/locations/Location";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import type { ClockFormat } from "@/utils/formatTime";

@@ -1,4 +1,4 @@
-import { buildEventRows } from "@/features/day/buildEventRows";
+import { buildEventRows } from "@/features/solunar/buildEventRows";
 import {
   formatIllumination,
   getActivityIndexLabel,

@@ -1,8 +1,9 @@
 import * as fc from "fast-check";
 
+import { RIVER, SAMPLE_NOW } from "@dev/sampleData";
+import { createSharedDay, parseIcsEvents } from "@tests/support/sharingFixtures";
+
 import { buildIcsText } from "./buildIcsText";
-import { createSharedDay, parseIcsEvents } from "../../../__tests__/support/sharingFixtures";
-import { RIVER, SAMPLE_NOW } from "../../../dev/sampleData";
 
 const PROPERTY_OPTIONS = { seed: 5545, numRuns: 200 };
 const nameArbitrary = fc.string({

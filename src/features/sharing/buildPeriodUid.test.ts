@@ -5,9 +5,9 @@ import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
 import { listPeriods } from "@/features/solunar/periods";
 import { addDays, listDates, MIN_DATE } from "@/utils/calendarDate";
 import { MINUTE_MS } from "@/utils/durations";
+import { RIVER } from "@dev/sampleData";
 
 import { buildPeriodUid } from "./buildPeriodUid";
-import { RIVER } from "../../../dev/sampleData";
 
 const [TRANSIT_PERIOD] = computeSolunarDay(RIVER, "2027-10-17").majors;
 

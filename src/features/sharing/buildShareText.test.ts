@@ -1,9 +1,9 @@
+import { parseCoordinates } from "@/features/coordinates/parseCoordinates";
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
-import { parseCoordinates } from "@/features/locations/parseCoordinates";
+import { RIVER, TROMSO } from "@dev/sampleData";
+import { createSharedDay } from "@tests/support/sharingFixtures";
 
 import { buildShareText } from "./buildShareText";
-import { createSharedDay } from "../../../__tests__/support/sharingFixtures";
-import { RIVER, TROMSO } from "../../../dev/sampleData";
 
 function buildLines(options) {
   return buildShareText(createSharedDay(options)).split("\n");

@@ -1,4 +1,4 @@
-import { formatCoordinates } from "@/features/locations/formatCoordinates";
+import { formatCoordinates } from "@/features/coordinates/formatCoordinates";
 import { CURRENT_LOCATION_ID, type Location } from "@/features/locations/Location";
 
 import type { SharedDay } from "./SharedDay";

@@ -1,6 +1,21 @@
 import type { BodyEventKind } from "@/features/astronomy/findBodyEvents";
 import type { CalendarDate } from "@/utils/calendarDate";
 
+export const PERIOD_KINDS = ["major", "minor"] as const;
+export const PERIOD_TRIGGERS = ["transit", "underfoot", "rise", "set"] as const;
+export const PHASE_NAMES = [
+  "New moon",
+  "Waxing crescent",
+  "First quarter",
+  "Waxing gibbous",
+  "Full moon",
+  "Waning gibbous",
+  "Last quarter",
+  "Waning crescent",
+] as const;
+export const INDEX_TERM_REASONS = ["base", "newMoon", "fullMoon", "sunrise", "sunset", "majorNearMinor"] as const;
+export const LIGHT_LEVELS = ["night", "twilight", "day"] as const;
+
 /** The fields of a `Location` that the solunar calculation reads. */
 export type SolunarLocation = { id: string; lat: number; lon: number; timeZone: string };
 
@@ -10,31 +25,23 @@ export type SolunarEvent = { kind: SolunarEventKind; time: string };
 
 /** `start` and `end` are the true instants, which can lie on an adjacent date. */
 export type Period = {
-  kind: "major" | "minor";
+  kind: (typeof PERIOD_KINDS)[number];
   start: string;
   end: string;
   peak: string;
-  trigger: "transit" | "underfoot" | "rise" | "set";
+  trigger: (typeof PERIOD_TRIGGERS)[number];
 };
 
-export type PhaseName =
-  | "New moon"
-  | "Waxing crescent"
-  | "First quarter"
-  | "Waxing gibbous"
-  | "Full moon"
-  | "Waning gibbous"
-  | "Last quarter"
-  | "Waning crescent";
+export type PhaseName = (typeof PHASE_NAMES)[number];
 
 /** One term of the activity index. */
 export type IndexTerm = {
-  reason: "base" | "newMoon" | "fullMoon" | "sunrise" | "sunset" | "majorNearMinor";
+  reason: (typeof INDEX_TERM_REASONS)[number];
   points: number;
 };
 
 /** `twilight` is between civil dawn and sunrise, and between sunset and civil dusk. */
-export type LightLevel = "night" | "twilight" | "day";
+export type LightLevel = (typeof LIGHT_LEVELS)[number];
 
 /** Every instant is a UTC ISO string. An event field holds the first event of its kind on the date. */
 export type SolunarDay = {

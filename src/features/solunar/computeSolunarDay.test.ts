@@ -7,9 +7,9 @@ import { findBodyEvents } from "@/features/astronomy/findBodyEvents";
 import { addDays, countDaysBetween, MAX_DATE, MIN_DATE } from "@/utils/calendarDate";
 import { formatTime } from "@/utils/formatTime";
 import { getDateInterval } from "@/utils/timeZone";
+import { REYKJAVIK, RIVER } from "@dev/sampleData";
 
 import { computeSolunarDay } from "./computeSolunarDay";
-import { REYKJAVIK, RIVER } from "../../../dev/sampleData";
 
 const createLocation = (lat, lon, timeZone) => ({ id: "test", lat, lon, timeZone });
 const SANTIAGO = createLocation(-33.45, -70.67, "America/Santiago");

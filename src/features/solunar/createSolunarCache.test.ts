@@ -1,9 +1,9 @@
 import { addDays } from "@/utils/calendarDate";
+import { createFakeStorage } from "@dev/fakes/createFakeStorage";
+import { RIVER } from "@dev/sampleData";
 
 import { computeSolunarDay } from "./computeSolunarDay";
 import { createSolunarCache } from "./createSolunarCache";
-import { createFakeStorage } from "../../../dev/fakes/createFakeStorage";
-import { RIVER } from "../../../dev/sampleData";
 
 const STORAGE_KEY = "moonwake/cache/solunar";
 const DATE = "2027-10-17";
@@ -29,26 +29,26 @@ async function flushStoredEntries(storage) {
 test("returns a stored day", async () => {
   const cache = createCache(createStorageWithMarkedDay());
 
-  await cache.load();
+  await cache.loadEntries();
 
-  expect(cache.getDay(RIVER, DATE)).toEqual(MARKED_DAY);
+  expect(cache.findDay(RIVER, DATE)).toEqual(MARKED_DAY);
 });
 
 test("ignores the days of another algorithm version", async () => {
   const cache = createCache(createStorageWithMarkedDay(0));
 
-  await cache.load();
+  await cache.loadEntries();
 
-  expect(cache.getDay(RIVER, DATE)).toEqual(computeSolunarDay(RIVER, DATE));
+  expect(cache.findDay(RIVER, DATE)).toBeNull();
 });
 
-test.each([{ lat: 10 }, { lon: 10 }, { timeZone: "UTC" }])("computes the day again for %j", async (changes) => {
+test.each([{ lat: 10 }, { lon: 10 }, { timeZone: "UTC" }])("returns null for a location with %j", async (changes) => {
   const cache = createCache(createStorageWithMarkedDay());
   const location = { ...RIVER, ...changes };
 
-  await cache.load();
+  await cache.loadEntries();
 
-  expect(cache.getDay(location, DATE)).toEqual(computeSolunarDay(location, DATE));
+  expect(cache.findDay(location, DATE)).toBeNull();
 });
 
 test.each([
@@ -57,7 +57,7 @@ test.each([
 ])("drops the days of a %s location", async (_name, coordinates) => {
   const storage = createStorageWithMarkedDay();
 
-  await createCache(storage, () => coordinates).load();
+  await createCache(storage, () => coordinates).loadEntries();
 
   expect(await flushStoredEntries(storage)).toEqual([]);
 });
@@ -66,7 +66,9 @@ test("stores 60 entries in under 250 KB after 5,000 day changes", async () => {
   const storage = createFakeStorage();
   const cache = createCache(storage);
 
-  for (let dayOffset = 0; dayOffset < 5000; dayOffset += 1) cache.getDay(RIVER, addDays(DATE, dayOffset));
+  for (let dayOffset = 0; dayOffset < 5000; dayOffset += 1) {
+    cache.addDay(RIVER, computeSolunarDay(RIVER, addDays(DATE, dayOffset)));
+  }
 
   expect(await flushStoredEntries(storage)).toHaveLength(60);
   expect(storage.entries.get(STORAGE_KEY).length).toBeLessThan(250_000);

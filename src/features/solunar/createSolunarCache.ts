@@ -1,11 +1,10 @@
 import * as v from "valibot";
 
-import { areCoordinatesEqual, type Coordinates } from "@/features/locations/Location";
+import { areCoordinatesEqual, type Coordinates } from "@/features/coordinates/Coordinates";
 import type { Services } from "@/services/Services";
+import { decodeRecord, encodeRecord } from "@/storage/recordFormat";
 import type { CalendarDate } from "@/utils/calendarDate";
-import { decodeRecord, encodeRecord } from "@/utils/storedRecord";
 
-import { computeSolunarDay } from "./computeSolunarDay";
 import type { SolunarDay, SolunarLocation } from "./SolunarDay";
 import { solunarDaySchema } from "./solunarDaySchema";
 
@@ -17,12 +16,15 @@ const WRITE_DELAY_MS = 2000;
 
 const entrySchema = v.object({ lat: v.number(), lon: v.number(), timeZone: v.string(), day: solunarDaySchema });
 
+const CACHE_FORMAT = { schema: v.array(entrySchema), firstVersion: ALGORITHM_VERSION, migrations: [] };
+
 type CacheEntry = v.InferOutput<typeof entrySchema>;
 
 export type SolunarCache = {
-  load(): Promise<void>;
-  /** Computes a miss synchronously and schedules a write. */
-  getDay(location: SolunarLocation, date: CalendarDate): SolunarDay;
+  loadEntries(): Promise<void>;
+  findDay(location: SolunarLocation, date: CalendarDate): SolunarDay | null;
+  /** Schedules a write, unless `day` is already cached. */
+  addDay(location: SolunarLocation, day: SolunarDay): void;
   /** Drops the entries of locations that have moved or been deleted. */
   dropObsoleteEntries(): void;
   cancelPendingWrite(): void;
@@ -40,7 +42,7 @@ export function createSolunarCache(
     entries = nextEntries.slice(-MAX_ENTRY_COUNT);
     clearTimeout(writeTimer);
     writeTimer = setTimeout(() => {
-      storage.setItem(STORAGE_KEY, encodeRecord(ALGORITHM_VERSION, entries)).catch(reportError);
+      storage.setItem(STORAGE_KEY, encodeRecord(CACHE_FORMAT, entries)).catch(reportError);
     }, WRITE_DELAY_MS);
   }
 
@@ -63,8 +65,8 @@ export function createSolunarCache(
   }
 
   return {
-    async load() {
-      const record = decodeRecord((await storage.getItem(STORAGE_KEY)) ?? "", ALGORITHM_VERSION, v.array(entrySchema));
+    async loadEntries() {
+      const record = decodeRecord(CACHE_FORMAT, (await storage.getItem(STORAGE_KEY)) ?? "");
       if (record.status !== "valid") return;
       const absentEntries = record.data.filter(
         ({ day, ...location }) => findEntry({ ...location, id: day.locationId }, day.date) === undefined,
@@ -72,12 +74,10 @@ export function createSolunarCache(
       entries = [...absentEntries, ...entries].slice(-MAX_ENTRY_COUNT);
       dropObsoleteEntries();
     },
-    getDay(location, date) {
-      const cachedEntry = findEntry(location, date);
-      if (cachedEntry !== undefined) return cachedEntry.day;
-      const day = computeSolunarDay(location, date);
+    findDay: (location, date) => findEntry(location, date)?.day ?? null,
+    addDay(location, day) {
+      if (findEntry(location, day.date) !== undefined) return;
       replaceEntries([...entries, { lat: location.lat, lon: location.lon, timeZone: location.timeZone, day }]);
-      return day;
     },
     dropObsoleteEntries,
     cancelPendingWrite: () => clearTimeout(writeTimer),

@@ -1,35 +1,34 @@
 import * as v from "valibot";
 
+import { BODY_EVENT_KINDS } from "@/features/astronomy/findBodyEvents";
+
 import { MAX_ACTIVITY_INDEX } from "./labels";
-import type { SolunarDay } from "./SolunarDay";
+import {
+  INDEX_TERM_REASONS,
+  LIGHT_LEVELS,
+  PERIOD_KINDS,
+  PERIOD_TRIGGERS,
+  PHASE_NAMES,
+  type SolunarDay,
+} from "./SolunarDay";
 
 const timeSchema = v.pipe(v.string(), v.isoTimestamp());
 
 const periodSchema = v.object({
-  kind: v.picklist(["major", "minor"]),
+  kind: v.picklist(PERIOD_KINDS),
   start: timeSchema,
   end: timeSchema,
   peak: timeSchema,
-  trigger: v.picklist(["transit", "underfoot", "rise", "set"]),
+  trigger: v.picklist(PERIOD_TRIGGERS),
 });
 
 const eventSchema = v.object({
-  kind: v.picklist([
-    "civilDawn",
-    "sunrise",
-    "sunTransit",
-    "sunset",
-    "civilDusk",
-    "moonrise",
-    "moonTransit",
-    "moonset",
-    "moonUnderfoot",
-  ]),
+  kind: v.picklist(BODY_EVENT_KINDS),
   time: timeSchema,
 });
 
 const indexTermSchema = v.object({
-  reason: v.picklist(["base", "newMoon", "fullMoon", "sunrise", "sunset", "majorNearMinor"]),
+  reason: v.picklist(INDEX_TERM_REASONS),
   points: v.number(),
 });
 
@@ -37,7 +36,7 @@ export const solunarDaySchema: v.GenericSchema<SolunarDay> = v.object({
   locationId: v.string(),
   date: v.pipe(v.string(), v.isoDate()),
   events: v.array(eventSchema),
-  initialLightLevel: v.picklist(["night", "twilight", "day"]),
+  initialLightLevel: v.picklist(LIGHT_LEVELS),
   majors: v.array(periodSchema),
   minors: v.array(periodSchema),
   recommendedPeriod: v.nullable(periodSchema),
@@ -48,16 +47,7 @@ export const solunarDaySchema: v.GenericSchema<SolunarDay> = v.object({
   moonset: v.nullable(timeSchema),
   moonTransit: v.nullable(timeSchema),
   moonUnderfoot: v.nullable(timeSchema),
-  phaseName: v.picklist([
-    "New moon",
-    "Waxing crescent",
-    "First quarter",
-    "Waxing gibbous",
-    "Full moon",
-    "Waning gibbous",
-    "Last quarter",
-    "Waning crescent",
-  ]),
+  phaseName: v.picklist(PHASE_NAMES),
   illumination: v.number(),
   isWaxing: v.boolean(),
   moonAgeDays: v.number(),

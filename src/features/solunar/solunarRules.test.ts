@@ -2,9 +2,9 @@ import * as Astronomy from "astronomy-engine";
 
 import { addDays } from "@/utils/calendarDate";
 import { DAY_MS, MINUTE_MS } from "@/utils/durations";
+import { FAIRBANKS, RIVER } from "@dev/sampleData";
 
 import { computeSolunarDay } from "./computeSolunarDay";
-import { FAIRBANKS, RIVER } from "../../../dev/sampleData";
 
 const TROMSO = { id: "tromso", lat: 69.65, lon: 18.96, timeZone: "Europe/Oslo" };
 

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { coordinatesSchema } from "@/features/locations/Location";
+import { coordinatesSchema } from "@/features/coordinates/Coordinates";
 import { MINUTE_MS } from "@/utils/durations";
 import { isKnownTimeZone } from "@/utils/timeZone";
 

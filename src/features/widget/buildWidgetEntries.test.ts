@@ -1,5 +1,6 @@
+import { RIVER, SAMPLE_NOW, TROMSO } from "@dev/sampleData";
+
 import { buildWidgetEntries } from "./buildWidgetEntries";
-import { RIVER, SAMPLE_NOW, TROMSO } from "../../../dev/sampleData";
 
 function buildEntries(location, now = SAMPLE_NOW, clockFormat = "12") {
   return buildWidgetEntries(location, Date.parse(now), { clockFormat });

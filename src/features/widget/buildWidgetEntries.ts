@@ -1,6 +1,7 @@
 import { formatCountdownLabel } from "@/features/solunar/labels";
 import { getPeriodInterval } from "@/features/solunar/periods";
 import type { Period } from "@/features/solunar/SolunarDay";
+import type { WidgetCountdown, WidgetDay, WidgetEntry } from "@/services/WidgetEntry";
 import { getCountdown } from "@/utils/countdown";
 import { buildDayLink } from "@/utils/dayLink";
 import { floorToMinute, roundToMinute } from "@/utils/durations";
@@ -16,7 +17,6 @@ import {
   type WidgetTimelineOptions,
 } from "./buildWidgetTimeline";
 import { getPhaseIndex } from "./phaseIndex";
-import type { WidgetCountdown, WidgetDay, WidgetEntry } from "./WidgetEntry";
 
 const NO_LOCATION_MESSAGE = "Add a place";
 const EXPIRED_MESSAGE = "Open Moonwake to refresh";

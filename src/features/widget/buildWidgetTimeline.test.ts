@@ -3,9 +3,9 @@ import { assert, date, integer, property } from "fast-check";
 import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
 import { findCurrentOrNextPeriod, listPeriods } from "@/features/solunar/periods";
 import { addDays } from "@/utils/calendarDate";
+import { APIA, RIVER, SAMPLE_NOW, TROMSO } from "@dev/sampleData";
 
 import { buildWidgetTimeline } from "./buildWidgetTimeline";
-import { APIA, RIVER, SAMPLE_NOW, TROMSO } from "../../../dev/sampleData";
 
 const NOW = new Date(SAMPLE_NOW);
 const TODAY = computeSolunarDay(RIVER, "2027-10-17");

@@ -2,12 +2,11 @@ import { computeSolunarDays } from "@/features/solunar/computeSolunarDays";
 import { formatSunTimes, PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import { getPeriodInterval, listPeriods } from "@/features/solunar/periods";
 import type { Period, SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
+import type { WidgetDay } from "@/services/WidgetEntry";
 import { createDateRange, listDates } from "@/utils/calendarDate";
 import { formatDate } from "@/utils/formatDate";
 import { type ClockFormat, formatCompactTimeRange, type TimeFormat } from "@/utils/formatTime";
 import { getDateInterval, getLocalDate } from "@/utils/timeZone";
-
-import type { WidgetDay } from "./WidgetEntry";
 
 /** The rest of today and 30 whole dates. */
 const DEFAULT_DAY_COUNT = 31;

@@ -19,7 +19,7 @@ import {
 import type { WidgetEnvironment } from "expo-widgets";
 import type { ReactElement } from "react";
 
-import type { WidgetDay, WidgetEntry, WidgetSummary } from "@/features/widget/WidgetEntry";
+import type { WidgetDay, WidgetEntry, WidgetSummary } from "@/services/WidgetEntry";
 import type { WidgetColors } from "@/theme/widgetColors";
 
 /** WidgetKit renders its placeholder with empty props. */

@@ -1,7 +1,7 @@
 import { buildIcsText } from "@/features/sharing/buildIcsText";
+import { createSharedDay, parseIcsEvents } from "@tests/support/sharingFixtures";
 
 import { installCryptoPolyfill } from "./installCryptoPolyfill";
-import { createSharedDay, parseIcsEvents } from "../../../__tests__/support/sharingFixtures";
 
 jest.mock("expo-crypto", () => ({ randomUUID: () => "00000000-0000-4000-8000-000000000000" }));
 

@@ -5,7 +5,7 @@ import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { CREDITS, OTHER_CREDITS_TEXT } from "@/features/about/aboutText";
-import { useOpenUrl } from "@/state/useOpenUrl";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 
 export function CreditsCard(): ReactElement {
   const openUrl = useOpenUrl();

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { BrandMark } from "@/components/BrandMark";
 import { Card } from "@/components/Card";
-import { useServices } from "@/services/ServicesContext";
+import { useServices } from "@/hooks/useServices";
 import { SPACING } from "@/theme/metrics";
 
 export function VersionCard(): ReactElement {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { useTimeFormat } from "@/features/settings/hooks/useSettings";
 import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
 import { getPeriodCountdown } from "@/features/solunar/getPeriodCountdown";
@@ -14,8 +15,7 @@ import {
 } from "@/features/solunar/labels";
 import { clipPeriod } from "@/features/solunar/periods";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
-import { useNowMs } from "@/state/ClockProvider";
-import { useTimeFormat } from "@/state/SettingsProvider";
+import { useNowMs } from "@/hooks/useClock";
 import { SPACING } from "@/theme/metrics";
 import { formatDuration } from "@/utils/formatDuration";
 import { formatTimeRange } from "@/utils/formatTime";

@@ -6,10 +6,10 @@ import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
 import { DetailRow } from "@/components/DetailRow";
 import type { Body } from "@/features/astronomy/coordinates";
-import { buildEventRows } from "@/features/day/buildEventRows";
+import { useTimeFormat } from "@/features/settings/hooks/useSettings";
+import { buildEventRows } from "@/features/solunar/buildEventRows";
 import { getPolarText } from "@/features/solunar/labels";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
-import { useTimeFormat } from "@/state/SettingsProvider";
 
 const MIN_COLUMN_WIDTH = 172;
 

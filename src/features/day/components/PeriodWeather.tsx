@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
-import { PreferredWindBadge } from "@/features/hunting/components/PreferredWindBadge";
-import { isPreferredWind } from "@/features/hunting/preferredWinds";
 import type { Location } from "@/features/locations/Location";
-import { getConditionsAt } from "@/features/weather/getConditionsAt";
+import { useUnits } from "@/features/settings/hooks/useUnits";
+import { PreferredWindBadge } from "@/features/weather/components/PreferredWindBadge";
+import { getConditionsAt } from "@/features/weather/forecast/getConditionsAt";
+import { isPreferredWind } from "@/features/weather/forecast/preferredWinds";
+import { formatWind } from "@/features/weather/forecast/wind";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
-import { formatWind } from "@/features/weather/wind";
-import { useNowMs } from "@/state/ClockProvider";
-import { useUnits } from "@/state/useUnits";
+import { useNowMs } from "@/hooks/useClock";
 import { formatTemperature } from "@/utils/formatUnits";
 import type { TimeInterval } from "@/utils/timeInterval";
 

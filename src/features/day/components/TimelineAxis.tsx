@@ -2,7 +2,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { useSetting } from "@/state/SettingsProvider";
+import { useSetting } from "@/features/settings/hooks/useSettings";
 import { COMPACT_MAX_FONT_SCALE } from "@/theme/metrics";
 import type { CalendarDate } from "@/utils/calendarDate";
 import type { ClockFormat } from "@/utils/formatTime";

@@ -1,15 +1,14 @@
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
-import { findCurrentHourWind, isPreferredWind } from "@/features/hunting/preferredWinds";
 import type { Location } from "@/features/locations/Location";
+import { useSetting } from "@/features/settings/hooks/useSettings";
+import { PREFERRED_WIND_LABEL, PreferredWindBadge } from "@/features/weather/components/PreferredWindBadge";
+import { findCurrentHourWind, isPreferredWind } from "@/features/weather/forecast/preferredWinds";
+import { formatSnapshotAge } from "@/features/weather/forecast/snapshotLabels";
+import { formatWind } from "@/features/weather/forecast/wind";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
-import { formatSnapshotAge } from "@/features/weather/snapshotLabels";
-import { formatWind } from "@/features/weather/wind";
-import { useNowMs } from "@/state/ClockProvider";
-import { useSetting } from "@/state/SettingsProvider";
-
-import { PREFERRED_WIND_LABEL, PreferredWindBadge } from "./PreferredWindBadge";
+import { useNowMs } from "@/hooks/useClock";
 
 /** Whether this hour's wind, in the cached snapshot, is one of the location's preferred winds. */
 export function CurrentWindStatus({ location }: { location: Location }): ReactElement {

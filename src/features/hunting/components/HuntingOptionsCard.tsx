@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
-import { useActiveLocation } from "@/state/LocationsProvider";
+import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 
 /** The entry in Settings to the active location's shooting hours and preferred winds. */
 export function HuntingOptionsCard(): ReactElement | null {

@@ -5,8 +5,8 @@ import { Circle, Path, Svg } from "react-native-svg";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Segment } from "@/components/Segment";
-import { WIND_SECTOR_DEG } from "@/features/hunting/preferredWinds";
 import { WIND_DIRECTIONS, type WindDirection } from "@/features/locations/Location";
+import { WIND_SECTOR_DEG } from "@/features/weather/forecast/preferredWinds";
 import { useTheme } from "@/theme/ThemeContext";
 import { getPointAtBearing } from "@/utils/compass";
 

@@ -1,10 +1,10 @@
-import { hasPreferredWinds } from "@/features/hunting/preferredWinds";
 import { MAX_WIND_REFRESH_COUNT, refreshPreferredWinds } from "@/features/hunting/refreshPreferredWinds";
-import { useLocationStore } from "@/state/LocationsProvider";
-import { useSnackbar } from "@/state/SnackbarProvider";
-import { useExclusiveAction } from "@/state/useExclusiveAction";
-import { useStoreValue } from "@/state/useStoreValue";
-import { useWeatherStores } from "@/state/WeatherProvider";
+import { useLocationStore } from "@/features/locations/hooks/useLocations";
+import { hasPreferredWinds } from "@/features/weather/forecast/preferredWinds";
+import { useWeatherStores } from "@/features/weather/hooks/useWeatherStores";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
+import { useSnackbar } from "@/hooks/useSnackbar";
+import { useStoreValue } from "@/hooks/useStoreValue";
 
 type WindRefresh = {
   /** False while no location has preferred winds. */

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import { Notice } from "@/components/Notice";
 import { getFixWarning } from "@/features/locations/gpsTexts";
+import { useCurrentLocationGps } from "@/features/locations/hooks/useCurrentLocationGps";
 import { CURRENT_LOCATION_ID, type Location } from "@/features/locations/Location";
-import { useNowMs } from "@/state/ClockProvider";
-import { useCurrentLocationGps } from "@/state/CurrentLocationProvider";
+import { useNowMs } from "@/hooks/useClock";
 
 import { GpsRecoveryButton } from "./GpsRecoveryButton";
 

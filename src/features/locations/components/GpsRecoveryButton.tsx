@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import type { GpsErrorCode } from "@/features/locations/acquireGpsFix";
-import { useOpenSystemSettings } from "@/state/useOpenSystemSettings";
+import { useOpenSystemSettings } from "@/hooks/useOpenSystemSettings";
 
 type Props = { errorCode: GpsErrorCode | null; variant?: "primary" | "secondary"; onRetry(): void };
 

@@ -4,13 +4,13 @@ import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 import { AppDialog } from "@/components/AppDialog";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
+import { FilterField } from "@/components/FilterField";
 import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
-import { TextField } from "@/components/TextField";
+import { formatCoordinates } from "@/features/coordinates/formatCoordinates";
 import { filterLocations, MIN_FILTERABLE_COUNT } from "@/features/locations/filterLocations";
-import { formatCoordinates } from "@/features/locations/formatCoordinates";
-import { useSavedLocations } from "@/state/LocationsProvider";
-import { useSetting } from "@/state/SettingsProvider";
+import { useSavedLocations } from "@/features/locations/hooks/useLocations";
+import { useSetting } from "@/features/settings/hooks/useSettings";
 import { SPACING } from "@/theme/metrics";
 
 const LIST_HEIGHT_FRACTION = 0.42;
@@ -60,15 +60,7 @@ export function LocationPickerDialog(props: Props): ReactElement {
       actions={<Button variant="text" label="Cancel" onPress={onDismiss} />}
     >
       {locations.length >= MIN_FILTERABLE_COUNT && (
-        <TextField
-          label="Search places"
-          value={query}
-          onChangeText={setQuery}
-          onFocus={() => setIsSearchFocused(true)}
-          onBlur={() => setIsSearchFocused(false)}
-          autoCorrect={false}
-          returnKeyType="search"
-        />
+        <FilterField value={query} onChange={setQuery} onFocusChange={setIsSearchFocused} />
       )}
       <FlatList
         role="radiogroup"

@@ -1,8 +1,12 @@
 import { type ReactElement, useState } from "react";
 
 import { TextField } from "@/components/TextField";
-import { NAME_ERROR_MESSAGES } from "@/features/locations/inputErrorMessages";
-import { parseLocationName } from "@/features/locations/parseLocationName";
+import { MAX_NAME_LENGTH, type NameErrorCode, parseLocationName } from "@/features/locations/parseLocationName";
+
+const NAME_ERROR_MESSAGES: Record<NameErrorCode, string> = {
+  nameRequired: "Enter a name.",
+  nameTooLong: `A name can have up to ${MAX_NAME_LENGTH} characters.`,
+};
 
 type Props = { initialValue: string; onChange(value: string): void; autoFocus?: boolean; onSubmit?(): void };
 

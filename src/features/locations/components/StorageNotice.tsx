@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
-import { useLocationStore } from "@/state/LocationsProvider";
-import { useSettingsStore } from "@/state/SettingsProvider";
-import { useSnackbar } from "@/state/SnackbarProvider";
-import { useHasLoadFailed } from "@/state/useHasLoadFailed";
-import { useStoreValue } from "@/state/useStoreValue";
+import { useHasLoadFailed } from "@/features/locations/hooks/useHasLoadFailed";
+import { useLocationStore } from "@/features/locations/hooks/useLocations";
+import { useSettingsStore } from "@/features/settings/hooks/useSettings";
+import { useSnackbar } from "@/hooks/useSnackbar";
+import { useStoreValue } from "@/hooks/useStoreValue";
 import { formatCount } from "@/utils/formatCount";
 
 /** Explains why stored locations or settings are absent. It renders nothing if everything loaded. */
@@ -22,7 +22,7 @@ export function StorageNotice(): ReactElement {
   } = useStoreValue(locationStore, (state) => state);
 
   function reloadUserData(): void {
-    Promise.all([settingsStore.load(), locationStore.load()]).catch((error: unknown) => {
+    Promise.all([settingsStore.loadSettings(), locationStore.loadLocations()]).catch((error: unknown) => {
       showFailure("That didn’t work. Try restarting your phone or updating Moonwake.", error);
     });
   }

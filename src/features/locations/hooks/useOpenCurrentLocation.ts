@@ -3,9 +3,9 @@ import { useCallback, useEffect, useState } from "react";
 
 import type { GpsStatus } from "@/features/locations/acquireGpsFix";
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
-import { useCurrentLocationGps } from "@/state/CurrentLocationProvider";
-import { useLocation } from "@/state/LocationsProvider";
 
+import { useCurrentLocationGps } from "./useCurrentLocationGps";
+import { useLocation } from "./useLocations";
 import { useOpenLocation } from "./useOpenLocation";
 
 type CurrentLocationOpener = {

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 
-import { useLocationActions } from "@/state/useLocationActions";
+import { useActivateLocation } from "./useActivateLocation";
 
 /** Returns a function that makes a location active and switches to the Day tab. */
 export function useOpenLocation(): (locationId: string) => void {
   const navigation = useNavigation();
-  const { activateLocation } = useLocationActions();
+  const activateLocation = useActivateLocation();
   return useCallback(
     (locationId) => {
       activateLocation(locationId);

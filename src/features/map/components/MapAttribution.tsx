@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
-import { MAP_COPYRIGHT_URL } from "@/features/about/aboutText";
-import { useOpenUrl } from "@/state/useOpenUrl";
+import { MAP_COPYRIGHT_URL } from "@/features/map/mapCopyrightUrl";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { COMPACT_MAX_FONT_SCALE, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 

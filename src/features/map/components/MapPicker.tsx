@@ -5,8 +5,8 @@ import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import { type MapPageOptions, useMapPage } from "@/features/map/hooks/useMapPage";
 import { MAP_PAGE_HTML } from "@/features/map/mapPageHtml.generated";
+import { useServices } from "@/hooks/useServices";
 import type { MapWebViewHandle } from "@/services/MapWebView";
-import { useServices } from "@/services/ServicesContext";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect } from "react";
 
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
-import { useServices } from "@/services/ServicesContext";
+import { useServices } from "@/hooks/useServices";
 
 type Props = { onRetry(): void };
 

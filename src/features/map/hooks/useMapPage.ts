@@ -1,11 +1,11 @@
 import { type RefObject, useCallback, useEffect, useRef, useState } from "react";
 
-import type { Coordinates } from "@/features/locations/Location";
-import { roundCoordinatesForStorage } from "@/features/locations/roundCoordinatesForStorage";
+import type { Coordinates } from "@/features/coordinates/Coordinates";
+import { roundCoordinatesForStorage } from "@/features/coordinates/roundCoordinatesForStorage";
 import { buildCommandScript, type MapCommand, parseMapMessage } from "@/features/map/mapProtocol";
 import { centerViewport, getInitialViewport } from "@/features/map/viewports";
+import { useServices } from "@/hooks/useServices";
 import type { MapWebViewHandle } from "@/services/MapWebView";
-import { useServices } from "@/services/ServicesContext";
 
 import { useMapStyle } from "./useMapStyle";
 

@@ -9,7 +9,7 @@ export function postMapMessage(message: MapMessage): void {
   window.ReactNativeWebView.postMessage(JSON.stringify(message));
 }
 
-/** Passes the app's commands to `runCommand`, and tells the app when it can send them. */
+/** Passes the app's commands to `runCommand`, and notifies the app when it can send them. */
 export function connectToApp(runCommand: (command: MapCommand) => void): void {
   window.addEventListener("load", () => {
     window.runMapCommand = runCommand;

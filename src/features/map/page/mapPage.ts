@@ -1,7 +1,7 @@
 // The entry point of the page inside the map's web view. scripts/generateMapPage.ts bundles it; Metro does not.
 import { divIcon, type LatLng, Map as LeafletMap, marker } from "leaflet";
 
-import type { Coordinates } from "@/features/locations/Location";
+import type { Coordinates } from "@/features/coordinates/Coordinates";
 import type { MapCommand, MapStyle, MapViewport } from "@/features/map/mapProtocol";
 
 import { connectToApp, postMapMessage } from "./bridge";

@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { describeBestDay, formatSpokenSummary } from "@/features/planning/dayDescriptions";
+import { useTimeFormat } from "@/features/settings/hooks/useSettings";
 import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
-import { useTimeFormat } from "@/state/SettingsProvider";
 import type { CalendarDate } from "@/utils/calendarDate";
 
 import { DayCard } from "./DayCard";

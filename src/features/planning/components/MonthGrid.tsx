@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { buildMonthGrid } from "@/features/planning/buildMonthGrid";
+import { useSetting } from "@/features/settings/hooks/useSettings";
 import type { SolunarLocation } from "@/features/solunar/SolunarDay";
-import { useToday } from "@/state/ClockProvider";
-import { useSetting } from "@/state/SettingsProvider";
+import { useToday } from "@/hooks/useClock";
 import { COMPACT_MAX_FONT_SCALE, SPACING } from "@/theme/metrics";
 import { type CalendarDate, getMonthRange } from "@/utils/calendarDate";
 

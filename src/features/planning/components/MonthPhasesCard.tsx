@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Card } from "@/components/Card";
 import { DetailRow } from "@/components/DetailRow";
 import { describeMonthPhases } from "@/features/planning/describeMonthPhases";
-import { useTimeFormat } from "@/state/SettingsProvider";
+import { useTimeFormat } from "@/features/settings/hooks/useSettings";
 import type { CalendarDate } from "@/utils/calendarDate";
 
 type Props = { date: CalendarDate; timeZone: string };

@@ -5,9 +5,9 @@ import { WEEK_DAY_COUNT } from "@/features/planning/dateRanges";
 import { computeSolunarDays } from "@/features/solunar/computeSolunarDays";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import { ForecastFooter } from "@/features/weather/components/ForecastFooter";
-import { findDailyRow } from "@/features/weather/forecastRows";
+import { findDailyRow } from "@/features/weather/forecast/forecastRows";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
-import { useToday } from "@/state/ClockProvider";
+import { useToday } from "@/hooks/useClock";
 import { type CalendarDate, createDateRange, listDates } from "@/utils/calendarDate";
 
 import { ActivityIndexChart } from "./ActivityIndexChart";

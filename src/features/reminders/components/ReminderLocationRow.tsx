@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
 import { LocationPickerRow } from "@/features/locations/components/LocationPickerRow";
+import { useLocation } from "@/features/locations/hooks/useLocations";
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
-import { useLocation } from "@/state/LocationsProvider";
-import { useReminderLocation } from "@/state/RemindersProvider";
-import { useUpdateSettings } from "@/state/SettingsProvider";
+import { useReminderLocation } from "@/features/reminders/hooks/useReminders";
+import { useUpdateSettings } from "@/features/settings/hooks/useSettings";
 
 export function ReminderLocationRow(): ReactElement {
   const location = useReminderLocation();

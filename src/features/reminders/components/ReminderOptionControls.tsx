@@ -7,14 +7,14 @@ import { LabeledControl } from "@/components/LabeledControl";
 import { Segment } from "@/components/Segment";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SwitchRow } from "@/components/SwitchRow";
+import { useSetting, useUpdateSettings } from "@/features/settings/hooks/useSettings";
 import {
   LEAD_MINUTES_VALUES,
   MIN_ACTIVITY_INDEX_VALUES,
   REMINDER_KINDS,
   type ReminderKind,
   type ReminderOptions,
-} from "@/features/reminders/ReminderOptions";
-import { useSetting, useUpdateSettings } from "@/state/SettingsProvider";
+} from "@/features/settings/ReminderOptions";
 import { SPACING } from "@/theme/metrics";
 
 const KIND_LABELS: Record<ReminderKind, string> = { major: "Majors", minor: "Minors", civilDawn: "First light" };

@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 
 import { Card } from "@/components/Card";
 import { SwitchRow } from "@/components/SwitchRow";
-import { useActiveLocation } from "@/state/LocationsProvider";
-import { useReminderLocation, useReminderScheduler } from "@/state/RemindersProvider";
-import { useSetting, useUpdateSettings } from "@/state/SettingsProvider";
-import { useSnackbar } from "@/state/SnackbarProvider";
+import { useActiveLocation } from "@/features/locations/hooks/useLocations";
+import { useReminderLocation, useReminderScheduler } from "@/features/reminders/hooks/useReminders";
+import { useSetting, useUpdateSettings } from "@/features/settings/hooks/useSettings";
+import { useSnackbar } from "@/hooks/useSnackbar";
 
 import { ReminderLocationRow } from "./ReminderLocationRow";
 import { ReminderOptionControls } from "./ReminderOptionControls";
@@ -30,7 +30,7 @@ export function ReminderSettingsCard(): ReactElement {
   }
 
   function disableReminders(): void {
-    // The provider does not synchronize after a failed load of the locations, and this switch must still work then.
+    // useReminderEffects does not synchronize after a failed load of the locations, and this switch must still work then.
     void scheduler.synchronizeReminders(null);
     updateSettings({ remindersEnabled: false });
   }

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
+import { useReminderLocation, useReminderScheduler } from "@/features/reminders/hooks/useReminders";
 import { PLAN_DAY_COUNT, type Reminder } from "@/features/reminders/planReminders";
-import { useNowMs } from "@/state/ClockProvider";
-import { useReminderLocation, useReminderScheduler } from "@/state/RemindersProvider";
-import { useOpenSystemSettings } from "@/state/useOpenSystemSettings";
-import { useStoreValue } from "@/state/useStoreValue";
+import { useNowMs } from "@/hooks/useClock";
+import { useOpenSystemSettings } from "@/hooks/useOpenSystemSettings";
+import { useStoreValue } from "@/hooks/useStoreValue";
 import { formatDate } from "@/utils/formatDate";
 import { getLocalDate } from "@/utils/timeZone";
 

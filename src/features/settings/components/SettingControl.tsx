@@ -2,11 +2,12 @@ import type { ReactElement } from "react";
 
 import { LabeledControl } from "@/components/LabeledControl";
 import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
+import { COORDINATE_FORMAT_OPTIONS } from "@/features/coordinates/formatCoordinates";
+import { useSetting, useUpdateSettings } from "@/features/settings/hooks/useSettings";
 import type { Settings } from "@/features/settings/Settings";
-import { useSetting, useUpdateSettings } from "@/state/SettingsProvider";
 
 type ChoiceName = "tempUnit" | "windUnit" | "pressureUnit" | "clock" | "coordFormat" | "weekStart";
-type Choices = { [Name in ChoiceName]: { label: string; options: SegmentOption<Settings[Name]>[] } };
+type Choices = { [Name in ChoiceName]: { label: string; options: readonly SegmentOption<Settings[Name]>[] } };
 
 const WEEKDAY_NAMES = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
 /** Fits four weekdays to a row. */
@@ -42,13 +43,7 @@ const CHOICES: Choices = {
       { value: "24", label: "24-hour" },
     ],
   },
-  coordFormat: {
-    label: "Coordinates",
-    options: [
-      { value: "decimal", label: "Decimal" },
-      { value: "dms", label: "DMS", spokenLabel: "Degrees, minutes and seconds" },
-    ],
-  },
+  coordFormat: { label: "Coordinates", options: COORDINATE_FORMAT_OPTIONS },
   weekStart: {
     label: "Week starts on",
     options: WEEKDAY_NAMES.map((name, weekday) => ({ value: weekday, label: name.slice(0, 3), spokenLabel: name })),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon, type IconName } from "@/components/Icon";
 import { Segment } from "@/components/Segment";
-import { useSetting, useUpdateSettings } from "@/state/SettingsProvider";
+import { useSetting, useUpdateSettings } from "@/features/settings/hooks/useSettings";
 import { SPACING } from "@/theme/metrics";
 import type { ThemeName } from "@/theme/palettes";
 

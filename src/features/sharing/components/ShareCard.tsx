@@ -54,7 +54,7 @@ export function ShareCard({ sharedDay, imageRef }: Props): ReactElement {
               </UnscaledText>
             </View>
           </View>
-          <View style={styles.rating}>
+          <View style={styles.activityIndex}>
             <MoonIcon size={68} illumination={day.illumination} isWaxing={day.isWaxing} lat={location.lat} />
             <View style={styles.section}>
               <UnscaledText variant="largeHeadline" color="textHighlight">
@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   wordmark: { fontSize: 13 },
   section: { flexShrink: 1, alignItems: "center", gap: SPACING.xs },
   badge: { borderRadius: RADIUS.control, borderWidth: 1, paddingVertical: SPACING.xs, paddingHorizontal: SPACING.md },
-  rating: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACING.md },
+  activityIndex: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACING.md },
 });

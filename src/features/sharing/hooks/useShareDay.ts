@@ -4,9 +4,9 @@ import type { View } from "react-native";
 import { buildIcsText } from "@/features/sharing/buildIcsText";
 import { buildShareText } from "@/features/sharing/buildShareText";
 import type { SharedDay, ShareFormat } from "@/features/sharing/SharedDay";
-import { useServices } from "@/services/ServicesContext";
-import { useSnackbar } from "@/state/SnackbarProvider";
-import { useExclusiveAction } from "@/state/useExclusiveAction";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
+import { useServices } from "@/hooks/useServices";
+import { useSnackbar } from "@/hooks/useSnackbar";
 
 type ShareDayControls = {
   /** Attach to the view that the `image` format captures. */

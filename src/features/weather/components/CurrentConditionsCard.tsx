@@ -3,14 +3,14 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
-import { useIsNarrowWindow } from "@/components/useIsNarrowWindow";
 import { WrappingColumn } from "@/components/WrappingColumn";
-import { describeWeatherCode } from "@/features/weather/describeWeatherCode";
-import type { Conditions } from "@/features/weather/getConditionsAt";
-import { formatSnapshotAge } from "@/features/weather/snapshotLabels";
+import { useSetting } from "@/features/settings/hooks/useSettings";
+import { describeWeatherCode } from "@/features/weather/forecast/describeWeatherCode";
+import type { Conditions } from "@/features/weather/forecast/getConditionsAt";
+import { formatSnapshotAge } from "@/features/weather/forecast/snapshotLabels";
 import type { WeatherSnapshot } from "@/features/weather/WeatherSnapshot";
-import { useNowMs } from "@/state/ClockProvider";
-import { useSetting } from "@/state/SettingsProvider";
+import { useNowMs } from "@/hooks/useClock";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { SPACING } from "@/theme/metrics";
 import { formatPercent, formatTemperature } from "@/utils/formatUnits";
 

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { formatSnapshotAge } from "@/features/weather/snapshotLabels";
+import { formatSnapshotAge } from "@/features/weather/forecast/snapshotLabels";
 import type { WeatherSnapshot } from "@/features/weather/WeatherSnapshot";
-import { useNowMs } from "@/state/ClockProvider";
+import { useNowMs } from "@/hooks/useClock";
 import { SPACING } from "@/theme/metrics";
 
 import { WeatherAttribution } from "./WeatherAttribution";

@@ -3,18 +3,18 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
-import { PREFERRED_WIND_LABEL, PreferredWindBadge } from "@/features/hunting/components/PreferredWindBadge";
+import { useUnits } from "@/features/settings/hooks/useUnits";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
 import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
-import { describeWeatherCode } from "@/features/weather/describeWeatherCode";
-import type { HourItem } from "@/features/weather/listHourItems";
-import { formatCompactWind, formatWind } from "@/features/weather/wind";
-import { useUnits } from "@/state/useUnits";
+import { describeWeatherCode } from "@/features/weather/forecast/describeWeatherCode";
+import type { HourItem } from "@/features/weather/forecast/listHourItems";
+import { formatCompactWind, formatWind } from "@/features/weather/forecast/wind";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 import { formatPercent, formatTemperature } from "@/utils/formatUnits";
 
 import { PrecipitationChance } from "./PrecipitationChance";
+import { PREFERRED_WIND_LABEL, PreferredWindBadge } from "./PreferredWindBadge";
 import { WeatherIcon } from "./WeatherIcon";
 
 type Props = {

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import type { ForecastHour } from "@/features/weather/forecastRows";
-import { useSetting } from "@/state/SettingsProvider";
+import { useSetting } from "@/features/settings/hooks/useSettings";
+import type { ForecastHour } from "@/features/weather/forecast/forecastRows";
 import { COMPACT_MAX_FONT_SCALE } from "@/theme/metrics";
 import { formatHour, type TimeFormat } from "@/utils/formatTime";
 import { formatTemperature } from "@/utils/formatUnits";

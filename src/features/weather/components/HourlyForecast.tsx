@@ -3,11 +3,11 @@ import { FlatList, type LayoutChangeEvent, StyleSheet, View } from "react-native
 
 import { AppText } from "@/components/AppText";
 import { SectionLabel } from "@/components/SectionLabel";
-import { isPreferredWind } from "@/features/hunting/preferredWinds";
 import type { Location } from "@/features/locations/Location";
-import type { HourItem } from "@/features/weather/listHourItems";
-import { useToday } from "@/state/ClockProvider";
-import { useSetting, useTimeFormat } from "@/state/SettingsProvider";
+import { useSetting, useTimeFormat } from "@/features/settings/hooks/useSettings";
+import type { HourItem } from "@/features/weather/forecast/listHourItems";
+import { isPreferredWind } from "@/features/weather/forecast/preferredWinds";
+import { useToday } from "@/hooks/useClock";
 import { SCREEN_PADDING, SPACING } from "@/theme/metrics";
 import { formatCount } from "@/utils/formatCount";
 import { formatDate } from "@/utils/formatDate";

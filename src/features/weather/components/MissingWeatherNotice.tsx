@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
+import { formatSnapshotAge } from "@/features/weather/forecast/snapshotLabels";
 import { useWeatherRefresh } from "@/features/weather/hooks/useWeatherRefresh";
-import { formatSnapshotAge } from "@/features/weather/snapshotLabels";
 import type { WeatherSnapshot } from "@/features/weather/WeatherSnapshot";
-import { useNowMs } from "@/state/ClockProvider";
+import { useNowMs } from "@/hooks/useClock";
 
 type Props = {
   locationId: string;

@@ -4,11 +4,11 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { DetailRow } from "@/components/DetailRow";
-import { listUsWindRows } from "@/features/weather/forecastRows";
-import { formatUsPeriodName, formatUsWind } from "@/features/weather/formatUsWind";
+import { useSetting } from "@/features/settings/hooks/useSettings";
+import { listUsWindRows } from "@/features/weather/forecast/forecastRows";
+import { formatUsPeriodName, formatUsWind } from "@/features/weather/forecast/formatUsWind";
 import type { WeatherSnapshot } from "@/features/weather/WeatherSnapshot";
-import { useNowMs, useToday } from "@/state/ClockProvider";
-import { useSetting } from "@/state/SettingsProvider";
+import { useNowMs, useToday } from "@/hooks/useClock";
 import { SPACING } from "@/theme/metrics";
 
 const COLLAPSED_ROW_COUNT = 4;

@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
-import { OPEN_METEO_URL } from "@/features/about/aboutText";
-import { useOpenUrl } from "@/state/useOpenUrl";
+import { OPEN_METEO_URL } from "@/features/weather/openMeteoUrl";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 
 /** The link that Open-Meteo's licence (CC BY 4.0) requires beside every display of its data. */

@@ -3,11 +3,11 @@ import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import type { Location } from "@/features/locations/Location";
+import { useTimeFormat } from "@/features/settings/hooks/useSettings";
+import { listHourItems } from "@/features/weather/forecast/listHourItems";
+import { formatFetchTime } from "@/features/weather/forecast/snapshotLabels";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
-import { listHourItems } from "@/features/weather/listHourItems";
-import { formatFetchTime } from "@/features/weather/snapshotLabels";
-import { useNowMs, useToday } from "@/state/ClockProvider";
-import { useTimeFormat } from "@/state/SettingsProvider";
+import { useNowMs, useToday } from "@/hooks/useClock";
 import { SPACING } from "@/theme/metrics";
 
 import { CurrentConditionsCard } from "./CurrentConditionsCard";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Icon, type IconName } from "@/components/Icon";
-import { describeWeatherCode, type WeatherCategory } from "@/features/weather/describeWeatherCode";
+import { describeWeatherCode, type WeatherCategory } from "@/features/weather/forecast/describeWeatherCode";
 
 const DAY_ICONS: Record<WeatherCategory, IconName> = {
   clear: "sunny-outline",

@@ -1,13 +1,14 @@
-import type { RefreshStatus } from "@/features/weather/createRefreshCoordinator";
-import { useServices } from "@/services/ServicesContext";
-import { useSnackbar } from "@/state/SnackbarProvider";
-import { useStoreValue } from "@/state/useStoreValue";
-import { useWeatherStores } from "@/state/WeatherProvider";
+import type { RefreshStatus } from "@/features/weather/cache/createRefreshCoordinator";
+import { useServices } from "@/hooks/useServices";
+import { useSnackbar } from "@/hooks/useSnackbar";
+import { useStoreValue } from "@/hooks/useStoreValue";
+
+import { useWeatherStores } from "./useWeatherStores";
 
 type WeatherRefresh = {
   status: RefreshStatus;
   isConnected: boolean;
-  /** Fetches the weather whatever its age, and tells the user if that fails. */
+  /** Fetches the weather whatever its age, and shows a message if that fails. */
   forceRefresh(): Promise<void>;
 };
 

@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
-import { useIsNarrowWindow } from "@/components/useIsNarrowWindow";
 import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
 import { getPhaseAppearance } from "@/features/widget/phaseIndex";
-import type { WidgetDay, WidgetPeriod } from "@/features/widget/WidgetEntry";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
+import type { WidgetDay, WidgetPeriod } from "@/services/WidgetEntry";
 import { SPACING } from "@/theme/metrics";
 import { HOUR_MS } from "@/utils/durations";
 

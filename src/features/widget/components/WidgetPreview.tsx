@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useSetting } from "@/features/settings/hooks/useSettings";
 import { buildWidgetEntries } from "@/features/widget/buildWidgetEntries";
 import { useWidgetLocation } from "@/features/widget/hooks/useWidgetLocation";
-import { useNowMs } from "@/state/ClockProvider";
-import { useSetting } from "@/state/SettingsProvider";
+import { useNowMs } from "@/hooks/useClock";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { ThemeContext, THEMES, useTheme } from "@/theme/ThemeContext";
 import { formatDuration } from "@/utils/formatDuration";

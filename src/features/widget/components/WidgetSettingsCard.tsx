@@ -4,8 +4,8 @@ import { Platform } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { LocationPickerRow } from "@/features/locations/components/LocationPickerRow";
+import { useUpdateSettings } from "@/features/settings/hooks/useSettings";
 import { useSelectedWidgetLocation } from "@/features/widget/hooks/useWidgetLocation";
-import { useUpdateSettings } from "@/state/SettingsProvider";
 
 import { WidgetPreview } from "./WidgetPreview";
 

@@ -1,6 +1,6 @@
+import { useActiveLocation, useLocation } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
-import { useActiveLocation, useLocation } from "@/state/LocationsProvider";
-import { useSetting } from "@/state/SettingsProvider";
+import { useSetting } from "@/features/settings/hooks/useSettings";
 
 /** Returns the location chosen for the widget, or null if the widget follows the active location. */
 export function useSelectedWidgetLocation(): Location | null {

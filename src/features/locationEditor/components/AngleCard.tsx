@@ -1,0 +1,105 @@
+import type { ReactElement } from "react";
+import { type KeyboardTypeOptions, Platform, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { ErrorText } from "@/components/ErrorText";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { TextField } from "@/components/TextField";
+import { AXES, type Axis, type Hemisphere } from "@/features/coordinates/axes";
+import type { CoordinateFormat } from "@/features/coordinates/formatCoordinates";
+import {
+  ANGLE_FIELDS,
+  type AngleDraft,
+  type AngleError,
+  type AngleField,
+  convertAngleDraft,
+  getSelectedHemisphere,
+  isAngleDraftBlank,
+  parseAngleDraft,
+} from "@/features/locationEditor/angleDraft";
+import { ANGLE_ERROR_MESSAGES } from "@/features/locationEditor/inputErrorMessages";
+import { MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
+
+const AXIS_LABELS = { lat: "Latitude", lon: "Longitude" };
+const FIELD_LABELS = { degrees: "Degrees", minutes: "Minutes", seconds: "Seconds" };
+const HEMISPHERE_LABELS = { N: "North", S: "South", E: "East", W: "West" };
+const OTHER_FORMAT_PREFIXES = { decimal: "Check the Decimal entry. ", dms: "Check the DMS entry. " };
+
+function getKeyboardType(format: CoordinateFormat, field: AngleField): KeyboardTypeOptions {
+  // The decimal pad of iOS has no minus key.
+  if (format === "decimal") return Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
+  return field === "degrees" ? "number-pad" : "decimal-pad";
+}
+
+/** Incomplete input gets a hint, and invalid input gets an alert. */
+function AngleErrorText({ error, prefix }: { error: AngleError; prefix: string }): ReactElement {
+  const message = prefix + ANGLE_ERROR_MESSAGES[error.errorCode];
+  if (error.field !== null) return <ErrorText>{message}</ErrorText>;
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {message}
+    </AppText>
+  );
+}
+
+type Props = {
+  axis: Axis;
+  format: CoordinateFormat;
+  draft: AngleDraft;
+  onChangeText(field: AngleField, text: string): void;
+  onChangeHemisphere(hemisphere: Hemisphere): void;
+};
+
+export function AngleCard({ axis, format, draft, onChangeText, onChangeHemisphere }: Props): ReactElement {
+  const displayedDraft = convertAngleDraft(draft, axis, format);
+  const fields: readonly AngleField[] = format === "dms" ? ANGLE_FIELDS : ["degrees"];
+  const hemispheres = [AXES[axis].positive, AXES[axis].negative];
+  const result = parseAngleDraft(draft, axis);
+  const error = result.ok || isAngleDraftBlank(draft) ? null : result;
+  const isEditedFormat = draft.format === format;
+  const errorPrefix = isEditedFormat ? "" : OTHER_FORMAT_PREFIXES[draft.format];
+
+  return (
+    <Card title={AXIS_LABELS[axis]}>
+      <View style={styles.row}>
+        <View style={[styles.fields, format === "dms" && styles.dmsFields]}>
+          {fields.map((field) => (
+            <TextField
+              key={`${format}-${field}`}
+              label={FIELD_LABELS[field]}
+              spokenLabel={format === "dms" ? `${AXIS_LABELS[axis]} ${field}` : AXIS_LABELS[axis]}
+              value={displayedDraft[field]}
+              onChangeText={(text) => onChangeText(field, text)}
+              isInvalid={isEditedFormat && error?.field === field}
+              keyboardType={getKeyboardType(format, field)}
+              autoComplete="off"
+              autoCorrect={false}
+              returnKeyType="done"
+              style={styles.field}
+              contentStyle={format === "dms" && styles.dmsText}
+            />
+          ))}
+        </View>
+        <SegmentedControl
+          label={`${AXIS_LABELS[axis]} hemisphere`}
+          options={hemispheres.map((value) => ({ value, label: value, spokenLabel: HEMISPHERE_LABELS[value] }))}
+          value={getSelectedHemisphere(displayedDraft, axis)}
+          onChange={onChangeHemisphere}
+          style={styles.hemispheres}
+        />
+      </View>
+      {error !== null && <AngleErrorText error={error} prefix={errorPrefix} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", gap: SPACING.sm },
+  // The fields take nearly all of the spare width. Hemispheres that wrap on a narrow screen fill their own line.
+  fields: { flexDirection: "row", gap: SPACING.sm, flexGrow: 100, flexBasis: 130 },
+  dmsFields: { flexBasis: 198 },
+  dmsText: { paddingHorizontal: 0, textAlign: "center" },
+  field: { flex: 1 },
+  hemispheres: { flexGrow: 1, flexBasis: 2 * MIN_TOUCH_SIZE + SPACING.sm, flexWrap: "nowrap" },
+});

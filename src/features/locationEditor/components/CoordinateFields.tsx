@@ -1,0 +1,46 @@
+import type { Dispatch, ReactElement, SetStateAction } from "react";
+
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { COORDINATE_FORMAT_OPTIONS, type CoordinateFormat } from "@/features/coordinates/formatCoordinates";
+import {
+  type LocationDraft,
+  setDraftCoordinates,
+  setDraftField,
+  setDraftHemisphere,
+} from "@/features/locationEditor/locationDraft";
+
+import { AngleCard } from "./AngleCard";
+import { PasteCoordinatesButton } from "./PasteCoordinatesButton";
+
+type Props = {
+  draft: LocationDraft;
+  setDraft: Dispatch<SetStateAction<LocationDraft>>;
+  format: CoordinateFormat;
+  onChangeFormat(format: CoordinateFormat): void;
+};
+
+export function CoordinateFields({ draft, setDraft, format, onChangeFormat }: Props): ReactElement {
+  return (
+    <>
+      <SegmentedControl
+        label="Coordinate format"
+        options={COORDINATE_FORMAT_OPTIONS}
+        value={format}
+        onChange={onChangeFormat}
+      />
+      {(["lat", "lon"] as const).map((axis) => (
+        <AngleCard
+          key={axis}
+          axis={axis}
+          format={format}
+          draft={draft[axis]}
+          onChangeText={(field, text) => setDraft((current) => setDraftField(current, { axis, format, field, text }))}
+          onChangeHemisphere={(hemisphere) => setDraft((current) => setDraftHemisphere(current, axis, hemisphere))}
+        />
+      ))}
+      <PasteCoordinatesButton
+        onPaste={(coordinates) => setDraft((current) => setDraftCoordinates(current, coordinates, "manual"))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { type Dispatch, type ReactElement, type SetStateAction, useState } from "react";
+
+import { Card } from "@/components/Card";
+import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
+import { getDraftCoordinates, type LocationDraft, setDraftCoordinates } from "@/features/locationEditor/locationDraft";
+import { NameField } from "@/features/locations/components/NameField";
+import { useActiveLocation } from "@/features/locations/hooks/useLocations";
+import type { Location } from "@/features/locations/Location";
+import { MapPicker } from "@/features/map/components/MapPicker";
+import { useSetting } from "@/features/settings/hooks/useSettings";
+
+import { CoordinateFields } from "./CoordinateFields";
+import { GpsPanel } from "./GpsPanel";
+
+type Tab = Location["source"];
+
+const TAB_OPTIONS: SegmentOption<Tab>[] = [
+  { value: "gps", label: "GPS" },
+  { value: "manual", label: "Manual" },
+  { value: "map", label: "Map" },
+];
+
+type Props = {
+  draft: LocationDraft;
+  setDraft: Dispatch<SetStateAction<LocationDraft>>;
+  onMapTouchChange(isTouched: boolean): void;
+};
+
+export function LocationForm({ draft, setDraft, onMapTouchChange }: Props): ReactElement {
+  const [tab, setTab] = useState<Tab>("manual");
+  const [format, setFormat] = useState(useSetting("coordFormat"));
+  const activeLocation = useActiveLocation();
+  return (
+    <>
+      <SegmentedControl<Tab>
+        label="Position source"
+        segmentRole="tab"
+        options={TAB_OPTIONS}
+        value={tab}
+        onChange={setTab}
+      />
+      <Card>
+        <NameField initialValue={draft.name} onChange={(name) => setDraft((current) => ({ ...current, name }))} />
+      </Card>
+      {tab === "map" && (
+        <MapPicker
+          pin={getDraftCoordinates(draft)}
+          fallbackCenter={activeLocation}
+          onPinChange={(pin) => setDraft((current) => setDraftCoordinates(current, pin, "map"))}
+          onTouchChange={onMapTouchChange}
+        />
+      )}
+      {tab === "gps" ? (
+        <GpsPanel draft={draft} setDraft={setDraft} format={format} onEnterManually={() => setTab("manual")} />
+      ) : (
+        <CoordinateFields draft={draft} setDraft={setDraft} format={format} onChangeFormat={setFormat} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { IconButton } from "@/components/IconButton";
+import { type MenuItem, OverflowMenu } from "@/components/OverflowMenu";
+import { formatCoordinates } from "@/features/coordinates/formatCoordinates";
+import { GpsErrorNotice } from "@/features/locations/components/GpsErrorNotice";
+import { getFixWarning } from "@/features/locations/gpsTexts";
+import { useCurrentLocationGps } from "@/features/locations/hooks/useCurrentLocationGps";
+import { useLocation } from "@/features/locations/hooks/useLocations";
+import { useOpenCurrentLocation } from "@/features/locations/hooks/useOpenCurrentLocation";
+import { CURRENT_LOCATION_ID, CURRENT_LOCATION_NAME, type Location } from "@/features/locations/Location";
+import { useSetting } from "@/features/settings/hooks/useSettings";
+import { useNowMs } from "@/hooks/useClock";
+import { formatAge } from "@/utils/formatDuration";
+
+import { LocationCard } from "./LocationCard";
+import { LocationSummary } from "./LocationSummary";
+
+type Props = { isActive: boolean; onEnterManually(): void };
+
+export function CurrentLocationRow({ isActive, onEnterManually }: Props): ReactElement {
+  const navigation = useNavigation();
+  const location = useLocation(CURRENT_LOCATION_ID);
+  const coordFormat = useSetting("coordFormat");
+  const { status, requestFix } = useCurrentLocationGps();
+  const { pendingStatus, openCurrentLocation } = useOpenCurrentLocation();
+  const isSearching = status?.state === "searching";
+  const promptText = isSearching ? "Finding your position…" : "Use GPS for times wherever you are";
+  const menuItems: MenuItem[] = [
+    { title: "Update position", icon: "locate", onPress: requestFix },
+    {
+      title: "Hours and wind",
+      icon: "compass-outline",
+      onPress: () => navigation.navigate("HuntingOptions", { locationId: CURRENT_LOCATION_ID }),
+    },
+  ];
+
+  return (
+    <>
+      <LocationCard
+        name={CURRENT_LOCATION_NAME}
+        description={location === null ? promptText : formatCoordinates(location, coordFormat)}
+        isActive={isActive}
+        onPress={openCurrentLocation}
+        action={
+          location === null ? (
+            <IconButton icon="locate" label="Use GPS" disabled={isSearching} onPress={openCurrentLocation} />
+          ) : (
+            <OverflowMenu label={`Options for ${CURRENT_LOCATION_NAME}`} items={menuItems} />
+          )
+        }
+      >
+        {location !== null && (
+          <>
+            <LocationSummary location={location} />
+            <FixStatusText location={location} />
+          </>
+        )}
+      </LocationCard>
+      {pendingStatus?.state === "failed" && (
+        <GpsErrorNotice errorCode={pendingStatus.errorCode} onRetry={requestFix} onEnterManually={onEnterManually} />
+      )}
+    </>
+  );
+}
+
+function FixStatusText({ location }: { location: Location }): ReactElement {
+  const { status } = useCurrentLocationGps();
+  const fixAgeMs = useNowMs() - Date.parse(location.updatedAt);
+  const warning = getFixWarning(status, fixAgeMs);
+  const note = status?.state === "searching" ? "Updating…" : warning?.title;
+  return (
+    <AppText variant="caption" color={warning === null ? "textSecondary" : "error"}>
+      Last fix {formatAge(fixAgeMs)}
+      {note !== undefined && ` · ${note}`}
+    </AppText>
+  );
+}

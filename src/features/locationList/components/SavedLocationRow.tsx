@@ -1,0 +1,49 @@
+import { memo, type ReactElement } from "react";
+
+import { type MenuItem, OverflowMenu } from "@/components/OverflowMenu";
+import { formatCoordinates } from "@/features/coordinates/formatCoordinates";
+import type { Location } from "@/features/locations/Location";
+import { useSetting } from "@/features/settings/hooks/useSettings";
+
+import { LocationCard } from "./LocationCard";
+import { LocationSummary } from "./LocationSummary";
+import { SwipeToDelete } from "./SwipeToDelete";
+
+export type LocationAction = "activate" | "rename" | "edit" | "editHuntingOptions" | "delete";
+
+type Props = {
+  location: Location;
+  isActive: boolean;
+  onOpen(locationId: string): void;
+  onAction(action: LocationAction, location: Location): void;
+};
+
+export const SavedLocationRow = memo(function SavedLocationRow(props: Props): ReactElement {
+  const { location, isActive, onOpen, onAction } = props;
+  const coordFormat = useSetting("coordFormat");
+  const menuItems: MenuItem[] = [
+    {
+      title: "Set active",
+      icon: "checkmark-circle-outline",
+      isHidden: isActive,
+      onPress: () => onAction("activate", location),
+    },
+    { title: "Rename", icon: "text-outline", onPress: () => onAction("rename", location) },
+    { title: "Edit", icon: "create-outline", onPress: () => onAction("edit", location) },
+    { title: "Hours and wind", icon: "compass-outline", onPress: () => onAction("editHuntingOptions", location) },
+    { title: "Delete", icon: "trash-outline", onPress: () => onAction("delete", location) },
+  ];
+  return (
+    <SwipeToDelete onSwipe={() => onAction("delete", location)}>
+      <LocationCard
+        name={location.name}
+        description={formatCoordinates(location, coordFormat)}
+        isActive={isActive}
+        onPress={() => onOpen(location.id)}
+        action={<OverflowMenu label={`Options for ${location.name}`} items={menuItems} />}
+      >
+        <LocationSummary location={location} />
+      </LocationCard>
+    </SwipeToDelete>
+  );
+});

@@ -1,0 +1,1 @@
+export const MAP_COPYRIGHT_URL = "https://www.openstreetmap.org/copyright";

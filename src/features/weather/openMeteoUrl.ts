@@ -1,0 +1,1 @@
+export const OPEN_METEO_URL = "https://open-meteo.com/";

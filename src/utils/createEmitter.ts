@@ -1,0 +1,16 @@
+import type { Unsubscribe } from "./createStore";
+
+type Emitter<Payload> = { emit(payload: Payload): void; subscribe(listener: (payload: Payload) => void): Unsubscribe };
+
+export function createEmitter<Payload = void>(): Emitter<Payload> {
+  const listeners = new Set<(payload: Payload) => void>();
+  return {
+    emit(payload) {
+      for (const listener of [...listeners]) listener(payload);
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
