@@ -89,3 +89,33 @@ test.each([
 
   expect(screen.getByText(expectedRange)).toBeOnTheScreen();
 });
+
+test("renders the polar text of a moon that does not rise", async () => {
+  await launchAtUtcNoon(TROMSO, "2027-06-21");
+
+  expect(screen.getByText("Moon down all day")).toBeOnTheScreen();
+});
+
+test("does not label a transit below the horizon as overhead", async () => {
+  await launchAtUtcNoon(TROMSO, "2027-06-21");
+
+  expect(screen.queryByText(/overhead/i)).toBeNull();
+});
+
+test("names both zones of a period that spans a clock change", async () => {
+  await launchAtUtcNoon(createLocation({ lat: 30.3, lon: -97.7, timeZone: "America/Chicago" }), "2027-11-07");
+
+  expect(screen.getByText("1:14 AM CDT–1:14 AM CST")).toBeOnTheScreen();
+});
+
+test("renders no row for a period with less than a minute on the date", async () => {
+  await launchAtUtcNoon(RIVER, "2027-08-14");
+
+  expect(screen.queryByText("12:00–12:00 AM")).toBeNull();
+});
+
+test("renders an age of zero when the new moon is after noon on the date", async () => {
+  await launchAtUtcNoon(RIVER, "2027-01-07");
+
+  expect(screen.getByText(/0\.0 days old/)).toBeOnTheScreen();
+});

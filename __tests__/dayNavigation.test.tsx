@@ -137,4 +137,14 @@ describe("today", () => {
 
     expect(screen.getByText(expectedDate)).toBeOnTheScreen();
   });
+
+  test("a brief absence keeps a date that was selected hours earlier", async () => {
+    const services = await launchApp({ locations: [RIVER] });
+    await pressButton("Next day");
+    jest.setSystemTime(new Date("2027-10-17T14:00:00-07:00"));
+
+    await resumeApp(services, "2027-10-17T14:01:00-07:00");
+
+    expect(screen.getByText("Mon, Oct 18, 2027")).toBeOnTheScreen();
+  });
 });

@@ -2,7 +2,7 @@ import { screen, within } from "@testing-library/react-native";
 
 import { createNumberedLocations } from "@dev/createNumberedLocations";
 import { ANNECY, RIVER, TROMSO } from "@dev/sampleData";
-import { launchApp } from "@tests/support/launchApp";
+import { advanceTime, launchApp } from "@tests/support/launchApp";
 import { getDayHeader, readStoredLocations, selectMenuItem } from "@tests/support/locationActions";
 import { enterText, openTab, pressButton } from "@tests/support/userActions";
 
@@ -94,6 +94,17 @@ describe("deleting", () => {
 
     await openTab("Day");
     expect(getDayHeader()).toHaveAccessibleName(expectedName);
+  });
+
+  test("a confirmation blocks taps for the duration of a double tap", async () => {
+    await launchList([RIVER, ANNECY]);
+    await selectMenuItem("River", "Delete");
+
+    await pressButton("Delete");
+
+    expect(screen.getByTestId("tapShield")).toBeOnTheScreen();
+    await advanceTime(400);
+    expect(screen.queryByTestId("tapShield")).toBeNull();
   });
 
   test("the last location shows the empty state", async () => {

@@ -5,8 +5,13 @@ import { MINUTE_MS } from "@/utils/durations";
 import { ANNECY, RIVER } from "@dev/sampleData";
 import { advanceTime, launchApp, restartApp, resumeApp } from "@tests/support/launchApp";
 import { getDayHeader } from "@tests/support/locationActions";
-import { launchWithReminders, listPendingReminders, toggleReminders } from "@tests/support/reminderActions";
-import { openTab, pressButton, pressControl } from "@tests/support/userActions";
+import {
+  launchWithReminders,
+  listPendingReminders,
+  openReminders,
+  toggleReminders,
+} from "@tests/support/reminderActions";
+import { pressButton, pressControl } from "@tests/support/userActions";
 
 describe("rescheduling", () => {
   test("a restart leaves the same reminders", async () => {
@@ -65,7 +70,7 @@ describe("rescheduling", () => {
     const services = await launchWithReminders({ now: "2027-10-17T13:00:00-07:00" });
     const [nextReminder] = await listPendingReminders(services);
 
-    await openTab("Settings");
+    await openReminders();
     await pressControl("radio", "120 minutes before");
 
     expect((await listPendingReminders(services))[0]).toEqual(nextReminder);
@@ -93,7 +98,7 @@ describe("a scheduling failure", () => {
 
   test("can be retried in Settings", async () => {
     const { notifications } = await launchWithReminders(FAILING_SETUP);
-    await openTab("Settings");
+    await openReminders();
 
     notifications.behavior = "normal";
     await pressButton("Retry");
@@ -114,7 +119,7 @@ describe("a tap", () => {
   test("opens the reminder's date and location on a warm start", async () => {
     const services = await launchWithReminders({ settings: { reminderLocationId: ANNECY.id } });
     const { url } = (await listPendingReminders(services)).find(({ body }) => body.endsWith("Oct 19"));
-    await openTab("Settings");
+    await openReminders();
 
     act(() => services.notifications.emitTap(url));
     await advanceTime();

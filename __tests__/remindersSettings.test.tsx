@@ -4,12 +4,17 @@ import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
 import { ANNECY, createLocation, RIVER } from "@dev/sampleData";
 import { launchApp, resumeApp, waitForSynchronization } from "@tests/support/launchApp";
 import { selectMenuItem } from "@tests/support/locationActions";
-import { launchWithReminders, listPendingReminders, toggleReminders } from "@tests/support/reminderActions";
+import {
+  launchWithReminders,
+  listPendingReminders,
+  openReminders,
+  toggleReminders,
+} from "@tests/support/reminderActions";
 import { openTab, pressButton, pressControl } from "@tests/support/userActions";
 
-async function launchInSettings(options) {
+async function launchRemindersScreen(options) {
   const services = await launchWithReminders(options);
-  await openTab("Settings");
+  await openReminders();
   return services;
 }
 
@@ -23,7 +28,7 @@ describe("the switch", () => {
   test("shows no option and no prompt until it is turned on", async () => {
     const { notifications } = await launchApp({ locations: [RIVER] });
 
-    await openTab("Settings");
+    await openReminders();
 
     expect(screen.getByRole("switch", { name: "Reminders" })).not.toBeChecked();
     expect(screen.queryByText("Daylight only")).toBeNull();
@@ -65,17 +70,33 @@ describe("options", () => {
     ["radio", "60 minutes before", { triggerMs: Date.parse("2027-10-17T12:41:00-07:00") }],
     ["radio", "4 stars or more", { body: expect.stringMatching(/4 stars on .* Jan/) }],
     ["switch", "Daylight only", { title: expect.stringMatching(/^Major 2:\d\d–4:\d\d AM/) }],
-    ["radio", "24-hour", { title: "Major 13:41–15:41 PDT" }],
   ])("the %s %s reschedules", async (role, name, expectedFields) => {
-    const services = await launchInSettings();
+    const services = await launchRemindersScreen();
 
     await pressControl(role, name);
 
     expect(await listPendingReminders(services)).toContainEqual(expect.objectContaining(expectedFields));
   });
 
+  test("the clock format reschedules", async () => {
+    const services = await launchWithReminders();
+    await openTab("Settings");
+
+    await pressControl("radio", "24-hour");
+
+    expect((await listPendingReminders(services))[0].title).toBe("Major 13:41–15:41 PDT");
+  });
+
+  test("the Settings row shows the date of the last reminder", async () => {
+    await launchWithReminders();
+
+    await openTab("Settings");
+
+    expect(screen.getByRole("button", { name: /^Reminders, Through Dec \d+$/ })).toBeOnTheScreen();
+  });
+
   test("shows the date that the reminders reach", async () => {
-    await launchInSettings();
+    await launchRemindersScreen();
 
     await pressControl("checkbox", "First light");
     await pressControl("checkbox", "Majors");
@@ -85,7 +106,7 @@ describe("options", () => {
   });
 
   test("renders a notice when no event matches", async () => {
-    await launchInSettings();
+    await launchRemindersScreen();
 
     await pressControl("checkbox", "Majors");
     await waitForSynchronization();
@@ -102,7 +123,7 @@ describe("location", () => {
   }
 
   test.each([ANNECY.name, CURRENT_LOCATION.name])("choosing %s replaces every reminder", async (name) => {
-    const services = await launchInSettings({ locations: [RIVER, ANNECY, CURRENT_LOCATION] });
+    const services = await launchRemindersScreen({ locations: [RIVER, ANNECY, CURRENT_LOCATION] });
 
     await pressButton(/^Reminder place/);
     await pressControl("radio", new RegExp(`^${name}`));
@@ -128,7 +149,7 @@ describe("location", () => {
   });
 
   test("an unknown reminderLocationId does not fall back to another location", async () => {
-    const services = await launchInSettings({ locations: [ANNECY] });
+    const services = await launchRemindersScreen({ locations: [ANNECY] });
 
     expect(await listPendingReminders(services)).toEqual([]);
     expect(screen.getByText("Reminders need a place")).toBeOnTheScreen();
@@ -147,7 +168,7 @@ describe("permission", () => {
   });
 
   test("a revoked permission is shown on resume, without a prompt", async () => {
-    const services = await launchInSettings();
+    const services = await launchRemindersScreen();
 
     services.notifications.permission = "requestable";
     await resumeApp(services);
@@ -158,7 +179,7 @@ describe("permission", () => {
   });
 
   test("Allow prompts again and schedules", async () => {
-    await launchInSettings({ prepare: ({ notifications }) => (notifications.permission = "requestable") });
+    await launchRemindersScreen({ prepare: ({ notifications }) => (notifications.permission = "requestable") });
 
     await pressButton("Allow");
 
@@ -166,7 +187,9 @@ describe("permission", () => {
   });
 
   test("a permission granted in the system settings takes effect on resume", async () => {
-    const services = await launchInSettings({ prepare: ({ notifications }) => (notifications.permission = "blocked") });
+    const services = await launchRemindersScreen({
+      prepare: ({ notifications }) => (notifications.permission = "blocked"),
+    });
 
     services.notifications.permission = "granted";
     await resumeApp(services);

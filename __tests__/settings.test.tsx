@@ -56,9 +56,36 @@ test("the defaults follow a metric locale", async () => {
 
   await openTab("Settings");
 
-  for (const name of ["Celsius", "km/h", "hPa", "24-hour", "Monday"]) {
+  for (const name of ["Celsius", "km/h", "hPa", "Meters and kilometers", "24-hour"]) {
     expect(screen.getByRole("radio", { name })).toBeChecked();
   }
+});
+
+test("the week start defaults to the locale's first weekday", async () => {
+  await launchApp({ locations: [RIVER], prepare: ({ localization }) => (localization.preferences.firstWeekday = 1) });
+
+  await openTab("Settings");
+
+  expect(screen.getByRole("button", { name: "Week starts on, Monday" })).toBeOnTheScreen();
+});
+
+test("the week start can be changed", async () => {
+  await launchApp({ locations: [RIVER] });
+  await openTab("Settings");
+
+  await pressButton(/^Week starts on/);
+  await pressControl("radio", "Friday");
+
+  expect(screen.getByRole("button", { name: "Week starts on, Friday" })).toBeOnTheScreen();
+});
+
+test("dates follow the locale's order of day and month", async () => {
+  await launchApp({
+    locations: [RIVER],
+    prepare: ({ localization }) => (localization.preferences.dateOrder = "dayFirst"),
+  });
+
+  expect(screen.getByText("Sun, 17 Oct 2027")).toBeOnTheScreen();
 });
 
 describe("About", () => {

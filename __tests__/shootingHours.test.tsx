@@ -95,7 +95,7 @@ test("Settings opens the options of the active location", async () => {
   await launchApp({ locations: [{ ...RIVER, shootingHours }] });
   await openTab("Settings");
 
-  await pressButton(/^Shooting hours and wind/);
+  await pressButton(/^Hours, wind and tides/);
 
   expect(screen.getByRole("switch", { name: "Show shooting hours" })).toBeChecked();
 });

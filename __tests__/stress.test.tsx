@@ -72,7 +72,7 @@ async function openPlanning(step) {
 async function changeSetting(step) {
   if (!hasTabBar()) return;
   await openTab("Settings");
-  await pressControl("radio", pickItem(["Red", "Light", "Celsius", "Knots", "24-hour", "12-hour", "Friday"], step));
+  await pressControl("radio", pickItem(["Red", "Light", "Celsius", "Knots", "24-hour", "12-hour", "hPa"], step));
 }
 
 async function restartWithFailingReads({ services }) {

@@ -18,6 +18,7 @@ async function emitUrl(services, url) {
 
 async function openLocationDialog() {
   await openTab("Settings");
+  await pressButton(/^Widget,/);
   await pressButton(/^Widget place/);
 }
 
@@ -162,6 +163,7 @@ describe("settings", () => {
     await launchApp({ locations: [RIVER] });
 
     await openTab("Settings");
+    await pressButton(/^Widget,/);
 
     expect(within(screen.getByLabelText(/^Widget preview/)).getByText("38:00")).toBeOnTheScreen();
   });

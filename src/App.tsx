@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { DialogUnderlay } from "@/components/DialogUnderlay";
 import { ErrorBoundary } from "@/components/ErrorBoundary";
+import { TapShield } from "@/components/TapShield";
 import { ThemeProvider } from "@/components/ThemeProvider";
 import { useSetting } from "@/features/settings/hooks/useSettings";
 import { ServicesContext, useServices } from "@/hooks/useServices";
@@ -30,7 +31,9 @@ function ThemedApp(): ReactElement {
       <GestureHandlerRootView>
         <ErrorBoundary onError={reportError}>
           <DialogUnderlay>
-            <RootNavigator />
+            <TapShield>
+              <RootNavigator />
+            </TapShield>
           </DialogUnderlay>
         </ErrorBoundary>
         <SnackbarHost />

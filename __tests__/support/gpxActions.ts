@@ -7,7 +7,7 @@ import { openTab, pressButton } from "./userActions";
 export async function launchTransferScreen(locations = [RIVER]) {
   const services = await launchApp({ locations, prepare: (fakes) => (fakes.reportError = jest.fn()) });
   await openTab("Settings");
-  await pressButton(/^Import and export places/);
+  await pressButton(/^Backup and import/);
   return services;
 }
 

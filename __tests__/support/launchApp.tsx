@@ -41,8 +41,9 @@ export async function restartApp(services) {
 
 /** Returns from the background at the instant `now`. No timer runs in between, as on a phone. */
 export async function resumeApp(services, now = Date.now()) {
+  const backgroundDurationMs = new Date(now) - Date.now();
   jest.setSystemTime(new Date(now));
-  act(() => services.lifecycle.emitResume());
+  act(() => services.lifecycle.emitResume(backgroundDurationMs));
   await advanceTime();
 }
 

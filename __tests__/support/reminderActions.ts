@@ -1,7 +1,7 @@
 import { ANNECY, RIVER } from "@dev/sampleData";
 
 import { launchApp, waitForSynchronization } from "./launchApp";
-import { openTab, pressControl } from "./userActions";
+import { openTab, pressButton, pressControl } from "./userActions";
 
 /** Launches the app with the permission granted and reminders enabled for `RIVER`. */
 export async function launchWithReminders({ settings, prepare, ...options } = {}) {
@@ -18,8 +18,13 @@ export async function launchWithReminders({ settings, prepare, ...options } = {}
   return services;
 }
 
-export async function toggleReminders() {
+export async function openReminders() {
   await openTab("Settings");
+  await pressButton(/^Reminders/);
+}
+
+export async function toggleReminders() {
+  await openReminders();
   await pressControl("switch", "Reminders");
   await waitForSynchronization();
 }

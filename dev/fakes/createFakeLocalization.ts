@@ -5,7 +5,14 @@ export type FakeLocalization = Localization & { timeZone: string; preferences: L
 export function createFakeLocalization(): FakeLocalization {
   const localization: FakeLocalization = {
     timeZone: "America/Chicago",
-    preferences: { measurementSystem: "us", temperatureUnit: "fahrenheit", uses24HourClock: false, firstWeekday: 0 },
+    preferences: {
+      measurementSystem: "us",
+      temperatureUnit: "fahrenheit",
+      uses24HourClock: false,
+      firstWeekday: 0,
+      dateOrder: "monthFirst",
+      regionCode: "US",
+    },
     getTimeZone: () => localization.timeZone,
     getPreferences: () => localization.preferences,
   };

@@ -18,7 +18,7 @@ type FakeServices = Services & {
   weather: FakeWeather;
   storage: FakeStorage;
   localization: FakeLocalization;
-  lifecycle: Lifecycle & { emitResume(): void };
+  lifecycle: Lifecycle & { emitResume(backgroundDurationMs: number): void };
   connectivity: Store<boolean>;
   gps: FakeGps;
   haptics: Haptics & { playedEffects: string[] };
@@ -33,7 +33,7 @@ type FakeServices = Services & {
 
 export function createFakeServices(clock: Clock): FakeServices {
   const weather = createFakeWeather(clock.getNowMs);
-  const resumeEmitter = createEmitter();
+  const resumeEmitter = createEmitter<number>();
   let uuidCount = 0;
 
   const services: FakeServices = {

@@ -9,7 +9,7 @@ const LARGE_GPX = wrapInGpx(buildWaypointXml(RIVER.name, RIVER.lat, RIVER.lon) +
 
 async function openTransferScreen(page: Page): Promise<void> {
   await openTab(page, "Settings");
-  await pressButton(page, /^Import and export places/);
+  await pressButton(page, /^Backup and import/);
 }
 
 async function chooseFile(page: Page, text: string, expectedText: string): Promise<void> {

@@ -2,17 +2,17 @@ import type { Page } from "playwright-core";
 
 import { ANNECY, MIRANDA, RIVER } from "../../dev/sampleData";
 import type { BrowserCase } from "../BrowserCase";
-import { openTab, pressButton, scrollToText } from "../pageActions";
+import { openTab, pressButton } from "../pageActions";
 
 async function openReminderCard(page: Page): Promise<void> {
   await openTab(page, "Settings");
-  await scrollToText(page, /^Reminders$/);
+  await pressButton(page, /^Reminders/);
 }
 
 async function enableReminders(page: Page): Promise<void> {
   await openTab(page, "Settings");
+  await pressButton(page, /^Reminders/);
   await page.getByRole("switch", { name: "Reminders" }).click();
-  await scrollToText(page, /^Reminders$/);
 }
 
 export const cases: BrowserCase[] = [

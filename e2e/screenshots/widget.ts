@@ -2,7 +2,7 @@ import type { Page } from "playwright-core";
 
 import { ANNECY, createLocation, MIRANDA, RIVER, TROMSO } from "../../dev/sampleData";
 import type { BrowserCase } from "../BrowserCase";
-import { openTab, pressButton, scrollToText } from "../pageActions";
+import { openTab, pressButton } from "../pageActions";
 
 const PONDS = Array.from({ length: 20 }, (_, index) =>
   createLocation({ id: `pond-${index}`, name: `Pond ${index + 1}` }),
@@ -10,7 +10,7 @@ const PONDS = Array.from({ length: 20 }, (_, index) =>
 
 async function openWidgetCard(page: Page): Promise<void> {
   await openTab(page, "Settings");
-  await scrollToText(page, "Home screen widget");
+  await pressButton(page, /^Widget,/);
 }
 
 export const cases: BrowserCase[] = [

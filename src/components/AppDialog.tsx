@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useLayoutEffect } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 
@@ -7,13 +7,17 @@ import { useTheme } from "@/theme/ThemeContext";
 
 import { AppText } from "./AppText";
 import { useDialogRegistration } from "./DialogUnderlay";
+import { useBlockTaps } from "./TapShield";
 
 type Props = { title: string; onDismiss(): void; actions: ReactNode; children: ReactNode };
 
 /** A dialog that is open while it is mounted and stays above the keyboard. Android Back dismisses it. */
 export function AppDialog({ title, onDismiss, actions, children }: Props): ReactElement {
   const { colors } = useTheme();
+  const blockTaps = useBlockTaps();
   useDialogRegistration();
+  // The cleanup runs in the commit that removes the dialog.
+  useLayoutEffect(() => blockTaps, [blockTaps]);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>

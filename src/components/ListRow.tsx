@@ -10,16 +10,19 @@ import { Touchable } from "./Touchable";
 type Props = AccessibilityProps & {
   label: string;
   description?: string;
+  /** The current choice, at the end of the row. */
+  value?: string;
   icon?: IconName;
   onPress(): void;
   /** Replaces the chevron at the end of the row. */
   accessory?: ReactNode;
 };
 
-export function ListRow({ label, description, icon, onPress, accessory, ...accessibilityProps }: Props): ReactElement {
+export function ListRow(props: Props): ReactElement {
+  const { label, description, value, icon, onPress, accessory, ...accessibilityProps } = props;
   return (
     <Touchable
-      aria-label={description === undefined ? label : `${label}, ${description}`}
+      aria-label={[label, description, value].filter((text) => text !== undefined).join(", ")}
       onPress={() => onPress()}
       style={styles.row}
       {...accessibilityProps}
@@ -33,6 +36,11 @@ export function ListRow({ label, description, icon, onPress, accessory, ...acces
           </AppText>
         )}
       </View>
+      {value !== undefined && (
+        <AppText variant="caption" color="textSecondary" style={styles.value}>
+          {value}
+        </AppText>
+      )}
       {accessory ?? <Icon name="chevron-forward" />}
     </Touchable>
   );
@@ -41,4 +49,5 @@ export function ListRow({ label, description, icon, onPress, accessory, ...acces
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, minHeight: MIN_TOUCH_SIZE },
   text: { flex: 1 },
+  value: { maxWidth: "40%", textAlign: "right" },
 });

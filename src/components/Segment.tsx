@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { CONTROL_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
@@ -15,16 +15,28 @@ type Props = {
   isSelected: boolean;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
+  /** Set inside `SegmentedControl`, whose track draws the outline of the unselected segments. */
+  isInTrack?: boolean;
   /** Content above the label. */
   children?: ReactNode;
 };
 
+const TRACK_INSET = 3;
+
 /** One selectable tile. */
-export function Segment({ role, label, spokenLabel, isSelected, onPress, style, children }: Props): ReactElement {
+export function Segment({
+  role,
+  label,
+  spokenLabel,
+  isSelected,
+  onPress,
+  style,
+  isInTrack,
+  children,
+}: Props): ReactElement {
   const { colors } = useTheme();
-  const colorStyle = isSelected
-    ? { backgroundColor: colors.selectedBackground, borderColor: colors.textHighlight }
-    : { backgroundColor: colors.controlBackground, borderColor: colors.controlBorder };
+  const selectedStyle = { backgroundColor: colors.selectedBackground, borderColor: colors.accent };
+  const tileStyle = { backgroundColor: colors.controlBackground, borderColor: colors.controlBorder };
   return (
     <Touchable
       role={role}
@@ -32,8 +44,11 @@ export function Segment({ role, label, spokenLabel, isSelected, onPress, style, 
       aria-selected={role === "tab" ? isSelected : undefined}
       aria-checked={role === "tab" ? undefined : isSelected}
       onPress={() => onPress()}
-      style={[styles.segment, colorStyle, style]}
+      style={[styles.segment, style]}
     >
+      {(isSelected || !isInTrack) && (
+        <View style={[styles.fill, isInTrack && styles.insetFill, isSelected ? selectedStyle : tileStyle]} />
+      )}
       {children}
       <AppText
         variant="bodyStrong"
@@ -52,10 +67,10 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     padding: SPACING.xs,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
     alignItems: "center",
     justifyContent: "center",
   },
-  label: { textAlign: "center" },
+  fill: { position: "absolute", inset: 0, borderRadius: RADIUS.control, borderWidth: 1 },
+  insetFill: { inset: TRACK_INSET, borderRadius: RADIUS.control - TRACK_INSET },
+  label: { textAlign: "center", fontSize: 14 },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { type DimensionValue, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
+import { RADIUS } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
 
 import { Segment } from "./Segment";
 
@@ -21,9 +22,15 @@ type Props<Value> = {
 };
 
 export function SegmentedControl<Value extends string | number>(props: Props<Value>): ReactElement {
-  const { label, options, value, onChange, segmentRole = "radio", minSegmentWidth = MIN_TOUCH_SIZE, style } = props;
+  const { label, options, value, onChange, segmentRole = "radio", minSegmentWidth, style } = props;
+  const { colors } = useTheme();
+  const trackStyle = { backgroundColor: colors.inputBackground, borderColor: colors.border };
   return (
-    <View role={segmentRole === "tab" ? "tablist" : "radiogroup"} aria-label={label} style={[styles.group, style]}>
+    <View
+      role={segmentRole === "tab" ? "tablist" : "radiogroup"}
+      aria-label={label}
+      style={[styles.track, trackStyle, style]}
+    >
       {options.map((option) => (
         <Segment
           key={option.value}
@@ -32,7 +39,8 @@ export function SegmentedControl<Value extends string | number>(props: Props<Val
           spokenLabel={option.spokenLabel}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={{ flexGrow: 1, flexBasis: minSegmentWidth }}
+          isInTrack
+          style={minSegmentWidth === undefined ? styles.contentSized : { flexGrow: 1, flexBasis: minSegmentWidth }}
         />
       ))}
     </View>
@@ -40,5 +48,6 @@ export function SegmentedControl<Value extends string | number>(props: Props<Val
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  track: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADIUS.control, borderWidth: 1 },
+  contentSized: { flexGrow: 1, paddingHorizontal: 12 },
 });

@@ -2,6 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from "@react-navigatio
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useMemo } from "react";
 
+import { useBlockTaps } from "@/components/TapShield";
 import type { StackParamList } from "@/screens/routes";
 import { createNavigationTheme } from "@/theme/createNavigationTheme";
 import { useTheme } from "@/theme/ThemeContext";
@@ -15,13 +16,14 @@ export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const navigationRef = useNavigationContainerRef<StackParamList>();
+  const blockTaps = useBlockTaps();
   useDayLinks(navigationRef);
 
   // `getComponent` evaluates a screen and its libraries when it first opens, which keeps them out of start-up.
   // Every screen is pushed, because a native modal would cover Paper's dialogs and snackbars on iOS.
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenListeners={{ beforeRemove: blockTaps }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="DatePicker" getComponent={() => require("@/screens/DatePickerScreen").DatePickerScreen} />
         <Stack.Screen
@@ -29,15 +31,14 @@ export function RootNavigator(): ReactElement {
           getComponent={() => require("@/screens/LocationEditorScreen").LocationEditorScreen}
         />
         <Stack.Screen
-          name="HuntingOptions"
-          getComponent={() => require("@/screens/HuntingOptionsScreen").HuntingOptionsScreen}
+          name="LocationOptions"
+          getComponent={() => require("@/screens/LocationOptionsScreen").LocationOptionsScreen}
         />
         <Stack.Screen name="Weather" getComponent={() => require("@/screens/WeatherScreen").WeatherScreen} />
         <Stack.Screen name="ShareDay" getComponent={() => require("@/screens/ShareDayScreen").ShareDayScreen} />
-        <Stack.Screen
-          name="GpxTransfer"
-          getComponent={() => require("@/screens/GpxTransferScreen").GpxTransferScreen}
-        />
+        <Stack.Screen name="Transfer" getComponent={() => require("@/screens/TransferScreen").TransferScreen} />
+        <Stack.Screen name="Reminders" getComponent={() => require("@/screens/RemindersScreen").RemindersScreen} />
+        <Stack.Screen name="Widget" getComponent={() => require("@/screens/WidgetScreen").WidgetScreen} />
         <Stack.Screen name="About" getComponent={() => require("@/screens/AboutScreen").AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>

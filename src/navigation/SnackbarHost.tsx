@@ -13,18 +13,18 @@ export function SnackbarHost(): ReactElement | null {
   const message = useSnackbarMessage();
   const { dismissMessage } = useSnackbar();
   // On Android the snackbar is a live region.
-  useAnnouncement(Platform.OS === "ios" ? message : null);
+  useAnnouncement(Platform.OS === "ios" && message !== null ? message.text : null);
   if (message === null) return null;
   return (
     <Snackbar
-      key={message}
+      key={message.text}
       visible
       onDismiss={dismissMessage}
-      action={{ label: "OK" }}
+      action={message.button ?? { label: "OK" }}
       wrapperStyle={styles.wrapper}
       style={[styles.snackbar, { borderColor: colors.accentBorder }]}
     >
-      {message}
+      {message.text}
     </Snackbar>
   );
 }

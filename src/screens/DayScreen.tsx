@@ -77,7 +77,7 @@ function LocationDay({ location }: { location: Location }): ReactElement {
           <ShootingHoursCard location={location} offsets={location.shootingHours} date={date} isToday={isToday} />
         )}
         <SkyPanel location={location} day={day} isToday={isToday} />
-        <WeatherCard location={location} date={date} onPress={() => navigation.navigate("Weather")} />
+        <WeatherCard location={location} date={date} onPress={() => navigation.navigate("Weather", { date })} />
         <MoonPhaseCard location={location} day={day} />
         <EventTimesCards location={location} day={day} />
         <IndexTermsCard day={day} />

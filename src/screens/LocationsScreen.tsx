@@ -12,10 +12,10 @@ import { useWindRefresh } from "@/features/hunting/hooks/useWindRefresh";
 import { CurrentLocationRow } from "@/features/locationList/components/CurrentLocationRow";
 import { LocationList } from "@/features/locationList/components/LocationList";
 import { StorageNotice } from "@/features/locations/components/StorageNotice";
-import { filterLocations, MIN_FILTERABLE_COUNT } from "@/features/locations/filterLocations";
 import { useActiveLocation, useSavedLocations } from "@/features/locations/hooks/useLocations";
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
 import { WeatherAttribution } from "@/features/weather/components/WeatherAttribution";
+import { filterByName, MIN_FILTERABLE_COUNT } from "@/utils/filterByName";
 import { formatCount } from "@/utils/formatCount";
 
 export function LocationsScreen(): ReactElement {
@@ -24,7 +24,7 @@ export function LocationsScreen(): ReactElement {
   const activeLocationId = useActiveLocation()?.id;
   const [filterText, setFilterText] = useState("");
   const query = useDeferredValue(filterText.trim());
-  const matchingLocations = useMemo(() => filterLocations(locations, query), [locations, query]);
+  const matchingLocations = useMemo(() => filterByName(locations, query), [locations, query]);
   const { isAvailable: showsWind, isRefreshing, refreshWinds } = useWindRefresh();
   const openEditor = (): void => navigation.navigate("LocationEditor", {});
 
@@ -73,7 +73,7 @@ export function LocationsScreen(): ReactElement {
       )}
       {showsWind && <WeatherAttribution />}
       <Button label="Add place" onPress={openEditor} />
-      <Button variant="text" label="Import or export GPX" onPress={() => navigation.navigate("GpxTransfer")} />
+      <Button variant="text" label="Import or export GPX" onPress={() => navigation.navigate("Transfer")} />
     </>
   );
   return (

@@ -1,52 +1,57 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
+import { RowCard } from "@/components/RowCard";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
-import { HuntingOptionsCard } from "@/features/hunting/components/HuntingOptionsCard";
 import { StorageNotice } from "@/features/locations/components/StorageNotice";
-import { ReminderSettingsCard } from "@/features/reminders/components/ReminderSettingsCard";
+import { useActiveLocation } from "@/features/locations/hooks/useLocations";
+import { RemindersRow } from "@/features/reminders/components/RemindersRow";
 import { SettingControl } from "@/features/settings/components/SettingControl";
-import { ThemePicker } from "@/features/settings/components/ThemePicker";
-import { WidgetSettingsCard } from "@/features/widget/components/WidgetSettingsCard";
+import { WeekStartRow } from "@/features/settings/components/WeekStartRow";
+import { WidgetRow } from "@/features/widget/components/WidgetRow";
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
+  const location = useActiveLocation();
   return (
     <ScreenLayout header={<ScreenHeader overline="Moonwake" title="Settings" />}>
       <StorageNotice />
-      <Card title="Theme">
-        <ThemePicker />
-      </Card>
-      <Card title="Units">
+      <RowCard>
+        <SettingControl name="theme" />
+        <RemindersRow onPress={() => navigation.navigate("Reminders")} />
+        <WidgetRow onPress={() => navigation.navigate("Widget")} />
+      </RowCard>
+      <RowCard title="Units and formats">
         <SettingControl name="tempUnit" />
         <SettingControl name="windUnit" />
         <SettingControl name="pressureUnit" />
-      </Card>
-      <Card title="Formats">
+        <SettingControl name="lengthUnit" />
         <SettingControl name="clock" />
         <SettingControl name="coordFormat" />
-        <SettingControl name="weekStart" />
-      </Card>
-      <ReminderSettingsCard />
-      <HuntingOptionsCard />
-      <WidgetSettingsCard />
-      <Card>
+        <WeekStartRow />
+      </RowCard>
+      <RowCard>
+        {location !== null && (
+          <ListRow
+            icon="options-outline"
+            label="Hours, wind and tides"
+            description={location.name}
+            onPress={() => navigation.navigate("LocationOptions", { locationId: location.id })}
+          />
+        )}
         <ListRow
           icon="swap-vertical-outline"
-          label="Import and export places"
-          description="Back up your places, or bring in GPX waypoints"
-          onPress={() => navigation.navigate("GpxTransfer")}
+          label="Backup and import"
+          onPress={() => navigation.navigate("Transfer")}
         />
         <ListRow
           icon="information-circle-outline"
           label="About Moonwake"
-          description="Method, privacy and credits"
           onPress={() => navigation.navigate("About")}
         />
-      </Card>
+      </RowCard>
     </ScreenLayout>
   );
 }

@@ -2,11 +2,14 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { CalendarDate } from "@/utils/calendarDate";
+import type { TimeInterval } from "@/utils/timeInterval";
 
 export type TabParamList = {
-  Day: undefined;
+  /** `markedWindow` is drawn on the timeline of its location. */
+  Day: { markedWindow: TimeInterval & { locationId: string } } | undefined;
   Week: { rangeEndDate: CalendarDate } | undefined;
-  Locations: undefined;
+  /** Choosing a location opens `returnTab`, or Day if it is absent. */
+  Locations: { returnTab?: "Day" | "Week" } | undefined;
   Settings: undefined;
 };
 
@@ -16,10 +19,13 @@ export type StackParamList = {
   DatePicker: { rangeEndDate: CalendarDate } | undefined;
   /** Edits the location with `locationId`, or adds one if it is absent. */
   LocationEditor: { locationId?: string };
-  HuntingOptions: { locationId: string };
-  Weather: undefined;
+  LocationOptions: { locationId: string };
+  /** Opens at `date`, or at the current time if that is today or outside the forecast. */
+  Weather: { date: CalendarDate };
   ShareDay: undefined;
-  GpxTransfer: undefined;
+  Transfer: undefined;
+  Reminders: undefined;
+  Widget: undefined;
   About: undefined;
 };
 

@@ -16,7 +16,7 @@ export type Clock = { getNowMs(): number };
 
 export type Lifecycle = {
   /** Calls `listener` each time the app returns from the background. */
-  subscribeToResume(listener: () => void): Unsubscribe;
+  subscribeToResume(listener: (backgroundDurationMs: number) => void): Unsubscribe;
 };
 
 export type Links = {

@@ -10,6 +10,7 @@ import { WeatherContext } from "@/features/weather/hooks/useWeatherStores";
 import { ClockContext } from "@/hooks/useClock";
 import { useServices } from "@/hooks/useServices";
 import { SnackbarContext } from "@/hooks/useSnackbar";
+import { setDateOrder } from "@/utils/formatDate";
 
 import { type AppStores, createAppStores } from "./createAppStores";
 import { StoreEffects } from "./StoreEffects";
@@ -43,6 +44,7 @@ export function StoresProvider({ children }: PropsWithChildren): ReactNode {
   const [isLoadSettled, setIsLoadSettled] = useState(false);
 
   useEffect(() => {
+    setDateOrder(services.localization.getPreferences().dateOrder);
     const loads = [stores.settingsStore.loadSettings(), stores.locationStore.loadLocations()];
     void Promise.all(loads.map((load) => load.catch(services.reportError))).then(() => setIsLoadSettled(true));
   }, [services, stores]);

@@ -8,6 +8,7 @@ const TEXT_COLORS = [
   "majorPeriod",
   "minorPeriod",
   "wind",
+  "tide",
   "error",
 ];
 const BACKGROUND_COLORS = [

@@ -1,4 +1,4 @@
-import { formatCompactTimeRange, formatHour, formatTime, formatTimeRange } from "./formatTime";
+import { formatCompactTimeRange, formatHour, formatTime, formatTimeRange, formatZonedTimeRange } from "./formatTime";
 
 const timeZone = "America/Los_Angeles";
 const parseLocalTime = (time) => Date.parse(`2027-10-17T${time}-07:00`);
@@ -55,4 +55,15 @@ test.each([
   ["24", "10:32–12:32"],
 ])("formatCompactTimeRange on the %s-hour clock returns %s", (clockFormat, expected) => {
   expect(formatCompactTimeRange(createInterval("10:32", "12:32"), { timeZone, clockFormat })).toBe(expected);
+});
+
+test.each([
+  [formatTimeRange, "12", "1:14 AM CDT–1:14 AM CST"],
+  [formatTimeRange, "24", "01:14 CDT–01:14 CST"],
+  [formatZonedTimeRange, "12", "1:14 AM CDT–1:14 AM CST"],
+  [formatCompactTimeRange, "12", "1:14a CDT–1:14a CST"],
+])("%p names both zones across a clock change on the %s-hour clock", (formatRange, clockFormat, expected) => {
+  const interval = { startMs: Date.parse("2027-11-07T01:14-05:00"), endMs: Date.parse("2027-11-07T01:14-06:00") };
+
+  expect(formatRange(interval, { timeZone: "America/Chicago", clockFormat })).toBe(expected);
 });

@@ -1,6 +1,6 @@
-import { DAY_MS, MINUTE_MS } from "./durations";
+import { DAY_MS, MINUTE_MS, roundToMinute } from "./durations";
 import type { TimeInterval } from "./timeInterval";
-import { getWallTimeMs } from "./timeZone";
+import { getWallTimeMs, getZoneAbbreviation } from "./timeZone";
 
 export type ClockFormat = "12" | "24";
 export type TimeFormat = { timeZone: string; clockFormat: ClockFormat };
@@ -43,21 +43,43 @@ export function formatHour(timestampMs: number, timeFormat: TimeFormat): string 
   return formatTime(timestampMs, timeFormat).replace(":00 ", " ");
 }
 
-/** Returns "1:14–3:14 AM", "11:15 AM–1:15 PM" or "22:12–24:00". */
-export function formatTimeRange({ startMs, endMs }: TimeInterval, timeFormat: TimeFormat): string {
-  const startText = formatTime(startMs, timeFormat);
-  const endText = formatTime(endMs, timeFormat);
-  if (timeFormat.clockFormat === "24") {
-    const endsAtMidnight = endText === "00:00" && startText !== endText;
-    return `${startText}–${endsAtMidnight ? "24:00" : endText}`;
-  }
-  const [startDigits, startMeridiem] = startText.split(" ");
-  const [, endMeridiem] = endText.split(" ");
-  return `${startMeridiem === endMeridiem ? startDigits : startText}–${endText}`;
+/** Returns true if the UTC offset differs between the displayed ends of `interval`. */
+function spansClockChange({ startMs, endMs }: TimeInterval, timeZone: string): boolean {
+  const [firstMs, lastMs] = [roundToMinute(startMs), roundToMinute(endMs)];
+  return getWallTimeMs(lastMs, timeZone) - getWallTimeMs(firstMs, timeZone) !== lastMs - firstMs;
 }
 
-/** Returns "9:51a–11:51a" or "09:51–11:51". */
+/** Formats both ends with `formatEnd`. Across a clock change, each is followed by its zone abbreviation. */
+function formatEnds(interval: TimeInterval, timeFormat: TimeFormat, formatEnd: typeof formatTime): [string, string] {
+  const { startMs, endMs } = interval;
+  const { timeZone } = timeFormat;
+  const startText = formatEnd(startMs, timeFormat);
+  const clockText = formatEnd(endMs, timeFormat);
+  const endText = clockText === "00:00" && startText !== clockText ? "24:00" : clockText;
+  if (!spansClockChange(interval, timeZone)) return [startText, endText];
+  return [
+    `${startText} ${getZoneAbbreviation(roundToMinute(startMs), timeZone)}`,
+    `${endText} ${getZoneAbbreviation(roundToMinute(endMs), timeZone)}`,
+  ];
+}
+
+/** Returns "1:14–3:14 AM", "11:15 AM–1:15 PM", "22:12–24:00" or "1:14 AM CDT–1:14 AM CST". */
+export function formatTimeRange(interval: TimeInterval, timeFormat: TimeFormat): string {
+  const [startText, endText] = formatEnds(interval, timeFormat, formatTime);
+  const suffix = startText.slice(-3);
+  const isSameMeridiem = (suffix === " AM" || suffix === " PM") && endText.endsWith(suffix);
+  return `${isSameMeridiem ? startText.slice(0, -3) : startText}–${endText}`;
+}
+
+/** Returns "1:14–3:14 AM PDT" or "1:14 AM CDT–1:14 AM CST". */
+export function formatZonedTimeRange(interval: TimeInterval, timeFormat: TimeFormat): string {
+  const { timeZone } = timeFormat;
+  const rangeText = formatTimeRange(interval, timeFormat);
+  if (spansClockChange(interval, timeZone)) return rangeText;
+  return `${rangeText} ${getZoneAbbreviation(roundToMinute(interval.startMs), timeZone)}`;
+}
+
+/** Returns "9:51a–11:51a", "09:51–11:51" or "1:14a CDT–1:14a CST". */
 export function formatCompactTimeRange(interval: TimeInterval, timeFormat: TimeFormat): string {
-  if (timeFormat.clockFormat === "24") return formatTimeRange(interval, timeFormat);
-  return `${formatCompactTime(interval.startMs, timeFormat)}–${formatCompactTime(interval.endMs, timeFormat)}`;
+  return formatEnds(interval, timeFormat, formatCompactTime).join("–");
 }

@@ -1,4 +1,11 @@
-import { formatPercent, formatPressure, formatTemperature, formatWindSpeed } from "./formatUnits";
+import {
+  formatDistance,
+  formatHeight,
+  formatPercent,
+  formatPressure,
+  formatTemperature,
+  formatWindSpeed,
+} from "./formatUnits";
 
 test.each([
   [10.6, "F", "51°"],
@@ -30,4 +37,23 @@ test.each([
 
 test("distinguishes a probability of zero from a missing one", () => {
   expect([0, null].map(formatPercent)).toEqual(["0%", "—"]);
+});
+
+test.each([
+  [0.37, "imperial", "1.2 ft"],
+  [-0.137, "metric", "−0.14 m"],
+  [-0.001, "imperial", "0.0 ft"],
+])("formatHeight formats %d m in %s units as %s", (heightM, unit, expected) => {
+  expect(formatHeight(heightM, unit)).toBe(expected);
+});
+
+test.each([
+  [0.008, "imperial", "26 ft"],
+  [0.35, "imperial", "0.2 mi"],
+  [22.5, "imperial", "14 mi"],
+  [0.6, "metric", "600 m"],
+  [0.9996, "metric", "1.0 km"],
+  [9.97, "metric", "10 km"],
+])("formatDistance formats %d km in %s units as %s", (distanceKm, unit, expected) => {
+  expect(formatDistance(distanceKm, unit)).toBe(expected);
 });

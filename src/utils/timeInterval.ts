@@ -14,3 +14,16 @@ export function getGapMs(first: TimeInterval, second: TimeInterval): number {
 export function areOverlapping(first: TimeInterval, second: TimeInterval): boolean {
   return getGapMs(first, second) < 0;
 }
+
+export function getOverlapMs(first: TimeInterval, second: TimeInterval): number {
+  return Math.max(0, -getGapMs(first, second));
+}
+
+export function containsInstant({ startMs, endMs }: TimeInterval, timestampMs: number): boolean {
+  return timestampMs >= startMs && timestampMs < endMs;
+}
+
+/** Returns the part of `interval` inside `bounds`. If they do not overlap, `endMs` is not after `startMs`. */
+export function clipInterval(interval: TimeInterval, bounds: TimeInterval): TimeInterval {
+  return { startMs: Math.max(interval.startMs, bounds.startMs), endMs: Math.min(interval.endMs, bounds.endMs) };
+}

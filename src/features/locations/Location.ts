@@ -9,6 +9,8 @@ export const MAX_LOCATION_COUNT = 1000;
 export const MAX_SHOOTING_OFFSET_MINUTES = 120;
 /** Clockwise from north, 45 degrees apart. */
 export const WIND_DIRECTIONS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"] as const;
+/** `high` and `low` last from 2 hours before the extreme to 2 hours after it. */
+export const TIDE_STAGES = ["rising", "falling", "high", "low"] as const;
 
 const shootingOffsetSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_SHOOTING_OFFSET_MINUTES));
 
@@ -25,15 +27,24 @@ export const locationSchema = v.object({
   timeZone: v.string(),
   /** True until a weather response supplies the zone for the current coordinates. */
   needsTimeZoneRefresh: v.boolean(),
+  /** The zone that the user chose. It is absent while the zone is automatic. */
+  chosenTimeZone: v.optional(v.string()),
   isUS: v.boolean(),
   /** Absent while the feature is off for this location. */
   shootingHours: v.optional(shootingHoursSchema),
   /** The directions that a suitable wind blows from. Absent or empty while the feature is off for this location. */
   preferredWinds: v.optional(v.array(v.picklist(WIND_DIRECTIONS))),
+  /** Absent while tides are off for this location. */
+  tideStationId: v.optional(v.string()),
+  /** Absent or empty if every stage is suitable. */
+  preferredTideStages: v.optional(v.array(v.picklist(TIDE_STAGES))),
+  /** The station whose offer the user dismissed. */
+  dismissedTideStationId: v.optional(v.string()),
   createdAt: v.string(),
   updatedAt: v.string(),
 });
 
 export type ShootingHours = v.InferOutput<typeof shootingHoursSchema>;
 export type WindDirection = (typeof WIND_DIRECTIONS)[number];
+export type TideStage = (typeof TIDE_STAGES)[number];
 export type Location = v.InferOutput<typeof locationSchema>;

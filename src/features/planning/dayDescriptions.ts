@@ -1,6 +1,7 @@
+import { findTopPeriod } from "@/features/hunting/findTopPeriod";
 import { describeIndexTerm, formatSunTimes, PERIOD_KIND_LABELS } from "@/features/solunar/labels";
-import { clipPeriod } from "@/features/solunar/periods";
-import type { IndexTerm, Period, SolunarDay } from "@/features/solunar/SolunarDay";
+import { listClippedPeriods } from "@/features/solunar/periods";
+import type { IndexTerm, Period, SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
 import { formatDailyWind } from "@/features/weather/forecast/wind";
 import type { DailyRow } from "@/features/weather/WeatherSnapshot";
 import { DAY_MS, MINUTE_MS } from "@/utils/durations";
@@ -34,15 +35,20 @@ function describeClockChange({ startMs, endMs }: TimeInterval, timeZone: string)
 
 export function describeWeekRow(day: SolunarDay, timeFormat: TimeFormat): WeekRowDescription {
   const dateInterval = getDateInterval(day.date, timeFormat.timeZone);
-  const formatPeriods = (periods: Period[]): string[] =>
-    periods.length === 0
+  const periods = listClippedPeriods(day, timeFormat.timeZone);
+
+  function formatPeriods(kind: Period["kind"]): string[] {
+    const periodsOfKind = periods.filter((period) => period.kind === kind);
+    return periodsOfKind.length === 0
       ? ["None"]
-      : periods.map((period) => formatCompactTimeRange(clipPeriod(period, dateInterval), timeFormat));
+      : periodsOfKind.map((period) => formatCompactTimeRange(period, timeFormat));
+  }
+
   return {
     dateText: formatDate(day.date, "weekdayDay"),
     sunText: formatSunTimes(day, timeFormat),
     clockChangeText: describeClockChange(dateInterval, timeFormat.timeZone),
-    periodTexts: { major: formatPeriods(day.majors), minor: formatPeriods(day.minors) },
+    periodTexts: { major: formatPeriods("major"), minor: formatPeriods("minor") },
   };
 }
 
@@ -66,13 +72,16 @@ function formatRankingReason(day: SolunarDay): string {
   return sentences.join(" ") || "No boost from the moon’s phase, sunrise or sunset.";
 }
 
-export function describeBestDay(day: SolunarDay, timeFormat: TimeFormat): BestDayDescription {
-  const dateInterval = getDateInterval(day.date, timeFormat.timeZone);
-  const formatPeriod = (period: Period): string =>
-    `${PERIOD_KIND_LABELS[period.kind]} ${formatTimeRange(clipPeriod(period, dateInterval), timeFormat)}`;
+export function describeBestDay(
+  location: SolunarLocation,
+  day: SolunarDay,
+  timeFormat: TimeFormat,
+): BestDayDescription {
+  const period = findTopPeriod(location, day);
   return {
     dateText: formatDate(day.date, "full"),
-    recommendedPeriodText: day.recommendedPeriod === null ? "None" : formatPeriod(day.recommendedPeriod),
+    recommendedPeriodText:
+      period === null ? "None" : `${PERIOD_KIND_LABELS[period.kind]} ${formatTimeRange(period, timeFormat)}`,
     reasonText: formatRankingReason(day),
   };
 }

@@ -1,6 +1,7 @@
 import { computeSolunarDays } from "@/features/solunar/computeSolunarDays";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
 import { type CalendarDate, type DateRange, getWeekday, listDates } from "@/utils/calendarDate";
+import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 
 import { getRangeErrorCode, MAX_SEARCH_DAY_COUNT } from "./dateRanges";
 import { getSunOverlapMinutes } from "./getSunOverlapMinutes";
@@ -25,10 +26,6 @@ function compareCandidates(first: Candidate, second: Candidate): number {
     second.sunOverlapMinutes - first.sunOverlapMinutes ||
     (first.day.date < second.day.date ? -1 : 1)
   );
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 function validateQuery({ startDate, endDate, maxResultCount }: BestDaysQuery): void {

@@ -10,7 +10,7 @@ import { buildDayLink } from "@/utils/dayLink";
 import { HOUR_MS, MINUTE_MS, roundToMinute } from "@/utils/durations";
 import { formatCount } from "@/utils/formatCount";
 import { formatDate } from "@/utils/formatDate";
-import { type ClockFormat, formatTime, formatTimeRange, type TimeFormat } from "@/utils/formatTime";
+import { type ClockFormat, formatTime, formatZonedTimeRange, type TimeFormat } from "@/utils/formatTime";
 import { areOverlapping } from "@/utils/timeInterval";
 import { getDateInterval, getLocalDate, getZoneAbbreviation, isSkippedDate } from "@/utils/timeZone";
 
@@ -29,18 +29,23 @@ export type ReminderRequest = {
 /** `id` identifies the event, so it is the same in every plan and for every lead time. */
 export type Reminder = LocalNotification & { eventStartMs: number };
 
+/** `title` names the zone, because the device can be in another one when the notification arrives. */
 type ReminderEvent = { kind: ReminderKind; startMs: number; title: string };
 
 function listCivilDawnEvents(day: SolunarDay, timeFormat: TimeFormat): ReminderEvent[] {
   return day.events
     .filter(({ kind }) => kind === "civilDawn")
     .map(({ time }) => Date.parse(time))
-    .map((startMs) => ({ kind: "civilDawn", startMs, title: `First light at ${formatTime(startMs, timeFormat)}` }));
+    .map((startMs) => ({
+      kind: "civilDawn",
+      startMs,
+      title: `First light at ${formatTime(startMs, timeFormat)} ${getZoneAbbreviation(startMs, timeFormat.timeZone)}`,
+    }));
 }
 
 function createPeriodEvent(period: Period, timeFormat: TimeFormat): ReminderEvent {
   const interval = getPeriodInterval(period);
-  const title = `${PERIOD_KIND_LABELS[period.kind]} ${formatTimeRange(interval, timeFormat)}`;
+  const title = `${PERIOD_KIND_LABELS[period.kind]} ${formatZonedTimeRange(interval, timeFormat)}`;
   return { kind: period.kind, startMs: interval.startMs, title };
 }
 
@@ -62,8 +67,7 @@ function listDayReminders(day: SolunarDay, { location, options, clockFormat }: R
 
   return [...periodEvents, ...civilDawnEvents].map(({ kind, startMs, title }) => ({
     id: `${location.id}-${kind}-${startMs}`,
-    // The phone can be in another zone than the location when the notification arrives.
-    title: `${title} ${getZoneAbbreviation(startMs, timeZone)}`,
+    title,
     body: `${location.name} · ${formatCount(day.index, "star")} on ${formatDate(day.date, "weekdayMonthDay")}`,
     url: buildDayLink({ locationId: location.id, date: day.date }),
     triggerMs: roundToMinute(startMs) - options.leadMinutes * MINUTE_MS,

@@ -10,6 +10,7 @@ export const settingsSchema = v.object({
   tempUnit: v.picklist(["F", "C"]),
   windUnit: v.picklist(["mph", "kmh", "kn"]),
   pressureUnit: v.picklist(["hPa", "inHg"]),
+  lengthUnit: v.picklist(["imperial", "metric"]),
   clock: v.picklist(["12", "24"]),
   coordFormat: v.picklist(COORDINATE_FORMAT_OPTIONS.map(({ value }) => value)),
   /** 0 for Sunday through 6 for Saturday. */

@@ -10,6 +10,8 @@ const UNREPORTED_PREFERENCES = {
 test.each([
   [{ measurementSystem: "us" }, { tempUnit: "F", windUnit: "mph", pressureUnit: "inHg", clock: "12", weekStart: 0 }],
   [{ measurementSystem: "uk" }, { tempUnit: "C", windUnit: "mph", pressureUnit: "hPa" }],
+  [{ measurementSystem: "us" }, { lengthUnit: "imperial" }],
+  [{ measurementSystem: "metric" }, { lengthUnit: "metric" }],
   [{}, { tempUnit: "C", windUnit: "kmh", pressureUnit: "hPa", clock: "24", weekStart: 1 }],
   [
     { measurementSystem: "us", temperatureUnit: "celsius" },

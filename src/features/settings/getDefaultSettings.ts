@@ -13,6 +13,7 @@ export function getDefaultSettings(preferences: LocalePreferences): Settings {
     tempUnit: usesFahrenheit ? "F" : "C",
     windUnit: usesUsUnits || measurementSystem === "uk" ? "mph" : "kmh",
     pressureUnit: usesUsUnits ? "inHg" : "hPa",
+    lengthUnit: usesUsUnits ? "imperial" : "metric",
     clock: (uses24HourClock ?? !usesUsUnits) ? "24" : "12",
     coordFormat: "decimal",
     weekStart: firstWeekday ?? (usesUsUnits ? 0 : 1),

@@ -1,4 +1,4 @@
-import { PERIOD_KIND_LABELS, PERIOD_TRIGGER_LABELS } from "@/features/solunar/labels";
+import { getTriggerLabel, PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import { getPeriodInterval, listPeriods } from "@/features/solunar/periods";
 import type { Period } from "@/features/solunar/SolunarDay";
 import { roundToMinute } from "@/utils/durations";
@@ -18,8 +18,8 @@ export function buildCalendarEvents(sharedDay: SharedDay): CalendarEvent[] {
   const { timeZone } = location;
   const { locationName } = describeSharedLocation(sharedDay);
   return listPeriods(day).map((period) => {
-    const { startMs, endMs } = getPeriodInterval(period);
-    const peakMs = Date.parse(period.peak);
+    const interval = getPeriodInterval(period);
+    const { startMs, endMs, peakMs } = interval;
     const peakText = `${formatTime(peakMs, { timeZone, clockFormat })} ${getZoneAbbreviation(peakMs, timeZone)}`;
     return {
       uid: buildPeriodUid(location, period),
@@ -28,7 +28,7 @@ export function buildCalendarEvents(sharedDay: SharedDay): CalendarEvent[] {
       startMs: roundToMinute(startMs),
       endMs: roundToMinute(endMs),
       title: `${PERIOD_KIND_LABELS[period.kind]} period · ${locationName}`,
-      description: `${PERIOD_TRIGGER_LABELS[period.trigger]} at ${peakText}`,
+      description: `${getTriggerLabel(interval, location)} at ${peakText}`,
     };
   });
 }

@@ -1,11 +1,6 @@
 import { buildEventRows } from "@/features/solunar/buildEventRows";
-import {
-  formatIllumination,
-  getActivityIndexLabel,
-  getPolarText,
-  PERIOD_TRIGGER_LABELS,
-} from "@/features/solunar/labels";
-import { clipPeriod, listPeriods } from "@/features/solunar/periods";
+import { formatIllumination, getActivityIndexLabel, getPolarText, getTriggerLabel } from "@/features/solunar/labels";
+import { listClippedPeriods } from "@/features/solunar/periods";
 import type { Period } from "@/features/solunar/SolunarDay";
 import { formatDate } from "@/utils/formatDate";
 import { formatTimeRange } from "@/utils/formatTime";
@@ -45,10 +40,10 @@ export function buildDaySummary(sharedDay: SharedDay): DaySummary {
     zoneText: describeZone(dateInterval, location.timeZone),
     indexLabel: getActivityIndexLabel(day.index),
     phaseText: `${day.phaseName} · ${formatIllumination(day)}`,
-    periodRows: listPeriods(day).map((period) => ({
+    periodRows: listClippedPeriods(day, location.timeZone).map((period) => ({
       kind: period.kind,
-      rangeText: formatTimeRange(clipPeriod(period, dateInterval), timeFormat),
-      triggerLabel: PERIOD_TRIGGER_LABELS[period.trigger],
+      rangeText: formatTimeRange(period, timeFormat),
+      triggerLabel: getTriggerLabel(period, location),
     })),
     polarText: getPolarText(day),
     sunRows: buildEventRows("sun", location, { ...day, events: riseAndSetEvents }, timeFormat),

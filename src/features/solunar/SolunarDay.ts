@@ -53,7 +53,7 @@ export type SolunarDay = {
   initialLightLevel: LightLevel;
   majors: Period[];
   minors: Period[];
-  /** Among the periods that overlap civil dawn to civil dusk, the one nearest sunrise or sunset. */
+  /** See `findRecommendedPeriod`. */
   recommendedPeriod: Period | null;
   sunrise: string | null;
   sunset: string | null;

@@ -59,9 +59,10 @@ export function computeSolunarDay(location: SolunarLocation, date: CalendarDate)
   const firstTimes = getFirstTimesByKind(events);
 
   const periods = createPeriodIntervals(moonEvents, dateInterval);
-  const recommendedPeriod = findRecommendedPeriod(periods, sunEvents, dateInterval);
-
   const noonMs = getInstantAtLocalHour(date, 12, location.timeZone);
+  const initialLightLevel = getInitialLightLevel(sunEvents, location, noonMs);
+  const recommendedPeriod = findRecommendedPeriod(periods, sunEvents, dateInterval, initialLightLevel);
+
   const lunation = findLunation(noonMs);
   const indexTerms = computeIndexTerms({ noonMs, lunation, periods, sunEvents });
 
@@ -69,7 +70,7 @@ export function computeSolunarDay(location: SolunarLocation, date: CalendarDate)
     locationId: location.id,
     date,
     events,
-    initialLightLevel: getInitialLightLevel(sunEvents, location, noonMs),
+    initialLightLevel,
     majors: periods.filter(({ kind }) => kind === "major").map(serializePeriod),
     minors: periods.filter(({ kind }) => kind === "minor").map(serializePeriod),
     recommendedPeriod: recommendedPeriod && serializePeriod(recommendedPeriod),

@@ -16,7 +16,7 @@ function createCache(storage, findCoordinates = () => RIVER) {
   return createSolunarCache({ storage, reportError: jest.fn() }, findCoordinates);
 }
 
-function createStorageWithMarkedDay(version = 1) {
+function createStorageWithMarkedDay(version = 2) {
   const entry = { lat: RIVER.lat, lon: RIVER.lon, timeZone: RIVER.timeZone, day: MARKED_DAY };
   return createFakeStorage({ [STORAGE_KEY]: JSON.stringify({ version, data: [entry] }) });
 }
@@ -35,7 +35,7 @@ test("returns a stored day", async () => {
 });
 
 test("ignores the days of another algorithm version", async () => {
-  const cache = createCache(createStorageWithMarkedDay(0));
+  const cache = createCache(createStorageWithMarkedDay(1));
 
   await cache.loadEntries();
 

@@ -10,7 +10,7 @@ import { solunarDaySchema } from "./solunarDaySchema";
 
 const STORAGE_KEY = "moonwake/cache/solunar";
 /** Increment this with any change to the results of `computeSolunarDay`; it invalidates the stored entries. */
-const ALGORITHM_VERSION = 1;
+const ALGORITHM_VERSION = 2;
 const MAX_ENTRY_COUNT = 60;
 const WRITE_DELAY_MS = 2000;
 

@@ -3,14 +3,16 @@ import { areOverlapping, type TimeInterval } from "@/utils/timeInterval";
 
 import { findNearestSunPairing } from "./findNearestSunPairing";
 import type { PeriodInterval } from "./periodIntervals";
+import type { LightLevel } from "./SolunarDay";
 
-/**
- * Returns the parts of `dateInterval` from civil dawn to civil dusk. A date with neither event is returned whole, which
- * is correct for every date that has a sunrise or sunset.
- */
-function getDawnToDuskIntervals(sunEvents: BodyEvent[], dateInterval: TimeInterval): TimeInterval[] {
+/** Returns the parts of `dateInterval` from civil dawn to civil dusk. */
+function getDawnToDuskIntervals(
+  sunEvents: BodyEvent[],
+  dateInterval: TimeInterval,
+  initialLightLevel: LightLevel,
+): TimeInterval[] {
   const intervals: TimeInterval[] = [];
-  let startMs: number | null = dateInterval.startMs;
+  let startMs = initialLightLevel === "night" ? null : dateInterval.startMs;
   for (const { kind, timestampMs } of sunEvents) {
     if (kind === "civilDawn") startMs = timestampMs;
     if (kind === "civilDusk" && startMs !== null) {
@@ -22,18 +24,29 @@ function getDawnToDuskIntervals(sunEvents: BodyEvent[], dateInterval: TimeInterv
   return intervals;
 }
 
-/**
- * Returns the period nearest a sunrise or sunset among those that overlap civil dawn to civil dusk. Returns `null` if
- * none overlaps, or if the date has neither a sunrise nor a sunset.
- */
+/** Returns the candidate nearest a sunrise or sunset. If there is neither, returns the major nearest sun transit. */
+export function selectRecommendedPeriod(candidates: PeriodInterval[], sunEvents: BodyEvent[]): PeriodInterval | null {
+  const sunPairing = findNearestSunPairing(candidates, sunEvents);
+  if (sunPairing !== null) return sunPairing.period;
+
+  const transitMs = sunEvents.find(({ kind }) => kind === "sunTransit")?.timestampMs;
+  if (transitMs === undefined) return null;
+  const majors = candidates
+    .filter(({ kind }) => kind === "major")
+    .sort((first, second) => Math.abs(first.peakMs - transitMs) - Math.abs(second.peakMs - transitMs));
+  return majors[0] ?? null;
+}
+
+/** Selects among the periods that overlap civil dawn to civil dusk. */
 export function findRecommendedPeriod(
   periods: PeriodInterval[],
   sunEvents: BodyEvent[],
   dateInterval: TimeInterval,
+  initialLightLevel: LightLevel,
 ): PeriodInterval | null {
-  const dawnToDuskIntervals = getDawnToDuskIntervals(sunEvents, dateInterval);
+  const dawnToDuskIntervals = getDawnToDuskIntervals(sunEvents, dateInterval, initialLightLevel);
   const candidates = periods.filter((period) =>
     dawnToDuskIntervals.some((interval) => areOverlapping(period, interval)),
   );
-  return findNearestSunPairing(candidates, sunEvents)?.period ?? null;
+  return selectRecommendedPeriod(candidates, sunEvents);
 }

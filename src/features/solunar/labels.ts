@@ -1,6 +1,10 @@
+import type { Observer } from "@/features/astronomy/coordinates";
+import { getHorizontalPosition } from "@/features/astronomy/getHorizontalPosition";
 import { formatCompactTime, type TimeFormat } from "@/utils/formatTime";
+import { getInstantAtLocalHour } from "@/utils/timeZone";
 
-import type { IndexTerm, Period, SolunarDay } from "./SolunarDay";
+import type { PeriodInterval } from "./periodIntervals";
+import type { IndexTerm, Period, SolunarDay, SolunarLocation } from "./SolunarDay";
 
 const INDEX_LABELS = ["Poor", "Fair", "Average", "Good", "Very good", "Excellent"];
 
@@ -8,12 +12,32 @@ export const MAX_ACTIVITY_INDEX = INDEX_LABELS.length - 1;
 
 export const PERIOD_KIND_LABELS: Record<Period["kind"], string> = { major: "Major", minor: "Minor" };
 
-export const PERIOD_TRIGGER_LABELS: Record<Period["trigger"], string> = {
+const PERIOD_TRIGGER_LABELS: Record<Period["trigger"], string> = {
   transit: "Moon overhead",
   underfoot: "Moon underfoot",
   rise: "Moonrise",
   set: "Moonset",
 };
+
+/** At high latitudes the moon can transit below the horizon, or pass its lower transit above it. */
+export function getTriggerLabel({ trigger, peakMs }: PeriodInterval, observer: Observer): string {
+  const { isAboveHorizon } = getHorizontalPosition("moon", peakMs, observer);
+  if (trigger === "transit" && !isAboveHorizon) return "Moon highest";
+  if (trigger === "underfoot" && isAboveHorizon) return "Moon lowest";
+  return PERIOD_TRIGGER_LABELS[trigger];
+}
+
+/** Returns the text for a date with neither moonrise nor moonset, or null for any other date. */
+export function getPolarMoonText(day: SolunarDay, location: SolunarLocation): string | null {
+  if (day.moonrise !== null || day.moonset !== null) return null;
+  const noonMs = getInstantAtLocalHour(day.date, 12, location.timeZone);
+  return getHorizontalPosition("moon", noonMs, location).isAboveHorizon ? "Moon up all day" : "Moon down all day";
+}
+
+/** The age is taken at noon, which is still in the previous lunation if the new moon is later on that date. */
+export function formatMoonAge({ phaseName, isWaxing, moonAgeDays }: SolunarDay): string {
+  return `${(phaseName === "New moon" && !isWaxing ? 0 : moonAgeDays).toFixed(1)} days old`;
+}
 
 export function getActivityIndexLabel(activityIndex: number): string {
   const label = INDEX_LABELS[activityIndex];

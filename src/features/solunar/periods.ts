@@ -1,32 +1,50 @@
 import { addDays, clampDate } from "@/utils/calendarDate";
-import type { TimeInterval } from "@/utils/timeInterval";
-import { getLocalDate } from "@/utils/timeZone";
+import { MINUTE_MS } from "@/utils/durations";
+import { clipInterval, type TimeInterval } from "@/utils/timeInterval";
+import { getDateInterval, getLocalDate } from "@/utils/timeZone";
 
 import { computeSolunarDay } from "./computeSolunarDay";
+import type { PeriodInterval } from "./periodIntervals";
 import type { Period, SolunarDay, SolunarLocation } from "./SolunarDay";
 
-export function getPeriodInterval({ start, end }: Period): TimeInterval {
-  return { startMs: Date.parse(start), endMs: Date.parse(end) };
+/** Returns the true instants of `period` as timestamps. */
+export function getPeriodInterval({ kind, trigger, start, end, peak }: Period): PeriodInterval {
+  return { kind, trigger, startMs: Date.parse(start), endMs: Date.parse(end), peakMs: Date.parse(peak) };
 }
 
-/** Returns the part of `period` that lies inside `dateInterval`. */
-export function clipPeriod(period: Period, dateInterval: TimeInterval): TimeInterval {
-  const { startMs, endMs } = getPeriodInterval(period);
-  return { startMs: Math.max(startMs, dateInterval.startMs), endMs: Math.min(endMs, dateInterval.endMs) };
-}
-
-/** Returns the majors and minors of `day` in order of their start. */
+/** Returns the unclipped majors and minors of `day` in order of their start. */
 export function listPeriods(day: SolunarDay): Period[] {
   return [...day.majors, ...day.minors].sort((first, second) => (first.start < second.start ? -1 : 1));
 }
 
-/** Returns the earliest period that ends after `nowMs`, or null at the end of the supported date range. */
+/** Returns the part of `period` inside `bounds`, or null if that is shorter than a minute. */
+export function clipPeriod(period: PeriodInterval, bounds: TimeInterval): PeriodInterval | null {
+  const { kind, trigger, peakMs } = period;
+  const { startMs, endMs } = clipInterval(period, bounds);
+  return endMs - startMs < MINUTE_MS ? null : { kind, trigger, startMs, endMs, peakMs };
+}
+
+/** Returns the periods of `day` as every list shows them: clipped to the date, in order of their start. */
+export function listClippedPeriods(day: SolunarDay, timeZone: string): PeriodInterval[] {
+  const dateInterval = getDateInterval(day.date, timeZone);
+  return listPeriods(day)
+    .map((period) => clipPeriod(getPeriodInterval(period), dateInterval))
+    .filter((period) => period !== null);
+}
+
+/** Returns the major in progress at the UTC ISO `time`, or else the first of the ordered `periods` to end after it. */
+export function findCountdownPeriod(periods: Period[], time: string): Period | null {
+  const remainingPeriods = periods.filter(({ end }) => end > time);
+  return remainingPeriods.find(({ kind, start }) => kind === "major" && start <= time) ?? remainingPeriods[0] ?? null;
+}
+
+/** Returns the period of the countdown at `nowMs`, or null at the end of the supported date range. */
 export function findCurrentOrNextPeriod(location: SolunarLocation, nowMs: number): Period | null {
   const today = getLocalDate(nowMs, location.timeZone);
   for (const dayOffset of [0, 1]) {
     const day = computeSolunarDay(location, clampDate(addDays(today, dayOffset)));
-    const period = listPeriods(day).find(({ end }) => Date.parse(end) > nowMs);
-    if (period !== undefined) return period;
+    const period = findCountdownPeriod(listPeriods(day), new Date(nowMs).toISOString());
+    if (period !== null) return period;
   }
   return null;
 }

@@ -57,8 +57,19 @@ describe("recommendedPeriod", () => {
     expect(computeSolunarDay(RIVER, "2027-10-18").recommendedPeriod.trigger).toBe("underfoot");
   });
 
-  test.each(["2026-06-21", "2026-12-21"])("is null without a sunrise or sunset on %s", (date) => {
-    expect(computeSolunarDay(TROMSO, date).recommendedPeriod).toBeNull();
+  test.each([
+    ["polar day", "2027-06-21", "underfoot"],
+    ["polar night", "2027-01-09", "transit"],
+  ])("is the major nearest sun transit in the %s", (_, date, expectedTrigger) => {
+    expect(computeSolunarDay(TROMSO, date).recommendedPeriod.trigger).toBe(expectedTrigger);
+  });
+
+  test("is null if no major overlaps the twilight of a polar night", () => {
+    expect(computeSolunarDay(TROMSO, "2026-12-17").recommendedPeriod).toBeNull();
+  });
+
+  test("is null on a date without twilight", () => {
+    expect(computeSolunarDay({ ...TROMSO, lat: 78.22 }, "2027-01-09").recommendedPeriod).toBeNull();
   });
 });
 

@@ -54,12 +54,6 @@ test("uses the next date's first period after a date's last period", () => {
   expect(findPayloadAt(listPeriods(TODAY).at(-1).end)).toMatchObject({ date: TODAY.date, nextPeriod: expectedPeriod });
 });
 
-test("does not clip a period that crosses midnight", () => {
-  const timeline = buildWidgetTimeline(RIVER, new Date("2027-10-13T07:00:00Z"));
-
-  expect(timeline[0].payload.periods[0].timeText).toBe("10:12p–12:12a");
-});
-
 test.each([
   ["an ordinary date", "America/Los_Angeles", "2027-10-18", "2027-10-18T07:00:00.000Z"],
   ["the date after a 25-hour date", "America/Los_Angeles", "2027-11-08", "2027-11-08T08:00:00.000Z"],
@@ -120,4 +114,16 @@ describe("at any latitude and time", () => {
       expect(timeline.map(({ payload }) => payload.nextPeriod)).toEqual(expectedPeriods);
     });
   });
+});
+
+test("does not clip the period of the countdown", () => {
+  const [{ payload }] = buildWidgetTimeline(RIVER, new Date("2027-10-23T00:10-07:00"));
+
+  expect(payload.nextPeriod.start).toMatch(/^2027-10-23T06:5[34]/);
+});
+
+test("clips a listed period to its date", () => {
+  const [{ payload }] = buildWidgetTimeline(RIVER, new Date("2027-10-23T08:00-07:00"));
+
+  expect(payload.periods[0]).toMatchObject({ label: "Minor", timeText: "12:00a–12:54a" });
 });

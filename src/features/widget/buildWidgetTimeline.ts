@@ -1,6 +1,6 @@
 import { computeSolunarDays } from "@/features/solunar/computeSolunarDays";
 import { formatSunTimes, PERIOD_KIND_LABELS } from "@/features/solunar/labels";
-import { getPeriodInterval, listPeriods } from "@/features/solunar/periods";
+import { findCountdownPeriod, listClippedPeriods, listPeriods } from "@/features/solunar/periods";
 import type { Period, SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
 import type { WidgetDay } from "@/services/WidgetEntry";
 import { createDateRange, listDates } from "@/utils/calendarDate";
@@ -29,10 +29,10 @@ function formatDayText(day: SolunarDay, timeFormat: TimeFormat): DayText {
   return {
     dateText: formatDate(day.date, "weekdayMonthDay").toUpperCase(),
     sunText: formatSunTimes(day, timeFormat),
-    periods: listPeriods(day).map((period) => ({
+    periods: listClippedPeriods(day, timeFormat.timeZone).map((period) => ({
       kind: period.kind,
       label: PERIOD_KIND_LABELS[period.kind],
-      timeText: formatCompactTimeRange(getPeriodInterval(period), timeFormat),
+      timeText: formatCompactTimeRange(period, timeFormat),
     })),
   };
 }
@@ -64,7 +64,7 @@ export function buildWidgetTimeline(
     const dayText = formatDayText(day, { timeZone, clockFormat });
     const candidatePeriods = days.slice(dayIndex, dayIndex + 2).flatMap(listPeriods);
     return listStartTimes(day, timeZone, now).map((startsAt) => {
-      const nextPeriod = candidatePeriods.find(({ end }) => end > startsAt) ?? null;
+      const nextPeriod = findCountdownPeriod(candidatePeriods, startsAt);
       return {
         startsAt,
         payload: { placeName, date, index, nextPeriod, sunrise, sunset, phaseName, builtAt, ...dayText },

@@ -16,3 +16,17 @@ test.each([
 
   expect(listener).toHaveBeenCalledTimes(expectedCount);
 });
+
+test("passes the time spent in the background", () => {
+  jest.useFakeTimers();
+  const listener = jest.fn();
+  deviceLifecycle.subscribeToResume(listener);
+  const emitState = AppState.addEventListener.mock.lastCall[1];
+
+  jest.advanceTimersByTime(9000);
+  emitState("background");
+  jest.advanceTimersByTime(5000);
+  emitState("active");
+
+  expect(listener).toHaveBeenCalledWith(5000);
+});

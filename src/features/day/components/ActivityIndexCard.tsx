@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { findTopPeriod } from "@/features/hunting/findTopPeriod";
 import { useTimeFormat } from "@/features/settings/hooks/useSettings";
 import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
@@ -11,15 +12,13 @@ import {
   formatCountdownLabel,
   getActivityIndexLabel,
   PERIOD_KIND_LABELS,
-  PERIOD_TRIGGER_LABELS,
+  getTriggerLabel,
 } from "@/features/solunar/labels";
-import { clipPeriod } from "@/features/solunar/periods";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
 import { useNowMs } from "@/hooks/useClock";
 import { SPACING } from "@/theme/metrics";
 import { formatDuration } from "@/utils/formatDuration";
 import { formatTimeRange } from "@/utils/formatTime";
-import { getDateInterval } from "@/utils/timeZone";
 
 type DayProps = { location: SolunarLocation; day: SolunarDay };
 
@@ -32,7 +31,7 @@ export function ActivityIndexCard({ location, day, isToday }: DayProps & { isTod
         </AppText>
         <ActivityIndexStars activityIndex={day.index} starSize={21} />
       </View>
-      {isToday ? <LiveCountdown location={location} /> : <RecommendedPeriod location={location} day={day} />}
+      {isToday ? <LiveCountdown location={location} /> : <TopPeriod location={location} day={day} />}
     </Card>
   );
 }
@@ -53,9 +52,9 @@ function LiveCountdown({ location }: { location: SolunarLocation }): ReactElemen
   );
 }
 
-function RecommendedPeriod({ location, day }: DayProps): ReactElement | null {
+function TopPeriod({ location, day }: DayProps): ReactElement | null {
   const timeFormat = useTimeFormat(location.timeZone);
-  const period = day.recommendedPeriod;
+  const period = findTopPeriod(location, day);
   if (period === null) return null;
   return (
     <View accessible style={styles.period}>
@@ -63,10 +62,10 @@ function RecommendedPeriod({ location, day }: DayProps): ReactElement | null {
         Top period
       </AppText>
       <AppText variant="value" color="textHighlight" style={styles.periodText}>
-        {formatTimeRange(clipPeriod(period, getDateInterval(day.date, location.timeZone)), timeFormat)}
+        {formatTimeRange(period, timeFormat)}
       </AppText>
       <AppText variant="footnote" color="textSecondary" style={styles.periodText}>
-        {PERIOD_KIND_LABELS[period.kind]} · {PERIOD_TRIGGER_LABELS[period.trigger]}
+        {PERIOD_KIND_LABELS[period.kind]} · {getTriggerLabel(period, location)}
       </AppText>
     </View>
   );

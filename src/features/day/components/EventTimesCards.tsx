@@ -8,7 +8,7 @@ import { DetailRow } from "@/components/DetailRow";
 import type { Body } from "@/features/astronomy/coordinates";
 import { useTimeFormat } from "@/features/settings/hooks/useSettings";
 import { buildEventRows } from "@/features/solunar/buildEventRows";
-import { getPolarText } from "@/features/solunar/labels";
+import { getPolarMoonText, getPolarText } from "@/features/solunar/labels";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
 
 const MIN_COLUMN_WIDTH = 172;
@@ -18,6 +18,7 @@ type Props = { location: SolunarLocation; day: SolunarDay };
 export function EventTimesCards({ location, day }: Props): ReactElement {
   const timeFormat = useTimeFormat(location.timeZone);
   const polarText = getPolarText(day);
+  const polarMoonText = getPolarMoonText(day, location);
 
   function renderRows(body: Body): ReactElement[] {
     return buildEventRows(body, location, day, timeFormat).map((row, index) => <DetailRow key={index} {...row} />);
@@ -30,6 +31,7 @@ export function EventTimesCards({ location, day }: Props): ReactElement {
         {renderRows("sun")}
       </Card>
       <Card title="Moon" style={styles.card}>
+        {polarMoonText !== null && <AppText variant="bodyStrong">{polarMoonText}</AppText>}
         {renderRows("moon")}
       </Card>
     </Columns>

@@ -5,7 +5,7 @@ import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { findLunation } from "@/features/astronomy/moonPhases";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
-import { formatIllumination } from "@/features/solunar/labels";
+import { formatIllumination, formatMoonAge } from "@/features/solunar/labels";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
 import { SPACING } from "@/theme/metrics";
 import type { CalendarDate } from "@/utils/calendarDate";
@@ -24,11 +24,7 @@ function describeNextSyzygy(date: CalendarDate, timeZone: string): string {
 type Props = { location: SolunarLocation; day: SolunarDay };
 
 export function MoonPhaseCard({ location, day }: Props): ReactElement {
-  const details = [
-    formatIllumination(day),
-    `${day.moonAgeDays.toFixed(1)} days old`,
-    describeNextSyzygy(day.date, location.timeZone),
-  ];
+  const details = [formatIllumination(day), formatMoonAge(day), describeNextSyzygy(day.date, location.timeZone)];
   return (
     <Card accessible style={styles.card}>
       <MoonIcon size={58} illumination={day.illumination} isWaxing={day.isWaxing} lat={location.lat} />

@@ -7,18 +7,17 @@ import { SectionLabel } from "@/components/SectionLabel";
 import type { Location } from "@/features/locations/Location";
 import { useTimeFormat } from "@/features/settings/hooks/useSettings";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
-import { PERIOD_KIND_LABELS, PERIOD_TRIGGER_LABELS } from "@/features/solunar/labels";
-import { clipPeriod } from "@/features/solunar/periods";
+import { PERIOD_KIND_LABELS, getTriggerLabel } from "@/features/solunar/labels";
+import { listClippedPeriods } from "@/features/solunar/periods";
 import type { Period, SolunarDay } from "@/features/solunar/SolunarDay";
 import { SPACING } from "@/theme/metrics";
 import { formatTimeRange } from "@/utils/formatTime";
-import type { TimeInterval } from "@/utils/timeInterval";
 
 import { PeriodWeather } from "./PeriodWeather";
 
 const MIN_COLUMN_WIDTH = 156;
 
-type Props = { location: Location; day: SolunarDay; dateInterval: TimeInterval };
+type Props = { location: Location; day: SolunarDay };
 
 export const PeriodList = memo(function PeriodList(props: Props): ReactElement {
   return (
@@ -29,20 +28,20 @@ export const PeriodList = memo(function PeriodList(props: Props): ReactElement {
   );
 });
 
-function PeriodColumn({ kind, location, day, dateInterval }: Props & { kind: Period["kind"] }): ReactElement {
+function PeriodColumn({ kind, location, day }: Props & { kind: Period["kind"] }): ReactElement {
   const timeFormat = useTimeFormat(location.timeZone);
-  const periods = kind === "major" ? day.majors : day.minors;
+  const periods = listClippedPeriods(day, location.timeZone).filter((period) => period.kind === kind);
   return (
     <View style={styles.column}>
       <SectionLabel color={PERIOD_COLORS[kind]}>{PERIOD_KIND_LABELS[kind]}</SectionLabel>
       {periods.length === 0 && <AppText color="textSecondary">None on this date</AppText>}
       {periods.map((period, index) => (
         <View key={index} accessible>
-          <AppText variant="bodyStrong">{formatTimeRange(clipPeriod(period, dateInterval), timeFormat)}</AppText>
+          <AppText variant="bodyStrong">{formatTimeRange(period, timeFormat)}</AppText>
           <AppText variant="footnote" color="textSecondary">
-            {PERIOD_TRIGGER_LABELS[period.trigger]}
+            {getTriggerLabel(period, location)}
           </AppText>
-          <PeriodWeather location={location} interval={clipPeriod(period, dateInterval)} />
+          <PeriodWeather location={location} interval={period} />
         </View>
       ))}
     </View>

@@ -61,7 +61,7 @@ export function SkyPanel({ location, day, isToday }: Props): ReactElement {
           onScrub={scrubToTime}
           onReset={resetScrub}
         />
-        <PeriodList location={location} day={day} dateInterval={dateInterval} />
+        <PeriodList location={location} day={day} />
       </Card>
     </>
   );

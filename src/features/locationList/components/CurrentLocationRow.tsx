@@ -33,7 +33,7 @@ export function CurrentLocationRow({ isActive, onEnterManually }: Props): ReactE
     {
       title: "Hours and wind",
       icon: "compass-outline",
-      onPress: () => navigation.navigate("HuntingOptions", { locationId: CURRENT_LOCATION_ID }),
+      onPress: () => navigation.navigate("LocationOptions", { locationId: CURRENT_LOCATION_ID }),
     },
   ];
 

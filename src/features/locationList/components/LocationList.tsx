@@ -38,7 +38,7 @@ export function LocationList({ locations, activeLocationId, header, footer, refr
     (action: LocationAction, location: Location) => {
       if (action === "activate") activateLocation(location.id);
       else if (action === "edit") navigation.navigate("LocationEditor", { locationId: location.id });
-      else if (action === "editHuntingOptions") navigation.navigate("HuntingOptions", { locationId: location.id });
+      else if (action === "editHuntingOptions") navigation.navigate("LocationOptions", { locationId: location.id });
       else setDialog({ action, location });
     },
     [activateLocation, navigation],

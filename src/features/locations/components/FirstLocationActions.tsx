@@ -31,7 +31,7 @@ export function FirstLocationActions(): ReactElement {
         <Button label="Use GPS" onPress={openCurrentLocation} />
       )}
       <Button variant="secondary" label="Add place" onPress={openEditor} />
-      <Button variant="text" label="Import GPX" onPress={() => navigation.navigate("GpxTransfer")} />
+      <Button variant="text" label="Import GPX" onPress={() => navigation.navigate("Transfer")} />
     </View>
   );
 }

@@ -14,7 +14,11 @@ import { DayCard } from "./DayCard";
 type Props = { location: SolunarLocation; day: SolunarDay; rank: number; onSelectDate(date: CalendarDate): void };
 
 export function BestDayRow({ location, day, rank, onSelectDate }: Props): ReactElement {
-  const { dateText, recommendedPeriodText, reasonText } = describeBestDay(day, useTimeFormat(location.timeZone));
+  const { dateText, recommendedPeriodText, reasonText } = describeBestDay(
+    location,
+    day,
+    useTimeFormat(location.timeZone),
+  );
   return (
     <DayCard
       day={day}

@@ -11,8 +11,8 @@ export function ReminderLocationRow(): ReactElement {
   const currentLocation = useLocation(CURRENT_LOCATION_ID);
   const updateSettings = useUpdateSettings();
   const currentLocationOption = currentLocation && {
-    locationId: currentLocation.id,
-    label: currentLocation.name,
+    value: currentLocation.id,
+    name: currentLocation.name,
     description: "Where you last opened Moonwake",
   };
   return (

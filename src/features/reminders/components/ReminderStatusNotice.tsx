@@ -2,13 +2,15 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
-import { useReminderLocation, useReminderScheduler } from "@/features/reminders/hooks/useReminders";
-import { PLAN_DAY_COUNT, type Reminder } from "@/features/reminders/planReminders";
-import { useNowMs } from "@/hooks/useClock";
+import {
+  useLastReminderDate,
+  useReminderLocation,
+  useReminderScheduler,
+} from "@/features/reminders/hooks/useReminders";
+import { PLAN_DAY_COUNT } from "@/features/reminders/planReminders";
 import { useOpenSystemSettings } from "@/hooks/useOpenSystemSettings";
 import { useStoreValue } from "@/hooks/useStoreValue";
 import { formatDate } from "@/utils/formatDate";
-import { getLocalDate } from "@/utils/timeZone";
 
 export function ReminderStatusNotice(): ReactElement | null {
   const location = useReminderLocation();
@@ -23,7 +25,7 @@ export function ReminderStatusNotice(): ReactElement | null {
     case "idle":
       return null;
     case "scheduled":
-      return <ScheduleNotice reminders={status.reminders} timeZone={location.timeZone} />;
+      return <ScheduleNotice />;
     case "permissionMissing":
       return (
         <Notice
@@ -53,10 +55,9 @@ export function ReminderStatusNotice(): ReactElement | null {
   }
 }
 
-function ScheduleNotice({ reminders, timeZone }: { reminders: Reminder[]; timeZone: string }): ReactElement {
-  const nowMs = useNowMs();
-  const lastReminder = reminders.at(-1);
-  if (lastReminder === undefined || lastReminder.triggerMs <= nowMs) {
+function ScheduleNotice(): ReactElement {
+  const lastDate = useLastReminderDate();
+  if (lastDate === null) {
     return (
       <Notice
         icon="notifications-off-outline"
@@ -65,7 +66,6 @@ function ScheduleNotice({ reminders, timeZone }: { reminders: Reminder[]; timeZo
       />
     );
   }
-  const lastDate = getLocalDate(lastReminder.eventStartMs, timeZone);
   return (
     <Notice
       icon="notifications-outline"

@@ -5,13 +5,12 @@ import { useToday } from "@/hooks/useClock";
 import { useFocusedStoreValue } from "@/hooks/useFocusedStoreValue";
 import { useRequiredContext } from "@/hooks/useRequiredContext";
 import { useResumeEffect } from "@/hooks/useResumeEffect";
-import { useServices } from "@/hooks/useServices";
 import { addDays, type CalendarDate, clampDate } from "@/utils/calendarDate";
 import type { Store } from "@/utils/createStore";
 import { HOUR_MS } from "@/utils/durations";
 import { isSkippedDate } from "@/utils/timeZone";
 
-/** A resume after this time shows today, so that an evening's planning date is not taken for the next morning. */
+/** A resume after this long in the background shows today, so that an evening's plan is not taken for the morning's. */
 const SELECTION_TTL_MS = 4 * HOUR_MS;
 
 type SelectedDate = {
@@ -30,21 +29,14 @@ function useSelectedDateStore(): Store<DateSelection> {
 /** Clears an expired selection on resume. */
 export function useSelectedDateEffects(): void {
   const store = useSelectedDateStore();
-  const { clock } = useServices();
-  useResumeEffect(() => {
-    const selection = store.getState();
-    if (selection !== null && clock.getNowMs() - selection.selectedAtMs >= SELECTION_TTL_MS) store.setState(null);
+  useResumeEffect((backgroundDurationMs) => {
+    if (backgroundDurationMs >= SELECTION_TTL_MS) store.setState(null);
   });
 }
 
 /** Returns a function that selects a date, or today for null, without subscribing the caller to the selection. */
 export function useSetSelectedDate(): (date: CalendarDate | null) => void {
-  const { setState } = useSelectedDateStore();
-  const { clock } = useServices();
-  return useCallback(
-    (date) => setState(date === null ? null : { date, selectedAtMs: clock.getNowMs() }),
-    [setState, clock],
-  );
+  return useSelectedDateStore().setState;
 }
 
 export function useSelectedDate(timeZone: string): SelectedDate {

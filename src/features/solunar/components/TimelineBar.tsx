@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Defs, LinearGradient, Rect, Stop, Svg } from "react-native-svg";
 
 import { getLightSpans, type LightSpan } from "@/features/solunar/getLightSpans";
-import { clipPeriod } from "@/features/solunar/periods";
+import { listClippedPeriods } from "@/features/solunar/periods";
 import type { LightLevel, Period, SolunarDay } from "@/features/solunar/SolunarDay";
 import type { ColorName } from "@/theme/palettes";
 import { useTheme } from "@/theme/ThemeContext";
@@ -51,14 +51,14 @@ export const TimelineBar = memo(function TimelineBar({ day, timeZone, height }: 
           </LinearGradient>
         </Defs>
         <Rect width="100%" height={height} fill={`url(#${gradientId})`} />
-        {[...day.majors, ...day.minors].map((period) => {
-          const { startMs, endMs } = clipPeriod(period, dateInterval);
+        {listClippedPeriods(day, timeZone).map((period) => {
+          const { startMs, endMs } = period;
           const startPercent = 100 * getIntervalFraction(dateInterval, startMs);
           const endPercent = 100 * getIntervalFraction(dateInterval, endMs);
           const periodHeight = height * PERIOD_HEIGHT_RATIOS[period.kind];
           return (
             <Rect
-              key={period.trigger + period.peak}
+              key={period.trigger + period.peakMs}
               x={`${startPercent}%`}
               y={(height - periodHeight) / 2}
               width={`${endPercent - startPercent}%`}

@@ -9,9 +9,9 @@ import { useSelectedWidgetLocation } from "@/features/widget/hooks/useWidgetLoca
 
 import { WidgetPreview } from "./WidgetPreview";
 
-const ACTIVE_LOCATION_OPTION = {
-  locationId: null,
-  label: "Active place",
+export const ACTIVE_LOCATION_OPTION = {
+  value: null,
+  name: "Active place",
   description: "Follows the place you’re viewing",
 };
 
@@ -28,7 +28,7 @@ export function WidgetSettingsCard(): ReactElement {
       <WidgetPreview />
       <LocationPickerRow
         title="Widget place"
-        description={selectedLocation?.name ?? ACTIVE_LOCATION_OPTION.label}
+        description={selectedLocation?.name ?? ACTIVE_LOCATION_OPTION.name}
         firstOption={ACTIVE_LOCATION_OPTION}
         selectedLocationId={selectedLocation?.id ?? null}
         onSelect={(widgetLocationId) => updateSettings({ widgetLocationId })}

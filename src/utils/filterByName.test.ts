@@ -1,4 +1,4 @@
-import { filterLocations } from "./filterLocations";
+import { filterByName } from "./filterByName";
 
 const LOCATIONS = [{ name: "Río Grande" }, { name: "Miller’s Pond (north)" }, { name: "Озеро" }];
 
@@ -9,9 +9,9 @@ test.each([
   ["озе", ["Озеро"]],
   ["lake", []],
 ])("the query %j matches %j", (query, expectedNames) => {
-  expect(filterLocations(LOCATIONS, query).map(({ name }) => name)).toEqual(expectedNames);
+  expect(filterByName(LOCATIONS, query).map(({ name }) => name)).toEqual(expectedNames);
 });
 
 test("a blank query matches every location", () => {
-  expect(filterLocations(LOCATIONS, " ")).toBe(LOCATIONS);
+  expect(filterByName(LOCATIONS, " ")).toBe(LOCATIONS);
 });

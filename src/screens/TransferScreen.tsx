@@ -17,7 +17,7 @@ import type { StackScreenProps } from "./routes";
 /** The actions that Android Back and the iOS swipe dispatch. */
 const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
 
-export function GpxTransferScreen({ navigation }: StackScreenProps<"GpxTransfer">): ReactElement {
+export function TransferScreen({ navigation }: StackScreenProps<"Transfer">): ReactElement {
   const hasLoadFailed = useStoreValue(useLocationStore(), (state) => state.hasLoadFailed);
   const [plan, setPlan] = useState<ImportPlan | null>(null);
   const closePreview = (): void => setPlan(null);

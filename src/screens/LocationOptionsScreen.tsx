@@ -14,12 +14,12 @@ import { useSnackbar } from "@/hooks/useSnackbar";
 
 import type { StackScreenProps } from "./routes";
 
-export function HuntingOptionsScreen({ navigation, route }: StackScreenProps<"HuntingOptions">): ReactElement | null {
+export function LocationOptionsScreen({ navigation, route }: StackScreenProps<"LocationOptions">): ReactElement | null {
   const location = useLocation(route.params.locationId);
-  return location && <HuntingOptionsForm location={location} onClose={navigation.goBack} />;
+  return location && <LocationOptionsForm location={location} onClose={navigation.goBack} />;
 }
 
-function HuntingOptionsForm({ location, onClose }: { location: Location; onClose(): void }): ReactElement {
+function LocationOptionsForm({ location, onClose }: { location: Location; onClose(): void }): ReactElement {
   const store = useLocationStore();
   const { showFailure } = useSnackbar();
   const storedDraft = { hours: createShootingHoursDraft(location.shootingHours), winds: location.preferredWinds ?? [] };

@@ -1,5 +1,3 @@
-import type { Location } from "./Location";
-
 /** A shorter list has no filter field. */
 export const MIN_FILTERABLE_COUNT = 8;
 
@@ -11,11 +9,11 @@ function foldText(text: string): string {
     .replace(/[\u0300-\u036f'’]/g, "");
 }
 
-/** Returns the locations whose name contains every word of `query`. */
-export function filterLocations(locations: readonly Location[], query: string): readonly Location[] {
+/** Returns the items whose name contains every word of `query`. */
+export function filterByName<Item extends { name: string }>(items: readonly Item[], query: string): readonly Item[] {
   const words = foldText(query).match(/\S+/g);
-  if (words === null) return locations;
-  return locations.filter(({ name }) => {
+  if (words === null) return items;
+  return items.filter(({ name }) => {
     const foldedName = foldText(name);
     return words.every((word) => foldedName.includes(word));
   });
