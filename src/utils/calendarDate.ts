@@ -13,13 +13,22 @@ export const MAX_DATE: CalendarDate = "2100-12-31";
 
 const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
+/** Returns the timestamp of 00:00 UTC on the date in `text`, or null if `text` is not a Gregorian date. */
+function parseUtcMidnightMs(text: string): number | null {
+  const midnightMs = DATE_PATTERN.test(text) ? Date.parse(text) : NaN;
+  // Date.parse rolls a day that the month lacks, such as February 30, into the next month.
+  return new Date(midnightMs).getUTCDate() === Number(text.slice(8)) ? midnightMs : null;
+}
+
+/** Returns true if `text` is a Gregorian date from `MIN_DATE` to `MAX_DATE`. */
+export function isSupportedDate(text: string): boolean {
+  return parseUtcMidnightMs(text) !== null && clampDate(text) === text;
+}
+
 /** Returns the timestamp of 00:00 UTC on `date`. Throws `RangeError` if `date` is not a Gregorian date. */
 export function getUtcMidnightMs(date: CalendarDate): number {
-  const midnightMs = DATE_PATTERN.test(date) ? Date.parse(date) : NaN;
-  // Date.parse rolls a day that the month lacks, such as February 30, into the next month.
-  if (Number.isNaN(midnightMs) || new Date(midnightMs).getUTCDate() !== Number(date.slice(8))) {
-    throw new RangeError(`date must be a calendar date in YYYY-MM-DD format, received ${date}`);
-  }
+  const midnightMs = parseUtcMidnightMs(date);
+  if (midnightMs === null) throw new RangeError(`date must be a calendar date in YYYY-MM-DD format, received ${date}`);
   return midnightMs;
 }
 
