@@ -50,7 +50,11 @@ function spansClockChange({ startMs, endMs }: TimeInterval, timeZone: string): b
 }
 
 /** Formats both ends with `formatEnd`. Across a clock change, each is followed by its zone abbreviation. */
-function formatEnds(interval: TimeInterval, timeFormat: TimeFormat, formatEnd: typeof formatTime): [string, string] {
+export function formatRangeEnds(
+  interval: TimeInterval,
+  timeFormat: TimeFormat,
+  formatEnd: typeof formatTime,
+): [string, string] {
   const { startMs, endMs } = interval;
   const { timeZone } = timeFormat;
   const startText = formatEnd(startMs, timeFormat);
@@ -65,7 +69,7 @@ function formatEnds(interval: TimeInterval, timeFormat: TimeFormat, formatEnd: t
 
 /** Returns "1:14–3:14 AM", "11:15 AM–1:15 PM", "22:12–24:00" or "1:14 AM CDT–1:14 AM CST". */
 export function formatTimeRange(interval: TimeInterval, timeFormat: TimeFormat): string {
-  const [startText, endText] = formatEnds(interval, timeFormat, formatTime);
+  const [startText, endText] = formatRangeEnds(interval, timeFormat, formatTime);
   const suffix = startText.slice(-3);
   const isSameMeridiem = (suffix === " AM" || suffix === " PM") && endText.endsWith(suffix);
   return `${isSameMeridiem ? startText.slice(0, -3) : startText}–${endText}`;
@@ -81,5 +85,5 @@ export function formatZonedTimeRange(interval: TimeInterval, timeFormat: TimeFor
 
 /** Returns "9:51a–11:51a", "09:51–11:51" or "1:14a CDT–1:14a CST". */
 export function formatCompactTimeRange(interval: TimeInterval, timeFormat: TimeFormat): string {
-  return formatEnds(interval, timeFormat, formatCompactTime).join("–");
+  return formatRangeEnds(interval, timeFormat, formatCompactTime).join("–");
 }
