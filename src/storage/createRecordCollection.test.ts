@@ -54,3 +54,10 @@ test("deleteRecord removes only the record with that id", async () => {
 
   expect((await collection.readAllRecords()).records).toEqual([{ id: "b", name: "Creek" }]);
 });
+
+test("readAllRecords does not count a listed key that has no value", async () => {
+  const { collection, storage } = setUpCollection({});
+  storage.getAllKeys = async () => ["items/a"];
+
+  expect((await collection.readAllRecords()).invalidRecordCount).toBe(0);
+});

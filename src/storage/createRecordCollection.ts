@@ -25,7 +25,9 @@ export function createRecordCollection<Data extends { id: string }>(
   return {
     async readAllRecords() {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-      const results = (await storage.multiGet(keys)).map(([, text]) => decodeRecord(format, text ?? ""));
+      // iOS can still list the key of a value that was removed while the disk was full.
+      const texts = (await storage.multiGet(keys)).map(([, text]) => text).filter((text) => text !== null);
+      const results = texts.map((text) => decodeRecord(format, text));
       return {
         records: results.filter((result) => result.status === "valid").map(({ data }) => data),
         invalidRecordCount: results.filter(({ status }) => status === "invalid").length,
