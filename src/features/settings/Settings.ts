@@ -2,6 +2,7 @@ import * as v from "valibot";
 
 import { COORDINATE_FORMAT_OPTIONS } from "@/features/coordinates/formatCoordinates";
 
+import { bestDaysSearchSchema } from "./BestDaysSearch";
 import { reminderOptionsSchema } from "./ReminderOptions";
 
 export const settingsSchema = v.object({
@@ -22,6 +23,11 @@ export const settingsSchema = v.object({
   /** `null` until reminders are first enabled, and after the deletion of their location. */
   reminderLocationId: v.nullable(v.string()),
   reminderOptions: reminderOptionsSchema,
+  bestDaysSearch: bestDaysSearchSchema,
+  /** `null` compares the active location and its nearest neighbours. */
+  comparedLocationIds: v.nullable(v.array(v.string())),
+  /** A higher wind speed is a conflict for a best window. */
+  maxWindKph: v.pipe(v.number(), v.finite(), v.minValue(1)),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;

@@ -1,5 +1,6 @@
 import type { LocalePreferences } from "@/services/Localization";
 
+import { DEFAULT_BEST_DAYS_SEARCH } from "./BestDaysSearch";
 import { DEFAULT_REMINDER_OPTIONS } from "./ReminderOptions";
 import type { Settings } from "./Settings";
 
@@ -22,5 +23,8 @@ export function getDefaultSettings(preferences: LocalePreferences): Settings {
     remindersEnabled: false,
     reminderLocationId: null,
     reminderOptions: DEFAULT_REMINDER_OPTIONS,
+    bestDaysSearch: DEFAULT_BEST_DAYS_SEARCH,
+    comparedLocationIds: null,
+    maxWindKph: 40,
   };
 }
