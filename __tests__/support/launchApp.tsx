@@ -36,6 +36,7 @@ export async function launchApp({ now = SAMPLE_NOW, locations, settings, prepare
 /** Discards the app's memory and starts it again on the same storage. */
 export async function restartApp(services) {
   screen.unmount();
+  services.storage.discardMemory();
   await mountApp(services);
 }
 

@@ -25,7 +25,7 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   return useCallback(
     (changes) => {
       store.updateSettings(changes).catch((error: unknown) => {
-        showFailure("Couldn’t save your settings. This change lasts until you close Moonwake.", error);
+        showFailure("Couldn’t save your settings. Moonwake tries again at your next change.", error);
       });
     },
     [store, showFailure],
