@@ -53,7 +53,7 @@ describe("rejected files", () => {
 
   test("names the encoding when the file cannot be read as text", async () => {
     const services = await launchTransferScreen();
-    services.files.pickedFile = { byteCount: 100, readText: () => Promise.reject(new Error("Invalid encoding")) };
+    services.files.pickedFile = { byteCount: 100, readBytes: () => Promise.reject(new Error("Invalid encoding")) };
 
     await pressButton("Choose GPX file");
 
@@ -62,12 +62,12 @@ describe("rejected files", () => {
 
   test("rejects a file over 10 MB without reading it", async () => {
     const services = await launchTransferScreen();
-    services.files.pickedFile = { byteCount: 11_000_000, readText: jest.fn() };
+    services.files.pickedFile = { byteCount: 11_000_000, readBytes: jest.fn() };
 
     await pressButton("Choose GPX file");
 
     expect(screen.getByText("That file is over 10 MB")).toBeOnTheScreen();
-    expect(services.files.pickedFile.readText).not.toHaveBeenCalled();
+    expect(services.files.pickedFile.readBytes).not.toHaveBeenCalled();
   });
 
   test("shows a failure of the picker", async () => {

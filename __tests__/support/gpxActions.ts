@@ -1,3 +1,4 @@
+import { createPickedFile } from "@dev/fakes/createFakeFiles";
 import { RIVER } from "@dev/sampleData";
 
 import { launchApp } from "./launchApp";
@@ -12,7 +13,7 @@ export async function launchTransferScreen(locations = [RIVER]) {
 }
 
 export async function chooseFile(services, text) {
-  services.files.pickedFile = { byteCount: Buffer.byteLength(text), readText: async () => text };
+  services.files.pickedFile = createPickedFile("waypoints.gpx", Uint8Array.from(Buffer.from(text)));
   await pressButton("Choose GPX file");
 }
 

@@ -1,4 +1,8 @@
-import type { Files } from "@/services/Files";
+import type { Files, PickedFile } from "@/services/Files";
+
+function convertToPickedFile(file: File): PickedFile {
+  return { fileName: file.name, byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };
+}
 
 /** Replaces the system file picker with the browser's file chooser, and the share sheet with a download. */
 export const browserFiles: Files = {
@@ -9,7 +13,7 @@ export const browserFiles: Files = {
       input.addEventListener("cancel", () => resolve(null));
       input.addEventListener("change", () => {
         const file = input.files?.[0];
-        resolve(file === undefined ? null : { byteCount: file.size, readText: () => file.text() });
+        resolve(file === undefined ? null : convertToPickedFile(file));
       });
       input.click();
     });

@@ -2,6 +2,10 @@ import type { Files, PickedFile, TextFile } from "@/services/Files";
 
 export type FakeFiles = Files & { pickedFile: PickedFile | null; sharedFiles: TextFile[] };
 
+export function createPickedFile(fileName: string, bytes: Uint8Array): PickedFile {
+  return { fileName, byteCount: bytes.length, readBytes: async () => bytes };
+}
+
 export function createFakeFiles(): FakeFiles {
   const files: FakeFiles = {
     pickedFile: null,

@@ -3,17 +3,19 @@ import { shareAsync } from "expo-sharing";
 
 import { deviceSharing } from "./deviceSharing";
 
-jest.mock("expo-file-system", () => ({
-  Paths: { cache: "file:///cache" },
-  File: jest.fn((directory, fileName) => ({ uri: `${directory}/${fileName}`, create: jest.fn(), write: jest.fn() })),
-}));
+jest.mock("expo-file-system", () => jest.requireActual("@tests/support/fakeFileSystem"));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("react-native", () => ({}));
-jest.mock("react-native-view-shot", () => ({ captureRef: async () => "iVBORw0KGgo=" }));
+jest.mock("react-native-view-shot", () => ({ captureRef: async () => Buffer.from("image").toString("base64") }));
 
-test("shareViewImage shares the decoded capture from the cache directory", async () => {
+test("shareViewImage shares a PNG file named fileName", async () => {
   await deviceSharing.shareViewImage({}, "day.png");
 
-  expect(File.mock.results[0].value.write).toHaveBeenCalledWith("iVBORw0KGgo=", { encoding: "base64" });
-  expect(shareAsync).toHaveBeenCalledWith("file:///cache/day.png", { mimeType: "image/png" });
+  expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/\/day\.png$/), { mimeType: "image/png" });
+});
+
+test("shareViewImage decodes the capture", async () => {
+  await deviceSharing.shareViewImage({}, "day.png");
+
+  expect(await new File(shareAsync.mock.lastCall[0]).bytes()).toEqual(Buffer.from("image"));
 });

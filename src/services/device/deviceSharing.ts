@@ -12,6 +12,10 @@ export const deviceSharing: Sharing = {
   async shareViewImage(view, fileName) {
     // The default `tmpfile` result has a random name, has no URI scheme on iOS and can be in external storage on Android.
     const base64Image = await captureRef(view, { format: "png", result: "base64" });
-    await shareCachedFile({ fileName, mimeType: "image/png", content: base64Image, encoding: "base64" });
+    await shareCachedFile({
+      fileName,
+      mimeType: "image/png",
+      writeFile: (destination) => destination.write(base64Image, { encoding: "base64" }),
+    });
   },
 };

@@ -11,6 +11,7 @@ import { MAX_FILE_BYTE_COUNT } from "@/features/waypoints/readWaypointElements";
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useServices } from "@/hooks/useServices";
 import type { PickedFile } from "@/services/Files";
+import { decodeText } from "@/utils/decodeText";
 
 type Props = { onPlanReady(plan: ImportPlan): void };
 
@@ -21,7 +22,7 @@ export function ImportCard({ onPlanReady }: Props): ReactElement {
 
   async function planFileImport(file: PickedFile): Promise<ImportResult> {
     if ((file.byteCount ?? 0) > MAX_FILE_BYTE_COUNT) return { ok: false, errorCode: "fileTooLarge" };
-    return planImport(await file.readText(), store.getState().savedLocations, reportError);
+    return planImport(decodeText(await file.readBytes()), store.getState().savedLocations, reportError);
   }
 
   const { isRunning, runAction: chooseFile } = useExclusiveAction(async () => {
