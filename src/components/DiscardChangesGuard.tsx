@@ -19,7 +19,7 @@ export function DiscardChangesGuard({ hasChanges }: Props): ReactElement | null 
   return (
     <ConfirmDialog
       title="Discard your changes?"
-      message="What you entered for this place hasn’t been saved."
+      message="What you entered hasn’t been saved."
       cancelLabel="Keep editing"
       confirmLabel="Discard"
       onCancel={() => setPendingAction(null)}

@@ -33,7 +33,7 @@ export function TextField(props: Props): ReactElement {
         keyboardAppearance={isDark ? "dark" : "light"}
         maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         outlineStyle={styles.outline}
-        style={styles.input}
+        style={inputProps.multiline ? styles.multilineInput : styles.input}
         {...inputProps}
       />
       {errorMessage !== undefined && <ErrorText>{errorMessage}</ErrorText>}
@@ -44,5 +44,6 @@ export function TextField(props: Props): ReactElement {
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
   input: { height: MIN_TOUCH_SIZE, fontSize: 17 },
+  multilineInput: { minHeight: 2 * MIN_TOUCH_SIZE, maxHeight: 3 * MIN_TOUCH_SIZE, fontSize: 17 },
   outline: { borderRadius: RADIUS.control },
 });

@@ -17,6 +17,7 @@ const TAB_ICONS = {
   Day: "moon",
   Week: "calendar",
   Locations: "location",
+  Log: "book",
   Settings: "settings",
 } as const satisfies Record<keyof TabParamList, IconName>;
 

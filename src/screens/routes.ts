@@ -10,6 +10,7 @@ export type TabParamList = {
   Week: { rangeEndDate: CalendarDate } | undefined;
   /** Choosing a location opens `returnTab`, or Day if it is absent. */
   Locations: { returnTab?: "Day" | "Week" } | undefined;
+  Log: undefined;
   Settings: undefined;
 };
 
@@ -22,6 +23,11 @@ export type StackParamList = {
   LocationOptions: { locationId: string };
   /** Opens at `date`, or at the current time if that is today or outside the forecast. */
   Weather: { date: CalendarDate };
+  Trip: { tripId: string };
+  /** Edits the trip with `tripId`, or adds a past trip if it is absent. `isEnding` requires an open trip's end. */
+  TripEditor: { tripId?: string; isEnding?: boolean };
+  /** Edits the entry with `entryId`, or adds one. Without `tripId`, the entry starts a trip at the active location. */
+  EntryEditor: { tripId?: string; entryId?: string };
   ShareDay: undefined;
   Transfer: undefined;
   Reminders: undefined;

@@ -7,7 +7,12 @@ const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 export type CsvCell = string | number | null;
 
-/** Returns a CSV file for spreadsheets. Text that would run as a formula gets a leading apostrophe; numbers do not. */
+/** Returns lines to append to a CSV file. Text that would run as a formula gets a leading apostrophe; numbers do not. */
+export function formatCsvRows(rows: CsvCell[][]): string {
+  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}
+
+/** Returns a CSV file for spreadsheets. */
 export function formatCsv(rows: CsvCell[][]): string {
-  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+  return BYTE_ORDER_MARK + formatCsvRows(rows);
 }

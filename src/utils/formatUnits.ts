@@ -14,10 +14,15 @@ const M_PER_FOOT = 0.3048;
 const KM_PER_MILE = 1.609344;
 export const HEIGHT_UNIT_SYMBOLS: Record<LengthUnit, string> = { imperial: "ft", metric: "m" };
 
+/** Returns the temperature in `unit`, rounded to an integer. */
+export function convertTemperature(tempC: number, unit: TemperatureUnit): number {
+  return Math.round(unit === "F" ? tempC * 1.8 + 32 : tempC);
+}
+
 /** Returns "51°" or "−4°". */
 export function formatTemperature(tempC: number | null, unit: TemperatureUnit): string {
   if (tempC === null) return MISSING_VALUE_TEXT;
-  const degrees = Math.round(unit === "F" ? tempC * 1.8 + 32 : tempC);
+  const degrees = convertTemperature(tempC, unit);
   return `${degrees < 0 ? "−" : ""}${Math.abs(degrees)}°`;
 }
 
@@ -38,10 +43,15 @@ export function formatWindSpeedRange(minKph: number, maxKph: number, unit: WindU
   return minSpeed === convertWindSpeed(maxKph, unit) ? maxText : `${minSpeed} to ${maxText}`;
 }
 
+/** Returns the pressure in whole hectopascals, or in inches of mercury to 2 decimals. */
+export function convertPressure(pressureHpa: number, unit: PressureUnit): number {
+  return unit === "hPa" ? Math.round(pressureHpa) : Number((pressureHpa / HPA_PER_INHG).toFixed(2));
+}
+
 /** Returns "1016 hPa" or "30.01 inHg". */
 export function formatPressure(pressureHpa: number | null, unit: PressureUnit): string {
   if (pressureHpa === null) return MISSING_VALUE_TEXT;
-  return unit === "hPa" ? `${Math.round(pressureHpa)} hPa` : `${(pressureHpa / HPA_PER_INHG).toFixed(2)} inHg`;
+  return `${convertPressure(pressureHpa, unit).toFixed(unit === "hPa" ? 0 : 2)} ${unit}`;
 }
 
 export function formatPercent(percent: number | null): string {
