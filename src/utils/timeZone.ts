@@ -7,6 +7,9 @@ import type { TimeInterval } from "./timeInterval";
 /** `moment.tz.zone` normalizes the name on every call, which costs more than the offset lookup that follows it. */
 const zonesByName = new Map<string, moment.MomentZone>();
 
+/** Midwinter and midsummer of a year that follows every enacted change, so each zone has its present rules. */
+const STANDARD_OFFSET_SAMPLES_MS = [Date.UTC(2100, 0, 1), Date.UTC(2100, 6, 1)];
+
 export function isKnownTimeZone(timeZone: string): boolean {
   return moment.tz.zone(timeZone) !== null;
 }
@@ -23,6 +26,12 @@ function getZone(timeZone: string): moment.MomentZone {
 /** moment-timezone reports minutes west of UTC, and a fraction of a minute for local mean time. */
 function getZoneOffsetMs(zone: moment.MomentZone, timestampMs: number): number {
   return Math.round(-zone.utcOffset(timestampMs) * MINUTE_MS);
+}
+
+/** Returns the UTC offset of `timeZone` outside daylight saving time. East is positive. */
+export function getStandardOffsetMs(timeZone: string): number {
+  const zone = getZone(timeZone);
+  return Math.min(...STANDARD_OFFSET_SAMPLES_MS.map((timestampMs) => getZoneOffsetMs(zone, timestampMs)));
 }
 
 function findFirstInstantMs(zone: moment.MomentZone, wallTimeMs: number): number {

@@ -19,7 +19,7 @@ const AMBIGUOUS_SIGN_PATTERN = /^\D*- \d/;
 const AMBIGUOUS_HEMISPHERE_PATTERN = /[\d°'"] ?O$|\bO ?\d/;
 
 /** A comma between digits is a decimal comma unless the text has a decimal point. */
-function replaceDecimalCommas(text: string): string {
+export function replaceDecimalCommas(text: string): string {
   return /\.\d/.test(text) ? text : text.replace(/(\d),(\d+)/g, "$1.$2");
 }
 
@@ -35,7 +35,7 @@ function findAnglePairs(text: string): AnglePair[] {
   return pairs;
 }
 
-function computeAngle(match: AngleMatch, axis: Axis): AngleResult {
+export function computeAngle(match: AngleMatch, axis: Axis): AngleResult {
   const { namedAxes, sign, hemisphere } = match;
   const { positive, negative } = AXES[axis];
   if (namedAxes.some((namedAxis) => namedAxis !== axis)) return { ok: false, errorCode: "axisConflict" };

@@ -24,12 +24,17 @@ export const locationSchema = v.object({
   id: v.pipe(v.string(), v.nonEmpty()),
   name: v.pipe(v.string(), v.nonEmpty()),
   source: v.picklist(["gps", "manual", "map"]),
+  /** As stored, the weather provider's zone. After `resolveTimeZone`, the zone to display. */
   timeZone: v.string(),
-  /** True until a weather response supplies the zone for the current coordinates. */
+  /** True while the provider's zone is unknown. After `resolveTimeZone`, true if the device's zone substitutes for it. */
   needsTimeZoneRefresh: v.boolean(),
+  /** The coordinates for which the provider's zone was fetched. Absent if they are the location's own. */
+  timeZoneOrigin: v.optional(coordinatesSchema),
   /** The zone that the user chose. It is absent while the zone is automatic. */
   chosenTimeZone: v.optional(v.string()),
   isUS: v.boolean(),
+  /** The accuracy of the current location's fix, if the device reported one. */
+  accuracyM: v.optional(v.number()),
   /** Absent while the feature is off for this location. */
   shootingHours: v.optional(shootingHoursSchema),
   /** The directions that a suitable wind blows from. Absent or empty while the feature is off for this location. */

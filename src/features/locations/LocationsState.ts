@@ -1,13 +1,18 @@
 import type { Settings } from "@/features/settings/Settings";
 import type { UnreadableRecordCounts } from "@/storage/createRecordCollection";
-import { isKnownTimeZone } from "@/utils/timeZone";
+import { HOUR_MS } from "@/utils/durations";
+import { getStandardOffsetMs } from "@/utils/timeZone";
 
 import { CURRENT_LOCATION_ID, type Location } from "./Location";
+import { getChosenTimeZone, getProviderTimeZone } from "./providerTimeZone";
+
+const NAUTICAL_ZONE_PREFIX = "Etc/GMT";
+const MAX_HARBOR_OFFSET_DIFFERENCE_MS = 3 * HOUR_MS;
 
 export type LocationsState = UnreadableRecordCounts & {
   /** In order of creation, without the current location. */
   savedLocations: readonly Location[];
-  /** Null until the first GPS fix. */
+  /** Null until the first GPS fix, and after the user turns it off. */
   currentLocation: Location | null;
   hasLoadFailed: boolean;
 };
@@ -40,8 +45,22 @@ export function replaceLocation(state: LocationsState, location: Location): Loca
   return { ...state, savedLocations };
 }
 
-/** Returns `location` with the zone that its times are shown in: `deviceTimeZone` until its own zone is known. */
+/** A boat keeps the time of its harbor, which is taken to be the device's zone if that is near the nautical one. */
+function isHarborTimeZone(deviceTimeZone: string, providerTimeZone: string): boolean {
+  if (!providerTimeZone.startsWith(NAUTICAL_ZONE_PREFIX)) return false;
+  const differenceMs = getStandardOffsetMs(deviceTimeZone) - getStandardOffsetMs(providerTimeZone);
+  return Math.abs(differenceMs) <= MAX_HARBOR_OFFSET_DIFFERENCE_MS;
+}
+
+/**
+ * Returns the stored `location` with the `timeZone` to display: the user's choice, else the weather provider's zone,
+ * else `deviceTimeZone`. `needsTimeZoneRefresh` is true only in the last case, and such times must be labelled.
+ */
 export function resolveTimeZone(location: Location, deviceTimeZone: string): Location {
-  if (!location.needsTimeZoneRefresh && isKnownTimeZone(location.timeZone)) return location;
-  return { ...location, timeZone: deviceTimeZone, needsTimeZoneRefresh: true };
+  const chosenTimeZone = getChosenTimeZone(location);
+  if (chosenTimeZone !== null) return { ...location, timeZone: chosenTimeZone, needsTimeZoneRefresh: false };
+
+  const providerTimeZone = getProviderTimeZone(location);
+  if (providerTimeZone === null) return { ...location, timeZone: deviceTimeZone, needsTimeZoneRefresh: true };
+  return isHarborTimeZone(deviceTimeZone, providerTimeZone) ? { ...location, timeZone: deviceTimeZone } : location;
 }

@@ -71,13 +71,34 @@ describe("addLocations", () => {
 describe("updateLocation", () => {
   test.each([
     [{ name: "Creek" }, false],
-    [{ lat: 10 }, true],
+    [{ lat: 45.72 }, false],
+    [{ lat: 45.73 }, true],
   ])("with %j sets needsTimeZoneRefresh to %s", async (changes, expected) => {
     const { store } = await setUpStore();
 
     await store.updateLocation(RIVER.id, changes);
 
     expect(store.getState().savedLocations[0].needsTimeZoneRefresh).toBe(expected);
+  });
+
+  test("measures consecutive moves from where the zone was fetched, across a reload", async () => {
+    const { store, storage } = await setUpStore();
+    await store.updateLocation(RIVER.id, { lat: 45.65 });
+    const reloadedStore = await loadStore(storage);
+
+    await reloadedStore.updateLocation(RIVER.id, { lat: 45.8 });
+
+    expect(reloadedStore.getState().savedLocations[0].needsTimeZoneRefresh).toBe(true);
+  });
+
+  test("measures a move from the position of the latest response", async () => {
+    const { store } = await setUpStore();
+    await store.updateLocation(RIVER.id, { lat: 45.65 });
+    await store.applyLookupResult({ ...RIVER, lat: 45.65 }, { timeZone: RIVER.timeZone });
+
+    await store.updateLocation(RIVER.id, { lat: 45.8 });
+
+    expect(store.getState().savedLocations[0].needsTimeZoneRefresh).toBe(false);
   });
 
   test("applies concurrent updates in order", async () => {
@@ -91,15 +112,36 @@ describe("updateLocation", () => {
 
 describe("recordFix", () => {
   test.each([
-    [45.508, 45.5],
-    [45.51, 45.51],
-  ])("after a fix at latitude 45.5, a fix at %d stores %d", async (lat, expectedLat) => {
+    ["a more accurate fix 870 m away", { lat: 45.5078, accuracyM: 5 }],
+    ["an equally accurate fix 110 m away", { lat: 45.501, accuracyM: 1400 }],
+    ["a less accurate fix whose circle excludes the stored fix", { lat: 45.77, accuracyM: 20_000 }],
+    ["a fix of unknown accuracy", { lat: 45.501, accuracyM: null }],
+  ])("replaces a 1,400 m fix with %s", async (_, fix) => {
     const { store } = await setUpStore();
-    await store.recordFix({ lat: 45.5, lon: 0 });
+    await store.recordFix({ lat: 45.5, lon: 0, accuracyM: 1400 });
 
-    await store.recordFix({ lat, lon: 0 });
+    await store.recordFix({ ...fix, lon: 0 });
 
-    expect(store.getState().currentLocation.lat).toBe(expectedLat);
+    expect(store.getState().currentLocation.lat).toBe(fix.lat);
+  });
+
+  test("keeps a 1,400 m fix after a 36 km fix 30 km away", async () => {
+    const { store } = await setUpStore();
+    await store.recordFix({ lat: 45.5, lon: 0, accuracyM: 1400 });
+
+    await store.recordFix({ lat: 45.77, lon: 0, accuracyM: 36_000 });
+
+    expect(store.getState().currentLocation).toMatchObject({ lat: 45.5, accuracyM: 1400 });
+  });
+
+  test("compares with the stored accuracy after a reload", async () => {
+    const { store, storage } = await setUpStore();
+    await store.recordFix({ lat: 45.5, lon: 0, accuracyM: 1400 });
+    const reloadedStore = await loadStore(storage);
+
+    await reloadedStore.recordFix({ lat: 45.501, lon: 0, accuracyM: 500 });
+
+    expect(reloadedStore.getState().currentLocation.lat).toBe(45.501);
   });
 });
 
@@ -117,7 +159,20 @@ describe("applyLookupResult", () => {
     expect(store.getState().savedLocations[1].needsTimeZoneRefresh).toBe(expected);
   });
 
-  test("ignores a location that has moved", async () => {
+  test("stores the zone of a location that moved 100 m during the request", async () => {
+    const { store } = await setUpStore();
+    const [pond] = await store.addLocations([POND]);
+    await store.updateLocation(pond.id, { lat: 44.001 });
+
+    await store.applyLookupResult(pond, { timeZone: "America/Boise" });
+
+    expect(store.getState().savedLocations[1]).toMatchObject({
+      timeZone: "America/Boise",
+      needsTimeZoneRefresh: false,
+    });
+  });
+
+  test("ignores a location that has moved more than 25 km", async () => {
     const { store } = await setUpStore();
     await store.updateLocation(RIVER.id, { lon: 2 });
 

@@ -2,6 +2,7 @@ import * as v from "valibot";
 
 import { areCoordinatesEqual, type Coordinates } from "@/features/coordinates/Coordinates";
 import { getDistanceKm } from "@/features/coordinates/getDistanceKm";
+import type { GpsFix } from "@/services/Gps";
 import type { Services } from "@/services/Services";
 import { createEmitter } from "@/utils/createEmitter";
 import { createStore, type ReadableStore, type Unsubscribe } from "@/utils/createStore";
@@ -17,9 +18,12 @@ import {
   MAX_LOCATION_COUNT,
 } from "./Location";
 import { EMPTY_LOCATIONS_STATE, findLocation, type LocationsState, replaceLocation } from "./LocationsState";
-
-/** A fix this close to the stored one is GPS jitter, not a move. */
-const MAX_JITTER_KM = 1;
+import {
+  getProviderTimeZone,
+  getTimeZoneOrigin,
+  MAX_LOOKUP_DISTANCE_KM,
+  setProviderTimeZone,
+} from "./providerTimeZone";
 
 type LocationChanges = Partial<Omit<Location, "id" | "createdAt" | "updatedAt">>;
 export type NewLocation = LocationChanges & Pick<Location, "name" | "lat" | "lon" | "source">;
@@ -33,11 +37,12 @@ export type LocationStore = ReadableStore<LocationsState> & {
   /** Adds all of `newLocations` or none. Rejects with `RangeError` above `MAX_LOCATION_COUNT`. */
   addLocations(newLocations: readonly NewLocation[]): Promise<Location[]>;
   updateLocation(locationId: string, changes: LocationChanges): Promise<void>;
+  /** Deletes a saved location, or the current location with its last fix. */
   deleteLocation(locationId: string): Promise<void>;
   subscribeToDeletions(listener: (deletion: LocationDeletion) => void): Unsubscribe;
   /** Stores a GPS fix as the current location, whose `updatedAt` is the time of its last fix. */
-  recordFix(fix: Coordinates): Promise<void>;
-  /** Stores what a weather provider reported for `target`, unless that location has since moved or been deleted. */
+  recordFix(fix: GpsFix): Promise<void>;
+  /** Stores what a weather provider reported for `target`, unless that location is now far from it or deleted. */
   applyLookupResult(target: Coordinates & { id: string }, result: LookupResult): Promise<void>;
 };
 
@@ -92,37 +97,40 @@ export function createLocationStore({ storage, clock, localization, createUuid }
 
   async function saveChanges(location: Location, changes: LocationChanges): Promise<void> {
     const updatedLocation = { ...location, ...changes, updatedAt: new Date(clock.getNowMs()).toISOString() };
-    if (!areCoordinatesEqual(location, updatedLocation)) updatedLocation.needsTimeZoneRefresh = true;
-    await saveLocation(updatedLocation);
+    await saveLocation(
+      setProviderTimeZone(updatedLocation, getProviderTimeZone(updatedLocation), getTimeZoneOrigin(location)),
+    );
   }
 
   async function deleteLocation(locationId: string): Promise<void> {
     await collection.deleteRecord(locationId);
     const index = getState().savedLocations.findIndex(({ id }) => id === locationId);
     const savedLocations = getState().savedLocations.filter(({ id }) => id !== locationId);
-    setState({ ...getState(), savedLocations });
+    const currentLocation = locationId === CURRENT_LOCATION_ID ? null : getState().currentLocation;
+    setState({ ...getState(), savedLocations, currentLocation });
     const nextLocation = savedLocations[index] ?? savedLocations[0];
     deletionEmitter.emit({ locationId, nextLocationId: nextLocation?.id ?? null });
   }
 
-  async function recordFix({ lat, lon }: Coordinates): Promise<void> {
+  async function recordFix(fix: GpsFix): Promise<void> {
+    const position = { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM ?? undefined };
     const currentLocation =
       getState().currentLocation ?? (await collection.readRecordForUpdate(CURRENT_LOCATION_ID, clock.getNowMs()));
     if (currentLocation === null) {
-      const fields: NewLocation = { name: CURRENT_LOCATION_NAME, source: "gps", lat, lon };
+      const fields: NewLocation = { name: CURRENT_LOCATION_NAME, source: "gps", ...position };
       return saveLocation(buildLocation(CURRENT_LOCATION_ID, fields, clock.getNowMs(), localization.getTimeZone()));
     }
-    const hasMoved = getDistanceKm(currentLocation, { lat, lon }) > MAX_JITTER_KM;
-    return saveChanges(currentLocation, hasMoved ? { lat, lon } : {});
+    return saveChanges(currentLocation, isRedundantFix(fix, currentLocation) ? {} : position);
   }
 
   async function applyLookupResult(target: Coordinates & { id: string }, result: LookupResult): Promise<void> {
     const location = findLocation(getState(), target.id);
-    if (location === null || !areCoordinatesEqual(location, target)) return;
+    if (location === null || getDistanceKm(location, target) > MAX_LOOKUP_DISTANCE_KM) return;
     const { timeZone, isUS = location.isUS } = result;
-    const isNewTimeZone = location.needsTimeZoneRefresh || timeZone !== location.timeZone;
-    if (timeZone !== undefined && isNewTimeZone && isKnownTimeZone(timeZone)) {
-      await saveLocation({ ...location, isUS, timeZone, needsTimeZoneRefresh: false });
+    const isStored =
+      timeZone === getProviderTimeZone(location) && areCoordinatesEqual(getTimeZoneOrigin(location), target);
+    if (timeZone !== undefined && !isStored && isKnownTimeZone(timeZone)) {
+      await saveLocation(setProviderTimeZone({ ...location, isUS }, timeZone, target));
     } else if (isUS !== location.isUS) {
       await saveLocation({ ...location, isUS });
     }
@@ -139,6 +147,13 @@ export function createLocationStore({ storage, clock, localization, createUuid }
     recordFix: (fix) => enqueue(() => recordFix(fix)),
     applyLookupResult: (target, result) => enqueue(() => applyLookupResult(target, result)),
   };
+}
+
+/** Returns true if `fix` is less accurate than the stored fix and its accuracy circle contains that fix. */
+function isRedundantFix(fix: GpsFix, currentLocation: Location): boolean {
+  if (fix.accuracyM === null) return false;
+  const isLessAccurate = fix.accuracyM > (currentLocation.accuracyM ?? 0);
+  return isLessAccurate && getDistanceKm(fix, currentLocation) * 1000 <= fix.accuracyM;
 }
 
 function compareCreationOrder(first: Location, second: Location): number {
