@@ -1,0 +1,44 @@
+import type { TideStage } from "@/features/locations/Location";
+import { HOUR_MS } from "@/utils/durations";
+import { areOverlapping, clipInterval, type TimeInterval } from "@/utils/timeInterval";
+
+import { listEnclosingExtremes } from "./listEnclosingExtremes";
+import { getTideStation } from "./tideStations";
+
+/** The `high` and `low` stages extend this far on each side of their extreme. */
+const EXTREME_STAGE_RADIUS_MS = 2 * HOUR_MS;
+
+/** Joins the intervals that overlap or touch, and returns the results in order. */
+function mergeIntervals(intervals: readonly TimeInterval[]): TimeInterval[] {
+  const mergedIntervals: TimeInterval[] = [];
+  for (const { startMs, endMs } of [...intervals].sort((first, second) => first.startMs - second.startMs)) {
+    const previous = mergedIntervals[mergedIntervals.length - 1];
+    if (previous !== undefined && startMs <= previous.endMs) previous.endMs = Math.max(previous.endMs, endMs);
+    else mergedIntervals.push({ startMs, endMs });
+  }
+  return mergedIntervals;
+}
+
+/** Returns the parts of `interval` in which the tide is in any of `stages`. They are disjoint and in order. */
+export function listTideStageIntervals(
+  stationId: string,
+  stages: readonly TideStage[],
+  interval: TimeInterval,
+): TimeInterval[] {
+  const extremes = listEnclosingExtremes(getTideStation(stationId), {
+    startMs: interval.startMs - EXTREME_STAGE_RADIUS_MS,
+    endMs: interval.endMs + EXTREME_STAGE_RADIUS_MS,
+  });
+  const stageIntervals: TimeInterval[] = [];
+  extremes.forEach(({ kind, timeMs }, index) => {
+    if (stages.includes(kind)) {
+      stageIntervals.push({ startMs: timeMs - EXTREME_STAGE_RADIUS_MS, endMs: timeMs + EXTREME_STAGE_RADIUS_MS });
+    }
+    const nextExtreme = extremes[index + 1];
+    if (nextExtreme !== undefined && stages.includes(kind === "low" ? "rising" : "falling")) {
+      stageIntervals.push({ startMs: timeMs, endMs: nextExtreme.timeMs });
+    }
+  });
+  const overlappingIntervals = stageIntervals.filter((stageInterval) => areOverlapping(stageInterval, interval));
+  return mergeIntervals(overlappingIntervals).map((stageInterval) => clipInterval(stageInterval, interval));
+}
