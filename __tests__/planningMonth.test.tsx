@@ -53,6 +53,26 @@ describe("Month", () => {
     expect(screen.getByLabelText(/February 29, 2028/)).toBeSelected();
   });
 
+  test("Next month and then Previous month return to January 31", async () => {
+    await openMonth({ now: "2027-01-31T20:00:00Z" });
+
+    await pressButton("Next month");
+    await pressButton("Previous month");
+
+    expect(screen.getByLabelText(/January 31, 2027/)).toBeSelected();
+  });
+
+  test("a month step counts from a date that was selected after the previous step", async () => {
+    await openMonth({ now: "2027-01-31T20:00:00Z" });
+    await pressButton("Next month");
+    await pressButton(/February 10, 2027/);
+    await openTab("Week");
+
+    await pressButton("Next month");
+
+    expect(screen.getByLabelText(/March 10, 2027/)).toBeSelected();
+  });
+
   test("follows the week start setting", async () => {
     await openMonth({ settings: { weekStart: 6 } });
 

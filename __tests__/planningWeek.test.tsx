@@ -1,4 +1,5 @@
 import { screen, within } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import { RIVER, TROMSO } from "@dev/sampleData";
 import { launchApp } from "@tests/support/launchApp";
@@ -79,6 +80,15 @@ test.each([
   await pressButton(buttonName);
 
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
+test("a change of dates resets the scroll offset", async () => {
+  await openWeek();
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await pressButton("Next week");
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
 });
 
 test("sunrise moves back an hour in a week across the end of DST", async () => {

@@ -6,10 +6,13 @@ import { ScreenLayout } from "@/components/ScreenLayout";
 import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
 import { CalendarPicker } from "@/features/planning/components/CalendarPicker";
+import { useBestDaysSearch } from "@/features/planning/hooks/useBestDaysSearch";
 import { useSelectedDate } from "@/features/selectedDate/hooks/useSelectedDate";
 import type { CalendarDate } from "@/utils/calendarDate";
 
 import type { StackScreenProps } from "./routes";
+
+const SEARCH_BOUND_TITLES = { startDate: "First day", endDate: "Last day" };
 
 type Props = StackScreenProps<"DatePicker">;
 
@@ -20,16 +23,15 @@ export function DatePickerScreen(props: Props): ReactElement | null {
 
 function DatePickerContent({ navigation, route, location }: Props & { location: Location }): ReactElement {
   const { date, today, selectDate } = useSelectedDate(location.timeZone);
-  const rangeEndDate = route.params?.rangeEndDate;
-  const title = rangeEndDate === undefined ? "Pick a date" : "Last day";
+  const search = useBestDaysSearch(location.timeZone);
+  const searchBound = route.params?.searchBound;
+  const title = searchBound === undefined ? "Pick a date" : SEARCH_BOUND_TITLES[searchBound];
+  const initialDate = searchBound === undefined ? date : search.query[searchBound];
 
   function submitDate(pickedDate: CalendarDate): void {
-    if (rangeEndDate === undefined) {
-      selectDate(pickedDate);
-      navigation.popTo("Tabs");
-    } else {
-      navigation.popTo("Tabs", { screen: "Week", params: { rangeEndDate: pickedDate } });
-    }
+    if (searchBound === undefined) selectDate(pickedDate);
+    else search.setBound(searchBound, pickedDate);
+    navigation.popTo("Tabs");
   }
 
   return (
@@ -43,7 +45,7 @@ function DatePickerContent({ navigation, route, location }: Props & { location: 
         />
       }
     >
-      <CalendarPicker location={location} selectedDate={rangeEndDate ?? date} onSelectDate={submitDate} />
+      <CalendarPicker location={location} selectedDate={initialDate} onSelectDate={submitDate} />
     </ScreenLayout>
   );
 }

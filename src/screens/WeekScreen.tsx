@@ -1,20 +1,23 @@
-import { type RouteProp, useNavigation, useRoute } from "@react-navigation/native";
-import { type ReactElement, useCallback, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
+import type { ScrollView } from "react-native";
 
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
 import { LocationHeader } from "@/features/locations/components/LocationHeader";
 import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
-import { BestDaysView, DEFAULT_SEARCH_OPTIONS } from "@/features/planning/components/BestDaysView";
+import { BestDaysView } from "@/features/planning/components/BestDaysView";
+import { CustomRangeLabel } from "@/features/planning/components/CustomRangeLabel";
 import { MonthGrid } from "@/features/planning/components/MonthGrid";
 import { MonthPhasesCard } from "@/features/planning/components/MonthPhasesCard";
 import { PlanningDateControl, type PlanningSegment } from "@/features/planning/components/PlanningDateControl";
 import { WeekView } from "@/features/planning/components/WeekView";
+import { WEEK_DAY_COUNT } from "@/features/planning/dateRanges";
+import { useBestDaysSearch } from "@/features/planning/hooks/useBestDaysSearch";
 import { useSelectedDate } from "@/features/selectedDate/hooks/useSelectedDate";
-import type { CalendarDate } from "@/utils/calendarDate";
+import { type CalendarDate, createDateRange, type DateRange, getMonthRange } from "@/utils/calendarDate";
 
-import type { TabParamList } from "./routes";
 import { WelcomeScreen } from "./WelcomeScreen";
 
 const SEGMENT_OPTIONS: SegmentOption<PlanningSegment>[] = [
@@ -23,8 +26,6 @@ const SEGMENT_OPTIONS: SegmentOption<PlanningSegment>[] = [
   { value: "bestDays", label: "Best days" },
 ];
 
-type OpenedResult = { date: CalendarDate; searchStartDate: CalendarDate; today: CalendarDate };
-
 export function WeekScreen(): ReactElement {
   const location = useActiveLocation();
   return location === null ? <WelcomeScreen /> : <LocationWeek location={location} />;
@@ -32,84 +33,74 @@ export function WeekScreen(): ReactElement {
 
 function LocationWeek({ location }: { location: Location }): ReactElement {
   const navigation = useNavigation();
-  const { params } = useRoute<RouteProp<TabParamList, "Week">>();
   const { date: selectedDate, today, selectDate } = useSelectedDate(location.timeZone);
+  const search = useBestDaysSearch(location.timeZone);
   const [segment, setSegment] = useState<PlanningSegment>("week");
-  const [searchOptions, setSearchOptions] = useState(DEFAULT_SEARCH_OPTIONS);
-  // Opening a best day selects it. The search keeps its start date, so the user returns to the same results.
-  const [openedResult, setOpenedResult] = useState<OpenedResult | null>(null);
-  const isResultOpen = openedResult?.date === selectedDate && openedResult.today === today;
-  const date = isResultOpen ? openedResult.searchStartDate : selectedDate;
+  const isSearch = segment === "bestDays";
+  const rangesBySegment: Record<PlanningSegment, DateRange> = {
+    week: createDateRange(selectedDate, WEEK_DAY_COUNT),
+    month: getMonthRange(selectedDate),
+    bestDays: search.query,
+  };
+  const visibleRange = rangesBySegment[segment];
+  const headerDate = isSearch ? visibleRange.startDate : selectedDate;
 
-  function changeDate(nextDate: CalendarDate): void {
-    setOpenedResult(null);
-    selectDate(nextDate);
-  }
-
-  function changeSegment(nextSegment: PlanningSegment): void {
-    if (nextSegment !== "bestDays") setOpenedResult(null);
-    setSegment(nextSegment);
-  }
-
-  function openPicker(): void {
-    changeDate(date);
-    navigation.navigate("DatePicker");
-  }
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [location.id, visibleRange.startDate, visibleRange.endDate]);
 
   const openDay = useCallback(
-    (dayDate: CalendarDate) => {
-      selectDate(dayDate);
+    (date: CalendarDate) => {
+      selectDate(date);
       navigation.navigate("Tabs", { screen: "Day" }, { pop: true });
     },
     [selectDate, navigation],
   );
 
-  function openBestDay(dayDate: CalendarDate): void {
-    setOpenedResult({ date: dayDate, searchStartDate: date, today });
-    openDay(dayDate);
+  function pickSearchBound(searchBound: keyof DateRange): void {
+    navigation.navigate("DatePicker", { searchBound });
   }
 
   const header = (
     <>
-      <LocationHeader location={location} date={date} hasShareButton={segment !== "bestDays"} />
-      <PlanningDateControl
-        segment={segment}
-        date={date}
-        today={today}
-        onSelectDate={changeDate}
-        onOpenPicker={openPicker}
-      />
+      <LocationHeader location={location} date={headerDate} hasShareButton={!isSearch} />
+      {isSearch && search.dayCount === "custom" ? (
+        <CustomRangeLabel range={visibleRange} />
+      ) : (
+        <PlanningDateControl
+          segment={segment}
+          date={headerDate}
+          today={today}
+          onSelectDate={(date) => (isSearch ? search.setBound("startDate", date) : selectDate(date))}
+          onOpenPicker={() => (isSearch ? pickSearchBound("startDate") : navigation.navigate("DatePicker"))}
+        />
+      )}
     </>
   );
 
   return (
-    <ScreenLayout header={header}>
+    <ScreenLayout header={header} scrollViewRef={scrollViewRef}>
       <SegmentedControl
         label="Planning view"
         segmentRole="tab"
         options={SEGMENT_OPTIONS}
         value={segment}
-        onChange={changeSegment}
+        onChange={(nextSegment) => setSegment(nextSegment)}
       />
-      {segment === "week" && <WeekView location={location} startDate={date} onSelectDate={openDay} />}
+      {segment === "week" && <WeekView location={location} startDate={selectedDate} onSelectDate={openDay} />}
       {segment === "month" && (
         <>
-          <MonthGrid location={location} visibleDate={date} selectedDate={date} onSelectDate={openDay} />
-          <MonthPhasesCard date={date} timeZone={location.timeZone} />
+          <MonthGrid
+            location={location}
+            visibleDate={selectedDate}
+            selectedDate={selectedDate}
+            onSelectDate={openDay}
+          />
+          <MonthPhasesCard date={selectedDate} timeZone={location.timeZone} />
         </>
       )}
-      {segment === "bestDays" && (
-        <BestDaysView
-          location={location}
-          startDate={date}
-          customEndDate={params?.rangeEndDate}
-          options={searchOptions}
-          onChangeOptions={setSearchOptions}
-          onPickStartDate={openPicker}
-          onPickEndDate={(rangeEndDate) => navigation.navigate("DatePicker", { rangeEndDate })}
-          onSelectDate={openBestDay}
-        />
-      )}
+      {isSearch && <BestDaysView location={location} onPickBound={pickSearchBound} onSelectDate={openDay} />}
     </ScreenLayout>
   );
 }

@@ -7,6 +7,7 @@ import {
   getMonthRange,
   getUtcMidnightMs,
   getWeekday,
+  isSupportedDate,
   listDates,
 } from "./calendarDate";
 
@@ -67,4 +68,14 @@ test("listDates includes both ends of the range", () => {
     "2028-01-01",
     "2028-01-02",
   ]);
+});
+
+test.each([
+  ["1900-01-01", true],
+  ["2100-12-31", true],
+  ["2101-01-01", false],
+  ["2027-02-30", false],
+  ["tomorrow", false],
+])("isSupportedDate(%j) is %s", (text, expected) => {
+  expect(isSupportedDate(text)).toBe(expected);
 });

@@ -1,10 +1,12 @@
 import { getWeekday } from "@/utils/calendarDate";
 import { APIA, RIVER } from "@dev/sampleData";
 
-import { findBestDays } from "./findBestDays";
+import { findBestDays, rankBestDays } from "./findBestDays";
 import { getSunOverlapMinutes } from "./getSunOverlapMinutes";
 
 const LEAP_YEAR_QUERY = { startDate: "2028-01-01", endDate: "2028-12-31", weekendsOnly: false, maxResultCount: 366 };
+
+const getScore = (day) => 1000 * day.index + getSunOverlapMinutes(day);
 
 async function findDates(queryOverrides, location = RIVER) {
   const days = await findBestDays(location, { ...LEAP_YEAR_QUERY, ...queryOverrides });
@@ -23,6 +25,27 @@ test("returns the first maxResultCount days of the full ranking", async () => {
   const expected = (await findDates({})).slice(0, 10);
 
   expect(await findDates({ maxResultCount: 10 })).toEqual(expected);
+});
+
+test("includesTies adds every day that has the score of the last result", async () => {
+  const days = await findBestDays(RIVER, LEAP_YEAR_QUERY);
+  const expectedDates = days.filter((day) => getScore(day) >= getScore(days[9])).map(({ date }) => date);
+
+  expect(expectedDates.length).toBeGreaterThan(10);
+  expect(await findDates({ maxResultCount: 10, includesTies: true })).toEqual(expectedDates);
+});
+
+test("the rank of a day is one more than the count of days with a higher score", async () => {
+  const days = await findBestDays(RIVER, { ...LEAP_YEAR_QUERY, maxResultCount: 60 });
+  const expectedRanks = days.map((day) => 1 + days.filter((other) => getScore(other) > getScore(day)).length);
+
+  expect(rankBestDays(days).map(({ rank }) => rank)).toEqual(expectedRanks);
+});
+
+test("a day is tied only if another has its score", async () => {
+  const days = await findBestDays(RIVER, LEAP_YEAR_QUERY);
+
+  expect(rankBestDays([days[0], days[1], days[365]]).map(({ isTied }) => isTied)).toEqual([true, true, false]);
 });
 
 test("returns only Saturdays and Sundays when weekendsOnly is set", async () => {

@@ -6,7 +6,15 @@ import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 import { getRangeErrorCode, MAX_SEARCH_DAY_COUNT } from "./dateRanges";
 import { getSunOverlapMinutes } from "./getSunOverlapMinutes";
 
-export type BestDaysQuery = DateRange & { weekendsOnly: boolean; maxResultCount: number };
+export type BestDaysQuery = DateRange & {
+  weekendsOnly: boolean;
+  maxResultCount: number;
+  /** Also returns the days beyond `maxResultCount` that are tied with the last result. */
+  includesTies?: boolean;
+};
+
+/** Tied days share a `rank`, and the next rank skips accordingly: 1, 2, 2, 4. */
+export type RankedDay = { day: SolunarDay; rank: number; isTied: boolean };
 
 type Candidate = { day: SolunarDay; sunOverlapMinutes: number };
 
@@ -20,12 +28,23 @@ function isWeekend(date: CalendarDate): boolean {
   return weekday === SATURDAY || weekday === SUNDAY;
 }
 
+function createCandidate(day: SolunarDay): Candidate {
+  return { day, sunOverlapMinutes: getSunOverlapMinutes(day) };
+}
+
+/** Returns 0 for a tie. */
+function compareScores(first: Candidate, second: Candidate): number {
+  return second.day.index - first.day.index || second.sunOverlapMinutes - first.sunOverlapMinutes;
+}
+
 function compareCandidates(first: Candidate, second: Candidate): number {
-  return (
-    second.day.index - first.day.index ||
-    second.sunOverlapMinutes - first.sunOverlapMinutes ||
-    (first.day.date < second.day.date ? -1 : 1)
-  );
+  return compareScores(first, second) || (first.day.date < second.day.date ? -1 : 1);
+}
+
+function limitCandidates(sortedCandidates: Candidate[], { maxResultCount, includesTies }: BestDaysQuery): Candidate[] {
+  const lastCandidate = sortedCandidates[maxResultCount - 1];
+  if (!includesTies || lastCandidate === undefined) return sortedCandidates.slice(0, maxResultCount);
+  return sortedCandidates.filter((candidate) => compareScores(candidate, lastCandidate) <= 0);
 }
 
 function validateQuery({ startDate, endDate, maxResultCount }: BestDaysQuery): void {
@@ -55,8 +74,17 @@ export async function findBestDays(
     if (startIndex > 0) await yieldToEventLoop();
     if (signal?.aborted) throw new Error(`signal aborted the search at ${dates[startIndex]}`);
     const days = computeSolunarDays(location, dates.slice(startIndex, startIndex + BATCH_DATE_COUNT));
-    const candidates = days.map((day) => ({ day, sunOverlapMinutes: getSunOverlapMinutes(day) }));
-    bestCandidates = bestCandidates.concat(candidates).sort(compareCandidates).slice(0, query.maxResultCount);
+    bestCandidates = limitCandidates(bestCandidates.concat(days.map(createCandidate)).sort(compareCandidates), query);
   }
   return bestCandidates.map(({ day }) => day);
+}
+
+/** Assigns a rank to each result of `findBestDays`. */
+export function rankBestDays(days: SolunarDay[]): RankedDay[] {
+  const candidates = days.map(createCandidate);
+  return candidates.map((candidate) => {
+    const hasEqualScore = (other: Candidate): boolean => compareScores(candidate, other) === 0;
+    const firstIndex = candidates.findIndex(hasEqualScore);
+    return { day: candidate.day, rank: firstIndex + 1, isTied: candidates.findLastIndex(hasEqualScore) > firstIndex };
+  });
 }

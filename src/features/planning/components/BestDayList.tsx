@@ -1,26 +1,21 @@
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Notice } from "@/components/Notice";
 import { SectionLabel } from "@/components/SectionLabel";
+import { type BestDaysQuery, rankBestDays } from "@/features/planning/findBestDays";
 import { useBestDays } from "@/features/planning/hooks/useBestDays";
 import type { SolunarLocation } from "@/features/solunar/SolunarDay";
 import { CARD_GAP } from "@/theme/metrics";
-import type { CalendarDate, DateRange } from "@/utils/calendarDate";
+import type { CalendarDate } from "@/utils/calendarDate";
 import { formatDateRange } from "@/utils/formatDate";
 
 import { BestDayRow } from "./BestDayRow";
 
-const MAX_RESULT_COUNT = 10;
-
-type Props = DateRange & { location: SolunarLocation; weekendsOnly: boolean; onSelectDate(date: CalendarDate): void };
+type Props = { location: SolunarLocation; query: BestDaysQuery; onSelectDate(date: CalendarDate): void };
 
 /** Keeps the previous results, under their own date range, until the next search completes. */
-export function BestDayList({ location, startDate, endDate, weekendsOnly, onSelectDate }: Props): ReactElement | null {
-  const query = useMemo(
-    () => ({ startDate, endDate, weekendsOnly, maxResultCount: MAX_RESULT_COUNT }),
-    [startDate, endDate, weekendsOnly],
-  );
+export function BestDayList({ location, query, onSelectDate }: Props): ReactElement | null {
   const result = useBestDays(location, query);
   if (result === null) return null;
   if (result.days.length === 0) {
@@ -35,14 +30,8 @@ export function BestDayList({ location, startDate, endDate, weekendsOnly, onSele
   return (
     <View style={styles.list}>
       <SectionLabel>{`Best of ${formatDateRange(result.query)}`}</SectionLabel>
-      {result.days.map((day, rowIndex) => (
-        <BestDayRow
-          key={rowIndex}
-          location={result.location}
-          day={day}
-          rank={rowIndex + 1}
-          onSelectDate={onSelectDate}
-        />
+      {rankBestDays(result.days).map((rankedDay, rowIndex) => (
+        <BestDayRow key={rowIndex} location={result.location} {...rankedDay} onSelectDate={onSelectDate} />
       ))}
     </View>
   );

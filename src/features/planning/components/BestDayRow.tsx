@@ -3,17 +3,18 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { describeBestDay, formatSpokenSummary } from "@/features/planning/dayDescriptions";
+import type { RankedDay } from "@/features/planning/findBestDays";
 import { useTimeFormat } from "@/features/settings/hooks/useSettings";
 import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
-import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
+import type { SolunarLocation } from "@/features/solunar/SolunarDay";
 import type { CalendarDate } from "@/utils/calendarDate";
 
 import { DayCard } from "./DayCard";
 
-type Props = { location: SolunarLocation; day: SolunarDay; rank: number; onSelectDate(date: CalendarDate): void };
+type Props = RankedDay & { location: SolunarLocation; onSelectDate(date: CalendarDate): void };
 
-export function BestDayRow({ location, day, rank, onSelectDate }: Props): ReactElement {
+export function BestDayRow({ location, day, rank, isTied, onSelectDate }: Props): ReactElement {
   const { dateText, recommendedPeriodText, reasonText } = describeBestDay(
     location,
     day,
@@ -23,13 +24,18 @@ export function BestDayRow({ location, day, rank, onSelectDate }: Props): ReactE
     <DayCard
       day={day}
       timeZone={location.timeZone}
-      spokenLabel={`Number ${rank}: ${formatSpokenSummary(day)}. Top period: ${recommendedPeriodText}. ${reasonText}`}
+      spokenLabel={`Number ${rank}${isTied ? ", tied" : ""}: ${formatSpokenSummary(day)}. Top period: ${recommendedPeriodText}. ${reasonText}`}
       isHighlighted={rank === 1}
       onSelectDate={onSelectDate}
       heading={
         <>
           <AppText variant="value" color="accent">
             {rank}
+            {isTied && (
+              <AppText variant="footnote" color="accent">
+                {" tied"}
+              </AppText>
+            )}
           </AppText>
           <AppText variant="value" style={styles.date}>
             {dateText}

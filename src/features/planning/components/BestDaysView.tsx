@@ -7,19 +7,16 @@ import { ListRow } from "@/components/ListRow";
 import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
 import { SwitchRow } from "@/components/SwitchRow";
 import { type DateRangeErrorCode, getRangeErrorCode, MAX_SEARCH_DAY_COUNT } from "@/features/planning/dateRanges";
+import { useBestDaysSearch } from "@/features/planning/hooks/useBestDaysSearch";
+import type { BestDaysSearch } from "@/features/settings/BestDaysSearch";
 import type { SolunarLocation } from "@/features/solunar/SolunarDay";
 import { SPACING } from "@/theme/metrics";
-import { type CalendarDate, createDateRange } from "@/utils/calendarDate";
+import type { CalendarDate, DateRange } from "@/utils/calendarDate";
 import { formatDate } from "@/utils/formatDate";
 
 import { BestDayList } from "./BestDayList";
 
-type SearchOptions = { dayCount: number | "custom"; weekendsOnly: boolean };
-
-const DEFAULT_DAY_COUNT = 30;
-export const DEFAULT_SEARCH_OPTIONS: SearchOptions = { dayCount: DEFAULT_DAY_COUNT, weekendsOnly: false };
-
-const DAY_COUNT_OPTIONS: SegmentOption<SearchOptions["dayCount"]>[] = [
+const DAY_COUNT_OPTIONS: SegmentOption<BestDaysSearch["dayCount"]>[] = [
   { value: 30, label: "30 days" },
   { value: 90, label: "90 days" },
   { value: 365, label: "1 year" },
@@ -34,26 +31,14 @@ const RANGE_ERROR_MESSAGES: Record<DateRangeErrorCode, string> = {
 
 type Props = {
   location: SolunarLocation;
-  startDate: CalendarDate;
-  /** Undefined until the user picks one. */
-  customEndDate: CalendarDate | undefined;
-  options: SearchOptions;
-  onChangeOptions(options: SearchOptions): void;
-  onPickStartDate(): void;
-  onPickEndDate(currentEndDate: CalendarDate): void;
+  onPickBound(bound: keyof DateRange): void;
   onSelectDate(date: CalendarDate): void;
 };
 
-export function BestDaysView(props: Props): ReactElement {
-  const { location, startDate, customEndDate, options, onChangeOptions, onPickStartDate, onPickEndDate, onSelectDate } =
-    props;
-  const { dayCount, weekendsOnly } = options;
+export function BestDaysView({ location, onPickBound, onSelectDate }: Props): ReactElement {
+  const { query, dayCount, setDayCount, setWeekendsOnly } = useBestDaysSearch(location.timeZone);
   const { width, fontScale } = useWindowDimensions();
-  const endDate =
-    dayCount === "custom"
-      ? (customEndDate ?? createDateRange(startDate, DEFAULT_DAY_COUNT).endDate)
-      : createDateRange(startDate, dayCount).endDate;
-  const errorCode = getRangeErrorCode({ startDate, endDate });
+  const errorCode = getRangeErrorCode(query);
 
   return (
     <>
@@ -62,7 +47,7 @@ export function BestDaysView(props: Props): ReactElement {
           label="Days to search"
           options={DAY_COUNT_OPTIONS}
           value={dayCount}
-          onChange={(value) => onChangeOptions({ ...options, dayCount: value })}
+          onChange={setDayCount}
           minSegmentWidth={width / fontScale >= MIN_WINDOW_WIDTH_FOR_ONE_ROW ? "20%" : "40%"}
         />
         {dayCount === "custom" && (
@@ -70,33 +55,21 @@ export function BestDaysView(props: Props): ReactElement {
             <ListRow
               icon="calendar-outline"
               label="First day"
-              description={formatDate(startDate, "full")}
-              onPress={onPickStartDate}
+              description={formatDate(query.startDate, "full")}
+              onPress={() => onPickBound("startDate")}
             />
             <ListRow
               icon="calendar-outline"
               label="Last day"
-              description={formatDate(endDate, "full")}
-              onPress={() => onPickEndDate(endDate)}
+              description={formatDate(query.endDate, "full")}
+              onPress={() => onPickBound("endDate")}
             />
           </>
         )}
         {errorCode !== null && <ErrorText>{RANGE_ERROR_MESSAGES[errorCode]}</ErrorText>}
-        <SwitchRow
-          label="Weekends only"
-          value={weekendsOnly}
-          onChange={(value) => onChangeOptions({ ...options, weekendsOnly: value })}
-        />
+        <SwitchRow label="Weekends only" value={query.weekendsOnly} onChange={setWeekendsOnly} />
       </Card>
-      {errorCode === null && (
-        <BestDayList
-          location={location}
-          startDate={startDate}
-          endDate={endDate}
-          weekendsOnly={weekendsOnly}
-          onSelectDate={onSelectDate}
-        />
-      )}
+      {errorCode === null && <BestDayList location={location} query={query} onSelectDate={onSelectDate} />}
     </>
   );
 }

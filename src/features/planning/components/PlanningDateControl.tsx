@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 
 import { DateControl } from "@/components/DateControl";
 import { WEEK_DAY_COUNT } from "@/features/planning/dateRanges";
@@ -32,6 +32,23 @@ export function PlanningDateControl({ segment, date, today, onSelectDate, onOpen
     month: formatDate(date, "monthYear"),
     bestDays: `From ${formatDate(date, "monthDayYear")}`,
   };
+
+  // Consecutive month steps count from the same origin, so that a short month does not change the day of the month.
+  const monthStepsRef = useRef({ originDate: date, monthCount: 0 });
+  function stepMonth(direction: -1 | 1): void {
+    const { originDate, monthCount } = monthStepsRef.current;
+    const steps =
+      addMonths(originDate, monthCount) === date
+        ? { originDate, monthCount: monthCount + direction }
+        : { originDate: date, monthCount: direction };
+    monthStepsRef.current = steps;
+    onSelectDate(addMonths(steps.originDate, steps.monthCount));
+  }
+
+  function stepWeek(direction: -1 | 1): void {
+    onSelectDate(addDays(date, direction * WEEK_DAY_COUNT));
+  }
+
   return (
     <DateControl
       label={labels[segment]}
@@ -39,9 +56,7 @@ export function PlanningDateControl({ segment, date, today, onSelectDate, onOpen
       hasPrevious={range.startDate > MIN_DATE}
       hasNext={range.endDate < MAX_DATE}
       isToday={date === today}
-      onStep={(direction) =>
-        onSelectDate(isWeek ? addDays(date, direction * WEEK_DAY_COUNT) : addMonths(date, direction))
-      }
+      onStep={isWeek ? stepWeek : stepMonth}
       onOpenPicker={onOpenPicker}
       onSelectToday={() => onSelectDate(today)}
     />
