@@ -7,7 +7,7 @@ import type { TimeInterval } from "@/utils/timeInterval";
 export type TabParamList = {
   /** `markedWindow` is drawn on the timeline of its location. */
   Day: { markedWindow: TimeInterval & { locationId: string } } | undefined;
-  Week: { rangeEndDate: CalendarDate } | undefined;
+  Week: undefined;
   /** Choosing a location opens `returnTab`, or Day if it is absent. */
   Locations: { returnTab?: "Day" | "Week" } | undefined;
   Log: undefined;
@@ -16,8 +16,9 @@ export type TabParamList = {
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** With `rangeEndDate`, it picks the end of the best-days range and returns that to `Week`. */
-  DatePicker: { rangeEndDate: CalendarDate } | undefined;
+  /** Picks that bound of the best-days range with `searchBound`, and otherwise the selected date. */
+  DatePicker: { searchBound: "startDate" | "endDate" } | undefined;
+  CompareOptions: undefined;
   /** Edits the location with `locationId`, or adds one if it is absent. */
   LocationEditor: { locationId?: string };
   LocationOptions: { locationId: string };
