@@ -27,3 +27,14 @@ export function containsInstant({ startMs, endMs }: TimeInterval, timestampMs: n
 export function clipInterval(interval: TimeInterval, bounds: TimeInterval): TimeInterval {
   return { startMs: Math.max(interval.startMs, bounds.startMs), endMs: Math.min(interval.endMs, bounds.endMs) };
 }
+
+/** Joins the intervals that overlap or touch, and returns the results in order. */
+export function mergeIntervals(intervals: readonly TimeInterval[]): TimeInterval[] {
+  const mergedIntervals: TimeInterval[] = [];
+  for (const { startMs, endMs } of [...intervals].sort((first, second) => first.startMs - second.startMs)) {
+    const previous = mergedIntervals[mergedIntervals.length - 1];
+    if (previous !== undefined && startMs <= previous.endMs) previous.endMs = Math.max(previous.endMs, endMs);
+    else mergedIntervals.push({ startMs, endMs });
+  }
+  return mergedIntervals;
+}
