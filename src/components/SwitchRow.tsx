@@ -4,12 +4,13 @@ import { Switch } from "react-native-paper";
 
 import { useTheme } from "@/theme/ThemeContext";
 
+import type { IconName } from "./Icon";
 import { ListRow } from "./ListRow";
 
-type Props = { label: string; description?: string; value: boolean; onChange(value: boolean): void };
+type Props = { icon?: IconName; label: string; description?: string; value: boolean; onChange(value: boolean): void };
 
 /** A switch whose whole row is the touch target. */
-export function SwitchRow({ label, description, value, onChange }: Props): ReactElement {
+export function SwitchRow({ icon, label, description, value, onChange }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <ListRow
@@ -17,6 +18,7 @@ export function SwitchRow({ label, description, value, onChange }: Props): React
       aria-label={label}
       aria-checked={value}
       accessibilityHint={description}
+      icon={icon}
       label={label}
       description={description}
       onPress={() => onChange(!value)}
