@@ -1,6 +1,7 @@
 import { createLocationStore } from "@/features/locations/createLocationStore";
 import { createRefreshCoordinator } from "@/features/weather/cache/createRefreshCoordinator";
 import { createSnapshotStore } from "@/features/weather/cache/createSnapshotStore";
+import { createEmitter } from "@/utils/createEmitter";
 import { createStore } from "@/utils/createStore";
 import { HOUR_MS } from "@/utils/durations";
 import { createFakeLocalization } from "@dev/fakes/createFakeLocalization";
@@ -9,6 +10,8 @@ import { createFakeResponse, createFakeWeather } from "@dev/fakes/weather/create
 import { RIVER, SAMPLE_NOW, seedStorage } from "@dev/sampleData";
 
 export const NOW_MS = Date.parse(SAMPLE_NOW);
+
+const KM_PER_LATITUDE_DEG = 111.2;
 
 /** Midnight at `RIVER` on the date before `SAMPLE_NOW`, so the row at index 33 is today's 9 AM. */
 const FIRST_HOUR_MS = Date.parse("2027-10-16T00:00:00-07:00");
@@ -26,7 +29,6 @@ export function buildSnapshot(fields = {}, getHourlyFields = () => ({})) {
   };
   const dailyFields = { minC: 5, maxC: 15, code: 3, precipProb: 10, windKph: 20, windDirDeg: 315 };
   return {
-    locationId: RIVER.id,
     lat: RIVER.lat,
     lon: RIVER.lon,
     timeZone: RIVER.timeZone,
@@ -47,6 +49,12 @@ export function buildSnapshot(fields = {}, getHourlyFields = () => ({})) {
   };
 }
 
+/** Returns a location `northKm` north of `RIVER`. */
+export function buildLocationNorthOfRiver(northKm, fields = {}) {
+  const lat = Number((RIVER.lat + northKm / KM_PER_LATITUDE_DEG).toFixed(6));
+  return { ...RIVER, id: `north-${northKm}`, name: `North ${northKm}`, lat, ...fields };
+}
+
 export function createJsonResponse(status, body, headers) {
   return createFakeResponse(status, JSON.stringify(body), headers);
 }
@@ -55,6 +63,7 @@ export function createJsonResponse(status, body, headers) {
 export function createWeatherServices() {
   const clock = { getNowMs: () => Date.now() };
   const weather = createFakeWeather(clock.getNowMs);
+  const resumeEmitter = createEmitter();
   return {
     clock,
     weather,
@@ -62,6 +71,7 @@ export function createWeatherServices() {
     userAgent: "Moonwake/1.0.0 (test)",
     storage: createFakeStorage(),
     localization: createFakeLocalization(),
+    lifecycle: { subscribeToResume: resumeEmitter.subscribe, emitResume: resumeEmitter.emit },
     connectivity: createStore(true),
     reportError: jest.fn(),
   };

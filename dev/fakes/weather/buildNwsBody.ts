@@ -34,10 +34,7 @@ function getPeriodName(start: moment.Moment, now: moment.Moment): string {
   return start.format(start.hour() < 18 ? "dddd" : "dddd [Night]");
 }
 
-function buildForecastBody(
-  coordinates: Coordinates,
-  { nowMs, sampleConditions, hasNullValues }: SampleOptions,
-): object {
+function buildForecastBody(coordinates: Coordinates, { nowMs, sampleConditions, nullValues }: SampleOptions): object {
   const now = moment.tz(nowMs, lookUpTimeZone(coordinates.lat, coordinates.lon));
   const periods = [];
   let start = now.clone().startOf("hour");
@@ -55,8 +52,8 @@ function buildForecastBody(
       startTime: start.format(),
       endTime: end.format(),
       isDaytime: end.hour() === 18,
-      windSpeed: hasNullValues ? null : windSpeed,
-      windDirection: hasNullValues ? null : windDirection,
+      windSpeed: nullValues === "none" ? windSpeed : null,
+      windDirection: nullValues === "none" ? windDirection : null,
     });
     start = end;
   }

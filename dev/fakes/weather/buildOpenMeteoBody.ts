@@ -40,7 +40,7 @@ function formatWallTime(wallTimeMs: number): string {
 
 /** Builds the `/v1/forecast` response to `query`. Like the real API, it holds only the requested variables. */
 export function buildOpenMeteoBody(query: URLSearchParams, options: SampleOptions): object {
-  const { nowMs, sampleConditions, hasNullValues } = options;
+  const { nowMs, sampleConditions, nullValues } = options;
   const coordinates = { lat: Number(query.get("latitude")), lon: Number(query.get("longitude")) };
   const timeZone = query.get("timezone") === "auto" ? lookUpTimeZone(coordinates.lat, coordinates.lon) : "GMT";
   // The offset at request time applies to every row, even after a DST transition.
@@ -60,7 +60,8 @@ export function buildOpenMeteoBody(query: URLSearchParams, options: SampleOption
   function readVariable<Sample>(readers: VariableReaders<Sample>, name: string, sample: Sample): number | null {
     const reader = readers[name];
     if (reader === undefined) throw new RangeError(`The fake Open-Meteo API has no variable named ${name}`);
-    return hasNullValues ? null : (reader(sample) ?? null);
+    const isNull = nullValues === "all" || (nullValues === "wind" && name.startsWith("wind_"));
+    return isNull ? null : (reader(sample) ?? null);
   }
 
   function buildBlock(blockName: string, time: unknown, getValue: (name: string) => unknown): object {

@@ -8,6 +8,7 @@ export const WEATHER_BEHAVIORS = [
   "normal",
   "calm",
   "nulls",
+  "nullWind",
   "notFound",
   "rateLimited",
   "serverError",
@@ -17,6 +18,8 @@ export const WEATHER_BEHAVIORS = [
 ] as const;
 
 type WeatherBehavior = (typeof WEATHER_BEHAVIORS)[number];
+
+const NULL_VALUES: Partial<Record<WeatherBehavior, SampleOptions["nullValues"]>> = { nulls: "all", nullWind: "wind" };
 
 export type FakeWeather = {
   fetch: Fetch;
@@ -86,7 +89,7 @@ export function createFakeWeather(getNowMs: () => number): FakeWeather {
       const body = host.buildBody(url, {
         nowMs: getNowMs(),
         sampleConditions: behavior === "calm" ? getCalmConditions : getSampleConditions,
-        hasNullValues: behavior === "nulls",
+        nullValues: NULL_VALUES[behavior] ?? "none",
       });
       if (body === null || behavior === "notFound") return createErrorResponse(404, "Not found");
       const text = JSON.stringify(body);

@@ -16,7 +16,7 @@ export type SampleConditions = {
 export type SampleOptions = {
   nowMs: number;
   sampleConditions(coordinates: Coordinates, timestampMs: number): SampleConditions;
-  hasNullValues: boolean;
+  nullValues: "none" | "wind" | "all";
 };
 
 const YEAR_MS = 365.2422 * DAY_MS;

@@ -2,6 +2,7 @@ import * as v from "valibot";
 
 import { coordinatesSchema } from "@/features/coordinates/Coordinates";
 import { MINUTE_MS } from "@/utils/durations";
+import { containsInstant, type TimeInterval } from "@/utils/timeInterval";
 import { isKnownTimeZone } from "@/utils/timeZone";
 
 const SNAPSHOT_TTL_MS = 30 * MINUTE_MS;
@@ -45,7 +46,6 @@ const usWindRowSchema = v.object({
 });
 
 export const weatherSnapshotSchema = v.object({
-  locationId: v.string(),
   ...coordinatesSchema.entries,
   timeZone: v.pipe(v.string(), v.check(isKnownTimeZone)),
   fetchedAt: timestampSchema,
@@ -54,9 +54,11 @@ export const weatherSnapshotSchema = v.object({
   hourly: v.array(hourlyRowSchema),
   daily: v.array(dailyRowSchema),
   usWind: v.optional(v.array(usWindRowSchema)),
+  /** Earlier than `fetchedAt` if no US lookup has succeeded since. */
+  usWindFetchedAt: v.optional(timestampSchema),
 });
 
-/** `lat`, `lon` and `timeZone` are those of the location at `fetchedAt`. Every instant is a UTC ISO string. */
+/** The weather at a position, which nearby locations share. Every instant is a UTC ISO string. */
 export type WeatherSnapshot = v.InferOutput<typeof weatherSnapshotSchema>;
 /** `precipProb` (percent) and `gustKph` describe the hour that ends at `time`. */
 export type HourlyRow = v.InferOutput<typeof hourlyRowSchema>;
@@ -64,7 +66,12 @@ export type DailyRow = v.InferOutput<typeof dailyRowSchema>;
 export type UsWindRow = v.InferOutput<typeof usWindRowSchema>;
 export type Wind = Pick<HourlyRow, "windKph" | "windDirDeg">;
 
-/** The difference is absolute, so a snapshot also expires when the device's clock is set back. */
+/** The interval is centred on the fetch, so a snapshot also expires when the device's clock is set back. */
+export function getFreshInterval({ fetchedAt }: WeatherSnapshot): TimeInterval {
+  const fetchedAtMs = Date.parse(fetchedAt);
+  return { startMs: fetchedAtMs - SNAPSHOT_TTL_MS, endMs: fetchedAtMs + SNAPSHOT_TTL_MS };
+}
+
 export function isFreshAt(snapshot: WeatherSnapshot, timestampMs: number): boolean {
-  return Math.abs(timestampMs - Date.parse(snapshot.fetchedAt)) < SNAPSHOT_TTL_MS;
+  return containsInstant(getFreshInterval(snapshot), timestampMs);
 }

@@ -1,28 +1,30 @@
 import type { ReactElement } from "react";
 
-import { AppText } from "@/components/AppText";
 import type { Location } from "@/features/locations/Location";
 import { useSetting } from "@/features/settings/hooks/useSettings";
-import { PREFERRED_WIND_LABEL, PreferredWindBadge } from "@/features/weather/components/PreferredWindBadge";
-import { findCurrentHourWind, isPreferredWind } from "@/features/weather/forecast/preferredWinds";
-import { formatSnapshotAge } from "@/features/weather/forecast/snapshotLabels";
+import { WindVerdictBadge } from "@/features/weather/components/WindVerdictBadge";
+import { getConditionsAt } from "@/features/weather/forecast/getConditionsAt";
+import { getWindVerdict, WIND_VERDICT_LABELS } from "@/features/weather/forecast/preferredWinds";
 import { formatWind } from "@/features/weather/forecast/wind";
+import { useSnapshotLabel } from "@/features/weather/hooks/useSnapshotLabel";
+import { useWeatherRefresh } from "@/features/weather/hooks/useWeatherRefresh";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
 import { useNowMs } from "@/hooks/useClock";
 
-/** Whether this hour's wind, in the cached snapshot, is one of the location's preferred winds. */
+/** Whether the current wind, in the cached snapshot, is one of the location's preferred winds. */
 export function CurrentWindStatus({ location }: { location: Location }): ReactElement {
   const snapshot = useWeatherSnapshot(location);
+  const snapshotLabel = useSnapshotLabel(snapshot, location);
+  const { status } = useWeatherRefresh([location]);
   const windUnit = useSetting("windUnit");
   const nowMs = useNowMs();
-  const wind = findCurrentHourWind(snapshot, nowMs);
-  const details = snapshot && wind && `${formatWind(wind, windUnit)} · ${formatSnapshotAge(snapshot, nowMs)}`;
+  const conditions = getConditionsAt(snapshot, nowMs, nowMs);
+  const verdict = getWindVerdict(location, conditions);
 
-  if (wind !== null && isPreferredWind(location, wind))
-    return <PreferredWindBadge text={`${PREFERRED_WIND_LABEL} · ${details}`} />;
-  return (
-    <AppText variant="footnote" color="textSecondary">
-      {details === null ? "Wind unknown" : `Not your wind · ${details}`}
-    </AppText>
-  );
+  if (conditions === null || verdict === "unknown") {
+    return <WindVerdictBadge verdict="unknown" text={status === "refreshing" ? "Getting the wind…" : undefined} />;
+  }
+  const windTexts = verdict === "calm" ? [] : [formatWind(conditions, windUnit)];
+  const text = [WIND_VERDICT_LABELS[verdict], ...windTexts, snapshotLabel].join(" · ");
+  return <WindVerdictBadge verdict={verdict} text={text} />;
 }

@@ -1,30 +1,62 @@
-import { MAX_WIND_REFRESH_COUNT, refreshPreferredWinds } from "@/features/hunting/refreshPreferredWinds";
-import { useLocationStore } from "@/features/locations/hooks/useLocations";
+import { useMemo, useRef } from "react";
+
+import { getDistanceKm } from "@/features/coordinates/getDistanceKm";
+import { useActiveLocation, useLocationStore } from "@/features/locations/hooks/useLocations";
+import type { Location } from "@/features/locations/Location";
 import { hasPreferredWinds } from "@/features/weather/forecast/preferredWinds";
+import { formatRefreshCount, formatRefreshFailure } from "@/features/weather/forecast/snapshotLabels";
+import { useForecastRefresh } from "@/features/weather/hooks/useForecastRefresh";
 import { useWeatherStores } from "@/features/weather/hooks/useWeatherStores";
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useSnackbar } from "@/hooks/useSnackbar";
 import { useStoreValue } from "@/hooks/useStoreValue";
 
+/** The snapshots of one batch fit the cache, and its requests fit Open-Meteo's limit for a minute. */
+const BATCH_SIZE = 100;
+
 type WindRefresh = {
   /** False while no location has preferred winds. */
   isAvailable: boolean;
   isRefreshing: boolean;
+  /** Fetches the weather of one batch whatever its age. Each call continues with the next batch. */
   refreshWinds(): Promise<void>;
 };
 
-export function useWindRefresh(): WindRefresh {
-  const stores = useWeatherStores();
-  const { showMessage } = useSnackbar();
+/** Returns the locations that have preferred winds, nearest to the active location first. */
+function useWindLocations(): Location[] {
   const { savedLocations, currentLocation } = useStoreValue(useLocationStore(), (state) => state);
-  const locations = savedLocations.concat(currentLocation ?? []).filter(hasPreferredWinds);
+  const activeLocation = useActiveLocation();
+  return useMemo(
+    () =>
+      savedLocations
+        .concat(currentLocation ?? [])
+        .filter(hasPreferredWinds)
+        .map((location) => ({ location, distanceKm: getDistanceKm(activeLocation ?? location, location) }))
+        .sort((first, second) => first.distanceKm - second.distanceKm)
+        .map(({ location }) => location),
+    [savedLocations, currentLocation, activeLocation],
+  );
+}
+
+/** Refreshes the stale weather of the first batch of locations with preferred winds while the screen has focus. */
+export function useWindRefresh(): WindRefresh {
+  const { refreshCoordinator } = useWeatherStores();
+  const { showMessage } = useSnackbar();
+  const locations = useWindLocations();
+  const nextIndexRef = useRef(0);
+  useForecastRefresh(locations.slice(0, BATCH_SIZE));
 
   async function refreshWinds(): Promise<void> {
-    const hasSucceeded = await refreshPreferredWinds(locations, stores);
-    if (!hasSucceeded) showMessage("Couldn’t update the wind. Check your signal or try again later.");
-    else if (locations.length > MAX_WIND_REFRESH_COUNT) {
-      showMessage(`Updated ${MAX_WIND_REFRESH_COUNT} of ${locations.length} places. Refresh again for more.`);
-    }
+    const startIndex = nextIndexRef.current < locations.length ? nextIndexRef.current : 0;
+    const endIndex = startIndex + BATCH_SIZE;
+    const locationIds = locations.slice(startIndex, endIndex).map(({ id }) => id);
+    const updatedCount = await refreshCoordinator.refreshWeather(locationIds, { isForced: true });
+    nextIndexRef.current = endIndex;
+
+    const countText = formatRefreshCount(updatedCount, locations.length);
+    if (updatedCount < locationIds.length) showMessage(formatRefreshFailure(updatedCount, locations.length));
+    else if (endIndex < locations.length) showMessage(`${countText} Refresh again for more.`);
+    else if (startIndex > 0) showMessage(`${countText} That was the last of them.`);
   }
 
   const { isRunning, runAction } = useExclusiveAction(refreshWinds);

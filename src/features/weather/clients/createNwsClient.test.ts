@@ -129,3 +129,19 @@ test("returns no rows for a period with an invalid time", async () => {
 
   expect((await fetchWind()).rows).toEqual([]);
 });
+
+describe.each([403, 429, 503])("after status %i with Retry-After: 60", (status) => {
+  test.each([
+    [59_999, 1],
+    [60_000, 3],
+  ])("a lookup %i ms later brings the request count to %i", async (elapsedMs, expectedCount) => {
+    jest.useFakeTimers();
+    services.fetch.mockResolvedValueOnce(createJsonResponse(status, {}, { "Retry-After": "60" }));
+    await fetchWind();
+    jest.advanceTimersByTime(elapsedMs);
+
+    await fetchWind();
+
+    expect(listRequestUrls()).toHaveLength(expectedCount);
+  });
+});

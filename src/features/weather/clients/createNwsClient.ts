@@ -2,7 +2,8 @@ import type { Coordinates } from "@/features/coordinates/Coordinates";
 import type { UsWindRow } from "@/features/weather/WeatherSnapshot";
 import type { Services } from "@/services/Services";
 
-import { fetchJson, hasHttpStatus } from "./fetchJson";
+import { createHostClient, type HostClientDependencies } from "./createHostClient";
+import { hasHttpStatus } from "./fetchJson";
 import { parseNwsForecastUrl, parseNwsWindRows } from "./parseNwsResponse";
 import { roundCoordinatesForRequest } from "./roundCoordinatesForRequest";
 
@@ -17,12 +18,12 @@ type NwsClient = {
 };
 
 /** Creates the client of the US National Weather Service. Grid cells change, so it never stores a forecast link. */
-export function createNwsClient(services: Pick<Services, "fetch" | "userAgent" | "reportError">): NwsClient {
-  const headers = { "User-Agent": services.userAgent, Accept: "application/geo+json" };
+export function createNwsClient(services: HostClientDependencies & Pick<Services, "reportError">): NwsClient {
+  const hostClient = createHostClient(services, { Accept: "application/geo+json" });
 
   function requestJson(url: string, signal: AbortSignal): Promise<unknown> {
     if (!url.startsWith(BASE_URL)) throw new RangeError(`url must start with ${BASE_URL}, received ${url}`);
-    return fetchJson(services.fetch, url, { headers, signal });
+    return hostClient.requestJson(url, signal);
   }
 
   async function fetchRows(forecastUrl: string, signal: AbortSignal): Promise<UsWindRow[]> {

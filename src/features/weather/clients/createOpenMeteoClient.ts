@@ -1,15 +1,13 @@
 import type { Coordinates } from "@/features/coordinates/Coordinates";
-import type { Services } from "@/services/Services";
-import { HOUR_MS, SECOND_MS } from "@/utils/durations";
-import type { TimeInterval } from "@/utils/timeInterval";
+import type { HourlyRow } from "@/features/weather/WeatherSnapshot";
 import { isKnownTimeZone } from "@/utils/timeZone";
 
-import { fetchJson, hasHttpStatus } from "./fetchJson";
+import { createHostClient, type HostClientDependencies } from "./createHostClient";
+import { hasHttpStatus } from "./fetchJson";
 import { FORECAST_VARIABLES, type GlobalForecast, parseOpenMeteoForecast } from "./parseOpenMeteoForecast";
 import { roundCoordinatesForRequest } from "./roundCoordinatesForRequest";
 
 const FORECAST_URL = "https://api.open-meteo.com/v1/forecast";
-const MAX_BACKOFF_MS = HOUR_MS;
 
 /** Includes today. */
 export const FORECAST_DAY_COUNT = 7;
@@ -31,31 +29,19 @@ function buildForecastUrl(coordinates: Coordinates): string {
   return `${FORECAST_URL}?${parameters.join("&")}`;
 }
 
-/** `retryAfter` is a number of seconds or an HTTP date. Returns 0 if it is absent or invalid. */
-function parseRetryAfterMs(retryAfter: string | null, nowMs: number): number {
-  if (retryAfter === null) return 0;
-  const delayMs = /^\d+$/.test(retryAfter) ? Number(retryAfter) * SECOND_MS : Date.parse(retryAfter) - nowMs;
-  return Number.isNaN(delayMs) ? 0 : Math.min(delayMs, MAX_BACKOFF_MS);
+/** Ignores `isDay`, which the provider computes without a weather model. */
+function hasMeasurement({ tempC, code, windKph, pressureHpa, precipProb }: HourlyRow): boolean {
+  return [tempC, code, windKph, pressureHpa, precipProb].some((value) => value !== null);
 }
 
-/** After a 429 response, the client rejects without sending a request until `Retry-After` has elapsed. */
-export function createOpenMeteoClient(services: Pick<Services, "fetch" | "clock" | "userAgent">): OpenMeteoClient {
-  const { fetch, clock, userAgent } = services;
-  let backoff: TimeInterval | null = null;
+/** The client rejects a response whose hourly values are all null, like any other failure. */
+export function createOpenMeteoClient(services: HostClientDependencies): OpenMeteoClient {
+  const { requestJson } = createHostClient(services);
 
   async function requestForecast(url: string, signal: AbortSignal): Promise<GlobalForecast> {
-    if (backoff !== null && backoff.startMs <= clock.getNowMs() && clock.getNowMs() < backoff.endMs) {
-      throw new Error(`Open-Meteo requests are rate limited until ${new Date(backoff.endMs).toISOString()}`);
-    }
-    try {
-      return parseOpenMeteoForecast(await fetchJson(fetch, url, { headers: { "User-Agent": userAgent }, signal }));
-    } catch (error) {
-      if (hasHttpStatus(error, 429)) {
-        const startMs = clock.getNowMs();
-        backoff = { startMs, endMs: startMs + parseRetryAfterMs(error.response.headers.get("Retry-After"), startMs) };
-      }
-      throw error;
-    }
+    const forecast = parseOpenMeteoForecast(await requestJson(url, signal));
+    if (!forecast.hourly.some(hasMeasurement)) throw new RangeError("hourly must have a value other than null");
+    return forecast;
   }
 
   async function fetchForecast(coordinates: Coordinates, signal: AbortSignal): Promise<ForecastResult> {

@@ -3,7 +3,7 @@ import { SECOND_MS } from "@/utils/durations";
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
-class HttpError extends Error {
+export class HttpError extends Error {
   readonly response: FetchResponse;
   readonly bodyText: string;
 
@@ -28,10 +28,9 @@ async function readJson(fetch: Fetch, url: string, options: FetchOptions): Promi
 
 /** Rejects with `HttpError` for a status other than 200. `REQUEST_TIMEOUT_MS` covers the headers and the body together. */
 export function fetchJson(fetch: Fetch, url: string, { headers, signal }: FetchOptions): Promise<unknown> {
-  const controller = new AbortController();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-
   return new Promise((resolve, reject) => {
+    const controller = new AbortController();
+
     function abortRequest(message: string): void {
       reject(new Error(message));
       controller.abort();
@@ -40,10 +39,15 @@ export function fetchJson(fetch: Fetch, url: string, { headers, signal }: FetchO
     if (signal.aborted) return cancelRequest();
 
     signal.addEventListener("abort", cancelRequest);
-    timer = setTimeout(
+    const timer = setTimeout(
       () => abortRequest(`The request exceeded the timeout of ${REQUEST_TIMEOUT_MS} ms`),
       REQUEST_TIMEOUT_MS,
     );
-    readJson(fetch, url, { headers, signal: controller.signal }).then(resolve, reject);
-  }).finally(() => clearTimeout(timer));
+    void readJson(fetch, url, { headers, signal: controller.signal })
+      .then(resolve, reject)
+      .finally(() => {
+        clearTimeout(timer);
+        signal.removeEventListener("abort", cancelRequest);
+      });
+  });
 }

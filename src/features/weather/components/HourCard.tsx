@@ -8,14 +8,15 @@ import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
 import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import { describeWeatherCode } from "@/features/weather/forecast/describeWeatherCode";
 import type { HourItem } from "@/features/weather/forecast/listHourItems";
+import { WIND_VERDICT_LABELS } from "@/features/weather/forecast/preferredWinds";
 import { formatCompactWind, formatWind } from "@/features/weather/forecast/wind";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 import { formatPercent, formatTemperature } from "@/utils/formatUnits";
 
 import { PrecipitationChance } from "./PrecipitationChance";
-import { PREFERRED_WIND_LABEL, PreferredWindBadge } from "./PreferredWindBadge";
 import { WeatherIcon } from "./WeatherIcon";
+import { WindVerdictBadge } from "./WindVerdictBadge";
 
 type Props = {
   item: HourItem;
@@ -35,7 +36,7 @@ export const HourCard = memo(function HourCard(props: Props): ReactElement {
     temperatureText,
     describeWeatherCode(code).label,
     `wind ${formatWind(item, windUnit)}`,
-    ...(hasPreferredWind ? [PREFERRED_WIND_LABEL] : []),
+    ...(hasPreferredWind ? [WIND_VERDICT_LABELS.good] : []),
     `precipitation ${formatPercent(precipProb)}`,
     ...(periodKind === null ? [] : [`${PERIOD_KIND_LABELS[periodKind]} period`]),
   ];
@@ -61,7 +62,7 @@ export const HourCard = memo(function HourCard(props: Props): ReactElement {
       <WeatherIcon code={code} isDay={isDay} size={22} />
       <AppText variant="value">{temperatureText}</AppText>
       {hasPreferredWind ? (
-        <PreferredWindBadge text={formatCompactWind(item, windUnit)} />
+        <WindVerdictBadge verdict="good" text={formatCompactWind(item, windUnit)} />
       ) : (
         <AppText variant="footnote" color="textSecondary">
           {formatCompactWind(item, windUnit)}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { FlatList, type LayoutChangeEvent, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -6,10 +6,10 @@ import { SectionLabel } from "@/components/SectionLabel";
 import type { Location } from "@/features/locations/Location";
 import { useSetting, useTimeFormat } from "@/features/settings/hooks/useSettings";
 import type { HourItem } from "@/features/weather/forecast/listHourItems";
-import { isPreferredWind } from "@/features/weather/forecast/preferredWinds";
+import { getWindVerdict, isPreferredWind } from "@/features/weather/forecast/preferredWinds";
 import { useToday } from "@/hooks/useClock";
 import { SCREEN_PADDING, SPACING } from "@/theme/metrics";
-import { formatCount } from "@/utils/formatCount";
+import type { CalendarDate } from "@/utils/calendarDate";
 import { formatDate } from "@/utils/formatDate";
 import { formatHour } from "@/utils/formatTime";
 import { WIND_UNIT_SYMBOLS } from "@/utils/formatUnits";
@@ -19,54 +19,84 @@ import { HourCard } from "./HourCard";
 import { WindPanel } from "./WindPanel";
 
 type Props = {
-  nowItem: HourItem;
-  upcomingItems: HourItem[];
+  items: HourItem[];
+  date: CalendarDate;
   location: Location;
   isWindPanelVisible: boolean;
   onWindPanelLayout(event: LayoutChangeEvent): void;
 };
 
+function formatUpcomingHeading(hourCount: number): string {
+  if (hourCount === 0) return "Last hour of the forecast";
+  return hourCount === 1 ? "Next hour" : `Next ${hourCount} hours`;
+}
+
 /** The wind panel, and the hour cards that select its time. */
 export function HourlyForecast({
-  nowItem,
-  upcomingItems,
+  items,
+  date,
   location,
   isWindPanelVisible,
   onWindPanelLayout,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const { timeZone } = location;
-  const today = useToday(timeZone);
+  const isToday = date === useToday(timeZone);
   const timeFormat = useTimeFormat(timeZone);
   const windUnit = useSetting("windUnit");
   const [selectedStartMs, setSelectedStartMs] = useState<number | null>(null);
-  const selectedItem = upcomingItems.find(({ startMs }) => startMs === selectedStartMs) ?? nowItem;
+  const listRef = useRef<FlatList<HourItem>>(null);
+  const hasScrolledRef = useRef(false);
+
+  // A later date opens at its first hour of daylight.
+  const initialIndex = isToday
+    ? 0
+    : Math.max(
+        0,
+        items.findIndex(({ isDay }) => isDay),
+      );
+  const selectedItem = items.find(({ startMs }) => startMs === selectedStartMs) ?? items[initialIndex];
+  if (selectedItem === undefined) return null;
+
+  /** The cards have nearly equal widths. The hour before the initial one stays in view. */
+  function scrollToInitialItem(contentWidth: number): void {
+    if (hasScrolledRef.current || contentWidth === 0) return;
+    hasScrolledRef.current = true;
+    const cardWidth = (contentWidth - 2 * SCREEN_PADDING) / items.length;
+    listRef.current?.scrollToOffset({ offset: cardWidth * Math.max(0, initialIndex - 1), animated: false });
+  }
 
   function formatTimeLabel({ isNow, startMs }: HourItem): string {
     if (isNow) return "Now";
-    const date = getLocalDate(startMs, timeZone);
+    const itemDate = getLocalDate(startMs, timeZone);
     const hourText = formatHour(startMs, timeFormat);
-    return date === today ? hourText : `${formatDate(date, "weekday")} ${hourText}`;
+    return itemDate === date ? hourText : `${formatDate(itemDate, "weekday")} ${hourText}`;
   }
 
   return (
     <>
       <WindPanel
         conditions={selectedItem}
+        verdict={getWindVerdict(location, selectedItem)}
         timeLabel={formatTimeLabel(selectedItem)}
         isVisible={isWindPanelVisible}
         onLayout={onWindPanelLayout}
       />
       <View style={styles.heading}>
-        <SectionLabel>{`Next ${formatCount(upcomingItems.length, "hour")}`}</SectionLabel>
+        <SectionLabel>
+          {isToday ? formatUpcomingHeading(items.length - 1) : `${formatDate(date, "longWeekday")} by the hour`}
+        </SectionLabel>
         <AppText variant="footnote" color="textSecondary">
           Wind in {WIND_UNIT_SYMBOLS[windUnit]}
         </AppText>
       </View>
       <FlatList
+        ref={listRef}
         horizontal
         role="radiogroup"
         aria-label="Hourly forecast"
-        data={[nowItem, ...upcomingItems]}
+        data={items}
+        initialNumToRender={isToday ? undefined : items.length}
+        onContentSizeChange={scrollToInitialItem}
         keyExtractor={({ isNow, startMs }) => (isNow ? "now" : String(startMs))}
         renderItem={({ item }) => (
           <HourCard

@@ -2,28 +2,20 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
-import { formatSnapshotAge } from "@/features/weather/forecast/snapshotLabels";
+import type { Location } from "@/features/locations/Location";
+import { useSnapshotLabel } from "@/features/weather/hooks/useSnapshotLabel";
 import { useWeatherRefresh } from "@/features/weather/hooks/useWeatherRefresh";
-import type { WeatherSnapshot } from "@/features/weather/WeatherSnapshot";
-import { useNowMs } from "@/hooks/useClock";
+import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
 
-type Props = {
-  locationId: string;
-  /** A snapshot that ends before the requested time, or null if there is none. */
-  expiredSnapshot: WeatherSnapshot | null;
-};
+const NOT_COVERED_TEXT = "The saved forecast doesn’t cover this date";
 
-/** The loading or failure state for weather that a successful refresh would supply. */
-export function MissingWeatherNotice({ locationId, expiredSnapshot }: Props): ReactElement {
-  const { status, isConnected, forceRefresh } = useWeatherRefresh(locationId);
-  const nowMs = useNowMs();
-  if (status === "idle" && expiredSnapshot !== null) {
+/** The loading or failure state for a time that the location's snapshot, if it has one, does not cover. */
+export function MissingWeatherNotice({ location }: { location: Location }): ReactElement {
+  const { status, isConnected, forceRefresh } = useWeatherRefresh([location]);
+  const snapshotLabel = useSnapshotLabel(useWeatherSnapshot(location), location);
+  if (status === "idle" && snapshotLabel !== null) {
     return (
-      <Notice
-        icon="cloud-download-outline"
-        title="The saved forecast has run out"
-        message={formatSnapshotAge(expiredSnapshot, nowMs)}
-      >
+      <Notice icon="cloud-download-outline" title={NOT_COVERED_TEXT} message={snapshotLabel}>
         <Button variant="secondary" label="Update weather" onPress={forceRefresh} />
       </Notice>
     );
@@ -34,9 +26,7 @@ export function MissingWeatherNotice({ locationId, expiredSnapshot }: Props): Re
 
   const cause = isConnected ? "The weather service didn’t answer." : "It will load when you’re back online.";
   const detail =
-    expiredSnapshot === null
-      ? "Sun, moon and activity times still work."
-      : `The saved forecast has run out. ${formatSnapshotAge(expiredSnapshot, nowMs)}.`;
+    snapshotLabel === null ? "Sun, moon and activity times still work." : `${NOT_COVERED_TEXT}. ${snapshotLabel}.`;
   return (
     <Notice icon="cloud-offline-outline" title="Weather unavailable offline" message={`${cause} ${detail}`}>
       <Button variant="secondary" label="Try again" onPress={forceRefresh} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -13,7 +13,6 @@ import { useUnits } from "@/features/settings/hooks/useUnits";
 import { FORECAST_DAY_COUNT } from "@/features/weather/clients/createOpenMeteoClient";
 import { describeWeatherCode } from "@/features/weather/forecast/describeWeatherCode";
 import { isForecastDate } from "@/features/weather/forecast/forecastRows";
-import { formatSnapshotAge } from "@/features/weather/forecast/snapshotLabels";
 import { summarizeDate } from "@/features/weather/forecast/summarizeDate";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
 import { useNowMs, useToday } from "@/hooks/useClock";
@@ -22,7 +21,7 @@ import type { CalendarDate } from "@/utils/calendarDate";
 
 import { HourStrip } from "./HourStrip";
 import { MissingWeatherNotice } from "./MissingWeatherNotice";
-import { WeatherAttribution } from "./WeatherAttribution";
+import { WeatherFooter } from "./WeatherFooter";
 import { WeatherIcon } from "./WeatherIcon";
 
 type Props = { location: Location; date: CalendarDate; onPress(): void };
@@ -31,6 +30,7 @@ type Props = { location: Location; date: CalendarDate; onPress(): void };
 export function WeatherCard({ location, date, onPress }: Props): ReactElement {
   const { timeZone } = location;
   const snapshot = useWeatherSnapshot(location);
+  const locations = useMemo(() => [location], [location]);
   const nowMs = useNowMs();
   const today = useToday(timeZone);
   const units = useUnits();
@@ -49,7 +49,7 @@ export function WeatherCard({ location, date, onPress }: Props): ReactElement {
   }
   const summary = snapshot && summarizeDate(snapshot, { date, nowMs, timeZone, units });
   if (snapshot === null || summary === null) {
-    return <MissingWeatherNotice locationId={location.id} expiredSnapshot={snapshot} />;
+    return <MissingWeatherNotice location={location} />;
   }
 
   const { code, isDay, temperatureText, detailLines, hours } = summary;
@@ -78,12 +78,7 @@ export function WeatherCard({ location, date, onPress }: Props): ReactElement {
         </View>
         <HourStrip hours={hours} timeFormat={timeFormat} />
       </Touchable>
-      <View style={styles.footer}>
-        <AppText variant="footnote" color="textSecondary" style={styles.age}>
-          {formatSnapshotAge(snapshot, nowMs)}
-        </AppText>
-        <WeatherAttribution />
-      </View>
+      <WeatherFooter locations={locations} />
     </Card>
   );
 }
@@ -93,12 +88,4 @@ const styles = StyleSheet.create({
   button: { gap: SPACING.md, paddingBottom: SPACING.xs },
   row: { flexDirection: "row", alignItems: "center" },
   summary: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
-  footer: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-    columnGap: SPACING.sm,
-  },
-  age: { marginTop: SPACING.sm },
 });

@@ -7,6 +7,7 @@ import { SectionLabel } from "@/components/SectionLabel";
 import { WrappingColumn } from "@/components/WrappingColumn";
 import { useSetting } from "@/features/settings/hooks/useSettings";
 import type { Conditions } from "@/features/weather/forecast/getConditionsAt";
+import type { WindVerdict } from "@/features/weather/forecast/preferredWinds";
 import { CALM_TEXT, getUpwindBearingDeg, isCalm } from "@/features/weather/forecast/wind";
 import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { SPACING } from "@/theme/metrics";
@@ -15,10 +16,16 @@ import { formatWindSpeed } from "@/utils/formatUnits";
 
 import { WindCompass } from "./WindCompass";
 import { WindStreaks } from "./WindStreaks";
+import { WindVerdictBadge } from "./WindVerdictBadge";
 
-type Props = Pick<ViewProps, "onLayout"> & { conditions: Conditions; timeLabel: string; isVisible: boolean };
+type Props = Pick<ViewProps, "onLayout"> & {
+  conditions: Conditions;
+  verdict: WindVerdict;
+  timeLabel: string;
+  isVisible: boolean;
+};
 
-export function WindPanel({ conditions, timeLabel, isVisible, onLayout }: Props): ReactElement {
+export function WindPanel({ conditions, verdict, timeLabel, isVisible, onLayout }: Props): ReactElement {
   const { windKph, gustKph } = conditions;
   const windUnit = useSetting("windUnit");
   const isNarrow = useIsNarrowWindow();
@@ -46,6 +53,7 @@ export function WindPanel({ conditions, timeLabel, isVisible, onLayout }: Props)
               Scent carries {getCompassPoint(downwindBearingDeg)}
             </AppText>
           )}
+          {(verdict === "good" || verdict === "wrong") && <WindVerdictBadge verdict={verdict} />}
         </View>
       </WrappingColumn>
     </Card>

@@ -1,6 +1,9 @@
+import fc from "fast-check";
+
+import { DAY_MS, HOUR_MS } from "@/utils/durations";
 import { buildSnapshot, NOW_MS } from "@tests/support/weatherFixtures";
 
-import { getConditionsAt } from "./getConditionsAt";
+import { getConditionsAt, listConditionSpans } from "./getConditionsAt";
 
 const snapshot = buildSnapshot();
 
@@ -49,4 +52,41 @@ test.each([
   ["after the forecast", "24T00:00"],
 ])("returns null for an instant %s", (_description, localTime) => {
   expect(getConditionsAt(snapshot, parseLocalTime(localTime), NOW_MS)).toBeNull();
+});
+
+describe("listConditionSpans", () => {
+  const intervalArbitrary = fc
+    .tuple(
+      fc.integer({ min: NOW_MS - 2 * DAY_MS, max: NOW_MS + 8 * DAY_MS }),
+      fc.integer({ min: 1, max: 12 * HOUR_MS }),
+    )
+    .map(([startMs, durationMs]) => ({ startMs, endMs: startMs + durationMs }));
+
+  test("covers the interval without gaps", () => {
+    const property = fc.property(intervalArbitrary, (interval) => {
+      const spans = listConditionSpans(snapshot, interval, NOW_MS);
+
+      expect([...spans.map(({ startMs }) => startMs), interval.endMs]).toEqual([
+        interval.startMs,
+        ...spans.map(({ endMs }) => endMs),
+      ]);
+    });
+    fc.assert(property, { seed: 1 });
+  });
+
+  test("agrees with getConditionsAt at the midpoint and the last instant of each span", () => {
+    const property = fc.property(intervalArbitrary, (interval) => {
+      for (const { startMs, endMs, conditions } of listConditionSpans(snapshot, interval, NOW_MS)) {
+        expect(getConditionsAt(snapshot, Math.floor((startMs + endMs) / 2), NOW_MS)).toEqual(conditions);
+        expect(getConditionsAt(snapshot, endMs - 1, NOW_MS)).toEqual(conditions);
+      }
+    });
+    fc.assert(property, { seed: 1, examples: [[{ startMs: NOW_MS - 2 * DAY_MS, endMs: NOW_MS + 8 * DAY_MS }]] });
+  });
+
+  test("returns one span without conditions if snapshot is null", () => {
+    const interval = { startMs: NOW_MS, endMs: NOW_MS + DAY_MS };
+
+    expect(listConditionSpans(null, interval, NOW_MS)).toEqual([{ ...interval, conditions: null }]);
+  });
 });

@@ -2,12 +2,11 @@ import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
 import { getPeriodInterval } from "@/features/solunar/periods";
 import type { Period, SolunarLocation } from "@/features/solunar/SolunarDay";
 import type { WeatherSnapshot } from "@/features/weather/WeatherSnapshot";
-import { clampDate } from "@/utils/calendarDate";
+import { type CalendarDate, clampDate } from "@/utils/calendarDate";
 import { roundToMinute } from "@/utils/durations";
-import { getLocalDate } from "@/utils/timeZone";
+import { getDateInterval, getLocalDate } from "@/utils/timeZone";
 
-import { type ForecastHour, listUpcomingHours } from "./forecastRows";
-import { getConditionsAt } from "./getConditionsAt";
+import { findForecastHour, type ForecastHour, listForecastHours, listUpcomingHours } from "./forecastRows";
 
 const UPCOMING_HOUR_COUNT = 48;
 
@@ -20,12 +19,21 @@ function isInProgress(period: Period, timestampMs: number): boolean {
   return roundToMinute(startMs) <= timestampMs && timestampMs < roundToMinute(endMs);
 }
 
-/** Returns an item for `nowMs` and for each of the next 48 hours, or none if `snapshot` does not cover `nowMs`. */
-export function listHourItems(snapshot: WeatherSnapshot, location: SolunarLocation, nowMs: number): HourItem[] {
-  const conditions = getConditionsAt(snapshot, nowMs, nowMs);
-  if (conditions === null) return [];
-  const hours = [{ ...conditions, startMs: nowMs }, ...listUpcomingHours(snapshot, nowMs, UPCOMING_HOUR_COUNT)];
+function listHours(snapshot: WeatherSnapshot, timeZone: string, date: CalendarDate, nowMs: number): ForecastHour[] {
+  if (date !== getLocalDate(nowMs, timeZone))
+    return listForecastHours(snapshot, getDateInterval(date, timeZone), nowMs);
+  const currentHour = findForecastHour(snapshot, nowMs, nowMs);
+  return currentHour === null ? [] : [currentHour, ...listUpcomingHours(snapshot, nowMs, UPCOMING_HOUR_COUNT)];
+}
 
+/** Returns the hours of `date` that `snapshot` covers. For today, those are `nowMs` and the next 48 hours. */
+export function listHourItems(
+  snapshot: WeatherSnapshot,
+  location: SolunarLocation,
+  date: CalendarDate,
+  nowMs: number,
+): HourItem[] {
+  const hours = listHours(snapshot, location.timeZone, date, nowMs);
   const dates = new Set(hours.map(({ startMs }) => clampDate(getLocalDate(startMs, location.timeZone))));
   const days = [...dates].map((date) => computeSolunarDay(location, date));
   const periods = [...days.flatMap((day) => day.majors), ...days.flatMap((day) => day.minors)];

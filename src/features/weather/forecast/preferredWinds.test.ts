@@ -1,32 +1,36 @@
-import { findCurrentHourWind, isPreferredWind } from "./preferredWinds";
+import { WIND_DIRECTIONS } from "@/features/locations/Location";
+import { getCompassPoint } from "@/utils/compass";
+
+import { getWindVerdict, isPreferredWind } from "./preferredWinds";
 
 test.each([
-  [10, 0, true],
-  [10, 360, true],
-  [10, 338, true],
-  [10, 22, true],
-  [10, 23, false],
-  [10, 180, false],
-  [1.9, 0, false],
-  [null, 0, false],
-  [10, null, false],
-])("with N preferred, %s km/h from %s degrees gives %s", (windKph, windDirDeg, expected) => {
-  expect(isPreferredWind({ preferredWinds: ["N"] }, { windKph, windDirDeg })).toBe(expected);
+  [10, 0, "good"],
+  [10, 360, "good"],
+  [10, 327, "good"],
+  [10, 326, "wrong"],
+  [10, 33, "good"],
+  [10, 34, "wrong"],
+  [1.9, 0, "calm"],
+  [0, null, "calm"],
+  [null, 0, "unknown"],
+  [10, null, "unknown"],
+])("with N preferred, %s km/h from %s degrees is %s", (windKph, windDirDeg, expected) => {
+  expect(getWindVerdict({ preferredWinds: ["N"] }, { windKph, windDirDeg })).toBe(expected);
 });
 
-describe("findCurrentHourWind", () => {
-  const hourly = [
-    { time: "2027-10-17T16:00:00.000Z", windKph: 10, windDirDeg: 90 },
-    { time: "2027-10-17T17:00:00.000Z", windKph: 10, windDirDeg: null },
-    { time: "2027-10-17T18:00:00.000Z", windKph: 0, windDirDeg: null },
-  ];
+test("the verdict is unknown without a forecast", () => {
+  expect(getWindVerdict({ preferredWinds: ["N"] }, null)).toBe("unknown");
+});
 
-  test.each([
-    ["this hour's row, however near the next is", "16:59", hourly[0]],
-    ["null for a missing direction", "17:00", null],
-    ["a calm row", "18:30", hourly[2]],
-    ["null after the last row", "19:00", null],
-  ])("returns %s", (_name, time, expected) => {
-    expect(findCurrentHourWind({ hourly }, Date.parse(`2027-10-17T${time}Z`))).toBe(expected);
+test("the verdict is noPreference without preferred winds", () => {
+  expect(getWindVerdict({}, { windKph: 10, windDirDeg: 0 })).toBe("noPreference");
+});
+
+test.each(WIND_DIRECTIONS)("with %s preferred, each of the 16 compass points has one verdict", (direction) => {
+  const pairs = Array.from({ length: 1441 }, (_, index) => {
+    const wind = { windKph: 10, windDirDeg: index / 4 };
+    return `${getCompassPoint(wind.windDirDeg)} ${isPreferredWind({ preferredWinds: [direction] }, wind)}`;
   });
+
+  expect(new Set(pairs).size).toBe(16);
 });

@@ -3,7 +3,7 @@ import type { CalendarDate } from "@/utils/calendarDate";
 import { formatPercent, formatTemperature, type Units } from "@/utils/formatUnits";
 import { getInstantAtLocalHour, getLocalDate } from "@/utils/timeZone";
 
-import { findDailyRow, type ForecastHour, listUpcomingHours } from "./forecastRows";
+import { findDailyRow, findForecastHour, type ForecastHour, listUpcomingHours } from "./forecastRows";
 import { getConditionsAt } from "./getConditionsAt";
 import { formatPressureTrend, getPressureTrend } from "./pressure";
 import { formatDailyWind, formatWind } from "./wind";
@@ -51,11 +51,9 @@ function summarizeOtherDate(snapshot: WeatherSnapshot, options: SummaryOptions):
       `Low ${formatTemperature(row.minC, units.tempUnit)} · Precip. ${formatPercent(row.precipProb)}`,
       `Wind ${formatDailyWind(row, units.windUnit)}`,
     ],
-    hours: SAMPLE_HOURS.flatMap((hour) => {
-      const startMs = getInstantAtLocalHour(date, hour, timeZone);
-      const conditions = getConditionsAt(snapshot, startMs, nowMs);
-      return conditions === null ? [] : { ...conditions, startMs };
-    }),
+    hours: SAMPLE_HOURS.flatMap(
+      (hour) => findForecastHour(snapshot, getInstantAtLocalHour(date, hour, timeZone), nowMs) ?? [],
+    ),
   };
 }
 

@@ -1,46 +1,25 @@
 import { useEffect } from "react";
 
-import { useActiveLocation, useLocationStore } from "@/features/locations/hooks/useLocations";
-import type { RefreshCoordinator } from "@/features/weather/cache/createRefreshCoordinator";
-import { useServices } from "@/hooks/useServices";
+import { useActiveLocation, useLocation, useLocationStore } from "@/features/locations/hooks/useLocations";
+import { needsTimeZoneRequest } from "@/features/locations/providerTimeZone";
+import { useSetting } from "@/features/settings/hooks/useSettings";
 
+import { useStaleWeatherRefresh } from "./useStaleWeatherRefresh";
 import { useWeatherStores } from "./useWeatherStores";
 
-/** Keeps the active location's weather fresh, and discards the weather of moved and deleted locations. */
+/** Keeps the active location's weather fresh, requests missing zones, and drops the snapshots that no location can use. */
 export function useWeatherEffects(): void {
   const locationStore = useLocationStore();
   const { snapshotStore, refreshCoordinator } = useWeatherStores();
-
-  useEffect(
-    () =>
-      locationStore.subscribe(() => {
-        refreshCoordinator.cancelObsoleteRefreshes();
-        void snapshotStore.dropObsoleteSnapshots();
-      }),
-    [locationStore, snapshotStore, refreshCoordinator],
+  const activeLocation = useActiveLocation();
+  const widgetLocation = useLocation(useSetting("widgetLocationId"));
+  const reminderLocation = useLocation(useSetting("reminderLocationId"));
+  const locationsWithoutZone = [widgetLocation, reminderLocation].filter(
+    (location) => location !== null && needsTimeZoneRequest(location),
   );
-  useEffect(() => refreshCoordinator.cancelAllRefreshes, [refreshCoordinator]);
-  useActiveLocationRefresh(refreshCoordinator);
-}
 
-/** Refreshes stale weather when a location becomes active or moves, on resume and on reconnect. No timer retries. */
-function useActiveLocationRefresh({ refreshWeather, cancelAllRefreshes }: RefreshCoordinator): void {
-  const { lifecycle, connectivity } = useServices();
-  const { id, lat, lon } = useActiveLocation() ?? {};
-
-  useEffect(() => {
-    if (id === undefined) return;
-    const refreshIfStale = (): void => void refreshWeather(id);
-    refreshIfStale();
-    const unsubscribeFromResume = lifecycle.subscribeToResume(refreshIfStale);
-    const unsubscribeFromConnectivity = connectivity.subscribe(() => {
-      // Without the cancellation, the reconnect would join a request that can only time out.
-      if (connectivity.getState()) refreshIfStale();
-      else cancelAllRefreshes();
-    });
-    return () => {
-      unsubscribeFromResume();
-      unsubscribeFromConnectivity();
-    };
-  }, [id, lat, lon, refreshWeather, cancelAllRefreshes, lifecycle, connectivity]);
+  useEffect(() => refreshCoordinator.startUpdates(), [refreshCoordinator]);
+  useEffect(() => snapshotStore.pinPosition(activeLocation), [snapshotStore, activeLocation]);
+  useEffect(() => locationStore.subscribe(snapshotStore.dropUnusableSnapshots), [locationStore, snapshotStore]);
+  useStaleWeatherRefresh([activeLocation, ...locationsWithoutZone].filter((location) => location !== null));
 }

@@ -1,26 +1,35 @@
+import type { Location } from "@/features/locations/Location";
 import type { RefreshStatus } from "@/features/weather/cache/createRefreshCoordinator";
+import { formatRefreshFailure } from "@/features/weather/forecast/snapshotLabels";
 import { useServices } from "@/hooks/useServices";
 import { useSnackbar } from "@/hooks/useSnackbar";
 import { useStoreValue } from "@/hooks/useStoreValue";
 
 import { useWeatherStores } from "./useWeatherStores";
 
-type WeatherRefresh = {
+export type WeatherRefresh = {
+  /** "refreshing" while any location is, and then "failed" if any has failed. */
   status: RefreshStatus;
   isConnected: boolean;
   /** Fetches the weather whatever its age, and shows a message if that fails. */
   forceRefresh(): Promise<void>;
 };
 
-export function useWeatherRefresh(locationId: string): WeatherRefresh {
+/** Observes the refreshes of `locations`, and starts none by itself. */
+export function useWeatherRefresh(locations: readonly Location[]): WeatherRefresh {
   const { refreshCoordinator } = useWeatherStores();
   const { showMessage } = useSnackbar();
-  const status = useStoreValue(refreshCoordinator, (statuses) => statuses.get(locationId) ?? "idle");
+  const locationIds = locations.map(({ id }) => id);
   const isConnected = useStoreValue(useServices().connectivity, (state) => state);
+  const status = useStoreValue(refreshCoordinator, (statusesById): RefreshStatus => {
+    const statuses = locationIds.map((locationId) => statusesById.get(locationId));
+    if (statuses.includes("refreshing")) return "refreshing";
+    return statuses.includes("failed") ? "failed" : "idle";
+  });
 
   async function forceRefresh(): Promise<void> {
-    const isUpToDate = await refreshCoordinator.refreshWeather(locationId, { isForced: true });
-    if (!isUpToDate) showMessage("Couldn’t update the weather. Check your signal or try again later.");
+    const updatedCount = await refreshCoordinator.refreshWeather(locationIds, { isForced: true });
+    if (updatedCount < locationIds.length) showMessage(formatRefreshFailure(updatedCount, locationIds.length));
   }
   return { status, isConnected, forceRefresh };
 }

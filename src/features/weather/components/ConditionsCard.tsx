@@ -7,35 +7,40 @@ import { WrappingColumn } from "@/components/WrappingColumn";
 import { useSetting } from "@/features/settings/hooks/useSettings";
 import { describeWeatherCode } from "@/features/weather/forecast/describeWeatherCode";
 import type { Conditions } from "@/features/weather/forecast/getConditionsAt";
-import { formatSnapshotAge } from "@/features/weather/forecast/snapshotLabels";
-import type { WeatherSnapshot } from "@/features/weather/WeatherSnapshot";
-import { useNowMs } from "@/hooks/useClock";
+import type { DailyRow } from "@/features/weather/WeatherSnapshot";
 import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { SPACING } from "@/theme/metrics";
 import { formatPercent, formatTemperature } from "@/utils/formatUnits";
 
 import { WeatherIcon } from "./WeatherIcon";
 
-type Props = { snapshot: WeatherSnapshot; conditions: Conditions };
+type Props = { conditions: Conditions | DailyRow; snapshotLabel: string | null };
 
-export function CurrentConditionsCard({ snapshot, conditions }: Props): ReactElement {
-  const { code, isDay, tempC, precipProb } = conditions;
+/** The conditions at an instant, or those of a date with its maximum and minimum temperatures. */
+export function ConditionsCard({ conditions, snapshotLabel }: Props): ReactElement {
   const tempUnit = useSetting("tempUnit");
-  const nowMs = useNowMs();
   const isNarrow = useIsNarrowWindow();
+  const isDaily = "date" in conditions;
   return (
     <Card isHighlighted accessible style={styles.card}>
-      <WeatherIcon code={code} isDay={isDay} size={isNarrow ? 34 : 44} />
-      <AppText variant={isNarrow ? "largeValue" : "display"}>{formatTemperature(tempC, tempUnit)}</AppText>
+      <WeatherIcon code={conditions.code} isDay={isDaily || conditions.isDay} size={isNarrow ? 34 : 44} />
+      <AppText variant={isNarrow ? "largeValue" : "display"}>
+        {formatTemperature(isDaily ? conditions.maxC : conditions.tempC, tempUnit)}
+      </AppText>
       <WrappingColumn minWidth={110}>
         <AppText variant="headline" color="textHighlight">
-          {describeWeatherCode(code).label}
+          {describeWeatherCode(conditions.code).label}
+        </AppText>
+        {isDaily && (
+          <AppText variant="caption" color="textSecondary">
+            Low {formatTemperature(conditions.minC, tempUnit)}
+          </AppText>
+        )}
+        <AppText variant="caption" color="textSecondary">
+          Precipitation {formatPercent(conditions.precipProb)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          Precipitation {formatPercent(precipProb)}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {formatSnapshotAge(snapshot, nowMs)}
+          {snapshotLabel}
         </AppText>
       </WrappingColumn>
     </Card>
