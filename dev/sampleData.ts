@@ -1,5 +1,7 @@
 import { createLocationCollection } from "@/features/locations/createLocationCollection";
 import type { Location } from "@/features/locations/Location";
+import type { Trip } from "@/features/log/Trip";
+import { createTripCollection, writeOpenTripId } from "@/features/log/tripStorage";
 import type { Settings } from "@/features/settings/Settings";
 import { writeSettings } from "@/features/settings/settingsStorage";
 import type { KeyValueStorage } from "@/services/KeyValueStorage";
@@ -57,13 +59,19 @@ export const MIRANDA = createLocation({
   timeZone: "Pacific/Auckland",
 });
 
-export type UserData = { locations?: readonly Location[]; settings?: Partial<Settings> };
+export type UserData = { locations?: readonly Location[]; settings?: Partial<Settings>; trips?: readonly Trip[] };
 
 /** Stores `locations` so that they load in the given order. The first is active unless `settings` names another. */
-export async function seedStorage(storage: KeyValueStorage, { locations = [], settings }: UserData): Promise<void> {
+export async function seedStorage(
+  storage: KeyValueStorage,
+  { locations = [], settings, trips = [] }: UserData,
+): Promise<void> {
   const createdAtMs = Date.parse(CREATED_AT);
   await createLocationCollection(storage).writeRecords(
     locations.map((location, index) => ({ ...location, createdAt: new Date(createdAtMs + index).toISOString() })),
   );
+  await createTripCollection(storage).writeRecords(trips);
+  const openTrip = trips.find(({ endMs }) => endMs === null);
+  if (openTrip !== undefined) await writeOpenTripId(storage, openTrip.id);
   if (settings !== undefined) await writeSettings(storage, settings, createdAtMs);
 }

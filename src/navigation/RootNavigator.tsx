@@ -35,6 +35,12 @@ export function RootNavigator(): ReactElement {
           getComponent={() => require("@/screens/LocationOptionsScreen").LocationOptionsScreen}
         />
         <Stack.Screen name="Weather" getComponent={() => require("@/screens/WeatherScreen").WeatherScreen} />
+        <Stack.Screen name="Trip" getComponent={() => require("@/screens/TripScreen").TripScreen} />
+        <Stack.Screen name="TripEditor" getComponent={() => require("@/screens/TripEditorScreen").TripEditorScreen} />
+        <Stack.Screen
+          name="EntryEditor"
+          getComponent={() => require("@/screens/EntryEditorScreen").EntryEditorScreen}
+        />
         <Stack.Screen name="ShareDay" getComponent={() => require("@/screens/ShareDayScreen").ShareDayScreen} />
         <Stack.Screen name="Transfer" getComponent={() => require("@/screens/TransferScreen").TransferScreen} />
         <Stack.Screen name="Reminders" getComponent={() => require("@/screens/RemindersScreen").RemindersScreen} />

@@ -10,7 +10,7 @@ export type TabParamList = {
   Week: undefined;
   /** Choosing a location opens `returnTab`, or Day if it is absent. */
   Locations: { returnTab?: "Day" | "Week" } | undefined;
-  Log: undefined;
+  Log: { view: "trips" | "analysis" } | undefined;
   Settings: undefined;
 };
 

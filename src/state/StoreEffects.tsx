@@ -11,7 +11,7 @@ import type { AppStores } from "./createAppStores";
 
 /** Runs the work that belongs to no screen, from the load of the user data until the app unmounts. */
 export function StoreEffects({ stores }: { stores: AppStores }): null {
-  const { clockStore, locationStore, solunarCache } = stores;
+  const { clockStore, locationStore, solunarCache, tripStore } = stores;
   const { reportError } = useServices();
 
   useEffect(() => clockStore.startUpdates(), [clockStore]);
@@ -20,6 +20,7 @@ export function StoreEffects({ stores }: { stores: AppStores }): null {
     return solunarCache.cancelPendingWrite;
   }, [solunarCache, reportError]);
   useEffect(() => locationStore.subscribe(solunarCache.dropObsoleteEntries), [locationStore, solunarCache]);
+  useEffect(() => void tripStore.loadOpenTrip().catch(reportError), [tripStore, reportError]);
 
   useSelectedDateEffects();
   useLocationEffects();

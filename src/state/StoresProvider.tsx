@@ -2,6 +2,7 @@ import { type Context, type PropsWithChildren, type ReactNode, useEffect, useSta
 
 import { CurrentLocationGpsContext } from "@/features/locations/hooks/useCurrentLocationGps";
 import { LocationsContext } from "@/features/locations/hooks/useLocations";
+import { TripsContext } from "@/features/log/hooks/useTrips";
 import { RemindersContext } from "@/features/reminders/hooks/useReminders";
 import { SelectedDateContext } from "@/features/selectedDate/hooks/useSelectedDate";
 import { SettingsContext } from "@/features/settings/hooks/useSettings";
@@ -32,6 +33,7 @@ function listProviders(stores: AppStores): Provider[] {
     createProvider(CurrentLocationGpsContext, stores.currentLocationGps),
     createProvider(SolunarCacheContext, stores.solunarCache),
     createProvider(WeatherContext, stores.weatherStores),
+    createProvider(TripsContext, stores.tripStore),
     createProvider(RemindersContext, stores.reminderScheduler),
     createProvider(SelectedDateContext, stores.selectedDateStore),
   ];

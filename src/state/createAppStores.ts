@@ -1,6 +1,7 @@
 import { createGpsAcquisition, type GpsAcquisition } from "@/features/locations/createGpsAcquisition";
 import { createLocationStore, type LocationStore } from "@/features/locations/createLocationStore";
 import { findLocation } from "@/features/locations/LocationsState";
+import { createTripStore, type TripStore } from "@/features/log/createTripStore";
 import { createReminderScheduler, type ReminderScheduler } from "@/features/reminders/createReminderScheduler";
 import type { DateSelection } from "@/features/selectedDate/DateSelection";
 import { createSettingsStore, type SettingsStore } from "@/features/settings/createSettingsStore";
@@ -20,6 +21,7 @@ export type AppStores = {
   currentLocationGps: GpsAcquisition;
   solunarCache: SolunarCache;
   weatherStores: WeatherStores;
+  tripStore: TripStore;
   reminderScheduler: ReminderScheduler;
   selectedDateStore: Store<DateSelection>;
 };
@@ -36,6 +38,7 @@ export function createAppStores(baseServices: Services): AppStores {
     currentLocationGps: createGpsAcquisition(services),
     solunarCache: createSolunarCache(services, (locationId) => findLocation(locationStore.getState(), locationId)),
     weatherStores: createWeatherStores(services, locationStore),
+    tripStore: createTripStore(services),
     reminderScheduler: createReminderScheduler(services),
     selectedDateStore: createStore<DateSelection>(null),
   };
