@@ -1,3 +1,4 @@
+import type { Axis } from "./axes";
 import type { AngleRangeErrorCode } from "./computeMagnitude";
 
 export type CoordinatesErrorCode =
@@ -12,9 +13,24 @@ export type CoordinatesErrorCode =
   | "longitudeFirst"
   | "hemisphereMissing"
   | "hemisphereAmbiguous"
+  | "hemisphereInHeading"
   | "signConflict"
   | "axisConflict"
   | "multiplePositions"
   | "linkWithoutCoordinates";
 
-export type CoordinatesResult = { ok: true; lat: number; lon: number } | { ok: false; errorCode: CoordinatesErrorCode };
+export type CoordinatesError = { ok: false; errorCode: CoordinatesErrorCode };
+
+export type CoordinatesResult = { ok: true; lat: number; lon: number } | CoordinatesError;
+
+export type ParsedPosition = {
+  ok: true;
+  lat: number;
+  lon: number;
+  /** The axes that were written with neither a sign nor a hemisphere. A link has none. */
+  unsignedAxes: Axis[];
+  /** True if a link gave the centre of its view and no marker. */
+  isViewCenter: boolean;
+};
+
+export type PositionResult = ParsedPosition | CoordinatesError;

@@ -1,41 +1,82 @@
-import type { Axis } from "./axes";
-import type { AngleComponents } from "./computeMagnitude";
+import { isInteger, type Token, type TokenKind } from "./Token";
 
-/** One angle as written. Its ranges are unchecked, and its label, sign and hemisphere can contradict each other. */
-export type AngleMatch = AngleComponents & {
-  /** The axes that the label and the hemisphere name. */
-  namedAxes: Axis[];
-  sign: string | undefined;
-  hemisphere: string | undefined;
+/** One angle as written. Its ranges are unchecked, and its label, sign and direction can contradict each other. */
+export type AngleMatch = {
+  label: Token | undefined;
+  direction: Token | undefined;
+  isDirectionLeading: boolean;
+  /** A `sign` or a `dash` token. A dash beside a direction is punctuation and is omitted. */
+  sign: Token | undefined;
+  /** The texts of the degrees and, where present, the minutes and the seconds. */
+  components: string[];
+  endsWithUnit: boolean;
 };
 
-const AXIS_BY_MARKER: Record<string, Axis> = { LAT: "lat", N: "lat", S: "lat", LON: "lon", E: "lon", W: "lon" };
+const UNITS = ["°", "'", '"'];
+/** NMEA and aviation omit the separators: 4026.767N, 0795856W. */
+const PACKED_LATITUDE_PATTERN = /^(\d\d)(\d\d(?:\.\d+$)?)(\d\d(?:\.\d+)?)?$/;
+const PACKED_LONGITUDE_PATTERN = /^(\d\d\d)(\d\d(?:\.\d+$)?)(\d\d(?:\.\d+)?)?$/;
 
-const NUMBER = String.raw`(\d+(?:\.\d+)?|\.\d+)`;
-const DEGREES_SEPARATOR = "(?: ?[°:] ?| )";
-const MINUTES_SEPARATOR = "(?: ?[':] ?| )";
+function unpackComponents(components: string[], direction: Token | undefined): string[] {
+  if (direction === undefined) return components;
+  const pattern = ["N", "S"].includes(direction.text) ? PACKED_LATITUDE_PATTERN : PACKED_LONGITUDE_PATTERN;
+  return pattern.exec(components.join(" "))?.slice(1).filter(Boolean) ?? components;
+}
 
-/** Only the last component can have a fraction. */
-const MAGNITUDE_PATTERNS = [
-  new RegExp(`^${NUMBER} ?°?$`),
-  new RegExp(String.raw`^(\d+)${DEGREES_SEPARATOR}${NUMBER} ?'?$`),
-  new RegExp(String.raw`^(\d+)${DEGREES_SEPARATOR}(\d+)${MINUTES_SEPARATOR}${NUMBER} ?"?$`),
-];
+/**
+ * Returns `null` unless all of `tokens` form one angle: `label? direction? sign? degrees minutes? seconds? direction?`.
+ * It has at most one direction, and only its last component can have a fraction.
+ */
+export function matchAngle(tokens: readonly Token[]): AngleMatch | null {
+  let index = 0;
 
-/** Captures the label, leading hemisphere, sign, magnitude and trailing hemisphere. */
-const ANGLE_PATTERN = /^(LAT|LON)? ?([NSEW])? ?([+-])? ?([\d.][\d.°'": ]*)([NSEW])?$/;
+  function readToken(kind: TokenKind, text?: string): Token | undefined {
+    const token = tokens[index];
+    if (token?.kind !== kind || (text !== undefined && token.text !== text)) return undefined;
+    index += 1;
+    return token;
+  }
 
-/** Returns `null` unless the whole of `normalizedText` is one angle. */
-export function matchAngle(normalizedText: string): AngleMatch | null {
-  const match = ANGLE_PATTERN.exec(normalizedText.trim());
-  if (match === null) return null;
-  const [, label, leadingHemisphere, sign, magnitudeText = "", trailingHemisphere] = match;
-  if (leadingHemisphere !== undefined && trailingHemisphere !== undefined) return null;
+  function readMarker(kind: "label" | "direction"): Token | undefined {
+    const marker = readToken(kind);
+    while (marker !== undefined && tokens[index]?.kind === "connector") index += 1;
+    return marker;
+  }
 
-  const magnitudeMatch = MAGNITUDE_PATTERNS.map((pattern) => pattern.exec(magnitudeText.trim())).find(Boolean);
-  if (!magnitudeMatch) return null;
-  const [degrees = 0, minutes, seconds] = magnitudeMatch.slice(1).map(Number);
-  const hemisphere = leadingHemisphere ?? trailingHemisphere;
-  const namedAxes = [label, hemisphere].flatMap((marker) => AXIS_BY_MARKER[marker ?? ""] ?? []);
-  return { degrees, minutes, seconds, namedAxes, sign, hemisphere };
+  /** Skips a token of `kind` that touches a following token of `nextKind`, as in "40:26", "40-26" and "4026.767,N". */
+  function skipJoiner(kind: TokenKind, nextKind: TokenKind): void {
+    const next = tokens[index + 1];
+    if (next?.kind === nextKind && next.isAttached) readToken(kind);
+  }
+
+  const hasDirection = tokens.some(({ kind }) => kind === "direction");
+  if (hasDirection) readToken("dash");
+  const label = readMarker("label");
+  const leadingDirection = readMarker("direction");
+  if (hasDirection) readToken("dash");
+  const sign = readToken("sign") ?? readToken("dash");
+
+  const components: string[] = [];
+  let endsWithUnit = false;
+  for (const unit of UNITS) {
+    const number = readToken("number");
+    if (number === undefined) break;
+    components.push(number.text);
+    endsWithUnit = readToken("unit", unit) !== undefined;
+    if (!isInteger(number)) break;
+    skipJoiner("connector", "number");
+    if (hasDirection) skipJoiner("dash", "number");
+  }
+
+  skipJoiner("separator", "direction");
+  const direction = leadingDirection ?? readToken("direction");
+  if (components.length === 0 || index < tokens.length) return null;
+  return {
+    label,
+    direction,
+    isDirectionLeading: leadingDirection !== undefined,
+    sign,
+    components: endsWithUnit ? components : unpackComponents(components, direction),
+    endsWithUnit,
+  };
 }

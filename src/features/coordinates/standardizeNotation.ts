@@ -1,43 +1,28 @@
-type Rewrite = [pattern: RegExp, replacement: string];
+import { normalizeNumericText } from "@/utils/normalizeNumericText";
 
-const GENERAL_REWRITES: Rewrite[] = [
-  // Enclosing brackets and quotes, and the punctuation that ends a sentence.
-  [/^[([{< ]+|[)\]}>.,; ]+$/g, ""],
-  [/^"([^"]*)"$/, "$1"],
-  // Latitude: 45.5, or "lng": -122.6
-  [/"?\bLAT(?:ITUDE)?[".]? ?[:=]?/g, "LAT"],
-  [/"?\b(?:LONGITUDE|LONG|LON|LNG)[".]? ?[:=]?/g, "LON"],
-  // 40d 26m 46s, where S is a unit and not a hemisphere.
+/** An em dash, or an en dash after a word. `normalizeNumericText` would make either look like a minus sign. */
+const PROSE_DASH_PATTERN = /[\u2014\u2015]|\u2013(?<=[a-z\u00c0-\u1fff]{2}[.)]? ?.)(?<!\blat(?:itude)? .)/gi;
+
+const SPELLINGS: [pattern: RegExp, replacement: string][] = [
+  // Quotation marks, which would be read as minutes or seconds: "lat": "45.5"
+  [/(^|[^\w°'"])(["'])([^"']*)\2/g, "$1 $3 "],
+  // A hemisphere in brackets: 45.5 (N)
+  [/[([]°?([NSEW]|NORTH|SOUTH|EAST|WEST)[)\]]/g, " $1 "],
+  // Units as letters or words: 40d 26m 46s, 40 deg 26 min 46 sec
   [/(\d) ?D ?(\d+) ?M ?([\d.,]+)S/g, `$1°$2'$3"`],
   [/(\d) ?DEG(?:REES?)?/g, "$1°"],
-  [/(\d) ?MIN(?:UTES?)?/g, "$1'"],
-  [/(\d) ?SEC(?:ONDS?)?/g, '$1"'],
-  [/(N)ORTH|(S)OUTH|(E)AST|(W)EST/g, "$1$2$3$4"],
+  [/(° ?[\d.,]+) ?MIN(?:UTES?)?/g, "$1'"],
+  [/(' ?[\d.,]+) ?SEC(?:ONDS?)?/g, '$1"'],
   // Nautical charts put the unit before the fraction: 26'.767
   [/(\d)([°'"])(\.\d+)(?![\d'"])/g, "$1$3$2"],
 ];
 
-/** These are unambiguous only where hemispheres, and not signs, give the direction. */
-const HEMISPHERE_REWRITES: Rewrite[] = [
-  // A list item: - 45.5N 122.6W
-  [/^- /, ""],
-  // 45.5N - 122.6W
-  [/ - /g, ","],
-  // 40-26-46N
-  [/(\d)-(?=\d)/g, "$1 "],
-  // NMEA: 4026.767,N,07958.933,W
-  [/^(\d\d)(\d\d(?:\.\d+)?)[, ]?([NS])[,/ ]*(\d{3})(\d\d(?:\.\d+)?)[, ]?([EW])$/, "$1 $2$3 $4 $5$6"],
-  // Aviation: 402646N0795856W
-  [/^(\d\d)(\d\d)(\d\d(?:\.\d+)?)([NS])[,/ ]*(\d{3})(\d\d)(\d\d(?:\.\d+)?)([EW])$/, "$1 $2 $3$4 $5 $6 $7$8"],
-];
-
-function applyRewrites(text: string, rewrites: Rewrite[]): string {
-  return rewrites.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
+function standardizeLine(line: string): string {
+  const normalizedLine = normalizeNumericText(line.replace(PROSE_DASH_PATTERN, " - "));
+  return SPELLINGS.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), normalizedLine);
 }
 
-/** Rewrites words and specialist notations in `normalizedText` into the notation that `matchAngle` reads. */
-export function standardizeNotation(normalizedText: string): string {
-  const text = applyRewrites(normalizedText, GENERAL_REWRITES);
-  const hasHemisphere = /(?:^|[^A-Z])[NSEW](?![A-Z])/.test(text);
-  return hasHemisphere ? applyRewrites(text, HEMISPHERE_REWRITES) : text;
+/** Returns `text` in upper case with one spelling of each digit, sign and unit. Line breaks are kept. */
+export function standardizeNotation(text: string): string {
+  return text.split(/[\r\n]+/).map(standardizeLine).join("\n");
 }

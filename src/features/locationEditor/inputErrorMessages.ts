@@ -1,6 +1,6 @@
 import type { AngleRangeErrorCode } from "@/features/coordinates/computeMagnitude";
 import type { CoordinatesErrorCode } from "@/features/coordinates/CoordinatesResult";
-import { MAX_TEXT_LENGTH } from "@/features/coordinates/parseCoordinates";
+import { MAX_TEXT_LENGTH } from "@/features/coordinates/parsePosition";
 import { STORED_DECIMAL_COUNT } from "@/features/coordinates/roundCoordinatesForStorage";
 import { formatCount } from "@/utils/formatCount";
 
@@ -36,13 +36,14 @@ export const PASTE_ERROR_MESSAGES: Record<CoordinatesErrorCode, string> = {
   ambiguousSeparator:
     "Those numbers can be read in more than one way. Put a comma and a space between latitude and longitude.",
   ambiguousSign:
-    "The dash before the first number may or may not be a minus sign. Leave it out, or put it right against the number.",
+    "The dash before the first number may or may not be a minus sign. Leave it out, or type a minus right against the number.",
   ambiguousContext: "Other words or numbers in the copied text make the position unclear. Copy only the coordinates.",
   longitudeFirst: "The copied text seems to put longitude first. Enter each number in its own field.",
   hemisphereMissing: "Only one coordinate has N, S, E or W. Give both a letter, or neither.",
   hemisphereAmbiguous: "“O” means east in some languages and west in others. Use E or W.",
+  hemisphereInHeading: "The copied text names south or west away from the numbers. Put N or S and E or W beside each number.",
   signConflict: "A plus or minus sign contradicts the N, S, E or W beside it. Remove the one that’s wrong.",
   axisConflict: "The copied text needs one latitude (N or S) and one longitude (E or W).",
   multiplePositions: "The copied text has more than one position. Copy one at a time.",
-  linkWithoutCoordinates: "This link doesn’t spell out a position. Open it, then copy the coordinates from the map.",
+  linkWithoutCoordinates: "This link doesn’t spell out a position that Moonwake can read. Open it, then copy the coordinates from the map.",
 };
