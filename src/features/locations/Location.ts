@@ -41,6 +41,8 @@ export const locationSchema = v.object({
   preferredWinds: v.optional(v.array(v.picklist(WIND_DIRECTIONS))),
   /** Absent while tides are off for this location. */
   tideStationId: v.optional(v.string()),
+  /** The location's coordinates when `tideStationId` was set. If absent, they are its present coordinates. */
+  tideAnchor: v.optional(coordinatesSchema),
   /** Absent or empty if every stage is suitable. */
   preferredTideStages: v.optional(v.array(v.picklist(TIDE_STAGES))),
   /** The station whose offer the user dismissed. */
