@@ -14,7 +14,8 @@ import { ListRow } from "./ListRow";
 const LIST_HEIGHT_FRACTION = 0.46;
 const LIST_HEIGHT_FRACTION_WITH_KEYBOARD = 0.2;
 
-export type Choice<Value> = { value: Value; name: string; description?: string };
+/** The filter matches `name` and the undisplayed `keywords`. */
+export type Choice<Value> = { value: Value; name: string; description?: string; keywords?: string };
 
 type ListProps<Value> = { choices: readonly Choice<Value>[]; selectedValue: Value; onSelect(value: Value): void };
 type Props<Value> = ListProps<Value> & { title: string; onDismiss(): void };

@@ -9,12 +9,15 @@ function foldText(text: string): string {
     .replace(/[\u0300-\u036f'’]/g, "");
 }
 
-/** Returns the items whose name contains every word of `query`. */
-export function filterByName<Item extends { name: string }>(items: readonly Item[], query: string): readonly Item[] {
+/** Returns the items whose name and `keywords` contain every word of `query`. */
+export function filterByName<Item extends { name: string; keywords?: string }>(
+  items: readonly Item[],
+  query: string,
+): readonly Item[] {
   const words = foldText(query).match(/\S+/g);
   if (words === null) return items;
-  return items.filter(({ name }) => {
-    const foldedName = foldText(name);
-    return words.every((word) => foldedName.includes(word));
+  return items.filter(({ name, keywords = "" }) => {
+    const foldedText = foldText(`${name} ${keywords}`);
+    return words.every((word) => foldedText.includes(word));
   });
 }
