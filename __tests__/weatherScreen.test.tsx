@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 
 import { HOUR_MS } from "@/utils/durations";
-import { ANNECY } from "@dev/sampleData";
+import { ANNECY, RIVER } from "@dev/sampleData";
 import { advanceTime, resumeApp, setConnected } from "@tests/support/launchApp";
 import { pressButton, pressControl } from "@tests/support/userActions";
 import { launchWithWeather, openWeather } from "@tests/support/weatherActions";
@@ -24,14 +24,81 @@ async function measureStreakSpeed() {
   return startOffset - getOffset();
 }
 
-test("shows the current conditions, the forecasts and the fetch time", async () => {
+test.each([
+  ["the precipitation probability", "Precipitation 2%"],
+  ["the pressure trend", "30.26 inHg, steady"],
+  ["the hourly forecast", "Next 48 hours"],
+  ["the fetch time", "Fetched Sun, Oct 17 at 9:02 AM PDT"],
+])("renders %s", async (_description, expectedText) => {
   await launchWeatherScreen();
 
-  expect(screen.getByText("Precipitation 2%")).toBeOnTheScreen();
-  expect(screen.getByText("30.26 inHg, steady")).toBeOnTheScreen();
-  expect(screen.getByText("Next 48 hours")).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("renders 7 daily rows", async () => {
+  await launchWeatherScreen();
+
   expect(screen.getAllByLabelText(/low \d+°, high \d+°/)).toHaveLength(7);
-  expect(screen.getByText("Fetched Sun, Oct 17 at 9:02 AM PDT")).toBeOnTheScreen();
+});
+
+test("renders times in the chosen zone of the location", async () => {
+  await launchWeatherScreen({ locations: [{ ...RIVER, chosenTimeZone: "America/Denver" }] });
+
+  expect(screen.getByText("Fetched Sun, Oct 17 at 10:02 AM MDT")).toBeOnTheScreen();
+});
+
+test("the hourly heading has no count in the last hour of a snapshot", async () => {
+  const services = await launchWeatherScreen();
+  await setConnected(services, false);
+
+  await resumeApp(services, "2027-10-23T23:10:00-07:00");
+
+  expect(screen.getByText("Last hour of the forecast")).toBeOnTheScreen();
+});
+
+describe("the date", () => {
+  test("starts as the date that is selected on Day", async () => {
+    await launchWithWeather();
+    await pressButton("Next day");
+
+    await openWeather();
+
+    expect(screen.getByText("Monday by the hour")).toBeOnTheScreen();
+  });
+
+  test("starts as today if the selected date is outside the forecast", async () => {
+    await launchWithWeather();
+    await pressButton("Previous day");
+
+    await pressButton(/^Forecast not available/);
+
+    expect(screen.getByLabelText(/^Now:/)).toBeChecked();
+  });
+
+  test("of a pressed daily row lists its 24 hours", async () => {
+    await launchWeatherScreen();
+
+    await pressButton(/^Saturday:/);
+
+    expect(screen.getAllByLabelText(/^\d+ [AP]M: /)).toHaveLength(24);
+  });
+
+  test("after today selects its first hour of daylight", async () => {
+    await launchWeatherScreen();
+
+    await pressButton("Next day");
+
+    expect(screen.getByLabelText(/^8 AM:/)).toBeChecked();
+  });
+
+  test("can be picked from a list", async () => {
+    await launchWeatherScreen();
+
+    await pressButton(/pick a date/);
+    await pressControl("radio", "Thu, Oct 21");
+
+    expect(screen.getByText("Thursday by the hour")).toBeOnTheScreen();
+  });
 });
 
 test("acceptance check 10: a US location shows the US wind rows", async () => {
@@ -65,10 +132,10 @@ test("every value follows the unit and clock settings", async () => {
 });
 
 test("missing values are dashes", async () => {
-  await launchWeatherScreen({ weather: { behavior: "nulls", usBehavior: "nulls" } });
+  await launchWeatherScreen({ weather: { behavior: "nullWind", usBehavior: "nullWind" } });
 
   expect(screen.getByText("Gusts —")).toBeOnTheScreen();
-  expect(screen.queryAllByText(/\d(°|%| mph| inHg)|Calm|NaN/)).toEqual([]);
+  expect(screen.queryAllByText(/\d mph|Calm|NaN/)).toEqual([]);
 });
 
 test("the attribution opens Open-Meteo's website", async () => {

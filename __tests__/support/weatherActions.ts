@@ -1,6 +1,6 @@
 import { RIVER } from "@dev/sampleData";
 
-import { launchApp } from "./launchApp";
+import { launchApp, restartApp, setConnected } from "./launchApp";
 import { pressButton } from "./userActions";
 
 /** Launches the app at `RIVER`, unless `options` has other locations, with `weather` assigned to the fake providers. */
@@ -13,6 +13,12 @@ export function launchWithWeather({ weather, isConnected = true, ...options } = 
       services.connectivity.setState(isConnected);
     },
   });
+}
+
+export async function restartOffline(services, elapsedMs) {
+  await setConnected(services, false);
+  jest.setSystemTime(Date.now() + elapsedMs);
+  await restartApp(services);
 }
 
 export function openWeather() {

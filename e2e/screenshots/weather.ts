@@ -1,18 +1,25 @@
 import type { Page } from "playwright-core";
 
+import type { Location } from "@/features/locations/Location";
 import { DAY_MS, HOUR_MS } from "@/utils/durations";
 
 import { ANNECY, MIRANDA, RIVER, SAMPLE_NOW, TROMSO } from "../../dev/sampleData";
 import type { Scenario } from "../../dev/scenario/Scenario";
 import type { BrowserCase } from "../BrowserCase";
 import { type AppSetup, restartApp } from "../createBrowserSession";
-import { pressButton, scrollToText, waitForText } from "../pageActions";
+import { openTab, pressButton, scrollToText, waitForText } from "../pageActions";
 
 type Step = BrowserCase["run"];
 
 const METRIC_SETTINGS = { tempUnit: "C", windUnit: "kmh", pressureUnit: "hPa", clock: "24" } as const;
 const UNAVAILABLE_TEXT = "Weather unavailable offline";
 const ATTRIBUTION_TEXT = "Weather data by Open-Meteo.com";
+const STANDS: Location[] = [
+  { ...RIVER, preferredWinds: ["NW"] },
+  { ...RIVER, id: "oak", name: "Oak ridge", lat: 45.505, preferredWinds: ["S"] },
+  { ...RIVER, id: "bean", name: "Bean field", lat: 45.6, preferredWinds: ["NW"] },
+  { ...ANNECY, preferredWinds: ["N"] },
+];
 
 async function openWeather(page: Page): Promise<void> {
   await pressButton(page, /^Weather:/);
@@ -56,7 +63,7 @@ export const cases: BrowserCase[] = [
     restartAfter(9 * DAY_MS, { network: "offline" }),
     centerText(UNAVAILABLE_TEXT),
   ),
-  createCase("weather-card-nulls", { scenario: { weather: "nulls" } }, centerText(ATTRIBUTION_TEXT)),
+  createCase("weather-card-nulls", { scenario: { weather: "nullWind" } }, centerText(ATTRIBUTION_TEXT)),
   createCase("weather-top", {}, openWeather),
   createCase("weather-middle", {}, openWeather, (page) => scrollToText(page, /^Pressure$/)),
   createCase("weather-bottom", {}, openWeather, centerText(/^Fetched/)),
@@ -68,6 +75,20 @@ export const cases: BrowserCase[] = [
     (page) => pressButton(page, "Show more days"),
     centerText("Wednesday night"),
   ),
+  createCase("weather-date", { locations: [{ ...RIVER, preferredWinds: ["W"] }] }, openWeather, (page) =>
+    pressButton(page, /^Saturday:/),
+  ),
+  createCase("weather-date-picker", {}, openWeather, (page) => pressButton(page, /pick a date/)),
+  createCase(
+    "weather-us-stale",
+    {},
+    restartAfter(3 * HOUR_MS, { usWeather: "serverError" }),
+    openWeather,
+    centerText("Updated 3 h ago"),
+  ),
+  createCase("weather-stands", { locations: STANDS }, restartAfter(3 * HOUR_MS, { network: "offline" }), (page) =>
+    openTab(page, "Locations"),
+  ),
   createCase("weather-france", { locations: [ANNECY], settings: METRIC_SETTINGS }, openWeather),
   createCase(
     "weather-winter",
@@ -76,7 +97,7 @@ export const cases: BrowserCase[] = [
   ),
   createCase("weather-long-name", { locations: [MIRANDA] }, openWeather),
   createCase("weather-calm", { scenario: { weather: "calm", usWeather: "calm" } }, openWeather),
-  createCase("weather-nulls", { scenario: { weather: "nulls", usWeather: "nulls" } }, openWeather),
+  createCase("weather-nulls", { scenario: { weather: "nullWind", usWeather: "nullWind" } }, openWeather),
   createCase("weather-stale", {}, restartAfter(3 * HOUR_MS, { network: "offline" }), openWeather),
   createCase("weather-refresh-error", {}, restartAfter(DAY_MS, { weather: "serverError" }), openWeather, (page) =>
     pressButton(page, "Refresh weather"),
