@@ -31,7 +31,7 @@ test("a saved preset shows its window after a restart", async () => {
   expect(screen.getByText("7:00 AM–6:51 PM")).toBeOnTheScreen();
 });
 
-test("turning the switch off removes the card", async () => {
+test("turning the switch off removes the row", async () => {
   await launchOnOptions({ ...RIVER, shootingHours });
   await pressControl("switch", "Show shooting hours");
 
@@ -64,7 +64,7 @@ test("a failed save keeps the input and shows a message", async () => {
 test.each([
   ["06:40", "Starts in 20 min"],
   ["18:40", "Ends in 11 min"],
-  ["21:01", "Tomorrow’s start: 7:01 AM, in 10 h"],
+  ["21:01", "Tomorrow from 7:01 AM"],
 ])("at %s the countdown reads %s", async (time, expectedText) => {
   await launchApp({ locations: [{ ...RIVER, shootingHours }], now: `2027-10-17T${time}:00-07:00` });
 
@@ -74,7 +74,7 @@ test.each([
 test("renders the regulations disclaimer", async () => {
   await launchApp({ locations: [{ ...RIVER, shootingHours }] });
 
-  expect(screen.getByText(/^Your setting: .* Local regulations decide\.$/)).toBeOnTheScreen();
+  expect(screen.getByText("Local rules decide")).toBeOnTheScreen();
 });
 
 test("marks an end after midnight", async () => {
@@ -89,6 +89,14 @@ test("renders the noSunrise message on a polar date", async () => {
   await launchApp({ locations: [{ ...TROMSO, shootingHours }], now: "2026-12-21T12:00:00Z" });
 
   expect(screen.getByText("No sunrise on this date")).toBeOnTheScreen();
+});
+
+test.each(["Place options", /^Shooting hours/])("the Day view's %s button opens the options", async (buttonName) => {
+  await launchApp({ locations: [{ ...RIVER, shootingHours }] });
+
+  await pressButton(buttonName);
+
+  expect(screen.getByRole("switch", { name: "Show shooting hours" })).toBeChecked();
 });
 
 test("Settings opens the options of the active location", async () => {

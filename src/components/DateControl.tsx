@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
-import { HEADER_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/theme/metrics";
-import { useTheme } from "@/theme/ThemeContext";
+import { HEADER_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -24,7 +23,6 @@ type Props = {
 
 export function DateControl(props: Props): ReactElement {
   const { label, stepUnit, hasPrevious, hasNext, isToday, onStep, onOpenPicker, onSelectToday } = props;
-  const { colors } = useTheme();
   const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.row}>
@@ -45,13 +43,12 @@ export function DateControl(props: Props): ReactElement {
         </AppText>
       </Touchable>
       <IconButton icon="chevron-forward" label={`Next ${stepUnit}`} disabled={!hasNext} onPress={() => onStep(1)} />
-      <Touchable
-        aria-label="Today"
-        disabled={isToday}
-        onPress={() => onSelectToday()}
-        style={[styles.todayButton, { backgroundColor: colors.controlBackground, borderColor: colors.accentBorder }]}
-      >
-        <AppText variant="captionStrong" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+      <Touchable aria-label="Today" disabled={isToday} onPress={() => onSelectToday()} style={styles.todayButton}>
+        <AppText
+          variant="captionStrong"
+          color={isToday ? "textPrimary" : "accent"}
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        >
           Today
         </AppText>
       </Touchable>
@@ -60,7 +57,7 @@ export function DateControl(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", marginLeft: -SPACING.md, marginBottom: SPACING.xs },
+  row: { flexDirection: "row", alignItems: "center", marginLeft: -SPACING.md, marginBottom: -SPACING.xs },
   pickerButton: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
@@ -72,9 +69,8 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, textAlign: "center" },
   todayButton: {
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.md,
+    minWidth: MIN_TOUCH_SIZE,
     justifyContent: "center",
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
   },
 });

@@ -1,5 +1,5 @@
 import { BlurView } from "expo-blur";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { applyOpacity } from "@/theme/applyOpacity";
@@ -9,7 +9,7 @@ import { useTheme } from "@/theme/ThemeContext";
 type Props = { color: ColorName };
 
 /** Fills its parent with a translucent colour, over a blur on iOS. */
-export function TranslucentFill({ color }: Props): ReactElement {
+export const TranslucentFill = memo(function TranslucentFill({ color }: Props): ReactElement {
   const { name, isDark, colors } = useTheme();
   // The system blur adds a grey tint, which the red theme must not emit.
   const isBlurred = Platform.OS === "ios" && name !== "red";
@@ -19,7 +19,7 @@ export function TranslucentFill({ color }: Props): ReactElement {
       <View style={[styles.fill, { backgroundColor: applyOpacity(colors[color], isBlurred ? 0.84 : 0.98) }]} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { position: "absolute", inset: 0, zIndex: -1, pointerEvents: "none" },

@@ -56,7 +56,11 @@ export function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Day" component={DayScreen} />
       <Tab.Screen name="Week" getComponent={() => require("@/screens/WeekScreen").WeekScreen} />
-      <Tab.Screen name="Locations" getComponent={() => require("@/screens/LocationsScreen").LocationsScreen} />
+      <Tab.Screen
+        name="Locations"
+        listeners={({ navigation }) => ({ blur: () => navigation.setParams({ returnTab: undefined }) })}
+        getComponent={() => require("@/screens/LocationsScreen").LocationsScreen}
+      />
       <Tab.Screen name="Log" getComponent={() => require("@/screens/LogScreen").LogScreen} />
       <Tab.Screen name="Settings" getComponent={() => require("@/screens/SettingsScreen").SettingsScreen} />
     </Tab.Navigator>

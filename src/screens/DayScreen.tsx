@@ -1,8 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
+import { type RouteProp, useNavigation, useRoute } from "@react-navigation/native";
 import { type ReactElement, useEffect, useRef } from "react";
 import type { ScrollView } from "react-native";
 
 import { DateControl } from "@/components/DateControl";
+import { IconButton } from "@/components/IconButton";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { ActivityIndexCard } from "@/features/day/components/ActivityIndexCard";
 import { DaySwipeArea } from "@/features/day/components/DaySwipeArea";
@@ -10,11 +11,12 @@ import { EventTimesCards } from "@/features/day/components/EventTimesCards";
 import { IndexTermsCard } from "@/features/day/components/IndexTermsCard";
 import { MoonPhaseCard } from "@/features/day/components/MoonPhaseCard";
 import { SkyPanel } from "@/features/day/components/SkyPanel";
-import { ShootingHoursCard } from "@/features/hunting/components/ShootingHoursCard";
+import { ShootingHoursRow } from "@/features/hunting/components/ShootingHoursRow";
 import { CurrentLocationNotice } from "@/features/locations/components/CurrentLocationNotice";
 import { LocationHeader } from "@/features/locations/components/LocationHeader";
 import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
+import { OpenTripRow } from "@/features/log/components/OpenTripRow";
 import { useSelectedDate } from "@/features/selectedDate/hooks/useSelectedDate";
 import { useSolunarDay } from "@/features/solunar/hooks/useSolunarDay";
 import { WeatherCard } from "@/features/weather/components/WeatherCard";
@@ -22,6 +24,7 @@ import { useServices } from "@/hooks/useServices";
 import { addDays, clampDate, MAX_DATE, MIN_DATE } from "@/utils/calendarDate";
 import { formatDate } from "@/utils/formatDate";
 
+import type { TabParamList } from "./routes";
 import { WelcomeScreen } from "./WelcomeScreen";
 
 export function DayScreen(): ReactElement {
@@ -31,6 +34,7 @@ export function DayScreen(): ReactElement {
 
 function LocationDay({ location }: { location: Location }): ReactElement {
   const navigation = useNavigation();
+  const { markedWindow } = useRoute<RouteProp<TabParamList, "Day">>().params ?? {};
   const { haptics } = useServices();
   const { date, today, selectDate } = useSelectedDate(location.timeZone);
   const day = useSolunarDay(location, date);
@@ -52,9 +56,21 @@ function LocationDay({ location }: { location: Location }): ReactElement {
     selectDate(nextDate);
   }
 
+  function openOptions(): void {
+    navigation.navigate("LocationOptions", { locationId: location.id });
+  }
+
   const header = (
     <>
-      <LocationHeader location={location} date={date} />
+      <LocationHeader location={location} date={date} returnTab="Day">
+        <IconButton icon="options-outline" label="Place options" color="textSecondary" onPress={openOptions} />
+        <IconButton
+          icon="share-outline"
+          label="Share this day"
+          color="textSecondary"
+          onPress={() => navigation.navigate("ShareDay")}
+        />
+      </LocationHeader>
       <DateControl
         label={formatDate(date, "full")}
         stepUnit="day"
@@ -71,12 +87,25 @@ function LocationDay({ location }: { location: Location }): ReactElement {
   return (
     <ScreenLayout header={header} scrollViewRef={scrollViewRef}>
       <CurrentLocationNotice location={location} />
+      <OpenTripRow />
       <DaySwipeArea onSwipe={stepDate}>
-        <ActivityIndexCard location={location} day={day} isToday={isToday} />
-        {location.shootingHours !== undefined && (
-          <ShootingHoursCard location={location} offsets={location.shootingHours} date={date} isToday={isToday} />
-        )}
-        <SkyPanel location={location} day={day} isToday={isToday} />
+        <ActivityIndexCard location={location} day={day} isToday={isToday}>
+          {location.shootingHours !== undefined && (
+            <ShootingHoursRow
+              location={location}
+              offsets={location.shootingHours}
+              date={date}
+              isToday={isToday}
+              onPress={openOptions}
+            />
+          )}
+        </ActivityIndexCard>
+        <SkyPanel
+          location={location}
+          day={day}
+          isToday={isToday}
+          markedWindow={markedWindow?.locationId === location.id ? markedWindow : undefined}
+        />
         <WeatherCard location={location} date={date} onPress={() => navigation.navigate("Weather", { date })} />
         <MoonPhaseCard location={location} day={day} />
         <EventTimesCards location={location} day={day} />

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { ReturnTabParams } from "@/features/locations/hooks/useOpenLocation";
 import type { CalendarDate } from "@/utils/calendarDate";
 import type { TimeInterval } from "@/utils/timeInterval";
 
@@ -8,8 +9,7 @@ export type TabParamList = {
   /** `markedWindow` is drawn on the timeline of its location. */
   Day: { markedWindow: TimeInterval & { locationId: string } } | undefined;
   Week: undefined;
-  /** Choosing a location opens `returnTab`, or Day if it is absent. */
-  Locations: { returnTab?: "Day" | "Week" } | undefined;
+  Locations: ReturnTabParams;
   Log: { view: "trips" | "analysis" } | undefined;
   Settings: undefined;
 };

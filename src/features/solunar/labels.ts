@@ -12,19 +12,26 @@ export const MAX_ACTIVITY_INDEX = INDEX_LABELS.length - 1;
 
 export const PERIOD_KIND_LABELS: Record<Period["kind"], string> = { major: "Major", minor: "Minor" };
 
-const PERIOD_TRIGGER_LABELS: Record<Period["trigger"], string> = {
-  transit: "Moon overhead",
-  underfoot: "Moon underfoot",
-  rise: "Moonrise",
-  set: "Moonset",
+/** `short` omits "Moon" where the context supplies it. */
+type TriggerLabels = { full: string; short: string };
+
+const TRIGGER_LABELS: Record<Period["trigger"], TriggerLabels> = {
+  transit: { full: "Moon overhead", short: "Overhead" },
+  underfoot: { full: "Moon underfoot", short: "Underfoot" },
+  rise: { full: "Moonrise", short: "Moonrise" },
+  set: { full: "Moonset", short: "Moonset" },
 };
 
 /** At high latitudes the moon can transit below the horizon, or pass its lower transit above it. */
-export function getTriggerLabel({ trigger, peakMs }: PeriodInterval, observer: Observer): string {
+export function getTriggerLabel(
+  { trigger, peakMs }: PeriodInterval,
+  observer: Observer,
+  form: keyof TriggerLabels = "full",
+): string {
   const { isAboveHorizon } = getHorizontalPosition("moon", peakMs, observer);
   if (trigger === "transit" && !isAboveHorizon) return "Moon highest";
   if (trigger === "underfoot" && isAboveHorizon) return "Moon lowest";
-  return PERIOD_TRIGGER_LABELS[trigger];
+  return TRIGGER_LABELS[trigger][form];
 }
 
 /** Returns the text for a date with neither moonrise nor moonset, or null for any other date. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -22,16 +22,25 @@ import { formatTimeRange } from "@/utils/formatTime";
 
 type DayProps = { location: SolunarLocation; day: SolunarDay };
 
-export function ActivityIndexCard({ location, day, isToday }: DayProps & { isToday: boolean }): ReactElement {
+type Props = DayProps & {
+  isToday: boolean;
+  /** A row below the activity index. */
+  children?: ReactNode;
+};
+
+export function ActivityIndexCard({ location, day, isToday, children }: Props): ReactElement {
   return (
     <Card isHighlighted style={styles.card}>
-      <View style={styles.activityIndex}>
-        <AppText role="heading" variant="largeHeadline" color="textHighlight">
-          {getActivityIndexLabel(day.index)}
-        </AppText>
-        <ActivityIndexStars activityIndex={day.index} starSize={21} />
+      <View style={styles.row}>
+        <View>
+          <AppText role="heading" variant="headline" color="textHighlight">
+            {getActivityIndexLabel(day.index)}
+          </AppText>
+          <ActivityIndexStars activityIndex={day.index} starSize={19} />
+        </View>
+        {isToday ? <LiveCountdown location={location} /> : <TopPeriod location={location} day={day} />}
       </View>
-      {isToday ? <LiveCountdown location={location} /> : <TopPeriod location={location} day={day} />}
+      {children}
     </Card>
   );
 }
@@ -72,8 +81,16 @@ function TopPeriod({ location, day }: DayProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
-  activityIndex: { gap: SPACING.xs },
-  period: { flexGrow: 1, flexShrink: 1, alignItems: "flex-end", gap: 2 },
+  card: { paddingVertical: 0, gap: 0 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    gap: SPACING.sm,
+    minHeight: 70,
+    paddingVertical: SPACING.sm,
+  },
+  period: { flexGrow: 1, flexShrink: 1, alignItems: "flex-end" },
   periodText: { textAlign: "right" },
 });

@@ -1,106 +1,130 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement, type ReactNode, useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { getHorizontalPosition } from "@/features/astronomy/getHorizontalPosition";
+import { describeRiseAndSet } from "@/features/day/describeRiseAndSet";
 import { formatBodyPosition } from "@/features/day/formatBodyPosition";
 import type { Location } from "@/features/locations/Location";
 import { useSetting, useTimeFormat } from "@/features/settings/hooks/useSettings";
+import { formatIllumination } from "@/features/solunar/labels";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
+import { isNearby } from "@/features/weather/cache/snapshotIndex";
+import { WindVerdictBadge } from "@/features/weather/components/WindVerdictBadge";
 import { getConditionsAt } from "@/features/weather/forecast/getConditionsAt";
-import { formatSnapshotAge } from "@/features/weather/forecast/snapshotLabels";
+import { getWindVerdict } from "@/features/weather/forecast/preferredWinds";
 import { formatWind, getUpwindBearingDeg } from "@/features/weather/forecast/wind";
+import { useSnapshotLabel } from "@/features/weather/hooks/useSnapshotLabel";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
 import { isFreshAt } from "@/features/weather/WeatherSnapshot";
 import { useNowMs } from "@/hooks/useClock";
+import { SPACING } from "@/theme/metrics";
 import type { ColorName } from "@/theme/palettes";
-import { formatTime } from "@/utils/formatTime";
+import { formatHour } from "@/utils/formatTime";
 import type { TimeInterval } from "@/utils/timeInterval";
 
 import { SkyDial } from "./SkyDial";
 
-const MAX_DIAL_SIZE = 272;
-const DIAL_WIDTH_RATIO = 0.72;
-/** The readouts fit the corners of the dial's square from this window width, at a font scale of 1. */
-const MIN_WINDOW_WIDTH_FOR_OVERLAP = 360;
+const MAX_DIAL_SIZE = 240;
+/** The window width that the screen's padding and the readouts need beside the dial. */
+const RESERVED_WIDTH = 174;
+const MIN_READOUT_WIDTH = 126;
 
-type Props = { location: Location; day: SolunarDay; dateInterval: TimeInterval; timestampMs: number; isNow: boolean };
+type Props = { location: Location; day: SolunarDay; dateInterval: TimeInterval; timestampMs: number };
 
-/** The bearings of the sun, the moon and the wind at `timestampMs`. */
-export function SkyCompass({ location, day, dateInterval, timestampMs, isNow }: Props): ReactElement {
+/** The bearings of the sun, the moon and the wind at `timestampMs`, with their times beside the dial. */
+export function SkyCompass({ location, day, dateInterval, timestampMs }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const timeFormat = useTimeFormat(location.timeZone);
   const windUnit = useSetting("windUnit");
   const snapshot = useWeatherSnapshot(location);
   const nowMs = useNowMs();
   const conditions = getConditionsAt(snapshot, timestampMs, nowMs);
-  const ageText = snapshot === null || isFreshAt(snapshot, nowMs) ? undefined : formatSnapshotAge(snapshot, nowMs);
+  const verdict = getWindVerdict(location, conditions);
+  const isUpToDate = snapshot !== null && isFreshAt(snapshot, nowMs) && isNearby(snapshot, location);
+  const snapshotLabel = useSnapshotLabel(isUpToDate ? null : snapshot, location);
+  const sunTimes = useMemo(() => describeRiseAndSet("sun", location, day, timeFormat), [location, day, timeFormat]);
+  const moonTimes = useMemo(() => describeRiseAndSet("moon", location, day, timeFormat), [location, day, timeFormat]);
+  const positions = {
+    sun: getHorizontalPosition("sun", timestampMs, location),
+    moon: getHorizontalPosition("moon", timestampMs, location),
+  };
 
   return (
-    <View>
-      <View style={styles.readoutRow}>
-        {conditions !== null && (
-          <Readout label="Wind" color="wind" value={formatWind(conditions, windUnit)} note={ageText} />
-        )}
+    <View style={styles.compass}>
+      <SkyDial
+        location={location}
+        day={day}
+        dateInterval={dateInterval}
+        timestampMs={timestampMs}
+        positions={positions}
+        windDirDeg={conditions && getUpwindBearingDeg(conditions)}
+        size={Math.min(MAX_DIAL_SIZE, width - RESERVED_WIDTH)}
+      />
+      <View style={[styles.readouts, { flexBasis: MIN_READOUT_WIDTH * fontScale }]}>
+        <Readout label="Sun" color="accent" {...sunTimes} note={formatBodyPosition(positions.sun)} />
         <Readout
-          isAtEnd
-          label={isNow ? "Now" : "Sky at"}
-          color="textHighlight"
-          value={formatTime(timestampMs, timeFormat)}
-        />
-      </View>
-      <View style={[styles.dial, width / fontScale >= MIN_WINDOW_WIDTH_FOR_OVERLAP && styles.overlappingDial]}>
-        <SkyDial
-          location={location}
-          day={day}
-          dateInterval={dateInterval}
-          timestampMs={timestampMs}
-          windDirDeg={conditions && getUpwindBearingDeg(conditions)}
-          size={Math.min(MAX_DIAL_SIZE, width * DIAL_WIDTH_RATIO)}
-        />
-      </View>
-      <View style={styles.readoutRow}>
-        <Readout
-          label="Moon"
+          label={`Moon · ${formatIllumination(day)}`}
           color="textSecondary"
-          value={formatBodyPosition(getHorizontalPosition("moon", timestampMs, location))}
+          {...moonTimes}
+          note={formatBodyPosition(positions.moon)}
         />
-        <Readout
-          isAtEnd
-          label="Sun"
-          color="accent"
-          value={formatBodyPosition(getHorizontalPosition("sun", timestampMs, location))}
-        />
+        {conditions !== null && (
+          <Readout
+            label={timestampMs === nowMs ? "Wind" : `Wind · ${formatHour(timestampMs, timeFormat)}`}
+            color="wind"
+            value={formatWind(conditions, windUnit)}
+            note={snapshotLabel}
+          >
+            {(verdict === "good" || verdict === "wrong") && <MemoizedBadge verdict={verdict} />}
+          </Readout>
+        )}
       </View>
     </View>
   );
 }
 
-type ReadoutProps = { label: string; value: string; color: ColorName; note?: string; isAtEnd?: boolean };
+type ReadoutProps = {
+  label: string;
+  color: ColorName;
+  value: string;
+  spokenValue?: string;
+  note: string | null;
+  children?: ReactNode;
+};
 
-function Readout({ label, value, color, note, isAtEnd = false }: ReadoutProps): ReactElement {
-  const textStyle = isAtEnd && styles.endAligned;
+/** A scrub step changes few of the texts. */
+const MemoizedText = memo(AppText);
+const MemoizedBadge = memo(WindVerdictBadge);
+
+function Readout({ label, color, value, spokenValue, note, children }: ReadoutProps): ReactElement {
   return (
-    <View accessible aria-label={`${label}: ${value}`} accessibilityHint={note} style={styles.readout}>
-      <AppText variant="label" color={color} style={textStyle}>
+    <View accessible role="summary">
+      <MemoizedText variant="label" color={color}>
         {label}
-      </AppText>
-      <AppText variant="captionStrong" style={textStyle}>
+      </MemoizedText>
+      <MemoizedText aria-label={spokenValue} variant="captionStrong" style={styles.value}>
         {value}
-      </AppText>
-      {note !== undefined && (
-        <AppText variant="footnote" color="textSecondary" style={textStyle}>
+      </MemoizedText>
+      {children}
+      {note !== null && (
+        <MemoizedText variant="footnote" color="textSecondary">
           {note}
-        </AppText>
+        </MemoizedText>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  readoutRow: { flexDirection: "row", paddingHorizontal: 2 },
-  readout: { flex: 1 },
-  endAligned: { textAlign: "right" },
-  dial: { alignItems: "center" },
-  overlappingDial: { marginVertical: -34 },
+  compass: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: SPACING.sm,
+    marginVertical: -SPACING.sm,
+  },
+  readouts: { flexGrow: 1, gap: 10, paddingVertical: SPACING.sm },
+  value: { fontSize: 14 },
 });

@@ -1,68 +1,69 @@
-import { type ReactElement, useCallback, useMemo, useState } from "react";
+import { type ReactElement, useMemo } from "react";
+import { StyleSheet } from "react-native";
 
+import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { useTimelineCursor } from "@/features/day/hooks/useTimelineCursor";
 import type { Location } from "@/features/locations/Location";
+import { useTimeFormat } from "@/features/settings/hooks/useSettings";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import { useNowMs } from "@/hooks/useClock";
-import { useResumeEffect } from "@/hooks/useResumeEffect";
-import { MINUTE_MS } from "@/utils/durations";
-import type { TimeInterval } from "@/utils/timeInterval";
+import { SPACING } from "@/theme/metrics";
+import { formatTime, formatTimeRange } from "@/utils/formatTime";
+import { areOverlapping, type TimeInterval } from "@/utils/timeInterval";
 import { getDateInterval, getInstantAtLocalHour } from "@/utils/timeZone";
 
+import { CursorControls } from "./CursorControls";
 import { PeriodList } from "./PeriodList";
 import { SkyCompass } from "./SkyCompass";
 import { TimelineScrubber } from "./TimelineScrubber";
 
-const SCRUB_RESOLUTION_MS = 5 * MINUTE_MS;
+type Props = { location: Location; day: SolunarDay; isToday: boolean; markedWindow?: TimeInterval };
 
-/** Returns the nearest multiple of `SCRUB_RESOLUTION_MS` from the start of `dateInterval` that lies inside it. */
-function quantizeTimestamp(timestampMs: number, { startMs, endMs }: TimeInterval): number {
-  const offsetMs = Math.round((timestampMs - startMs) / SCRUB_RESOLUTION_MS) * SCRUB_RESOLUTION_MS;
-  return Math.min(startMs + Math.max(offsetMs, 0), endMs - SCRUB_RESOLUTION_MS);
-}
-
-type Props = { location: Location; day: SolunarDay; isToday: boolean };
-
-/** The sky compass and the timeline. It owns the scrubbed time, so scrubbing re-renders nothing outside it. */
-export function SkyPanel({ location, day, isToday }: Props): ReactElement {
+/** The sky compass and the timeline. It owns the cursor, so scrubbing re-renders nothing outside it. */
+export function SkyPanel({ location, day, isToday, markedWindow }: Props): ReactElement {
   const { timeZone } = location;
+  const timeFormat = useTimeFormat(timeZone);
   const dateInterval = useMemo(() => getDateInterval(day.date, timeZone), [day.date, timeZone]);
   const nowMs = useNowMs();
-  const [scrubbedMs, setScrubbedMs] = useState<number | null>(null);
-  const scrubToTime = useCallback(
-    (timestampMs: number) => setScrubbedMs(quantizeTimestamp(timestampMs, dateInterval)),
-    [dateInterval],
-  );
-  const resetScrub = (): void => setScrubbedMs(null);
-  useResumeEffect(resetScrub);
-
-  const isScrubbed = scrubbedMs !== null && scrubbedMs >= dateInterval.startMs && scrubbedMs < dateInterval.endMs;
-  const defaultCursorMs = isToday ? nowMs : getInstantAtLocalHour(day.date, 12, timeZone);
-  const cursorMs = isScrubbed ? scrubbedMs : defaultCursorMs;
-  if (scrubbedMs !== null && !isScrubbed) resetScrub();
+  const visibleWindow =
+    markedWindow && areOverlapping(markedWindow, dateInterval) && markedWindow.endMs > nowMs ? markedWindow : null;
+  const plannedMs =
+    visibleWindow === null
+      ? getInstantAtLocalHour(day.date, 12, timeZone)
+      : Math.max(visibleWindow.startMs, dateInterval.startMs);
+  const cursor = useTimelineCursor(dateInterval, isToday ? nowMs : plannedMs);
 
   return (
     <>
-      <SkyCompass
-        location={location}
-        day={day}
-        dateInterval={dateInterval}
-        timestampMs={cursorMs}
-        isNow={isToday && !isScrubbed}
-      />
-      <Card>
+      <SkyCompass location={location} day={day} dateInterval={dateInterval} timestampMs={cursor.cursorMs} />
+      <Card style={styles.card}>
         <TimelineScrubber
           day={day}
           timeZone={timeZone}
           dateInterval={dateInterval}
           nowMs={isToday ? nowMs : null}
-          cursorMs={cursorMs}
-          isScrubbed={isScrubbed}
-          onScrub={scrubToTime}
-          onReset={resetScrub}
+          cursor={cursor}
+          markedWindow={visibleWindow}
         />
+        {cursor.isScrubbed && (
+          <CursorControls
+            cursor={cursor}
+            timeText={formatTime(cursor.cursorMs, timeFormat)}
+            resetLabel={isToday ? "Back to now" : "Reset"}
+          />
+        )}
+        {visibleWindow !== null && (
+          <AppText variant="captionStrong" color="wind">
+            Best window {formatTimeRange(visibleWindow, timeFormat)}
+          </AppText>
+        )}
         <PeriodList location={location} day={day} />
       </Card>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.sm },
+});

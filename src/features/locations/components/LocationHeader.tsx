@@ -1,11 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { BrandMark } from "@/components/BrandMark";
 import { Icon } from "@/components/Icon";
-import { IconButton } from "@/components/IconButton";
 import { Touchable } from "@/components/Touchable";
 import { formatCoordinates } from "@/features/coordinates/formatCoordinates";
 import type { Location } from "@/features/locations/Location";
@@ -21,11 +19,14 @@ type Props = {
   location: Location;
   /** The header shows the zone abbreviation that is in effect at noon on this date. */
   date: CalendarDate;
-  hasShareButton?: boolean;
+  /** The tab to return to once a location is chosen. */
+  returnTab: "Day" | "Week";
+  /** Icon buttons at the end of the header. */
+  children?: ReactNode;
 };
 
-/** The active location's name, coordinates and zone, which open the Locations tab, and the share button. */
-export function LocationHeader({ location, date, hasShareButton = true }: Props): ReactElement {
+/** The active location's name, coordinates and zone, which open the Locations tab. */
+export function LocationHeader({ location, date, returnTab, children }: Props): ReactElement {
   const navigation = useNavigation();
   const coordFormat = useSetting("coordFormat");
   const noonMs = getInstantAtLocalHour(date, 12, location.timeZone);
@@ -37,10 +38,9 @@ export function LocationHeader({ location, date, hasShareButton = true }: Props)
     <View style={styles.header}>
       <Touchable
         aria-label={`${location.name}, ${subtitle}, change place`}
-        onPress={() => navigation.navigate("Tabs", { screen: "Locations" })}
+        onPress={() => navigation.navigate("Tabs", { screen: "Locations", params: { returnTab } })}
         style={styles.button}
       >
-        <BrandMark size={36} />
         <View style={styles.text}>
           <View style={styles.nameRow}>
             <AppText
@@ -58,16 +58,7 @@ export function LocationHeader({ location, date, hasShareButton = true }: Props)
           </AppText>
         </View>
       </Touchable>
-      {hasShareButton && (
-        <View style={styles.shareButton}>
-          <IconButton
-            icon="share-outline"
-            label="Share this day"
-            color="textSecondary"
-            onPress={() => navigation.navigate("ShareDay")}
-          />
-        </View>
-      )}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -79,5 +70,5 @@ const styles = StyleSheet.create({
   nameRow: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   name: { flexShrink: 1 },
   longName: { fontSize: 15, letterSpacing: 0 },
-  shareButton: { marginRight: -SPACING.sm },
+  actions: { flexDirection: "row", marginRight: -SPACING.sm },
 });
