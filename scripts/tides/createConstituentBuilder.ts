@@ -63,6 +63,6 @@ export function createConstituentBuilder(predictor: Predictor): (source: TideSou
       const { f, u } = definition.correction(middleAstro);
       return { magnitude: f, angleDeg: definition.value(startAstro) + u };
     });
-    return { speedDegPerHour: definition.speed, yearPhasors: encodePhasors(phasors) };
+    return { name, speedDegPerHour: definition.speed, yearPhasors: encodePhasors(phasors) };
   };
 }

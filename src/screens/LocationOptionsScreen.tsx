@@ -10,6 +10,8 @@ import { WindDirectionPicker } from "@/features/hunting/components/WindDirection
 import { createShootingHoursDraft, parseShootingHoursDraft } from "@/features/hunting/shootingHoursDraft";
 import { useLocation, useLocationStore } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
+import { TideFields } from "@/features/tides/components/TideFields";
+import { getTideOptions } from "@/features/tides/tideOptions";
 import { useSnackbar } from "@/hooks/useSnackbar";
 
 import type { StackScreenProps } from "./routes";
@@ -22,7 +24,11 @@ export function LocationOptionsScreen({ navigation, route }: StackScreenProps<"L
 function LocationOptionsForm({ location, onClose }: { location: Location; onClose(): void }): ReactElement {
   const store = useLocationStore();
   const { showFailure } = useSnackbar();
-  const storedDraft = { hours: createShootingHoursDraft(location.shootingHours), winds: location.preferredWinds ?? [] };
+  const storedDraft = {
+    hours: createShootingHoursDraft(location.shootingHours),
+    winds: location.preferredWinds ?? [],
+    tides: getTideOptions(location),
+  };
   const [draft, setDraft] = useState(storedDraft);
   const [isSaved, setIsSaved] = useState(false);
   const hoursResult = parseShootingHoursDraft(draft.hours);
@@ -40,6 +46,7 @@ function LocationOptionsForm({ location, onClose }: { location: Location; onClos
       await store.updateLocation(location.id, {
         shootingHours: hoursResult.shootingHours,
         preferredWinds: draft.winds,
+        ...draft.tides,
       });
       setIsSaved(true);
     } catch (error) {
@@ -49,10 +56,11 @@ function LocationOptionsForm({ location, onClose }: { location: Location; onClos
 
   return (
     <ScreenLayout
-      header={<ScreenHeader overline={location.name} title="Hours and wind" onBack={onClose} />}
+      header={<ScreenHeader overline={location.name} title="Place options" onBack={onClose} />}
       footer={<Button label="Save" disabled={!hoursResult.ok} onPress={saveOptions} />}
     >
       <ShootingHoursFields draft={draft.hours} onChange={(hours) => setDraft({ ...draft, hours })} />
+      <TideFields location={location} options={draft.tides} onChange={(tides) => setDraft({ ...draft, tides })} />
       <WindDirectionPicker directions={draft.winds} onChange={(winds) => setDraft({ ...draft, winds })} />
       <DiscardChangesGuard hasChanges={!isSaved && JSON.stringify(draft) !== JSON.stringify(storedDraft)} />
     </ScreenLayout>

@@ -1,14 +1,10 @@
 import type { Coordinates } from "@/features/coordinates/Coordinates";
 
-import type { TideExtremeKind } from "./TideExtreme";
+import type { TideOffsets } from "./tideOffsets";
 
 const TIDE_SOURCES = ["noaa", "kartverket", "ticon"] as const;
 
 export type TideSource = (typeof TIDE_SOURCES)[number];
-
-/** Converts an extreme of a reference station to that of a subordinate station. */
-export type TideOffset = { delayMs: number; heightRatio: number; addedHeightM: number };
-export type TideOffsets = Record<TideExtremeKind, TideOffset>;
 
 export type TideStation = Coordinates & {
   id: string;

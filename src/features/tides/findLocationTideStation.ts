@@ -1,4 +1,3 @@
-import type { Coordinates } from "@/features/coordinates/Coordinates";
 import { getDistanceKm } from "@/features/coordinates/getDistanceKm";
 import type { Location } from "@/features/locations/Location";
 
@@ -12,7 +11,7 @@ export const MAX_STATION_DISTANCE_KM = 100;
 /** Beyond `MAX_OFFER_DISTANCE_KM`, a move may add this much to the distance at which the station was chosen. */
 const MAX_ADDED_DISTANCE_KM = 10;
 
-export type TideLocation = Pick<Location, "lat" | "lon" | "tideStationId"> & { tideAnchor?: Coordinates };
+export type TideLocation = Pick<Location, "lat" | "lon" | "tideStationId" | "tideAnchor">;
 
 /**
  * Returns the station in use. Returns null if tides are off, which loads no data, if the data no longer has the

@@ -5,8 +5,8 @@ import type { TideExtreme } from "./TideExtreme";
 
 const GRID_STEP_MS = 30 * MINUTE_MS;
 const STEPS_PER_DAY = DAY_MS / GRID_STEP_MS;
-/** Newton's method converges quadratically, so the error after a step this small is about a second at most. */
-const STEP_TOLERANCE_MS = 20 * SECOND_MS;
+/** Newton's method converges quadratically, so the error after a step this small is far smaller than the step. */
+const STEP_TOLERANCE_MS = MINUTE_MS;
 const HEIGHT_STEPS_PER_M = 10_000;
 
 /**

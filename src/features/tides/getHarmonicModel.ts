@@ -3,7 +3,7 @@ import { DAY_MS } from "@/utils/durations";
 import type { TimeInterval } from "@/utils/timeInterval";
 
 import { findTurningPoints } from "./findTurningPoints";
-import { buildHarmonicTerms, type HarmonicTerm, sumHarmonicTerms } from "./harmonicTerms";
+import { buildHarmonicTerms, type HarmonicTerm, sumHeightsM } from "./harmonicTerms";
 import type { TideExtreme } from "./TideExtreme";
 import type { TideStation } from "./TideStation";
 
@@ -22,7 +22,7 @@ function createHarmonicModel(station: TideStation): HarmonicModel {
   const getDayTurningPoints = memoizeByIndex((dayIndex) => findTurningPoints(getTerms, dayIndex * DAY_MS));
 
   return {
-    computeHeightM: (timeMs) => sumHarmonicTerms(getTerms(timeMs), timeMs).heightM,
+    computeHeightM: (timeMs) => sumHeightsM(getTerms(timeMs), timeMs),
     listTurningPoints({ startMs, endMs }) {
       const turningPoints: TideExtreme[] = [];
       for (let dayIndex = Math.floor(startMs / DAY_MS); dayIndex * DAY_MS < endMs; dayIndex += 1) {

@@ -5,6 +5,9 @@ import { countPhasors, decodePhasor } from "./data/phasorEncoding";
 import { FIRST_TABLE_YEAR, LAST_TABLE_YEAR, loadHarmonicTable } from "./data/tideTables";
 import type { TideStation } from "./TideStation";
 
+// Hermes would otherwise look up the global `Math` on every call in the loops below.
+const { cos, sin } = Math;
+
 /** Adds `amplitudeM * cos(speedRadPerMs * timeMs + phaseRad)` to the height at the Unix time `timeMs`. */
 export type HarmonicTerm = { amplitudeM: number; speedRadPerMs: number; phaseRad: number };
 
@@ -34,15 +37,23 @@ export function buildHarmonicTerms(station: TideStation, year: number): Harmonic
     .filter(({ amplitudeM }) => amplitudeM > 0);
 }
 
+export function sumHeightsM(terms: readonly HarmonicTerm[], timeMs: number): number {
+  let heightM = 0;
+  for (const { amplitudeM, speedRadPerMs, phaseRad } of terms) {
+    heightM += amplitudeM * cos(speedRadPerMs * timeMs + phaseRad);
+  }
+  return heightM;
+}
+
 export function sumHarmonicTerms(terms: readonly HarmonicTerm[], timeMs: number): HarmonicSum {
   let heightM = 0;
   let slopeMPerMs = 0;
   let curvatureMPerMs2 = 0;
   for (const { amplitudeM, speedRadPerMs, phaseRad } of terms) {
     const angleRad = speedRadPerMs * timeMs + phaseRad;
-    const termHeightM = amplitudeM * Math.cos(angleRad);
+    const termHeightM = amplitudeM * cos(angleRad);
     heightM += termHeightM;
-    slopeMPerMs -= amplitudeM * speedRadPerMs * Math.sin(angleRad);
+    slopeMPerMs -= amplitudeM * speedRadPerMs * sin(angleRad);
     curvatureMPerMs2 -= termHeightM * speedRadPerMs * speedRadPerMs;
   }
   return { heightM, slopeMPerMs, curvatureMPerMs2 };
@@ -62,9 +73,9 @@ export function sampleSlopes(
   for (const { amplitudeM, speedRadPerMs, phaseRad } of terms) {
     const startAngleRad = speedRadPerMs * startMs + phaseRad;
     const stepRad = speedRadPerMs * stepMs;
-    const recurrenceFactor = 2 * Math.cos(stepRad);
-    let previousSlope = -amplitudeM * speedRadPerMs * Math.sin(startAngleRad - stepRad);
-    let slope = -amplitudeM * speedRadPerMs * Math.sin(startAngleRad);
+    const recurrenceFactor = 2 * cos(stepRad);
+    let previousSlope = -amplitudeM * speedRadPerMs * sin(startAngleRad - stepRad);
+    let slope = -amplitudeM * speedRadPerMs * sin(startAngleRad);
     for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex += 1) {
       slopes[sampleIndex] = (slopes[sampleIndex] ?? 0) + slope;
       const nextSlope = recurrenceFactor * slope - previousSlope;

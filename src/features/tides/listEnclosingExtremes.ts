@@ -3,7 +3,8 @@ import type { TimeInterval } from "@/utils/timeInterval";
 
 import { getHarmonicModel } from "./getHarmonicModel";
 import type { TideExtreme } from "./TideExtreme";
-import type { TideOffsets, TideStation } from "./TideStation";
+import { applyOffsets } from "./tideOffsets";
+import type { TideStation } from "./TideStation";
 
 /** Adjacent turning points that differ by less than this are a stand of the tide, not a high and a low. */
 const MIN_REFERENCE_RANGE_M = 0.005;
@@ -32,11 +33,6 @@ function removeInsignificantPairs(extremes: readonly TideExtreme[], minRangeM: n
     }
   }
   return keptExtremes.slice(1, -1);
-}
-
-function applyOffsets({ kind, timeMs, heightM }: TideExtreme, offsets: TideOffsets): TideExtreme {
-  const { delayMs, heightRatio, addedHeightM } = offsets[kind];
-  return { kind, timeMs: timeMs + delayMs, heightM: heightM * heightRatio + addedHeightM };
 }
 
 function searchExtremes(station: TideStation, searchInterval: TimeInterval): TideExtreme[] {

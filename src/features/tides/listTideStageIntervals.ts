@@ -1,23 +1,12 @@
 import type { TideStage } from "@/features/locations/Location";
 import { HOUR_MS } from "@/utils/durations";
-import { areOverlapping, clipInterval, type TimeInterval } from "@/utils/timeInterval";
+import { areOverlapping, clipInterval, mergeIntervals, type TimeInterval } from "@/utils/timeInterval";
 
 import { listEnclosingExtremes } from "./listEnclosingExtremes";
 import { getTideStation } from "./tideStations";
 
 /** The `high` and `low` stages extend this far on each side of their extreme. */
 const EXTREME_STAGE_RADIUS_MS = 2 * HOUR_MS;
-
-/** Joins the intervals that overlap or touch, and returns the results in order. */
-function mergeIntervals(intervals: readonly TimeInterval[]): TimeInterval[] {
-  const mergedIntervals: TimeInterval[] = [];
-  for (const { startMs, endMs } of [...intervals].sort((first, second) => first.startMs - second.startMs)) {
-    const previous = mergedIntervals[mergedIntervals.length - 1];
-    if (previous !== undefined && startMs <= previous.endMs) previous.endMs = Math.max(previous.endMs, endMs);
-    else mergedIntervals.push({ startMs, endMs });
-  }
-  return mergedIntervals;
-}
 
 /** Returns the parts of `interval` in which the tide is in any of `stages`. They are disjoint and in order. */
 export function listTideStageIntervals(

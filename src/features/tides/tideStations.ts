@@ -5,7 +5,8 @@ import { MINUTE_MS } from "@/utils/durations";
 
 import { listCellIndexes } from "./data/stationGrid";
 import { loadStationTable, type OffsetRow, type StationRow } from "./data/tideTables";
-import { getTideSource, isEstimatedSource, type TideOffset, type TideStation } from "./TideStation";
+import type { TideOffset } from "./tideOffsets";
+import { getTideSource, isEstimatedSource, type TideStation } from "./TideStation";
 
 export type NearbyTideStation = { station: TideStation; distanceKm: number };
 
@@ -55,12 +56,17 @@ export function getTideStation(stationId: string): TideStation {
   return station;
 }
 
-/** Returns the stations within `radiusKm`, nearest first, without duplicates. */
-export function listNearbyTideStations(coordinates: Coordinates, radiusKm: number): NearbyTideStation[] {
+/** Returns the stations within `radiusKm`, nearest first. The only duplicate kept is `selectedStationId`. */
+export function listNearbyTideStations(
+  coordinates: Coordinates,
+  radiusKm: number,
+  selectedStationId?: string,
+): NearbyTideStation[] {
   return listCellIndexes(coordinates, radiusKm)
     .flatMap(listCellStations)
+    .filter(({ id, isDuplicate }) => !isDuplicate || id === selectedStationId)
     .map((station) => ({ station, distanceKm: getDistanceKm(coordinates, station) }))
-    .filter(({ station, distanceKm }) => distanceKm <= radiusKm && !station.isDuplicate)
+    .filter(({ distanceKm }) => distanceKm <= radiusKm)
     .sort((first, second) => first.distanceKm - second.distanceKm);
 }
 

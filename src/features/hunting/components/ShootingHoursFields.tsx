@@ -56,6 +56,10 @@ export function ShootingHoursFields({ draft, onChange }: Props): ReactElement {
             {renderOffsetField("Minutes before sunrise", "beforeSunriseText")}
             {renderOffsetField("Minutes after sunset", "afterSunsetText")}
           </Columns>
+          <AppText variant="caption" color="textSecondary">
+            The start is rounded up to the minute and the end down, so 30 minutes before a 7:29 sunrise can show as
+            7:00.
+          </AppText>
         </>
       )}
       <AppText variant="caption" color="textSecondary">

@@ -27,6 +27,8 @@ export type StationTable = {
 };
 
 export type Constituent = {
+  /** The source's name, such as "M2". */
+  name: string;
   speedDegPerHour: number;
   /** The encoded node factor f and equilibrium argument V0 + u of each year from `FIRST_TABLE_YEAR`. */
   yearPhasors: string;

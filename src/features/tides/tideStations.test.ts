@@ -1,0 +1,38 @@
+import { JUNEAU } from "@dev/sampleTideLocations";
+
+import { findTideStation, listNearbyTideStations } from "./tideStations";
+
+/** The south side of Pine Channel Bridge, 400 m from the station on its north side. */
+const DUPLICATE_ID = "noaa/8724213";
+
+function listNearbyIds(coordinates, radiusKm, selectedStationId) {
+  return listNearbyTideStations(coordinates, radiusKm, selectedStationId).map(({ station }) => station.id);
+}
+
+test("lists the stations within the radius, nearest first", () => {
+  const names = listNearbyTideStations(JUNEAU, 17).map(({ station }) => station.name);
+
+  expect(names).toEqual(["Juneau", "Fritz Cove", "Young Bay"]);
+});
+
+test("lists a station across the antimeridian", () => {
+  expect(listNearbyIds({ lat: 51.4, lon: -179.9 }, 60)).toEqual(["noaa/TWC2303"]);
+});
+
+test.each([90, -90])("lists no station at latitude %p", (lat) => {
+  expect(listNearbyIds({ lat, lon: 180 }, 100)).toEqual([]);
+});
+
+test("lists one of two stations within 1 km", () => {
+  expect(listNearbyIds(findTideStation(DUPLICATE_ID), 0.5)).toEqual(["noaa/8724211"]);
+});
+
+test("lists a duplicate that is the selected station", () => {
+  expect(listNearbyIds(findTideStation(DUPLICATE_ID), 0.5, DUPLICATE_ID)).toContain(DUPLICATE_ID);
+});
+
+test("preserves a non-ASCII station name", () => {
+  const [{ station }] = listNearbyTideStations({ lat: 62.47, lon: 6.15 }, 5);
+
+  expect(station.name).toBe("Ålesund");
+});
