@@ -8,7 +8,6 @@ import type { BrowserCase } from "../BrowserCase";
 import { openTab, pressButton, scrollToText, waitForText } from "../pageActions";
 
 const withStages: Location = { ...JUNEAU, preferredTideStages: ["rising", "high"] };
-/** The nearest station has the longest name in the data. */
 const saintMarks: Location = { ...PENSACOLA, name: "St. Marks", lat: 30.1503, lon: -84.2106 };
 
 async function openOptions(page: Page): Promise<void> {

@@ -46,7 +46,7 @@ export function TideStationDetails({ location, station }: Props): ReactElement {
         <DetailRow
           label="Distance"
           value={formatStationDistance(location, station, lengthUnit)}
-          note="The nearest station can be on other water. Choose one on yours."
+          note="The nearest station can be on another bay or river."
         />
         <DetailRow label="Position" value={formatCoordinates(station, coordFormat)} />
         <DetailRow
