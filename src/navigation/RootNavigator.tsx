@@ -34,6 +34,10 @@ export function RootNavigator(): ReactElement {
           name="LocationOptions"
           getComponent={() => require("@/screens/LocationOptionsScreen").LocationOptionsScreen}
         />
+        <Stack.Screen
+          name="TideStation"
+          getComponent={() => require("@/screens/TideStationScreen").TideStationScreen}
+        />
         <Stack.Screen name="Weather" getComponent={() => require("@/screens/WeatherScreen").WeatherScreen} />
         <Stack.Screen name="Trip" getComponent={() => require("@/screens/TripScreen").TripScreen} />
         <Stack.Screen name="TripEditor" getComponent={() => require("@/screens/TripEditorScreen").TripEditorScreen} />

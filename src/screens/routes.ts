@@ -22,6 +22,7 @@ export type StackParamList = {
   /** Edits the location with `locationId`, or adds one if it is absent. */
   LocationEditor: { locationId?: string };
   LocationOptions: { locationId: string };
+  TideStation: { locationId: string; stationId: string };
   /** Opens at `date`, or at the current time if that is today or outside the forecast. */
   Weather: { date: CalendarDate };
   Trip: { tripId: string };
