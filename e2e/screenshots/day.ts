@@ -1,9 +1,18 @@
+import { JETTY } from "../../dev/createSampleTrips";
 import { MIRANDA, REYKJAVIK, RIVER, TROMSO } from "../../dev/sampleData";
 import type { BrowserCase } from "../BrowserCase";
 import { pressButton, scrollToText, waitForText } from "../pageActions";
 
 export const cases: BrowserCase[] = [
   { name: "day", locations: [RIVER], run: (page) => waitForText(page, "River") },
+  {
+    name: "day-every-option",
+    locations: [
+      { ...JETTY, shootingHours: { minutesBeforeSunrise: 30, minutesAfterSunset: 0 }, preferredWinds: ["SE", "S"] },
+    ],
+    scenario: { now: "2027-11-05T11:24:00Z" },
+    run: (page) => waitForText(page, /^Tide · /),
+  },
   { name: "day-scrolled", locations: [RIVER], run: (page) => scrollToText(page, "Waning gibbous") },
   { name: "day-tomorrow", locations: [RIVER], run: (page) => pressButton(page, "Next day") },
   {

@@ -19,6 +19,7 @@ import type { Location } from "@/features/locations/Location";
 import { OpenTripRow } from "@/features/log/components/OpenTripRow";
 import { useSelectedDate } from "@/features/selectedDate/hooks/useSelectedDate";
 import { useSolunarDay } from "@/features/solunar/hooks/useSolunarDay";
+import { TideOfferRow } from "@/features/tides/components/TideOfferRow";
 import { WeatherCard } from "@/features/weather/components/WeatherCard";
 import { useServices } from "@/hooks/useServices";
 import { addDays, clampDate, MAX_DATE, MIN_DATE } from "@/utils/calendarDate";
@@ -106,6 +107,7 @@ function LocationDay({ location }: { location: Location }): ReactElement {
           isToday={isToday}
           markedWindow={markedWindow?.locationId === location.id ? markedWindow : undefined}
         />
+        <TideOfferRow location={location} />
         <WeatherCard location={location} date={date} onPress={() => navigation.navigate("Weather", { date })} />
         <MoonPhaseCard location={location} day={day} />
         <EventTimesCards location={location} day={day} />

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useDeferredValue, useMemo } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -7,6 +7,8 @@ import { useTimelineCursor } from "@/features/day/hooks/useTimelineCursor";
 import type { Location } from "@/features/locations/Location";
 import { useTimeFormat } from "@/features/settings/hooks/useSettings";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
+import { TideCurve } from "@/features/tides/components/TideCurve";
+import { TideSummary } from "@/features/tides/components/TideSummary";
 import { useNowMs } from "@/hooks/useClock";
 import { SPACING } from "@/theme/metrics";
 import { formatTime, formatTimeRange } from "@/utils/formatTime";
@@ -17,6 +19,8 @@ import { CursorControls } from "./CursorControls";
 import { PeriodList } from "./PeriodList";
 import { SkyCompass } from "./SkyCompass";
 import { TimelineScrubber } from "./TimelineScrubber";
+
+const TIDE_CURVE_HEIGHT = 44;
 
 type Props = { location: Location; day: SolunarDay; isToday: boolean; markedWindow?: TimeInterval };
 
@@ -33,6 +37,8 @@ export function SkyPanel({ location, day, isToday, markedWindow }: Props): React
       ? getInstantAtLocalHour(day.date, 12, timeZone)
       : Math.max(visibleWindow.startMs, dateInterval.startMs);
   const cursor = useTimelineCursor(dateInterval, isToday ? nowMs : plannedMs);
+  // The first render omits the tides, so that it does not wait for their data to be evaluated.
+  const showsTides = useDeferredValue(location.tideStationId !== undefined, false);
 
   return (
     <>
@@ -45,7 +51,9 @@ export function SkyPanel({ location, day, isToday, markedWindow }: Props): React
           nowMs={isToday ? nowMs : null}
           cursor={cursor}
           markedWindow={visibleWindow}
-        />
+        >
+          {showsTides && <TideCurve location={location} dateInterval={dateInterval} height={TIDE_CURVE_HEIGHT} />}
+        </TimelineScrubber>
         {cursor.isScrubbed && (
           <CursorControls
             cursor={cursor}
@@ -59,6 +67,7 @@ export function SkyPanel({ location, day, isToday, markedWindow }: Props): React
           </AppText>
         )}
         <PeriodList location={location} day={day} />
+        {showsTides && <TideSummary location={location} date={day.date} cursorMs={cursor.cursorMs} />}
       </Card>
     </>
   );
