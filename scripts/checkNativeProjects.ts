@@ -11,8 +11,8 @@ import { checkWidgetSources } from "./native/checkWidgetSources";
 const PREBUILD_INPUT_PATHS = ["app.json", "package.json", "assets", "modules", "plugins"];
 
 async function checkNativeProjects(projectDirectory: string): Promise<void> {
-  checkWidgetSources("modules/solunar-widget/android/src/main");
-  console.log("Android widget: Kotlin syntax, XML syntax, resource references and receivers are valid");
+  checkWidgetSources("modules/solunar-widget");
+  console.log("Android widget: Kotlin syntax, XML syntax, resource references, receivers and modules are valid");
 
   for (const inputPath of PREBUILD_INPUT_PATHS) {
     cpSync(inputPath, path.join(projectDirectory, inputPath), { recursive: true });
@@ -21,9 +21,9 @@ async function checkNativeProjects(projectDirectory: string): Promise<void> {
   runCommand("expo", ["prebuild", "--no-install"], projectDirectory);
 
   await checkAndroidProject(projectDirectory);
-  console.log("Android project: autolinking, permissions, backup and URL scheme are valid");
+  console.log("Android project: autolinking, permissions, storage limit, backup rules and links are valid");
   checkIosProject(projectDirectory);
-  console.log("iOS project: widget extension, entitlements, permissions, URL scheme and privacy manifest are valid");
+  console.log("iOS project: widget extension, entitlements, permissions, scenes, links and privacy manifest are valid");
 }
 
 void runInTemporaryDirectory(checkNativeProjects);

@@ -13,6 +13,8 @@ export const ALLOWED_ANDROID_PERMISSIONS = [
   "android.permission.RECEIVE_BOOT_COMPLETED",
   // Local reminders
   "android.permission.POST_NOTIFICATIONS",
+  // Punctual reminders and widget updates on Android 12 and later
+  "android.permission.SCHEDULE_EXACT_ALARM",
 ];
 
 export const ALLOWED_IOS_INFO_KEYS = [

@@ -5,6 +5,7 @@ import path from "node:path";
 import { AndroidConfig } from "expo/config-plugins";
 
 import { ALLOWED_ANDROID_PERMISSIONS } from "./allowedCapabilities";
+import { checkAndroidStorage } from "./checkAndroidStorage";
 import { runCommand } from "../commands";
 import { readText } from "../files";
 
@@ -62,6 +63,14 @@ function checkFirebaseIsDisabled(projectDirectory: string, appManifestPath: stri
   assert.doesNotMatch(readText(projectDirectory, "android", "app", "build.gradle"), /google-services/);
 }
 
+/** IntentModule.kt reads the initial URL from the activity's `intent`. */
+async function checkIntentHandling(projectDirectory: string): Promise<void> {
+  const { contents } = await AndroidConfig.Paths.getMainActivityAsync(projectDirectory);
+  assert.equal(contents.match(/fun onNewIntent\(/g)?.length, 1, "MainActivity must override onNewIntent once");
+  assert.match(contents, /fun onNewIntent\(.*\{\s+setIntent\(intent\)\s+super\.onNewIntent\(intent\)/);
+  assert.match(contents, /savedInstanceState != null.*intent\.data = null/);
+}
+
 export async function checkAndroidProject(projectDirectory: string): Promise<void> {
   const libraries = listAutolinkedLibraries(projectDirectory);
   const libraryNames = libraries.map(({ name }) => name);
@@ -75,8 +84,7 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   const permissions = mergePermissions([appManifest, ...(await readLibraryManifests(libraries))]);
   assert.deepEqual([...permissions].sort(), [...ALLOWED_ANDROID_PERMISSIONS].sort());
   checkFirebaseIsDisabled(projectDirectory, appManifestPath);
-
-  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(appManifest);
-  assert.equal(application.$["android:allowBackup"], "false", "android:allowBackup must be false");
+  checkAndroidStorage(projectDirectory, appManifest);
+  await checkIntentHandling(projectDirectory);
   assert(AndroidConfig.Scheme.hasScheme("moonwake", appManifest), "The main activity must handle the moonwake scheme");
 }

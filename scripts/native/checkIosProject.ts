@@ -5,7 +5,7 @@ import plist from "@expo/plist";
 import { IOSConfig } from "expo/config-plugins";
 
 import { ALLOWED_IOS_ENTITLEMENTS, ALLOWED_IOS_INFO_KEYS, IOS_APP_GROUP } from "./allowedCapabilities";
-import { readText } from "../files";
+import { findFiles, readText } from "../files";
 
 const APP_TARGET = "Moonwake";
 const WIDGET_TARGET = "ExpoWidgetsTarget";
@@ -40,6 +40,26 @@ function checkAppInfoPlist(iosDirectory: string): void {
   assert(IOSConfig.Scheme.hasScheme("moonwake", infoPlist), "Info.plist must declare the moonwake scheme");
 }
 
+/** iOS 27 terminates an app that is built with its SDK and has no scene manifest. */
+function checkSceneLifecycle(iosDirectory: string): void {
+  const { UIApplicationSceneManifest: manifest } = plist.parse(readText(iosDirectory, APP_TARGET, "Info.plist"));
+  assert(manifest !== undefined, "Info.plist must contain UIApplicationSceneManifest");
+  const [{ UISceneDelegateClassName: className }] = manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const sceneDelegateSource = findFiles("node_modules/expo/ios", "ExpoAppSceneDelegate.swift")
+    .map((filePath) => readText(filePath))
+    .join("\n");
+  assert(sceneDelegateSource.includes(`@objc(${className})`), `Expo must define the scene delegate ${className}`);
+  assert(
+    sceneDelegateSource.includes("UIApplicationLaunchOptionsURLKey"),
+    "The scene delegate must pass a cold-start URL to Linking.getInitialURL",
+  );
+
+  const appDelegateSource = readText(iosDirectory, APP_TARGET, "AppDelegate.swift");
+  assert.match(appDelegateSource, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+  assert.match(appDelegateSource, /RCTLinkingManager\.application\(app, open: url/);
+  assert.doesNotMatch(appDelegateSource, /startReactNative/, "Only the scene delegate may start React Native");
+}
+
 function checkPrivacyManifest(iosDirectory: string): void {
   const manifest: PrivacyManifest = plist.parse(readText(iosDirectory, APP_TARGET, "PrivacyInfo.xcprivacy"));
   assert.equal(manifest.NSPrivacyTracking, false, "NSPrivacyTracking must be false");
@@ -54,5 +74,6 @@ export function checkIosProject(projectDirectory: string): void {
   checkEntitlements(iosDirectory, APP_TARGET);
   checkEntitlements(iosDirectory, WIDGET_TARGET);
   checkAppInfoPlist(iosDirectory);
+  checkSceneLifecycle(iosDirectory);
   checkPrivacyManifest(iosDirectory);
 }

@@ -11,6 +11,8 @@ const XML_REFERENCE_PATTERN = /@(\w+)\/(\w+)/g;
 const KOTLIN_REFERENCE_PATTERN = /(?<![\w.])R\.(\w+)\.(\w+)/g;
 
 const RECEIVER_CLASS_PATTERN = /android:name="com\.moonwake\.widget\.(\w+)"/g;
+const MODULE_CLASS_PATTERN = /^class (\w+) : Module\(\)/gm;
+const MODULE_REGISTRATION_PATTERN = /"com\.moonwake\.widget\.(\w+)"/g;
 const KOTLIN_CLASS_PATTERN = /^class (\w+)/gm;
 
 /** Returns each match of `pattern` in the files, as its capture groups joined by a slash. */
@@ -25,7 +27,8 @@ function assertAllDefined(references: string[], definitions: string[]): void {
   assert(undefinedNames.length === 0, `The widget module references undefined names: ${undefinedNames.join(", ")}`);
 }
 
-export function checkWidgetSources(sourceDirectory: string): void {
+export function checkWidgetSources(moduleDirectory: string): void {
+  const sourceDirectory = path.join(moduleDirectory, "android/src/main");
   const kotlinPaths = findFiles(sourceDirectory, ".kt");
   const xmlPaths = findFiles(sourceDirectory, ".xml");
   runCommand("ktlint", kotlinPaths);
@@ -42,4 +45,10 @@ export function checkWidgetSources(sourceDirectory: string): void {
   ];
   assertAllDefined(resourceReferences, resourceDefinitions);
   assertAllDefined(findMatches(xmlPaths, RECEIVER_CLASS_PATTERN), findMatches(kotlinPaths, KOTLIN_CLASS_PATTERN));
+
+  const configPath = path.join(moduleDirectory, "expo-module.config.json");
+  assert.deepEqual(
+    findMatches([configPath], MODULE_REGISTRATION_PATTERN).sort(),
+    findMatches(kotlinPaths, MODULE_CLASS_PATTERN).sort(),
+  );
 }
