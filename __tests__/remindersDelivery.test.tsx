@@ -6,6 +6,7 @@ import { ANNECY, RIVER } from "@dev/sampleData";
 import { advanceTime, launchApp, restartApp, resumeApp } from "@tests/support/launchApp";
 import { getDayHeader } from "@tests/support/locationActions";
 import {
+  chooseOption,
   launchWithReminders,
   listPendingReminders,
   openReminders,
@@ -71,7 +72,7 @@ describe("rescheduling", () => {
     const [nextReminder] = await listPendingReminders(services);
 
     await openReminders();
-    await pressControl("radio", "120 minutes before");
+    await chooseOption("How long before", "120 minutes");
 
     expect((await listPendingReminders(services))[0]).toEqual(nextReminder);
   });

@@ -5,6 +5,7 @@ import { ANNECY, createLocation, RIVER } from "@dev/sampleData";
 import { launchApp, resumeApp, waitForSynchronization } from "@tests/support/launchApp";
 import { selectMenuItem } from "@tests/support/locationActions";
 import {
+  chooseOption,
   launchWithReminders,
   listPendingReminders,
   openReminders,
@@ -67,8 +68,6 @@ describe("options", () => {
   test.each([
     ["checkbox", "Minors", { title: "Minor 9:40–10:40 AM PDT" }],
     ["checkbox", "First light", { title: "First light at 7:01 AM PDT" }],
-    ["radio", "60 minutes before", { triggerMs: Date.parse("2027-10-17T12:41:00-07:00") }],
-    ["radio", "4 stars or more", { body: expect.stringMatching(/4 stars on .* Jan/) }],
     ["switch", "Daylight only", { title: expect.stringMatching(/^Major 2:\d\d–4:\d\d AM/) }],
   ])("the %s %s reschedules", async (role, name, expectedFields) => {
     const services = await launchRemindersScreen();
@@ -76,6 +75,23 @@ describe("options", () => {
     await pressControl(role, name);
 
     expect(await listPendingReminders(services)).toContainEqual(expect.objectContaining(expectedFields));
+  });
+
+  test.each([
+    ["How long before", "60 minutes", { triggerMs: Date.parse("2027-10-17T12:41:00-07:00") }],
+    ["Minimum stars", "4 or more", { body: expect.stringMatching(/4 stars on .* Jan/) }],
+  ])("setting %s to %s reschedules", async (rowLabel, choiceName, expectedFields) => {
+    const services = await launchRemindersScreen();
+
+    await chooseOption(rowLabel, choiceName);
+
+    expect(await listPendingReminders(services)).toContainEqual(expect.objectContaining(expectedFields));
+  });
+
+  test("renders the trigger time of the next reminder", async () => {
+    await launchRemindersScreen();
+
+    expect(screen.getByText("Next · Oct 17, 1:11 PM")).toBeOnTheScreen();
   });
 
   test("the clock format reschedules", async () => {

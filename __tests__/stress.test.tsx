@@ -86,6 +86,10 @@ function changeWriteFailures(step) {
   step.services.storage.shouldFailWrite = (key) => key.includes(failingKeyPart);
 }
 
+function changeFreeSpace(step) {
+  step.services.storage.freeByteCount = pickItem([0, 8000, Infinity, Infinity, Infinity], step);
+}
+
 function changeNetwork(step) {
   step.services.weather.behavior = pickItem(WEATHER_BEHAVIORS, step);
   return setConnected(step.services, pickItem([true, true, true, false], step));
@@ -107,6 +111,7 @@ const ACTIONS = [
   ({ services }) => restartApp(services),
   restartWithFailingReads,
   changeWriteFailures,
+  changeFreeSpace,
   changeNetwork,
   jumpClock,
 ];

@@ -16,9 +16,13 @@ async function emitUrl(services, url) {
   await waitForSynchronization();
 }
 
-async function openLocationDialog() {
+async function openWidgetScreen() {
   await openTab("Settings");
   await pressButton(/^Widget,/);
+}
+
+async function openLocationDialog() {
+  await openWidgetScreen();
   await pressButton(/^Widget place/);
 }
 
@@ -162,10 +166,36 @@ describe("settings", () => {
   test("previews the widget with the current countdown", async () => {
     await launchApp({ locations: [RIVER] });
 
-    await openTab("Settings");
-    await pressButton(/^Widget,/);
+    await openWidgetScreen();
 
     expect(within(screen.getByLabelText(/^Widget preview/)).getByText("38:00")).toBeOnTheScreen();
+  });
+
+  test("previews the shooting hours", async () => {
+    await launchApp({ locations: [{ ...RIVER, shootingHours: { minutesBeforeSunrise: 30, minutesAfterSunset: 20 } }] });
+
+    await openWidgetScreen();
+
+    expect(within(screen.getByLabelText(/^Widget preview/)).getByText("7:00a–6:41p")).toBeOnTheScreen();
+  });
+
+  test("the small preview omits the date's column", async () => {
+    await launchApp({ locations: [RIVER] });
+    await openWidgetScreen();
+
+    await pressControl("tab", "Small");
+
+    expect(screen.queryByText("SUN, OCT 17")).toBeNull();
+  });
+
+  test("offers the system page while the exact alarm permission is missing", async () => {
+    const { exactAlarms } = await launchApp({ locations: [RIVER] });
+    exactAlarms.isGranted = false;
+    await openWidgetScreen();
+
+    await pressButton("Allow alarms");
+
+    expect(exactAlarms.openSettingsCount).toBe(1);
   });
 
   test("publishes the chosen location", async () => {

@@ -33,25 +33,41 @@ function listGetterCalls(value) {
   ]);
 }
 
-test("publishes exactly the fields and types that the Kotlin reads", async () => {
-  await createWidgetPublisher().publishEntries(
-    buildWidgetEntries(RIVER, Date.parse(SAMPLE_NOW), { clockFormat: "12" }),
-  );
+/** Returns the names that the Expo module in `fileName` defines: its own, then those of its functions. */
+function listDefinedNames(fileName) {
+  const source = readText(SOURCE_DIRECTORY, "java/com/moonwake/widget", fileName);
+  return [...source.matchAll(/\b(?:Name|Function|AsyncFunction)(?:<\w+>)?\("(\w+)"\)/g)].map(([, name]) => name);
+}
 
-  const [entriesJson] = mockPublishEntries.mock.lastCall;
+async function listPublishedGetterCalls(location) {
+  const { maxEntryCount, publishEntries } = createWidgetPublisher();
+  await publishEntries(buildWidgetEntries(location, Date.parse(SAMPLE_NOW), { clockFormat: "12", maxEntryCount }));
+  return new Set(listGetterCalls(JSON.parse(mockPublishEntries.mock.lastCall[0])));
+}
 
-  expect(new Set(KOTLIN_SOURCE.match(/\bget\w+\("\w+"\)/g))).toEqual(new Set(listGetterCalls(JSON.parse(entriesJson))));
+test("publishes exactly the fields and types that the Kotlin requires", async () => {
+  expect(await listPublishedGetterCalls(RIVER)).toEqual(new Set(KOTLIN_SOURCE.match(/\bget\w+\("\w+"\)/g)));
 });
 
-test("calls the module and function that the Kotlin defines", async () => {
+test("publishes every optional field that the Kotlin reads", async () => {
+  const shootingHours = { minutesBeforeSunrise: 30, minutesAfterSunset: 20 };
+  const expectedCalls = KOTLIN_SOURCE.replaceAll("optString(", "getString(").match(/\bget\w+\("\w+"\)/g);
+
+  const calls = await listPublishedGetterCalls({ ...RIVER, shootingHours, needsTimeZoneRefresh: true });
+
+  expect(calls).toEqual(new Set(expectedCalls));
+});
+
+test("calls the module and function that SolunarWidgetModule defines", async () => {
   await createWidgetPublisher().publishEntries([]);
 
   const [moduleName] = mockRequireNativeModule.mock.lastCall;
 
-  expect(KOTLIN_SOURCE.match(/\b(Name|AsyncFunction)\("\w+"\)/g)).toEqual([
-    `Name("${moduleName}")`,
-    'AsyncFunction("publishEntries")',
-  ]);
+  expect(listDefinedNames("SolunarWidgetModule.kt")).toEqual([moduleName, "publishEntries"]);
+});
+
+test("ExactAlarmsModule defines the functions of the ExactAlarms service", () => {
+  expect(listDefinedNames("ExactAlarmsModule.kt")).toEqual(["ExactAlarms", "hasPermission", "openPermissionSettings"]);
 });
 
 test("has colour resources equal to the theme's widget colours", () => {

@@ -24,6 +24,8 @@ jest.mock("expo-widgets", () => ({
 const PACKAGE_DIRECTORY = "node_modules/expo-widgets";
 const SUMMARY_TEXTS = ["River", "★★★", "☆☆", "MINOR STARTS IN", "9:40a–10:40a", "7:29a–6:21p"];
 
+const STAND = { ...RIVER, shootingHours: { minutesBeforeSunrise: 30, minutesAfterSunset: 20 } };
+
 const runtime = createContext();
 
 beforeAll(() => {
@@ -32,7 +34,8 @@ beforeAll(() => {
 });
 
 async function publishTimeline(location = RIVER, now = SAMPLE_NOW) {
-  await createWidgetPublisher().publishEntries(buildWidgetEntries(location, Date.parse(now), { clockFormat: "12" }));
+  const { maxEntryCount, publishEntries } = createWidgetPublisher();
+  await publishEntries(buildWidgetEntries(location, Date.parse(now), { clockFormat: "12", maxEntryCount }));
   return mockWidget.timeline;
 }
 
@@ -93,6 +96,42 @@ test("the medium widget adds the date's periods", async () => {
     ...["Major", "1:41p–3:41p"],
     ...["Minor", "6:36p–7:36p"],
   ]);
+});
+
+test("the medium widget ends with the shooting hours", async () => {
+  const [{ props }] = await publishTimeline(STAND);
+
+  expect(listTexts(renderNodes(props, { widgetFamily: "systemMedium" })).slice(-2)).toEqual([
+    "Shooting",
+    "7:00a–6:41p",
+  ]);
+});
+
+test.each(["systemSmall", "systemMedium"])("%s labels times in the device's zone", async (widgetFamily) => {
+  const [{ props }] = await publishTimeline({ ...RIVER, needsTimeZoneRefresh: true });
+
+  expect(listTexts(renderNodes(props, { widgetFamily }))).toContain("Phone time");
+});
+
+test("publishes at most 80 entries", async () => {
+  expect((await publishTimeline()).length).toBeLessThanOrEqual(80);
+});
+
+describe.each(["systemSmall", "systemMedium"])("on the last date, %s", (widgetFamily) => {
+  test("lists each period once", async () => {
+    const { props } = (await publishTimeline()).at(-2);
+    const expectedTexts = props.entry.day.periods.map(({ timeText }) => timeText);
+
+    const texts = listTexts(renderNodes(props, { widgetFamily }));
+
+    expect(texts.filter((text) => expectedTexts.includes(text))).toEqual(expectedTexts);
+  });
+
+  test("has no timer", async () => {
+    const { props } = (await publishTimeline()).at(-2);
+
+    expect(renderNodes(props, { widgetFamily }).filter((node) => node.props.timerInterval)).toEqual([]);
+  });
 });
 
 test("schedules the second entry for the start of the period", async () => {
@@ -156,14 +195,13 @@ test("publishes under the widget name in app.json", async () => {
   expect(pluginOptions.widgets).toMatchObject([{ name: mockWidget.name }]);
 });
 
-test("publishes no null for polar dates, because UserDefaults rejects it", async () => {
+test("publishes neither null nor undefined, because UserDefaults rejects them", async () => {
   const timeline = await publishTimeline({ ...RIVER, lat: 80 }, "2027-12-01");
 
-  expect(JSON.stringify(timeline)).not.toContain("null");
+  expect(JSON.stringify(timeline, (_key, value) => value ?? null)).not.toContain("null");
 });
 
 test("publishes less than 256 KB for the longest name and texts", async () => {
-  // This timeline is within 1% of the limit.
   const location = { ...RIVER, lat: -61, lon: 12, id: "00000000-0000-4000-8000-000000000001", name: "湖".repeat(40) };
 
   const timeline = await publishTimeline(location, "2041-08-11T08:00:00.000Z");

@@ -33,3 +33,8 @@ export async function listPendingReminders({ notifications }) {
   await waitForSynchronization();
   return [...notifications.pendingNotifications.values()].sort((first, second) => first.triggerMs - second.triggerMs);
 }
+
+export async function chooseOption(rowLabel, choiceName) {
+  await pressButton(new RegExp(`^${rowLabel}`));
+  await pressControl("radio", choiceName);
+}

@@ -2,6 +2,7 @@ import type { Clock, Haptics, Lifecycle, Services } from "@/services/Services";
 import { createEmitter } from "@/utils/createEmitter";
 import { createStore, type Store } from "@/utils/createStore";
 
+import { createFakeExactAlarms, type FakeExactAlarms } from "./createFakeExactAlarms";
 import { createFakeFiles, type FakeFiles } from "./createFakeFiles";
 import { createFakeGps, type FakeGps } from "./createFakeGps";
 import { createFakeLinks, type FakeLinks } from "./createFakeLinks";
@@ -27,6 +28,7 @@ type FakeServices = Services & {
   files: FakeFiles;
   sharing: FakeSharing;
   notifications: FakeNotifications;
+  exactAlarms: FakeExactAlarms;
   widgetPublisher: FakeWidgetPublisher;
   reportedErrors: unknown[];
 };
@@ -57,6 +59,7 @@ export function createFakeServices(clock: Clock): FakeServices {
     files: createFakeFiles(),
     sharing: createFakeSharing(),
     notifications: createFakeNotifications(clock),
+    exactAlarms: createFakeExactAlarms(),
     widgetPublisher: createFakeWidgetPublisher(),
     MapWebView: FakeMapWebView,
     createUuid() {

@@ -1,5 +1,5 @@
 import type { WidgetEntry } from "@/services/WidgetEntry";
-import type { WidgetPublisher } from "@/services/WidgetPublisher";
+import { MAX_IOS_WIDGET_ENTRY_COUNT, type WidgetPublisher } from "@/services/WidgetPublisher";
 
 export type FakeWidgetPublisher = WidgetPublisher & {
   /** The entries of the last successful call. */
@@ -10,6 +10,7 @@ export type FakeWidgetPublisher = WidgetPublisher & {
 
 export function createFakeWidgetPublisher(): FakeWidgetPublisher {
   const publisher: FakeWidgetPublisher = {
+    maxEntryCount: MAX_IOS_WIDGET_ENTRY_COUNT,
     entries: [],
     publishCount: 0,
     failsPublishing: false,

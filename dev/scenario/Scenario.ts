@@ -12,6 +12,7 @@ export const SCENARIO_OPTIONS = {
   usWeather: WEATHER_BEHAVIORS,
   gps: GPS_BEHAVIORS,
   notifications: NOTIFICATION_BEHAVIORS,
+  exactAlarms: ["permissionDenied"],
   storage: ["failingReads", "failingWrites"],
   now: [SAMPLE_NOW],
 } as const;
@@ -23,6 +24,7 @@ const scenarioSchema = v.partial(
     usWeather: v.picklist(SCENARIO_OPTIONS.usWeather),
     gps: v.picklist(SCENARIO_OPTIONS.gps),
     notifications: v.picklist(SCENARIO_OPTIONS.notifications),
+    exactAlarms: v.picklist(SCENARIO_OPTIONS.exactAlarms),
     storage: v.picklist(SCENARIO_OPTIONS.storage),
     /** Fixes the clock at this instant. */
     now: v.pipe(v.string(), v.isoTimestamp()),

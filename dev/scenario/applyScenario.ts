@@ -2,6 +2,7 @@ import type { Services } from "@/services/Services";
 import { createStore } from "@/utils/createStore";
 
 import type { Scenario } from "./Scenario";
+import { createFakeExactAlarms } from "../fakes/createFakeExactAlarms";
 import { createFakeGps } from "../fakes/createFakeGps";
 import { createFakeNotifications } from "../fakes/createFakeNotifications";
 import { createFakeWeather } from "../fakes/weather/createFakeWeather";
@@ -32,6 +33,7 @@ export function applyScenario(baseServices: Services, scenario: Scenario): Servi
     notifications.behavior = scenario.notifications ?? "normal";
     services.notifications = notifications;
   }
+  if (scenario.exactAlarms === "permissionDenied") services.exactAlarms = createFakeExactAlarms(false);
   if (scenario.storage === "failingReads") {
     services.storage = { ...services.storage, getItem: rejectStorageCall, multiGet: rejectStorageCall };
   }

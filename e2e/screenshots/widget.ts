@@ -8,19 +8,32 @@ const PONDS = Array.from({ length: 20 }, (_, index) =>
   createLocation({ id: `pond-${index}`, name: `Pond ${index + 1}` }),
 );
 
-async function openWidgetCard(page: Page): Promise<void> {
+async function openWidgetScreen(page: Page): Promise<void> {
   await openTab(page, "Settings");
   await pressButton(page, /^Widget,/);
 }
 
 export const cases: BrowserCase[] = [
-  { name: "widget", locations: [RIVER], run: openWidgetCard },
-  { name: "widget-long-name", locations: [MIRANDA], run: openWidgetCard },
+  { name: "widget", locations: [RIVER], run: openWidgetScreen },
+  {
+    name: "widget-every-row",
+    locations: [
+      { ...MIRANDA, needsTimeZoneRefresh: true, shootingHours: { minutesBeforeSunrise: 30, minutesAfterSunset: 0 } },
+    ],
+    scenario: { network: "offline", exactAlarms: "permissionDenied" },
+    run: openWidgetScreen,
+  },
+  {
+    name: "widget-missing-location",
+    locations: [RIVER],
+    settings: { widgetLocationId: ANNECY.id },
+    run: openWidgetScreen,
+  },
   {
     name: "widget-location-dialog",
     locations: [RIVER, ANNECY, MIRANDA, TROMSO, ...PONDS],
     async run(page) {
-      await openWidgetCard(page);
+      await openWidgetScreen(page);
       await pressButton(page, /^Widget place/);
     },
   },

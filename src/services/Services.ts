@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 
 import type { ReadableStore, Unsubscribe } from "@/utils/createStore";
 
+import type { ExactAlarms } from "./ExactAlarms";
 import type { Fetch } from "./Fetch";
 import type { Files } from "./Files";
 import type { Gps } from "./Gps";
@@ -49,6 +50,8 @@ export type Services = {
   files: Files;
   sharing: Sharing;
   notifications: Notifications;
+  /** Null on iOS, which has no such permission. */
+  exactAlarms: ExactAlarms | null;
   widgetPublisher: WidgetPublisher;
   MapWebView: ComponentType<MapWebViewProps>;
   createUuid(): string;

@@ -10,14 +10,19 @@ export type WidgetDay = {
   spokenText: string;
   sunText: string;
   periods: WidgetPeriod[];
+  /** Absent unless the location has shooting hours. */
+  shootingText?: string;
+  /** Absent unless the times are in the device's zone because the location's is unknown. */
+  timeZoneText?: string;
 };
 
 export type WidgetCountdown = { nextPeriod: WidgetPeriod; countdownEndMs: number };
 
-export type WidgetSummary = WidgetCountdown & { day: WidgetDay };
+/** An entry that lasts a whole date has `activityIndexLabel` instead of a countdown. */
+export type WidgetSummary = { day: WidgetDay } & (WidgetCountdown | { activityIndexLabel: string });
 
 /**
  * What the native widgets draw from `startsAtMs` until the next entry; a tap opens `url`.
- * No field may be null, because iOS stores the entries in UserDefaults.
+ * No field may be null or undefined, because iOS stores the entries in UserDefaults.
  */
 export type WidgetEntry = { startsAtMs: number; url: string } & ({ message: string } | WidgetSummary);

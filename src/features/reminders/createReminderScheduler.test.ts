@@ -8,7 +8,7 @@ import { planReminders } from "./planReminders";
 const NOW_MS = Date.parse(SAMPLE_NOW);
 
 function createRequest(location) {
-  return { location, options: DEFAULT_REMINDER_OPTIONS, clockFormat: "12" };
+  return { location, options: DEFAULT_REMINDER_OPTIONS, clockFormat: "12", lengthUnit: "imperial" };
 }
 
 function setUpScheduler() {

@@ -1,16 +1,19 @@
+import type { ReminderKind } from "@/features/settings/ReminderOptions";
 import type { Services } from "@/services/Services";
 import { createStore, type ReadableStore } from "@/utils/createStore";
 import { createTaskQueue } from "@/utils/createTaskQueue";
 import { SECOND_MS } from "@/utils/durations";
 
-import { planReminders, type Reminder, type ReminderRequest } from "./planReminders";
+import type { ReminderRequest } from "./listReminderEvents";
+import { planReminders, type Reminder } from "./planReminders";
+import { isKindAvailable } from "./reminderKinds";
 
 /** If a trigger passes while its call is in flight, iOS rejects the call and Android deletes the pending notification. */
 const MIN_TRIGGER_DELAY_MS = 2 * SECOND_MS;
 
 type ReminderStatus =
   | { state: "idle" }
-  | { state: "scheduled"; reminders: Reminder[] }
+  | { state: "scheduled"; reminders: Reminder[]; unavailableKinds: ReminderKind[] }
   | { state: "permissionMissing"; canPrompt: boolean }
   | { state: "failed" };
 
@@ -54,7 +57,8 @@ export function createReminderScheduler({
       const isDue = reminder.triggerMs < clock.getNowMs() + MIN_TRIGGER_DELAY_MS;
       if (!isDue) await notifications.scheduleNotification(reminder);
     }
-    return { state: "scheduled", reminders };
+    const unavailableKinds = request.options.kinds.filter((kind) => !isKindAvailable(kind, request.location));
+    return { state: "scheduled", reminders, unavailableKinds };
   }
 
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {

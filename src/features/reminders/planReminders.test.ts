@@ -4,7 +4,7 @@ import { DEFAULT_REMINDER_OPTIONS, REMINDER_KINDS } from "@/features/settings/Re
 import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
 import { parseDayLink } from "@/utils/dayLink";
 import { DAY_MS, HOUR_MS } from "@/utils/durations";
-import { ANNECY, createLocation, MIRANDA, RIVER, SAMPLE_NOW, TROMSO } from "@dev/sampleData";
+import { ANNECY, createLocation, FAIRBANKS, MIRANDA, RIVER, SAMPLE_NOW, TROMSO } from "@dev/sampleData";
 
 import { planReminders } from "./planReminders";
 
@@ -13,7 +13,7 @@ const LONGYEARBYEN = createLocation({ lat: 78.22, lon: 15.63, timeZone: "Arctic/
 
 function createPlan({ location = RIVER, now = SAMPLE_NOW, clockFormat = "12", ...options } = {}) {
   return planReminders(
-    { location, clockFormat, options: { ...DEFAULT_REMINDER_OPTIONS, ...options } },
+    { location, clockFormat, lengthUnit: "imperial", options: { ...DEFAULT_REMINDER_OPTIONS, ...options } },
     new Date(now).getTime(),
   );
 }
@@ -125,5 +125,69 @@ describe("for any location and time", () => {
         expect(laterReminders.map((reminder) => reminder.id)).toContain(id);
       }
     });
+  });
+});
+
+test("labels times in the device's zone", () => {
+  const [{ body }] = createPlan({ location: { ...RIVER, needsTimeZoneRefresh: true } });
+
+  expect(body).toBe("River · 3 stars on Sun, Oct 17 · In your phone’s time zone");
+});
+
+describe("shooting hours", () => {
+  const kinds = ["shootingStart", "shootingEnd"];
+  const WIDEST_HOURS = { minutesBeforeSunrise: 120, minutesAfterSunset: 120 };
+
+  test("gives the start and the end", () => {
+    const location = { ...RIVER, shootingHours: { minutesBeforeSunrise: 30, minutesAfterSunset: 20 } };
+
+    expect(listTitles(createPlan({ location, kinds, now: "2027-10-17T05:00-07:00" }), "2027-10-17")).toEqual([
+      "Shooting hours start at 7:00 AM PDT",
+      "Shooting hours end at 6:41 PM PDT",
+    ]);
+  });
+
+  test.each([{ isDaylightOnly: true }, { minActivityIndex: 4 }])("%j filters none", (filter) => {
+    const setup = { location: { ...RIVER, shootingHours: WIDEST_HOURS }, kinds, isDaylightOnly: false };
+
+    expect(createPlan({ ...setup, ...filter })).toEqual(createPlan(setup));
+  });
+
+  test("includes the previous date's end after midnight", () => {
+    const location = { ...FAIRBANKS, shootingHours: WIDEST_HOURS };
+
+    const reminders = createPlan({ location, kinds, now: "2027-06-22T02:10-08:00" });
+
+    expect(listTitles(reminders, "2027-06-21")).toEqual(["Shooting hours end at 2:47 AM AKDT"]);
+  });
+});
+
+describe("tides", () => {
+  const JUNEAU = createLocation({ lat: 58.3, lon: -134.41, timeZone: "America/Juneau", tideStationId: "noaa/9452210" });
+  const BLUFF = createLocation({ lat: -46.6, lon: 168.33, tideStationId: "ticon/bluff-072-nzl-uhslc_fd" });
+  const SETUP = { location: JUNEAU, now: "2024-07-26T00:00-08:00" };
+
+  test.each([
+    ["lowTide", /^Low tide at 11:2[3-5] AM AKDT, .0\.[45] ft$/],
+    ["highTide", /^High tide at 5:5[2-4] PM AKDT, 16\.[78] ft$/],
+  ])("%s gives the time and height of NOAA's table", (kind, expectedPattern) => {
+    expect(listTitles(createPlan({ ...SETUP, kinds: [kind] }), "2024-07-26").at(-1)).toMatch(expectedPattern);
+  });
+
+  test.each([
+    [false, 2],
+    [true, 1],
+  ])("isDaylightOnly %s keeps %i of a winter date's highs", (isDaylightOnly, expectedCount) => {
+    const reminders = createPlan({ location: JUNEAU, now: "2024-12-15", kinds: ["highTide"], isDaylightOnly });
+
+    expect(listTitles(reminders, "2024-12-16")).toHaveLength(expectedCount);
+  });
+
+  test("marks the time of an estimated station", () => {
+    expect(createPlan({ location: BLUFF, kinds: ["highTide"] })[0].title).toMatch(/\(estimate\)$/);
+  });
+
+  test("plans none for a location that has moved away from its station", () => {
+    expect(createPlan({ location: { ...JUNEAU, lat: 50 }, kinds: ["highTide", "lowTide"] })).toEqual([]);
   });
 });

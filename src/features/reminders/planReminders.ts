@@ -1,77 +1,36 @@
-import type { ReminderKind, ReminderOptions } from "@/features/settings/ReminderOptions";
 import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
-import { getLightSpans } from "@/features/solunar/getLightSpans";
-import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
-import { getPeriodInterval, listPeriods } from "@/features/solunar/periods";
-import type { Period, SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
+import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import type { LocalNotification } from "@/services/Notifications";
-import { clampDate, createDateRange, listDates } from "@/utils/calendarDate";
+import { addDays, type CalendarDate, clampDate, createDateRange, listDates } from "@/utils/calendarDate";
 import { buildDayLink } from "@/utils/dayLink";
 import { HOUR_MS, MINUTE_MS, roundToMinute } from "@/utils/durations";
 import { formatCount } from "@/utils/formatCount";
 import { formatDate } from "@/utils/formatDate";
-import { type ClockFormat, formatTime, formatZonedTimeRange, type TimeFormat } from "@/utils/formatTime";
-import { areOverlapping } from "@/utils/timeInterval";
-import { getDateInterval, getLocalDate, getZoneAbbreviation, isSkippedDate } from "@/utils/timeZone";
+import { getLocalDate, isSkippedDate } from "@/utils/timeZone";
+
+import { listReminderEvents, type ReminderRequest } from "./listReminderEvents";
 
 export const PLAN_DAY_COUNT = 90;
 /** iOS keeps at most 64 pending notifications. */
 const MAX_REMINDER_COUNT = 60;
-/** Android can deliver a notification late, so an event stays in the plan for this long after its start. */
+/** Without exact alarms Android can deliver late, so an event stays in the plan for this long after its start. */
 const LATE_DELIVERY_WINDOW_MS = 2 * HOUR_MS;
 
-export type ReminderRequest = {
-  location: SolunarLocation & { name: string };
-  options: ReminderOptions;
-  clockFormat: ClockFormat;
-};
+/** `id` identifies the event, so it is the same in every plan and for every lead time. `date` lists the event. */
+export type Reminder = LocalNotification & { eventStartMs: number; date: CalendarDate };
 
-/** `id` identifies the event, so it is the same in every plan and for every lead time. */
-export type Reminder = LocalNotification & { eventStartMs: number };
-
-/** `title` names the zone, because the device can be in another one when the notification arrives. */
-type ReminderEvent = { kind: ReminderKind; startMs: number; title: string };
-
-function listCivilDawnEvents(day: SolunarDay, timeFormat: TimeFormat): ReminderEvent[] {
-  return day.events
-    .filter(({ kind }) => kind === "civilDawn")
-    .map(({ time }) => Date.parse(time))
-    .map((startMs) => ({
-      kind: "civilDawn",
-      startMs,
-      title: `First light at ${formatTime(startMs, timeFormat)} ${getZoneAbbreviation(startMs, timeFormat.timeZone)}`,
-    }));
-}
-
-function createPeriodEvent(period: Period, timeFormat: TimeFormat): ReminderEvent {
-  const interval = getPeriodInterval(period);
-  const title = `${PERIOD_KIND_LABELS[period.kind]} ${formatZonedTimeRange(interval, timeFormat)}`;
-  return { kind: period.kind, startMs: interval.startMs, title };
-}
-
-function overlapsDaylight(period: Period, day: SolunarDay, timeZone: string): boolean {
-  const lightSpans = getLightSpans(day, getDateInterval(day.date, timeZone));
-  return lightSpans.some((span) => span.level !== "night" && areOverlapping(span, getPeriodInterval(period)));
-}
-
-function listDayReminders(day: SolunarDay, { location, options, clockFormat }: ReminderRequest): Reminder[] {
-  if (day.index < options.minActivityIndex) return [];
-  const { timeZone } = location;
-  const periodEvents = listPeriods(day)
-    .filter((period) => options.kinds.includes(period.kind))
-    .filter((period) => !options.isDaylightOnly || overlapsDaylight(period, day, timeZone))
-    .map((period) => createPeriodEvent(period, { timeZone, clockFormat }));
-  const civilDawnEvents = options.kinds.includes("civilDawn")
-    ? listCivilDawnEvents(day, { timeZone, clockFormat })
-    : [];
-
-  return [...periodEvents, ...civilDawnEvents].map(({ kind, startMs, title }) => ({
+function listDayReminders(day: SolunarDay, request: ReminderRequest): Reminder[] {
+  const { location, options } = request;
+  const { date, index } = day;
+  const zoneSuffix = location.needsTimeZoneRefresh ? " · In your phone’s time zone" : "";
+  return listReminderEvents(day, request).map(({ kind, startMs, title }) => ({
     id: `${location.id}-${kind}-${startMs}`,
     title,
-    body: `${location.name} · ${formatCount(day.index, "star")} on ${formatDate(day.date, "weekdayMonthDay")}`,
-    url: buildDayLink({ locationId: location.id, date: day.date }),
+    body: `${location.name} · ${formatCount(index, "star")} on ${formatDate(date, "weekdayMonthDay")}${zoneSuffix}`,
+    url: buildDayLink({ locationId: location.id, date }),
     triggerMs: roundToMinute(startMs) - options.leadMinutes * MINUTE_MS,
     eventStartMs: startMs,
+    date,
   }));
 }
 
@@ -82,10 +41,11 @@ function listDayReminders(day: SolunarDay, { location, options, clockFormat }: R
 export function planReminders(request: ReminderRequest, nowMs: number): Reminder[] {
   const { location } = request;
   const earliestStartMs = nowMs - LATE_DELIVERY_WINDOW_MS;
-  const startDate = clampDate(getLocalDate(earliestStartMs, location.timeZone));
+  // The shooting hours of the previous date can end after midnight.
+  const previousDate = clampDate(addDays(getLocalDate(earliestStartMs, location.timeZone), -1));
   const reminders: Reminder[] = [];
 
-  for (const date of listDates(createDateRange(startDate, PLAN_DAY_COUNT))) {
+  for (const date of listDates(createDateRange(previousDate, PLAN_DAY_COUNT + 1))) {
     if (isSkippedDate(date, location.timeZone)) continue;
     const newReminders = listDayReminders(computeSolunarDay(location, date), request)
       .filter(({ eventStartMs }) => eventStartMs >= earliestStartMs)

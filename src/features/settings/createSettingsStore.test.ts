@@ -60,3 +60,29 @@ test("an update also stores the change of an earlier failed update", async () =>
 
   expect(await readSettings(storage)).toEqual({ theme: "red", clock: "24" });
 });
+
+test("reports the name of an invalid field", async () => {
+  const { store } = setUpStore('{"version":1,"data":{"clock":"13","theme":"red"}}');
+
+  await store.loadSettings();
+
+  expect(store.damagedNamesStore.getState()).toEqual(["clock"]);
+});
+
+test("an update of a damaged field removes its name", async () => {
+  const { store } = setUpStore('{"version":1,"data":{"clock":"13","theme":7}}');
+  await store.loadSettings();
+
+  await store.updateSettings({ clock: "24" });
+
+  expect(store.damagedNamesStore.getState()).toEqual(["theme"]);
+});
+
+test("discardDamagedSettings removes only the damaged fields", async () => {
+  const { store, storage } = setUpStore('{"version":1,"data":{"clock":"13","theme":"red"}}');
+  await store.loadSettings();
+
+  await store.discardDamagedSettings();
+
+  expect(storage.entries.get(SETTINGS_KEY)).toBe('{"version":1,"data":{"theme":"red"}}');
+});

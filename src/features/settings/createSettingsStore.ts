@@ -4,32 +4,43 @@ import { createTaskQueue } from "@/utils/createTaskQueue";
 
 import { getDefaultSettings } from "./getDefaultSettings";
 import type { Settings } from "./Settings";
-import { readSettings, writeSettings } from "./settingsStorage";
+import { readStoredSettings, writeSettings } from "./settingsStorage";
 
 export type SettingsStore = ReadableStore<Settings> & {
   /** True after a failed `loadSettings`, until one succeeds. */
   loadFailureStore: ReadableStore<boolean>;
+  /** The settings whose stored value is unreadable, so that their default is in effect without the user's consent. */
+  damagedNamesStore: ReadableStore<readonly (keyof Settings)[]>;
   /** Reads the stored settings. If it rejects, the defaults stay in effect and it can be called again. */
   loadSettings(): Promise<void>;
   /** Applies `changes` at once, then stores them. If it rejects, the next update stores them too. */
   updateSettings(changes: Partial<Settings>): Promise<void>;
+  /** Removes the damaged values from storage, which accepts their defaults. */
+  discardDamagedSettings(): Promise<void>;
 };
 
 export function createSettingsStore(services: Pick<Services, "storage" | "clock" | "localization">): SettingsStore {
   const { storage, clock, localization } = services;
   const { getState, setState, subscribe } = createStore(getDefaultSettings(localization.getPreferences()));
   const loadFailureStore = createStore(false);
+  const damagedNamesStore = createStore<readonly (keyof Settings)[]>([]);
   const queue = createTaskQueue();
   const changesSinceLaunch: Partial<Settings> = {};
+
+  function setDamagedNames(names: readonly (keyof Settings)[]): void {
+    damagedNamesStore.setState(names.filter((name) => !(name in changesSinceLaunch)));
+  }
 
   return {
     getState,
     subscribe,
     loadFailureStore,
+    damagedNamesStore,
     async loadSettings() {
       try {
-        const storedSettings = await queue.enqueue(() => readSettings(storage));
-        setState({ ...getState(), ...storedSettings, ...changesSinceLaunch });
+        const { settings, damagedNames } = await queue.enqueue(() => readStoredSettings(storage));
+        setState({ ...getState(), ...settings, ...changesSinceLaunch });
+        setDamagedNames(damagedNames);
         loadFailureStore.setState(false);
       } catch (error) {
         loadFailureStore.setState(true);
@@ -39,7 +50,13 @@ export function createSettingsStore(services: Pick<Services, "storage" | "clock"
     updateSettings(changes) {
       Object.assign(changesSinceLaunch, changes);
       setState({ ...getState(), ...changes });
+      setDamagedNames(damagedNamesStore.getState());
       return queue.enqueue(() => writeSettings(storage, changesSinceLaunch, clock.getNowMs()));
+    },
+    async discardDamagedSettings() {
+      const removals = Object.fromEntries(damagedNamesStore.getState().map((name) => [name, undefined]));
+      await queue.enqueue(() => writeSettings(storage, { ...removals, ...changesSinceLaunch }, clock.getNowMs()));
+      setDamagedNames([]);
     },
   };
 }

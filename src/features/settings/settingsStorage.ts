@@ -14,25 +14,48 @@ export const SETTINGS_FORMAT: RecordFormat<Record<string, unknown>> = {
   migrations: [],
 };
 
-/** Validates each field separately, so that one invalid field does not reset the others. */
-function pickValidSettings(fields: Record<string, unknown>): Partial<Settings> {
-  const validEntries = Object.entries(settingsSchema.entries).filter(([name, schema]) => v.is(schema, fields[name]));
-  return Object.fromEntries(validEntries.map(([name]) => [name, fields[name]]));
+const SETTING_NAMES = v.keyof(settingsSchema).options;
+
+/**
+ * Replaces an unreadable record. No setting accepts its values, so each field counts as damaged, also after other
+ * fields are written, until the user sets it or accepts its default.
+ */
+const UNREADABLE_FIELDS = Object.fromEntries(SETTING_NAMES.map((name) => [name, { isUnreadable: true }]));
+
+type StoredSettings = { settings: Partial<Settings>; damagedNames: (keyof Settings)[] };
+
+async function readFields(storage: KeyValueStorage): Promise<Record<string, unknown>> {
+  const text = await storage.getItem(SETTINGS_KEY);
+  if (text === null) return {};
+  const record = decodeRecord(SETTINGS_FORMAT, text);
+  if (record.status === "newerVersion") throw createNewerVersionError(SETTINGS_KEY, SETTINGS_FORMAT);
+  return record.status === "valid" ? record.data : UNREADABLE_FIELDS;
+}
+
+/** Validates each stored field separately, so that a damaged one does not reset the others. */
+export async function readStoredSettings(storage: KeyValueStorage): Promise<StoredSettings> {
+  const fields = await readFields(storage);
+  const storedNames = SETTING_NAMES.filter((name) => name in fields);
+  const validNames = storedNames.filter((name) => v.is(settingsSchema.entries[name], fields[name]));
+  return {
+    settings: Object.fromEntries(validNames.map((name) => [name, fields[name]])),
+    damagedNames: storedNames.filter((name) => !validNames.includes(name)),
+  };
 }
 
 /** Returns the settings that the user has chosen. The others are not stored and follow the device's locale. */
 export async function readSettings(storage: KeyValueStorage): Promise<Partial<Settings>> {
-  const record = decodeRecord(SETTINGS_FORMAT, (await storage.getItem(SETTINGS_KEY)) ?? "");
-  if (record.status === "newerVersion") throw createNewerVersionError(SETTINGS_KEY, SETTINGS_FORMAT);
-  return record.status === "valid" ? pickValidSettings(record.data) : {};
+  return (await readStoredSettings(storage)).settings;
 }
 
-/** Merges `changes` into the stored settings. */
+/** Merges `changes` into the stored settings. An `undefined` value removes its field. */
 export async function writeSettings(
   storage: KeyValueStorage,
   changes: Partial<Settings>,
   nowMs: number,
 ): Promise<void> {
-  const storedFields = await readRecordForUpdate(storage, SETTINGS_KEY, SETTINGS_FORMAT, nowMs);
+  // `readRecordForUpdate` returns null for an absent record and for an unreadable one; `readFields` distinguishes them.
+  const storedFields =
+    (await readRecordForUpdate(storage, SETTINGS_KEY, SETTINGS_FORMAT, nowMs)) ?? (await readFields(storage));
   await storage.setItem(SETTINGS_KEY, encodeRecord(SETTINGS_FORMAT, { ...storedFields, ...changes }));
 }

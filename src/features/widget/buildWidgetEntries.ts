@@ -1,4 +1,4 @@
-import { formatCountdownLabel } from "@/features/solunar/labels";
+import { formatCountdownLabel, getActivityIndexLabel } from "@/features/solunar/labels";
 import { getPeriodInterval } from "@/features/solunar/periods";
 import type { Period } from "@/features/solunar/SolunarDay";
 import type { WidgetCountdown, WidgetDay, WidgetEntry } from "@/services/WidgetEntry";
@@ -10,12 +10,8 @@ import { type ClockFormat, formatCompactTimeRange, type TimeFormat } from "@/uti
 import { getDateInterval } from "@/utils/timeZone";
 import { truncateToCodeUnits } from "@/utils/truncateText";
 
-import {
-  buildWidgetTimeline,
-  type WidgetLocation,
-  type WidgetPayload,
-  type WidgetTimelineOptions,
-} from "./buildWidgetTimeline";
+import { buildWidgetTimeline, type WidgetPayload, type WidgetTimelineOptions } from "./buildWidgetTimeline";
+import type { WidgetLocation } from "./formatWidgetDayText";
 import { getPhaseIndex } from "./phaseIndex";
 
 const NO_LOCATION_MESSAGE = "Add a place";
@@ -24,7 +20,8 @@ const EXPIRED_MESSAGE = "Open Moonwake to refresh";
 /** Every entry repeats the name, so this limit keeps the published data under 256 KB. */
 const MAX_NAME_CODE_UNIT_COUNT = 30;
 
-function buildDay({ placeName, index, phaseName, dateText, sunText, periods }: WidgetPayload, lat: number): WidgetDay {
+function buildDay(payload: WidgetPayload, lat: number): WidgetDay {
+  const { placeName, index, phaseName, dateText, sunText, periods, shootingText, timeZoneText } = payload;
   return {
     locationName: placeName,
     activityIndex: index,
@@ -33,6 +30,8 @@ function buildDay({ placeName, index, phaseName, dateText, sunText, periods }: W
     dateText,
     sunText,
     periods,
+    ...(shootingText !== undefined && { shootingText }),
+    ...(timeZoneText !== undefined && { timeZoneText }),
   };
 }
 
@@ -68,13 +67,10 @@ export function buildWidgetEntries(
   );
   const entries = timeline.map(({ startsAt, payload }): WidgetEntry => {
     const startsAtMs = roundToMinute(Date.parse(startsAt));
-    if (payload.nextPeriod === null) return { startsAtMs, url, message: EXPIRED_MESSAGE };
-    return {
-      startsAtMs,
-      url,
-      day: buildDay(payload, lat),
-      ...buildCountdown(payload.nextPeriod, startsAtMs, timeFormat),
-    };
+    const day = buildDay(payload, lat);
+    if (payload.nextPeriod === null)
+      return { startsAtMs, url, day, activityIndexLabel: getActivityIndexLabel(payload.index) };
+    return { startsAtMs, url, day, ...buildCountdown(payload.nextPeriod, startsAtMs, timeFormat) };
   });
 
   const lastDate = timeline[timeline.length - 1]?.payload.date;

@@ -3,6 +3,7 @@ import { assert, date, integer, property } from "fast-check";
 import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
 import { findCurrentOrNextPeriod, listPeriods } from "@/features/solunar/periods";
 import { addDays } from "@/utils/calendarDate";
+import { getDateInterval } from "@/utils/timeZone";
 import { APIA, RIVER, SAMPLE_NOW, TROMSO } from "@dev/sampleData";
 
 import { buildWidgetTimeline } from "./buildWidgetTimeline";
@@ -34,14 +35,28 @@ test("starts with today's payload at now", () => {
   });
 });
 
-test("has an entry at every period boundary of the next 30 days", () => {
-  const boundaryTimes = Array.from({ length: 31 }, (_, dayOffset) => addDays(TODAY.date, dayOffset))
+function listBoundaryTimes(dayCount) {
+  const endTime = new Date(getDateInterval(addDays(TODAY.date, dayCount), RIVER.timeZone).startMs).toISOString();
+  return Array.from({ length: dayCount }, (_, dayOffset) => addDays(TODAY.date, dayOffset))
     .flatMap((calendarDate) => listPeriods(computeSolunarDay(RIVER, calendarDate)))
     .flatMap(({ start, end }) => [start, end])
-    .filter((time) => time > SAMPLE_NOW && time <= "2027-11-16T16:02:00.000Z");
+    .filter((time) => time > SAMPLE_NOW && time < endTime);
+}
 
-  expect(boundaryTimes.length).toBeGreaterThan(220);
-  expect(TIMELINE.map(({ startsAt }) => startsAt)).toEqual(expect.arrayContaining(boundaryTimes));
+test("has an entry at every period boundary of the first 6 dates", () => {
+  expect(TIMELINE.map(({ startsAt }) => startsAt)).toEqual(expect.arrayContaining(listBoundaryTimes(6)));
+});
+
+test("has an entry at every period boundary when maxEntryCount is Infinity", () => {
+  const timeline = buildWidgetTimeline(RIVER, NOW, { maxEntryCount: Infinity });
+
+  expect(timeline.map(({ startsAt }) => startsAt)).toEqual(expect.arrayContaining(listBoundaryTimes(31)));
+});
+
+test("has one entry without nextPeriod for a later date", () => {
+  const entries = TIMELINE.filter(({ payload }) => payload.date === "2027-11-01");
+
+  expect(entries).toMatchObject([{ startsAt: "2027-11-01T07:00:00.000Z", payload: { nextPeriod: null } }]);
 });
 
 test("keeps a period as nextPeriod while it is in progress", () => {
@@ -89,15 +104,23 @@ test("ends on the last supported date", () => {
 });
 
 describe("at any latitude and time", () => {
-  function assertForEveryTimeline(checkTimeline) {
+  function assertForEveryTimeline(checkTimeline, options) {
     const latitudes = integer({ min: -90, max: 90 });
     const instants = date({ min: new Date("2020-01-01"), max: new Date("2060-01-01"), noInvalidDate: true });
     const timelineProperty = property(latitudes, instants, (lat, now) => {
       const location = { ...RIVER, lat };
-      checkTimeline(buildWidgetTimeline(location, now), location);
+      checkTimeline(buildWidgetTimeline(location, now, options), location);
     });
     assert(timelineProperty, { seed: 6, numRuns: 20 });
   }
+
+  test("leaves room for the expiry entry within 80 entries", () => {
+    assertForEveryTimeline((timeline) => expect(timeline.length).toBeLessThan(80));
+  });
+
+  test("covers today and 30 more dates", () => {
+    assertForEveryTimeline((timeline) => expect(new Set(timeline.map(({ payload }) => payload.date)).size).toBe(31));
+  });
 
   test("start times increase strictly", () => {
     assertForEveryTimeline((timeline) => {
@@ -108,11 +131,14 @@ describe("at any latitude and time", () => {
   });
 
   test("nextPeriod equals the period that the Day view counts down to", () => {
-    assertForEveryTimeline((timeline, location) => {
-      const expectedPeriods = timeline.map(({ startsAt }) => findCurrentOrNextPeriod(location, Date.parse(startsAt)));
+    assertForEveryTimeline(
+      (timeline, location) => {
+        const expectedPeriods = timeline.map(({ startsAt }) => findCurrentOrNextPeriod(location, Date.parse(startsAt)));
 
-      expect(timeline.map(({ payload }) => payload.nextPeriod)).toEqual(expectedPeriods);
-    });
+        expect(timeline.map(({ payload }) => payload.nextPeriod)).toEqual(expectedPeriods);
+      },
+      { maxEntryCount: Infinity },
+    );
   });
 });
 

@@ -19,7 +19,7 @@ import {
 import type { WidgetEnvironment } from "expo-widgets";
 import type { ReactElement } from "react";
 
-import type { WidgetDay, WidgetEntry, WidgetSummary } from "@/services/WidgetEntry";
+import type { WidgetCountdown, WidgetDay, WidgetEntry, WidgetSummary } from "@/services/WidgetEntry";
 import type { WidgetColors } from "@/theme/widgetColors";
 
 /** WidgetKit renders its placeholder with empty props. */
@@ -39,6 +39,7 @@ export function IosWidgetLayout(props: Props, environment: WidgetEnvironment): R
   }
   const entry = props.entry;
   const colors = props.colors;
+  const isMedium = environment.widgetFamily === "systemMedium";
 
   function getTextModifiers(size: number, color: string, weight: "regular" | "bold"): ViewModifier[] {
     return [font({ size, weight }), foregroundStyle(color), lineLimit(1), minimumScaleFactor(0.7)];
@@ -61,9 +62,44 @@ export function IosWidgetLayout(props: Props, environment: WidgetEnvironment): R
     );
   }
 
+  function renderTimeRow(label: string, labelColor: string, timeText: string): ReactElement {
+    return (
+      <HStack key={label + timeText} spacing={0} modifiers={[frame({ maxHeight: Infinity })]}>
+        <Text modifiers={getTextModifiers(13, labelColor, "bold")}>{label}</Text>
+        <Spacer minLength={4} />
+        <Text modifiers={getTextModifiers(13, colors.primary, "regular")}>{timeText}</Text>
+      </HStack>
+    );
+  }
+
+  function renderPeriodRows(day: WidgetDay): ReactElement[] {
+    return day.periods.map((period) => renderTimeRow(period.label, colors[period.kind], period.timeText));
+  }
+
+  function renderCountdown(countdown: WidgetCountdown): ReactElement {
+    const period = countdown.nextPeriod;
+    return (
+      <VStack alignment="leading" spacing={1}>
+        <Text modifiers={getTextModifiers(12, colors[period.kind], "bold")}>{period.label}</Text>
+        <Text
+          countsDown
+          timerInterval={{ lower: new Date(entry.startsAtMs), upper: new Date(countdown.countdownEndMs) }}
+          modifiers={[monospacedDigit()].concat(getTextModifiers(26, colors.primary, "bold"))}
+        />
+        <Text modifiers={getTextModifiers(13, colors.primary, "regular")}>{period.timeText}</Text>
+      </VStack>
+    );
+  }
+
+  /** Without a countdown, the small widget lists the periods, which the medium one has in its second column. */
+  function renderSummaryBody(summary: WidgetSummary): ReactElement {
+    if ("nextPeriod" in summary) return renderCountdown(summary);
+    if (!isMedium) return <VStack spacing={0}>{renderPeriodRows(summary.day)}</VStack>;
+    return <Text modifiers={getTextModifiers(26, colors.primary, "bold")}>{summary.activityIndexLabel}</Text>;
+  }
+
   function renderSummary(summary: WidgetSummary): ReactElement {
     const day = summary.day;
-    const period = summary.nextPeriod;
     return (
       <VStack alignment="leading" spacing={1}>
         <HStack spacing={0}>
@@ -73,18 +109,19 @@ export function IosWidgetLayout(props: Props, environment: WidgetEnvironment): R
           <Spacer minLength={4} />
           {renderPhaseIcon(day.phaseIndex)}
         </HStack>
-        <HStack spacing={0} modifiers={[accessibilityElement(), accessibilityLabel(day.spokenText)]}>
-          <Text modifiers={getTextModifiers(13, colors.major, "regular")}>{"★".repeat(day.activityIndex)}</Text>
-          <Text modifiers={getTextModifiers(13, colors.secondary, "regular")}>{"☆".repeat(5 - day.activityIndex)}</Text>
+        <HStack spacing={4}>
+          <HStack spacing={0} modifiers={[accessibilityElement(), accessibilityLabel(day.spokenText)]}>
+            <Text modifiers={getTextModifiers(13, colors.major, "regular")}>{"★".repeat(day.activityIndex)}</Text>
+            <Text modifiers={getTextModifiers(13, colors.secondary, "regular")}>
+              {"☆".repeat(5 - day.activityIndex)}
+            </Text>
+          </HStack>
+          {day.timeZoneText !== undefined && (
+            <Text modifiers={getTextModifiers(12, colors.secondary, "regular")}>{day.timeZoneText}</Text>
+          )}
         </HStack>
         <Spacer minLength={0} />
-        <Text modifiers={getTextModifiers(12, colors[period.kind], "bold")}>{period.label}</Text>
-        <Text
-          countsDown
-          timerInterval={{ lower: new Date(entry.startsAtMs), upper: new Date(summary.countdownEndMs) }}
-          modifiers={[monospacedDigit()].concat(getTextModifiers(26, colors.primary, "bold"))}
-        />
-        <Text modifiers={getTextModifiers(13, colors.primary, "regular")}>{period.timeText}</Text>
+        {renderSummaryBody(summary)}
         <Spacer minLength={0} />
         <HStack spacing={4}>
           <Image systemName="sun.max" size={12} color={colors.major} modifiers={[accessibilityLabel("Sun")]} />
@@ -94,19 +131,14 @@ export function IosWidgetLayout(props: Props, environment: WidgetEnvironment): R
     );
   }
 
-  function renderPeriodList(day: WidgetDay): ReactElement {
+  function renderDateColumn(day: WidgetDay): ReactElement {
     return (
       <VStack alignment="leading" spacing={0}>
         <Text modifiers={getTextModifiers(12, colors.secondary, "bold").concat(frame({ height: 18 }))}>
           {day.dateText}
         </Text>
-        {day.periods.map((period, index) => (
-          <HStack key={index} spacing={0} modifiers={[frame({ maxHeight: Infinity })]}>
-            <Text modifiers={getTextModifiers(13, colors[period.kind], "bold")}>{period.label}</Text>
-            <Spacer minLength={4} />
-            <Text modifiers={getTextModifiers(13, colors.primary, "regular")}>{period.timeText}</Text>
-          </HStack>
-        ))}
+        {renderPeriodRows(day)}
+        {day.shootingText !== undefined && renderTimeRow("Shooting", colors.primary, day.shootingText)}
       </VStack>
     );
   }
@@ -132,7 +164,7 @@ export function IosWidgetLayout(props: Props, environment: WidgetEnvironment): R
   return (
     <HStack spacing={20} modifiers={rootModifiers}>
       {renderSummary(entry)}
-      {environment.widgetFamily === "systemMedium" && renderPeriodList(entry.day)}
+      {isMedium && renderDateColumn(entry.day)}
     </HStack>
   );
 }

@@ -7,7 +7,6 @@ import { impactAsync, selectionAsync } from "expo-haptics";
 import type { Services } from "@/services/Services";
 
 import { createDeviceConnectivity } from "./createDeviceConnectivity";
-import { createDeviceNotifications } from "./createDeviceNotifications";
 import { deviceFiles } from "./deviceFiles";
 import { deviceGps } from "./deviceGps";
 import { deviceLifecycle } from "./deviceLifecycle";
@@ -16,14 +15,16 @@ import { deviceLocalization } from "./deviceLocalization";
 import { DeviceMapWebView } from "./DeviceMapWebView";
 import { deviceSharing } from "./deviceSharing";
 import { installCryptoPolyfill } from "./installCryptoPolyfill";
+import { startCacheCleanup } from "./shareCachedFile";
 
 function reportError(error: unknown): void {
   console.warn(error);
 }
 
-/** Creates the device services whose native modules Expo Go includes. */
-export function createCoreServices(): Omit<Services, "widgetPublisher"> {
+/** Creates the device services that are the same in a native build and in Expo Go. */
+export function createCoreServices(): Omit<Services, "notifications" | "exactAlarms" | "widgetPublisher"> {
   installCryptoPolyfill();
+  startCacheCleanup({ lifecycle: deviceLifecycle, reportError });
   const appVersion = Constants.expoConfig?.version;
   if (appVersion === undefined) throw new Error("expo.version is missing from the app configuration");
   return {
@@ -34,7 +35,7 @@ export function createCoreServices(): Omit<Services, "widgetPublisher"> {
     clock: { getNowMs: Date.now },
     localization: deviceLocalization,
     lifecycle: deviceLifecycle,
-    connectivity: createDeviceConnectivity(),
+    connectivity: createDeviceConnectivity(deviceLifecycle, reportError),
     gps: deviceGps,
     haptics: {
       playSelection: () => void selectionAsync().catch(reportError),
@@ -44,7 +45,6 @@ export function createCoreServices(): Omit<Services, "widgetPublisher"> {
     clipboard: { readText: getStringAsync },
     files: deviceFiles,
     sharing: deviceSharing,
-    notifications: createDeviceNotifications(reportError),
     MapWebView: DeviceMapWebView,
     createUuid: randomUUID,
     reportError,

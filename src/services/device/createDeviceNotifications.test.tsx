@@ -1,5 +1,4 @@
 import * as ExpoNotifications from "expo-notifications";
-import { Platform } from "react-native";
 
 import { createDeviceNotifications } from "./createDeviceNotifications";
 
@@ -18,7 +17,7 @@ jest.mock("expo-notifications", () => ({
 
 const DAY_URL = "moonwake://day?locationId=river&date=2027-10-18";
 const GRANTED_RESPONSE = { status: "granted", granted: true, canAskAgain: true };
-const notifications = createDeviceNotifications(jest.fn());
+const notifications = createDeviceNotifications("reminders", jest.fn());
 
 test("presents a notification that arrives in the foreground", async () => {
   const [handler] = ExpoNotifications.setNotificationHandler.mock.lastCall;
@@ -37,13 +36,13 @@ test.each([
   expect(await notifications.getPermission()).toBe(expected);
 });
 
-test("a disabled channel blocks the permission on Android", async () => {
+test("a disabled channel blocks the permission", async () => {
   ExpoNotifications.getPermissionsAsync.mockResolvedValue(GRANTED_RESPONSE);
   ExpoNotifications.setNotificationChannelAsync.mockResolvedValueOnce({
     importance: ExpoNotifications.AndroidImportance.NONE,
   });
 
-  expect(await notifications.getPermission()).toBe(Platform.select({ android: "blocked", ios: "granted" }));
+  expect(await notifications.getPermission()).toBe("blocked");
 });
 
 test("creates the Android channel before the permission request", async () => {
@@ -53,7 +52,18 @@ test("creates the Android channel before the permission request", async () => {
 
   await notifications.requestPermission();
 
-  expect(calls).toEqual(Platform.select({ android: ["channel", "request"], ios: ["request"] }));
+  expect(calls).toEqual(["channel", "request"]);
+});
+
+test("calls no channel function when channelId is null", async () => {
+  ExpoNotifications.getPermissionsAsync.mockResolvedValue(GRANTED_RESPONSE);
+  ExpoNotifications.setNotificationChannelAsync.mockClear();
+  const notificationsWithoutChannel = createDeviceNotifications(null, jest.fn());
+
+  await notificationsWithoutChannel.requestPermission();
+  await notificationsWithoutChannel.getPermission();
+
+  expect(ExpoNotifications.setNotificationChannelAsync).not.toHaveBeenCalled();
 });
 
 test("schedules a date trigger under the notification's id", async () => {

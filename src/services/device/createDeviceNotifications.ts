@@ -1,33 +1,33 @@
 import { PermissionStatus } from "expo";
 import * as ExpoNotifications from "expo-notifications";
-import { Platform } from "react-native";
 
 import type { LocalNotification, NotificationPermission, Notifications } from "@/services/Notifications";
 import type { Unsubscribe } from "@/utils/createStore";
 
-const CHANNEL_ID = "reminders";
+/** With null, no channel function is called, and Android uses the library's fallback channel. */
+type ChannelId = string | null;
 
 /** Android keeps the user's changes to a channel that already exists. */
-async function createChannel(): Promise<ExpoNotifications.NotificationChannel | null> {
-  if (Platform.OS !== "android") return null;
-  return ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
+async function createChannel(channelId: ChannelId): Promise<ExpoNotifications.NotificationChannel | null> {
+  if (channelId === null) return null;
+  return ExpoNotifications.setNotificationChannelAsync(channelId, {
     name: "Reminders",
     importance: ExpoNotifications.AndroidImportance.HIGH,
   });
 }
 
-async function getPermission(): Promise<NotificationPermission> {
+async function getPermission(channelId: ChannelId): Promise<NotificationPermission> {
   const { status, granted, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
   if (!granted && canAskAgain) return "requestable";
   // On Android 13 and later, only `status` reflects the app's notification switch.
   if (status !== PermissionStatus.GRANTED) return "blocked";
-  const channel = await createChannel();
+  const channel = await createChannel(channelId);
   return channel?.importance === ExpoNotifications.AndroidImportance.NONE ? "blocked" : "granted";
 }
 
-async function requestPermission(): Promise<void> {
+async function requestPermission(channelId: ChannelId): Promise<void> {
   // Android 13 shows the prompt only after a channel exists.
-  await createChannel();
+  await createChannel(channelId);
   await ExpoNotifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true }, android: {} });
 }
 
@@ -36,11 +36,16 @@ async function listPendingIds(): Promise<string[]> {
   return requests.map(({ identifier }) => identifier);
 }
 
-async function scheduleNotification({ id, title, body, url, triggerMs }: LocalNotification): Promise<void> {
+async function scheduleNotification(notification: LocalNotification, channelId: ChannelId): Promise<void> {
+  const { id, title, body, url, triggerMs } = notification;
   await ExpoNotifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true, data: { url } },
-    trigger: { type: ExpoNotifications.SchedulableTriggerInputTypes.DATE, date: triggerMs, channelId: CHANNEL_ID },
+    trigger: {
+      type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+      date: triggerMs,
+      channelId: channelId ?? undefined,
+    },
   });
 }
 
@@ -59,7 +64,7 @@ function subscribeToTaps(listener: (url: string) => void): Unsubscribe {
   return () => subscription.remove();
 }
 
-export function createDeviceNotifications(reportError: (error: unknown) => void): Notifications {
+export function createDeviceNotifications(channelId: ChannelId, reportError: (error: unknown) => void): Notifications {
   // Without a handler, the library discards a notification that arrives while the app is in the foreground.
   ExpoNotifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -71,10 +76,10 @@ export function createDeviceNotifications(reportError: (error: unknown) => void)
     handleError: (_notificationId, error) => reportError(error),
   });
   return {
-    getPermission,
-    requestPermission,
+    getPermission: () => getPermission(channelId),
+    requestPermission: () => requestPermission(channelId),
     listPendingIds,
-    scheduleNotification,
+    scheduleNotification: (notification) => scheduleNotification(notification, channelId),
     cancelNotification: ExpoNotifications.cancelScheduledNotificationAsync,
     subscribeToTaps,
   };

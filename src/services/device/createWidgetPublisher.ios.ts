@@ -1,6 +1,6 @@
 import { createWidget } from "expo-widgets";
 
-import type { WidgetPublisher } from "@/services/WidgetPublisher";
+import { MAX_IOS_WIDGET_ENTRY_COUNT, type WidgetPublisher } from "@/services/WidgetPublisher";
 import { WIDGET_COLORS } from "@/theme/widgetColors";
 
 import { IosWidgetLayout } from "./IosWidgetLayout";
@@ -9,6 +9,7 @@ import { IosWidgetLayout } from "./IosWidgetLayout";
 export function createWidgetPublisher(): WidgetPublisher {
   const widget = createWidget("SolunarWidget", IosWidgetLayout);
   return {
+    maxEntryCount: MAX_IOS_WIDGET_ENTRY_COUNT,
     async publishEntries(entries) {
       widget.updateTimeline(
         entries.map((entry) => ({ date: new Date(entry.startsAtMs), props: { entry, colors: WIDGET_COLORS } })),

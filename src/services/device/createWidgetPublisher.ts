@@ -7,5 +7,5 @@ type SolunarWidgetModule = { publishEntries(entriesJson: string): Promise<void> 
 /** Publishes to the Android widget in modules/solunar-widget. iOS loads createWidgetPublisher.ios.ts instead. */
 export function createWidgetPublisher(): WidgetPublisher {
   const nativeModule = requireNativeModule<SolunarWidgetModule>("SolunarWidget");
-  return { publishEntries: (entries) => nativeModule.publishEntries(JSON.stringify(entries)) };
+  return { maxEntryCount: Infinity, publishEntries: (entries) => nativeModule.publishEntries(JSON.stringify(entries)) };
 }

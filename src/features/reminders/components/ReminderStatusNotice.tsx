@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
+import { ExactAlarmNotice } from "@/components/ExactAlarmNotice";
 import { Notice } from "@/components/Notice";
-import {
-  useLastReminderDate,
-  useReminderLocation,
-  useReminderScheduler,
-} from "@/features/reminders/hooks/useReminders";
-import { PLAN_DAY_COUNT } from "@/features/reminders/planReminders";
+import { useReminderLocation, useReminderScheduler } from "@/features/reminders/hooks/useReminders";
 import { useOpenSystemSettings } from "@/hooks/useOpenSystemSettings";
 import { useStoreValue } from "@/hooks/useStoreValue";
-import { formatDate } from "@/utils/formatDate";
+
+import { EXACT_ALARM_EXPLANATION } from "./ExactAlarmDialog";
+import { MissingReminderLocationNotice } from "./MissingReminderLocationNotice";
+import { ReminderScheduleCard } from "./ReminderScheduleCard";
+import { UnavailableKindsNotice } from "./UnavailableKindsNotice";
 
 export function ReminderStatusNotice(): ReactElement | null {
   const location = useReminderLocation();
@@ -18,14 +18,18 @@ export function ReminderStatusNotice(): ReactElement | null {
   const status = useStoreValue(scheduler, (state) => state);
   const openSystemSettings = useOpenSystemSettings();
 
-  if (location === null) {
-    return <Notice isError icon="alert-circle-outline" title="Reminders need a place" message="Choose one below." />;
-  }
+  if (location === null) return <MissingReminderLocationNotice />;
   switch (status.state) {
     case "idle":
       return null;
     case "scheduled":
-      return <ScheduleNotice />;
+      return (
+        <>
+          <UnavailableKindsNotice />
+          <ExactAlarmNotice title="Reminders may arrive late" message={EXACT_ALARM_EXPLANATION} />
+          <ReminderScheduleCard timeZone={location.timeZone} />
+        </>
+      );
     case "permissionMissing":
       return (
         <Notice
@@ -53,24 +57,4 @@ export function ReminderStatusNotice(): ReactElement | null {
         </Notice>
       );
   }
-}
-
-function ScheduleNotice(): ReactElement {
-  const lastDate = useLastReminderDate();
-  if (lastDate === null) {
-    return (
-      <Notice
-        icon="notifications-off-outline"
-        title={`None in the next ${PLAN_DAY_COUNT} days`}
-        message="Nothing matches. Change the choices below to get reminders."
-      />
-    );
-  }
-  return (
-    <Notice
-      icon="notifications-outline"
-      title={`Set through ${formatDate(lastDate, "weekdayMonthDay")}`}
-      message="Open Moonwake before then to keep them coming. No signal needed."
-    />
-  );
 }

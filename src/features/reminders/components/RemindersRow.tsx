@@ -1,20 +1,22 @@
 import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/ListRow";
-import { useLastReminderDate } from "@/features/reminders/hooks/useReminders";
+import { useReminderLocation, useUpcomingReminders } from "@/features/reminders/hooks/useReminders";
+import { useAreReminderSettingsDamaged } from "@/features/settings/hooks/useAreReminderSettingsDamaged";
 import { useSetting } from "@/features/settings/hooks/useSettings";
 import { formatDate } from "@/utils/formatDate";
 
-export function RemindersRow({ onPress }: { onPress(): void }): ReactElement {
+function useStatusText(): string {
   const isEnabled = useSetting("remindersEnabled");
-  const lastDate = useLastReminderDate();
-  const scheduleText = lastDate === null ? "None set" : `Through ${formatDate(lastDate, "monthDay")}`;
-  return (
-    <ListRow
-      icon="notifications-outline"
-      label="Reminders"
-      value={isEnabled ? scheduleText : "Off"}
-      onPress={onPress}
-    />
-  );
+  const areSettingsDamaged = useAreReminderSettingsDamaged();
+  const location = useReminderLocation();
+  const lastReminder = useUpcomingReminders().at(-1);
+  if (areSettingsDamaged) return "Set up again";
+  if (!isEnabled) return "Off";
+  if (location === null) return "Choose a place";
+  return lastReminder === undefined ? "None set" : `Through ${formatDate(lastReminder.date, "monthDay")}`;
+}
+
+export function RemindersRow({ onPress }: { onPress(): void }): ReactElement {
+  return <ListRow icon="notifications-outline" label="Reminders" value={useStatusText()} onPress={onPress} />;
 }

@@ -2,6 +2,7 @@ import { useCallback, useEffect } from "react";
 
 import { useLocationDeletionEffect } from "@/features/locations/hooks/useLocationDeletionEffect";
 import { useUserDataSynchronization } from "@/features/locations/hooks/useUserDataSynchronization";
+import { useAreReminderSettingsDamaged } from "@/features/settings/hooks/useAreReminderSettingsDamaged";
 import { useSetting, useUpdateSettings } from "@/features/settings/hooks/useSettings";
 import { useSnackbar } from "@/hooks/useSnackbar";
 
@@ -15,11 +16,16 @@ export function useReminderEffects(): void {
   const isEnabled = useSetting("remindersEnabled");
   const options = useSetting("reminderOptions");
   const clockFormat = useSetting("clock");
+  const lengthUnit = useSetting("lengthUnit");
+  const areSettingsDamaged = useAreReminderSettingsDamaged();
   const location = useReminderLocation();
 
   const synchronizeReminders = useCallback(() => {
-    void scheduler.synchronizeReminders(isEnabled && location !== null ? { location, options, clockFormat } : null);
-  }, [scheduler, isEnabled, location, options, clockFormat]);
+    // While the settings or the location are unreadable, the pending reminders stay and a notice is shown.
+    if (areSettingsDamaged) return;
+    if (!isEnabled) void scheduler.synchronizeReminders(null);
+    else if (location !== null) void scheduler.synchronizeReminders({ location, options, clockFormat, lengthUnit });
+  }, [scheduler, areSettingsDamaged, isEnabled, location, options, clockFormat, lengthUnit]);
   useUserDataSynchronization(synchronizeReminders);
 
   useEffect(

@@ -3,12 +3,12 @@ import { createContext } from "react";
 import { useLocation } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
 import type { ReminderScheduler } from "@/features/reminders/createReminderScheduler";
-import { useSetting } from "@/features/settings/hooks/useSettings";
+import type { Reminder } from "@/features/reminders/planReminders";
+import { useSetting, useUpdateSettings } from "@/features/settings/hooks/useSettings";
+import type { ReminderOptions } from "@/features/settings/ReminderOptions";
 import { useNowMs } from "@/hooks/useClock";
 import { useRequiredContext } from "@/hooks/useRequiredContext";
 import { useStoreValue } from "@/hooks/useStoreValue";
-import type { CalendarDate } from "@/utils/calendarDate";
-import { getLocalDate } from "@/utils/timeZone";
 
 export const RemindersContext = createContext<ReminderScheduler | null>(null);
 
@@ -21,12 +21,15 @@ export function useReminderLocation(): Location | null {
   return useLocation(useSetting("reminderLocationId"));
 }
 
-/** Returns the date of the last scheduled reminder, or null if none is pending. */
-export function useLastReminderDate(): CalendarDate | null {
-  const location = useReminderLocation();
+/** Returns the scheduled reminders that are not yet due, in time order. */
+export function useUpcomingReminders(): Reminder[] {
   const status = useStoreValue(useReminderScheduler(), (state) => state);
   const nowMs = useNowMs();
-  const lastReminder = status.state === "scheduled" ? status.reminders.at(-1) : undefined;
-  if (location === null || lastReminder === undefined || lastReminder.triggerMs <= nowMs) return null;
-  return getLocalDate(lastReminder.eventStartMs, location.timeZone);
+  return status.state === "scheduled" ? status.reminders.filter(({ triggerMs }) => triggerMs > nowMs) : [];
+}
+
+export function useReminderOptions(): [ReminderOptions, (changes: Partial<ReminderOptions>) => void] {
+  const options = useSetting("reminderOptions");
+  const updateSettings = useUpdateSettings();
+  return [options, (changes) => updateSettings({ reminderOptions: { ...options, ...changes } })];
 }

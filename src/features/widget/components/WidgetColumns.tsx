@@ -8,20 +8,18 @@ import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexS
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
 import { getPhaseAppearance } from "@/features/widget/phaseIndex";
-import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import type { WidgetDay, WidgetPeriod } from "@/services/WidgetEntry";
 import { SPACING } from "@/theme/metrics";
 import { HOUR_MS } from "@/utils/durations";
 
-type Props = { day: WidgetDay; nextPeriod: WidgetPeriod; remainingMs: number };
+type Props = { day: WidgetDay; nextPeriod: WidgetPeriod; remainingMs: number; isMedium: boolean };
 
 /** Returns "38:00" or "2:05:00", as the system timers do. */
 function formatTimer(remainingMs: number): string {
   return moment.utc(remainingMs).format(remainingMs < HOUR_MS ? "m:ss" : "H:mm:ss");
 }
 
-export function WidgetColumns({ day, nextPeriod, remainingMs }: Props): ReactElement {
-  const isMedium = !useIsNarrowWindow();
+export function WidgetColumns({ day, nextPeriod, remainingMs, isMedium }: Props): ReactElement {
   return (
     <View style={styles.columns}>
       <View style={styles.summary}>
@@ -31,7 +29,10 @@ export function WidgetColumns({ day, nextPeriod, remainingMs }: Props): ReactEle
           </FixedText>
           <MoonIcon size={20} {...getPhaseAppearance(day.phaseIndex)} />
         </View>
-        <ActivityIndexStars activityIndex={day.activityIndex} starSize={14} />
+        <View style={[styles.row, styles.wrapping]}>
+          <ActivityIndexStars activityIndex={day.activityIndex} starSize={13} />
+          {day.timeZoneText !== undefined && <FixedText color="textSecondary">{day.timeZoneText}</FixedText>}
+        </View>
         <View>
           <FixedText variant="captionStrong" color={PERIOD_COLORS[nextPeriod.kind]}>
             {nextPeriod.label}
@@ -65,6 +66,14 @@ function PeriodList({ day }: { day: WidgetDay }): ReactElement {
           <FixedText>{period.timeText}</FixedText>
         </View>
       ))}
+      {day.shootingText !== undefined && (
+        <View style={styles.row}>
+          <FixedText variant="captionStrong" style={styles.fill}>
+            Shooting
+          </FixedText>
+          <FixedText>{day.shootingText}</FixedText>
+        </View>
+      )}
     </View>
   );
 }
@@ -75,9 +84,10 @@ function FixedText(props: ComponentProps<typeof AppText>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: "row", gap: SPACING.md },
+  columns: { flexDirection: "row", gap: SPACING.sm },
   summary: { flex: 1, gap: SPACING.xs },
-  periods: { flex: 1, justifyContent: "space-between" },
+  periods: { flex: 1.15, justifyContent: "space-between" },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  wrapping: { flexWrap: "wrap" },
   fill: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ListRow } from "@/components/ListRow";
 import { useSelectedWidgetLocation } from "@/features/widget/hooks/useWidgetLocation";
 
-import { ACTIVE_LOCATION_OPTION } from "./WidgetSettingsCard";
+import { ACTIVE_LOCATION_OPTION } from "./WidgetLocationCard";
 
 export function WidgetRow({ onPress }: { onPress(): void }): ReactElement {
   const { name } = useSelectedWidgetLocation() ?? ACTIVE_LOCATION_OPTION;

@@ -18,7 +18,8 @@ export function useWidgetEffects(): void {
   const clockFormat = useSetting("clock");
 
   const publishEntries = useCallback(() => {
-    const entries = buildWidgetEntries(location, clock.getNowMs(), { clockFormat });
+    const { maxEntryCount } = widgetPublisher;
+    const entries = buildWidgetEntries(location, clock.getNowMs(), { clockFormat, maxEntryCount });
     widgetPublisher.publishEntries(entries).catch((error: unknown) => {
       showFailure("Couldn’t update the widget. Reopen Moonwake to try again.", error);
     });

@@ -1,13 +1,9 @@
 import type { ReactElement } from "react";
-import { Platform } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Card } from "@/components/Card";
+import { RowCard } from "@/components/RowCard";
 import { LocationPickerRow } from "@/features/locations/components/LocationPickerRow";
 import { useUpdateSettings } from "@/features/settings/hooks/useSettings";
 import { useSelectedWidgetLocation } from "@/features/widget/hooks/useWidgetLocation";
-
-import { WidgetPreview } from "./WidgetPreview";
 
 export const ACTIVE_LOCATION_OPTION = {
   value: null,
@@ -15,17 +11,11 @@ export const ACTIVE_LOCATION_OPTION = {
   description: "Follows the place you’re viewing",
 };
 
-const INSTRUCTIONS = Platform.select({
-  ios: "To add it, touch and hold the Home Screen, tap Edit (or +), then Add Widget, and choose Moonwake.",
-  default: "To add it, touch and hold the home screen, tap Widgets, and choose Moonwake.",
-});
-
-export function WidgetSettingsCard(): ReactElement {
+export function WidgetLocationCard(): ReactElement {
   const selectedLocation = useSelectedWidgetLocation();
   const updateSettings = useUpdateSettings();
   return (
-    <Card title="Home screen widget">
-      <WidgetPreview />
+    <RowCard>
       <LocationPickerRow
         title="Widget place"
         description={selectedLocation?.name ?? ACTIVE_LOCATION_OPTION.name}
@@ -33,9 +23,6 @@ export function WidgetSettingsCard(): ReactElement {
         selectedLocationId={selectedLocation?.id ?? null}
         onSelect={(widgetLocationId) => updateSettings({ widgetLocationId })}
       />
-      <AppText variant="caption" color="textSecondary">
-        {INSTRUCTIONS} It works without a signal for 30 days after you last open the app.
-      </AppText>
-    </Card>
+    </RowCard>
   );
 }

@@ -1,23 +1,25 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { Card } from "@/components/Card";
+import { RowCard } from "@/components/RowCard";
 import { SwitchRow } from "@/components/SwitchRow";
 import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 import { useReminderLocation, useReminderScheduler } from "@/features/reminders/hooks/useReminders";
-import { useSetting, useUpdateSettings } from "@/features/settings/hooks/useSettings";
+import { useSetting, useSettingsStore, useUpdateSettings } from "@/features/settings/hooks/useSettings";
 import { useSnackbar } from "@/hooks/useSnackbar";
 
+import { ExactAlarmDialog } from "./ExactAlarmDialog";
 import { ReminderLocationRow } from "./ReminderLocationRow";
-import { ReminderOptionControls } from "./ReminderOptionControls";
-import { ReminderStatusNotice } from "./ReminderStatusNotice";
 
-export function ReminderSettingsCard(): ReactElement {
+export function ReminderSwitchCard(): ReactElement {
   const isEnabled = useSetting("remindersEnabled");
+  const reminderOptions = useSetting("reminderOptions");
+  const { damagedNamesStore } = useSettingsStore();
   const reminderLocation = useReminderLocation();
   const activeLocation = useActiveLocation();
   const scheduler = useReminderScheduler();
   const updateSettings = useUpdateSettings();
   const { showMessage } = useSnackbar();
+  const [shouldRequestExactAlarms, setShouldRequestExactAlarms] = useState(false);
 
   function enableReminders(): void {
     const location = reminderLocation ?? activeLocation;
@@ -26,7 +28,10 @@ export function ReminderSettingsCard(): ReactElement {
       return;
     }
     void scheduler.activateReminders();
+    // The default options, which the screen now shows, replace damaged ones.
+    if (damagedNamesStore.getState().includes("reminderOptions")) updateSettings({ reminderOptions });
     updateSettings({ remindersEnabled: true, reminderLocationId: location.id });
+    setShouldRequestExactAlarms(true);
   }
 
   function disableReminders(): void {
@@ -36,20 +41,18 @@ export function ReminderSettingsCard(): ReactElement {
   }
 
   return (
-    <Card>
-      <SwitchRow
-        label="Reminders"
-        description="A heads-up before the best times"
-        value={isEnabled}
-        onChange={isEnabled ? disableReminders : enableReminders}
-      />
-      {isEnabled && (
-        <>
-          <ReminderStatusNotice />
-          <ReminderLocationRow />
-          <ReminderOptionControls />
-        </>
-      )}
-    </Card>
+    <>
+      <RowCard>
+        <SwitchRow
+          icon="notifications-outline"
+          label="Reminders"
+          description={isEnabled ? undefined : "A heads-up before the best times"}
+          value={isEnabled}
+          onChange={isEnabled ? disableReminders : enableReminders}
+        />
+        {isEnabled && <ReminderLocationRow />}
+      </RowCard>
+      {shouldRequestExactAlarms && <ExactAlarmDialog onClose={() => setShouldRequestExactAlarms(false)} />}
+    </>
   );
 }
