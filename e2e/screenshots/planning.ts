@@ -1,8 +1,19 @@
 import type { Page } from "playwright-core";
 
-import { MIRANDA, RIVER, TROMSO } from "../../dev/sampleData";
+import { createLocation, MIRANDA, RIVER, TROMSO } from "../../dev/sampleData";
 import type { BrowserCase } from "../BrowserCase";
 import { openTab, pressButton, scrollToText } from "../pageActions";
+
+const JETTY = createLocation({
+  name: "Galveston jetty",
+  lat: 29.31,
+  lon: -94.79,
+  timeZone: "America/Chicago",
+  tideStationId: "noaa/8771450",
+  preferredTideStages: ["rising"],
+  preferredWinds: ["SW", "W"],
+  shootingHours: { minutesBeforeSunrise: 30, minutesAfterSunset: 0 },
+});
 
 async function openSegment(page: Page, name: string): Promise<void> {
   await openTab(page, "Week");
@@ -16,6 +27,7 @@ async function openPicker(page: Page): Promise<void> {
 
 export const cases: BrowserCase[] = [
   { name: "week", locations: [RIVER], run: (page) => openTab(page, "Week") },
+  { name: "week-options", locations: [JETTY], run: (page) => openTab(page, "Week") },
   {
     name: "week-polar",
     locations: [TROMSO],

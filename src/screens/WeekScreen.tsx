@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 
+import { IconButton } from "@/components/IconButton";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
 import { LocationHeader } from "@/features/locations/components/LocationHeader";
@@ -13,10 +14,10 @@ import { MonthGrid } from "@/features/planning/components/MonthGrid";
 import { MonthPhasesCard } from "@/features/planning/components/MonthPhasesCard";
 import { PlanningDateControl, type PlanningSegment } from "@/features/planning/components/PlanningDateControl";
 import { WeekView } from "@/features/planning/components/WeekView";
-import { WEEK_DAY_COUNT } from "@/features/planning/dateRanges";
+import { getWeekRange } from "@/features/planning/dateRanges";
 import { useBestDaysSearch } from "@/features/planning/hooks/useBestDaysSearch";
 import { useSelectedDate } from "@/features/selectedDate/hooks/useSelectedDate";
-import { type CalendarDate, createDateRange, type DateRange, getMonthRange } from "@/utils/calendarDate";
+import { type CalendarDate, type DateRange, getMonthRange } from "@/utils/calendarDate";
 
 import { WelcomeScreen } from "./WelcomeScreen";
 
@@ -38,7 +39,7 @@ function LocationWeek({ location }: { location: Location }): ReactElement {
   const [segment, setSegment] = useState<PlanningSegment>("week");
   const isSearch = segment === "bestDays";
   const rangesBySegment: Record<PlanningSegment, DateRange> = {
-    week: createDateRange(selectedDate, WEEK_DAY_COUNT),
+    week: getWeekRange(selectedDate),
     month: getMonthRange(selectedDate),
     bestDays: search.query,
   };
@@ -64,7 +65,16 @@ function LocationWeek({ location }: { location: Location }): ReactElement {
 
   const header = (
     <>
-      <LocationHeader location={location} date={headerDate} hasShareButton={!isSearch} />
+      <LocationHeader location={location} date={headerDate} returnTab="Week">
+        {!isSearch && (
+          <IconButton
+            icon="share-outline"
+            label="Share this day"
+            color="textSecondary"
+            onPress={() => navigation.navigate("ShareDay")}
+          />
+        )}
+      </LocationHeader>
       {isSearch && search.dayCount === "custom" ? (
         <CustomRangeLabel range={visibleRange} />
       ) : (

@@ -1,9 +1,14 @@
-import { countDaysBetween, type DateRange } from "@/utils/calendarDate";
+import { type CalendarDate, clampDate, countDaysBetween, createDateRange, type DateRange } from "@/utils/calendarDate";
 
 export const WEEK_DAY_COUNT = 7;
 export const MAX_SEARCH_DAY_COUNT = 366;
 
 export type DateRangeErrorCode = "rangeReversed" | "rangeTooLong";
+
+/** Returns the 7 dates from `startDate`, limited to the supported dates. */
+export function getWeekRange(startDate: CalendarDate): DateRange {
+  return createDateRange(clampDate(startDate), WEEK_DAY_COUNT);
+}
 
 /** Returns the reason why `findBestDays` rejects the range, or `null` if it is valid. */
 export function getRangeErrorCode({ startDate, endDate }: DateRange): DateRangeErrorCode | null {

@@ -1,15 +1,21 @@
 import { findTopPeriod } from "@/features/hunting/findTopPeriod";
+import { formatShootingWindow } from "@/features/hunting/formatShootingWindow";
+import { computeShootingWindow } from "@/features/hunting/shootingWindow";
+import type { Location } from "@/features/locations/Location";
 import { describeIndexTerm, formatSunTimes, PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import { listClippedPeriods } from "@/features/solunar/periods";
 import type { IndexTerm, Period, SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
+import { listDateTideExtremes } from "@/features/tides/listDateTideExtremes";
+import { NO_TIDE_EXTREMES_TEXT, TIDE_KIND_LABELS } from "@/features/tides/tideLabels";
 import { formatDailyWind } from "@/features/weather/forecast/wind";
 import type { DailyRow } from "@/features/weather/WeatherSnapshot";
+import type { CalendarDate } from "@/utils/calendarDate";
 import { DAY_MS, MINUTE_MS } from "@/utils/durations";
 import { formatCount } from "@/utils/formatCount";
 import { formatDate } from "@/utils/formatDate";
 import { formatDuration } from "@/utils/formatDuration";
-import { formatCompactTimeRange, formatTimeRange, type TimeFormat } from "@/utils/formatTime";
-import { formatPercent, formatTemperature, type Units } from "@/utils/formatUnits";
+import { formatCompactTime, formatCompactTimeRange, formatTimeRange, type TimeFormat } from "@/utils/formatTime";
+import { formatHeight, formatPercent, formatTemperature, type LengthUnit, type Units } from "@/utils/formatUnits";
 import type { TimeInterval } from "@/utils/timeInterval";
 import { getDateInterval, getZoneAbbreviation } from "@/utils/timeZone";
 
@@ -50,6 +56,29 @@ export function describeWeekRow(day: SolunarDay, timeFormat: TimeFormat): WeekRo
     clockChangeText: describeClockChange(dateInterval, timeFormat.timeZone),
     periodTexts: { major: formatPeriods("major"), minor: formatPeriods("minor") },
   };
+}
+
+/** Returns "High 11:12a 1.2 ft" for each extreme of `date`, or null if `location` has no tide station. */
+export function formatDateTides(
+  location: Location,
+  date: CalendarDate,
+  timeFormat: TimeFormat,
+  lengthUnit: LengthUnit,
+): string[] | null {
+  const extremes = listDateTideExtremes(location, date);
+  if (extremes === null) return null;
+  if (extremes.length === 0) return [NO_TIDE_EXTREMES_TEXT];
+  return extremes.map(
+    ({ kind, timeMs, heightM }) =>
+      `${TIDE_KIND_LABELS[kind]} ${formatCompactTime(timeMs, timeFormat)} ${formatHeight(heightM, lengthUnit)}`,
+  );
+}
+
+/** Returns "7:00a–6:51p", or null if `location` has no shooting hours. */
+export function formatDateShootingHours(location: Location, date: CalendarDate, timeFormat: TimeFormat): string | null {
+  if (location.shootingHours === undefined) return null;
+  const shootingWindow = computeShootingWindow(location, date, location.shootingHours);
+  return formatShootingWindow(shootingWindow, date, timeFormat, formatCompactTime);
 }
 
 /** Returns "61° / 45° · 20% precip. · NW up to 12 mph". */

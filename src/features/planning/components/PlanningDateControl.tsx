@@ -1,16 +1,8 @@
 import { type ReactElement, useRef } from "react";
 
 import { DateControl } from "@/components/DateControl";
-import { WEEK_DAY_COUNT } from "@/features/planning/dateRanges";
-import {
-  addDays,
-  addMonths,
-  type CalendarDate,
-  createDateRange,
-  getMonthRange,
-  MAX_DATE,
-  MIN_DATE,
-} from "@/utils/calendarDate";
+import { getWeekRange, WEEK_DAY_COUNT } from "@/features/planning/dateRanges";
+import { addDays, addMonths, type CalendarDate, getMonthRange, MAX_DATE, MIN_DATE } from "@/utils/calendarDate";
 import { formatDate, formatDateRange } from "@/utils/formatDate";
 
 export type PlanningSegment = "week" | "month" | "bestDays";
@@ -26,7 +18,7 @@ type Props = {
 /** Steps `date` by a week in the week segment, and by a month in the others. */
 export function PlanningDateControl({ segment, date, today, onSelectDate, onOpenPicker }: Props): ReactElement {
   const isWeek = segment === "week";
-  const range = isWeek ? createDateRange(date, WEEK_DAY_COUNT) : getMonthRange(date);
+  const range = isWeek ? getWeekRange(date) : getMonthRange(date);
   const labels: Record<PlanningSegment, string> = {
     week: formatDateRange(range),
     month: formatDate(date, "monthYear"),

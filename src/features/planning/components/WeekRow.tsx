@@ -4,46 +4,64 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import type { Location } from "@/features/locations/Location";
-import { describeWeekRow, formatForecast, formatSpokenSummary } from "@/features/planning/dayDescriptions";
-import { useTimeFormat } from "@/features/settings/hooks/useSettings";
+import {
+  describeWeekRow,
+  formatDateShootingHours,
+  formatDateTides,
+  formatForecast,
+  formatSpokenSummary,
+} from "@/features/planning/dayDescriptions";
+import { useSetting, useTimeFormat } from "@/features/settings/hooks/useSettings";
 import { useUnits } from "@/features/settings/hooks/useUnits";
 import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
 import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
-import type { SolunarDay } from "@/features/solunar/SolunarDay";
+import { PERIOD_KINDS, type SolunarDay } from "@/features/solunar/SolunarDay";
 import { WeatherIcon } from "@/features/weather/components/WeatherIcon";
+import { WindVerdictBadge } from "@/features/weather/components/WindVerdictBadge";
 import { describeWeatherCode } from "@/features/weather/forecast/describeWeatherCode";
 import type { DailyRow } from "@/features/weather/WeatherSnapshot";
 import { SPACING } from "@/theme/metrics";
+import type { ColorName } from "@/theme/palettes";
 import type { CalendarDate } from "@/utils/calendarDate";
 
 import { DayCard } from "./DayCard";
-
-const PERIOD_KINDS = ["major", "minor"] as const;
 
 type Props = {
   location: Location;
   day: SolunarDay;
   forecast: DailyRow | null;
+  preferredWindText: string | null;
   isHighlighted: boolean;
   onSelectDate(date: CalendarDate): void;
 };
 
 export const WeekRow = memo(function WeekRow(props: Props): ReactElement {
-  const { location, day, forecast, isHighlighted, onSelectDate } = props;
+  const { location, day, forecast, preferredWindText, isHighlighted, onSelectDate } = props;
   const units = useUnits();
-  const { dateText, sunText, clockChangeText, periodTexts } = describeWeekRow(day, useTimeFormat(location.timeZone));
-  const spokenPeriods = PERIOD_KINDS.map((kind) => `${PERIOD_KIND_LABELS[kind]}: ${periodTexts[kind].join(", ")}`);
+  const lengthUnit = useSetting("lengthUnit");
+  const timeFormat = useTimeFormat(location.timeZone);
+  const { dateText, sunText, clockChangeText, periodTexts } = describeWeekRow(day, timeFormat);
+  const tideTexts = formatDateTides(location, day.date, timeFormat, lengthUnit);
+  const shootingText = formatDateShootingHours(location, day.date, timeFormat);
   const forecastText = forecast && formatForecast(forecast, units);
-  const spokenForecast = forecast === null ? [] : [describeWeatherCode(forecast.code).label, forecastText];
+  const spokenTexts = [
+    formatSpokenSummary(day),
+    ...PERIOD_KINDS.map((kind) => `${PERIOD_KIND_LABELS[kind]}: ${periodTexts[kind].join(", ")}`),
+    `Daylight: ${sunText}`,
+    tideTexts && `Tide: ${tideTexts.join(", ")}`,
+    shootingText && `Shooting hours: ${shootingText}`,
+    forecast && describeWeatherCode(forecast.code).label,
+    forecastText,
+    preferredWindText,
+    clockChangeText,
+  ];
   return (
     <DayCard
       day={day}
       timeZone={location.timeZone}
-      spokenLabel={[formatSpokenSummary(day), ...spokenPeriods, `Daylight: ${sunText}`, ...spokenForecast]
-        .concat(clockChangeText ?? [])
-        .join(". ")}
+      spokenLabel={spokenTexts.filter((text) => text !== null).join(". ")}
       isHighlighted={isHighlighted}
       onSelectDate={onSelectDate}
       heading={
@@ -66,19 +84,15 @@ export const WeekRow = memo(function WeekRow(props: Props): ReactElement {
     >
       <View>
         {PERIOD_KINDS.map((kind) => (
-          <View key={kind} style={styles.periodRow}>
-            <AppText variant="captionStrong" color={PERIOD_COLORS[kind]} style={styles.periodLabel}>
-              {PERIOD_KIND_LABELS[kind]}
-            </AppText>
-            <View style={styles.periodTimes}>
-              {periodTexts[kind].map((text, periodIndex) => (
-                <AppText key={periodIndex} variant="caption">
-                  {text}
-                </AppText>
-              ))}
-            </View>
-          </View>
+          <TimesLine
+            key={kind}
+            label={PERIOD_KIND_LABELS[kind]}
+            color={PERIOD_COLORS[kind]}
+            texts={periodTexts[kind]}
+          />
         ))}
+        {tideTexts !== null && <TimesLine label="Tide" color="tide" texts={tideTexts} />}
+        {shootingText !== null && <TimesLine label="Shooting hours" color="textSecondary" texts={[shootingText]} />}
       </View>
       {clockChangeText !== null && (
         <AppText variant="captionStrong" color="textHighlight">
@@ -93,15 +107,33 @@ export const WeekRow = memo(function WeekRow(props: Props): ReactElement {
           </AppText>
         </View>
       )}
+      {preferredWindText !== null && <WindVerdictBadge verdict="good" text={preferredWindText} />}
     </DayCard>
   );
 });
 
+function TimesLine({ label, color, texts }: { label: string; color: ColorName; texts: string[] }): ReactElement {
+  return (
+    <View style={styles.line}>
+      <AppText variant="captionStrong" color={color} style={styles.lineLabel}>
+        {label}
+      </AppText>
+      <View style={styles.lineTimes}>
+        {texts.map((text, textIndex) => (
+          <AppText key={textIndex} variant="caption">
+            {text}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   forecast: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   date: { minWidth: 62 },
-  periodRow: { flexDirection: "row", gap: SPACING.sm },
-  periodLabel: { minWidth: 38 },
-  periodTimes: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md },
+  line: { flexDirection: "row", gap: SPACING.sm },
+  lineLabel: { minWidth: 38, maxWidth: "48%" },
+  lineTimes: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md },
   wrappingText: { flexShrink: 1 },
 });

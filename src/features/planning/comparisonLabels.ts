@@ -1,0 +1,32 @@
+import { getDistanceKm } from "@/features/coordinates/getDistanceKm";
+import type { Location } from "@/features/locations/Location";
+import { findLocationTideStation } from "@/features/tides/findLocationTideStation";
+import { formatDistance, type LengthUnit } from "@/utils/formatUnits";
+import { getZoneAbbreviation } from "@/utils/timeZone";
+
+/** Returns true unless every location is known to be in `deviceTimeZone`. */
+export function needsZoneLabels(locations: readonly Location[], deviceTimeZone: string): boolean {
+  return locations.some(({ timeZone, needsTimeZoneRefresh }) => needsTimeZoneRefresh || timeZone !== deviceTimeZone);
+}
+
+/** Returns "PDT", or "CDT (phone’s time zone)" while the zone of `location` is unknown. */
+export function formatZoneLabel({ timeZone, needsTimeZoneRefresh }: Location, timestampMs: number): string {
+  const abbreviation = getZoneAbbreviation(timestampMs, timeZone);
+  return needsTimeZoneRefresh ? `${abbreviation} (phone’s time zone)` : abbreviation;
+}
+
+/** Returns "14 mi away" or "Active place". */
+export function formatRelativePosition(location: Location, activeLocation: Location, lengthUnit: LengthUnit): string {
+  if (location.id === activeLocation.id) return "Active place";
+  return `${formatDistance(getDistanceKm(activeLocation, location), lengthUnit)} away`;
+}
+
+/** Returns "Wants S, SW", "Wants rising or high tide", or null if `location` has no preference. */
+export function formatPreferences(location: Location): string | null {
+  const { preferredWinds = [], preferredTideStages = [] } = location;
+  const texts: string[] = [...preferredWinds];
+  if (preferredTideStages.length > 0 && findLocationTideStation(location) !== null) {
+    texts.push(`${preferredTideStages.join(" or ")} tide`);
+  }
+  return texts.length === 0 ? null : `Wants ${texts.join(", ")}`;
+}
