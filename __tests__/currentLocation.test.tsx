@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
-import { createLocation, RIVER } from "@dev/sampleData";
-import { advanceTime, launchApp, resumeApp } from "@tests/support/launchApp";
-import { getDayHeader } from "@tests/support/locationActions";
+import { ANNECY, createLocation, RIVER } from "@dev/sampleData";
+import { advanceTime, launchApp, restartApp, resumeApp } from "@tests/support/launchApp";
+import { getDayHeader, readStoredLocations, selectMenuItem } from "@tests/support/locationActions";
 import { openTab, pressButton } from "@tests/support/userActions";
 
 const LAST_FIX = createLocation({
@@ -103,4 +103,71 @@ test("a resume after a failed refresh starts one acquisition", async () => {
   await resumeApp(services);
 
   expect(hasServicesEnabled).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [0, {}],
+  [0, { reminderLocationId: CURRENT_LOCATION_ID }],
+  [1, { reminderLocationId: CURRENT_LOCATION_ID, remindersEnabled: true }],
+  [1, { widgetLocationId: CURRENT_LOCATION_ID }],
+])("launch starts %d receivers with a saved location active and the settings %j", async (expectedCount, settings) => {
+  const { gps } = await launchApp({
+    locations: [RIVER, LAST_FIX],
+    settings,
+    prepare: (services) => jest.spyOn(services.gps, "watchPosition"),
+  });
+
+  expect(gps.watchPosition).toHaveBeenCalledTimes(expectedCount);
+});
+
+describe("Turn off and forget", () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await launchApp({
+      locations: [ANNECY, LAST_FIX],
+      settings: { useCurrentLocation: true },
+      prepare: ({ gps }) => (gps.behavior = "poorFix"),
+    });
+    await advanceTime(5000);
+    await openTab("Locations");
+    await selectMenuItem("Current location", "Turn off and forget");
+    await pressButton("Turn off");
+  });
+
+  test("deletes only the current location", async () => {
+    expect(await readStoredLocations(services)).toMatchObject([{ id: ANNECY.id }]);
+  });
+
+  test("removes the position from the caches", async () => {
+    await advanceTime(5000);
+
+    const entries = await services.storage.multiGet(await services.storage.getAllKeys());
+
+    expect(entries.filter(([, value]) => value.includes("-122.6")).map(([key]) => key)).toEqual([]);
+  });
+
+  test("stops the receiver", () => {
+    expect(services.gps.listeners.size).toBe(0);
+  });
+
+  test("activates a saved location", async () => {
+    await openTab("Day");
+
+    expect(getDayHeader()).toHaveAccessibleName(/^Lac d’Annecy/);
+  });
+
+  test("takes no fix at the next launch", async () => {
+    await restartApp(services);
+
+    expect(services.gps.listeners.size).toBe(0);
+  });
+
+  test("is reversed by Use GPS", async () => {
+    await advanceTime(1000);
+
+    await pressButton("Use GPS");
+
+    expect(getDayHeader()).toHaveAccessibleName(/^Current location/);
+  });
 });

@@ -51,12 +51,24 @@ test("Use GPS opens the Day view at the current location", async () => {
   expect(getDayHeader()).toHaveAccessibleName(/^Current location, 45.5012° N, 122.6034° W/);
 });
 
+test.each(["Settings", "About"])("%s opens from the welcome screen", async (title) => {
+  await launchApp();
+
+  await pressButton(title);
+
+  expect(screen.getByRole("heading", { name: title })).toBeOnTheScreen();
+});
+
 describe("with the permission denied", () => {
   let services;
 
   beforeEach(async () => {
     services = await launchApp({ prepare: ({ gps }) => (gps.behavior = "permissionDenied") });
     await pressButton("Use GPS");
+  });
+
+  test("Import or restore stays available", () => {
+    expect(screen.getByRole("button", { name: "Import or restore" })).toBeEnabled();
   });
 
   test("Manual entry opens the coordinate fields", async () => {

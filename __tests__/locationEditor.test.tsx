@@ -190,3 +190,20 @@ describe("Back", () => {
     expect(screen.getByText("Add a place or use GPS")).toBeOnTheScreen();
   });
 });
+
+describe("a link without a marker", () => {
+  beforeEach(async () => {
+    await launchEditor();
+    await enterText("Latitude", "https://caltopo.com/map.html#ll=44.5123,-89.5456&z=15");
+  });
+
+  test("renders the view centre note", () => {
+    expect(screen.getByText(/only the center of a map view/)).toBeOnTheScreen();
+  });
+
+  test("loses the note after an edit of the coordinates", async () => {
+    await enterText("Latitude", "44.512");
+
+    expect(screen.queryByText(/only the center of a map view/)).toBeNull();
+  });
+});

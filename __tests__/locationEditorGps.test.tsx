@@ -23,7 +23,15 @@ test("shows the fix and its accuracy", async () => {
   await launchGpsTab("fix");
 
   expect(screen.getByText("45.5012° N, 122.6034° W")).toBeOnTheScreen();
-  expect(screen.getByText("±8 m (26 ft)")).toBeOnTheScreen();
+  expect(screen.getByText("±26 ft")).toBeOnTheScreen();
+});
+
+test("shows the accuracy in the metric length unit", async () => {
+  await launchEditor({ settings: { lengthUnit: "metric" } });
+
+  await pressControl("tab", "GPS");
+
+  expect(screen.getByText("±8 m")).toBeOnTheScreen();
 });
 
 test("acceptance check 5: a denied permission shows a message with Manual entry and Open settings", async () => {
@@ -71,7 +79,7 @@ test("warns about a fix worse than 1 km but accepts it", async () => {
   const services = await launchGpsTab("poorFix");
 
   expect(screen.getByText("Low GPS accuracy")).toBeOnTheScreen();
-  expect(screen.getByText("±2.4 km (1.5 mi)")).toBeOnTheScreen();
+  expect(screen.getByText("±1.5 mi")).toBeOnTheScreen();
   expect(await saveLocation(services)).toMatchObject(STORED_FIX);
 });
 
@@ -81,6 +89,16 @@ test("a more accurate fix replaces the first", async () => {
   act(() => services.gps.emitFix({ lat: 45.51, lon: -122.61, accuracyM: 5 }));
 
   expect(await saveLocation(services)).toMatchObject({ lat: 45.51, lon: -122.61 });
+});
+
+test("a fix after a visit to the Map tab replaces the first", async () => {
+  const services = await launchGpsTab("poorFix");
+  await pressControl("tab", "Map");
+  Object.assign(services.gps, { behavior: "fix", fix: { lat: 45.52, lon: -122.62, accuracyM: 8 } });
+
+  await pressControl("tab", "GPS");
+
+  expect(await saveLocation(services)).toMatchObject({ lat: 45.52, lon: -122.62 });
 });
 
 test("a fix does not replace typed coordinates", async () => {

@@ -3,7 +3,7 @@ import { screen, within } from "@testing-library/react-native";
 import { createNumberedLocations } from "@dev/createNumberedLocations";
 import { ANNECY, RIVER, TROMSO } from "@dev/sampleData";
 import { advanceTime, launchApp } from "@tests/support/launchApp";
-import { getDayHeader, readStoredLocations, selectMenuItem } from "@tests/support/locationActions";
+import { addLocation, getDayHeader, readStoredLocations, selectMenuItem } from "@tests/support/locationActions";
 import { enterText, openTab, pressButton } from "@tests/support/userActions";
 
 async function launchList(locations, now) {
@@ -162,4 +162,15 @@ describe("with 1,000 locations", () => {
     expect(screen.getByText("You’ve reached the limit of 1,000 places")).toBeOnTheScreen();
     expect(screen.queryByLabelText("Name")).toBeNull();
   });
+});
+
+test("adding a location clears the filter", async () => {
+  await launchApp({ locations: createNumberedLocations(8) });
+  await openTab("Locations");
+  await enterText("Filter by name", "7");
+
+  await addLocation({ name: "Pond", lat: 44, lon: -121 });
+  await openTab("Locations");
+
+  expect(screen.getByLabelText("Filter by name")).toHaveDisplayValue("");
 });

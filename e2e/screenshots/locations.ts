@@ -28,6 +28,21 @@ export const cases: BrowserCase[] = [
   { name: "locations-rename", locations: LOCATIONS, run: (page) => selectRiverMenuItem(page, "Rename") },
   { name: "locations-delete", locations: LOCATIONS, run: (page) => selectRiverMenuItem(page, "Delete") },
   {
+    name: "locations-device-zone",
+    locations: [RIVER, { ...ANNECY, needsTimeZoneRefresh: true }],
+    scenario: { network: "offline" },
+    run: (page) => openTab(page, "Locations"),
+  },
+  {
+    name: "locations-forget",
+    locations: LOCATIONS,
+    async run(page) {
+      await openTab(page, "Locations");
+      await pressButton(page, "Options for Current location");
+      await page.getByRole("menuitem", { name: "Turn off and forget" }).click();
+    },
+  },
+  {
     name: "locations-empty",
     locations: [RIVER],
     async run(page) {
@@ -52,6 +67,31 @@ export const cases: BrowserCase[] = [
         "Latitude minutes": "61",
         Name: "Duck blind",
       });
+    },
+  },
+  {
+    name: "editor-hemisphere",
+    locations: [RIVER],
+    async run(page) {
+      await openTab(page, "Locations");
+      await openEditorTab(page, "Manual");
+      await fillFields(page, { Latitude: "44.6", Longitude: "121.3", Name: "Canyon" });
+      await pressButton(page, "Save");
+    },
+  },
+  {
+    name: "editor-time-zone",
+    async run(page) {
+      await openEditorTab(page, "Manual");
+      await pressButton(page, "Time zone, Automatic");
+      await fillFields(page, { "Filter by name": "central" });
+    },
+  },
+  {
+    name: "editor-view-center",
+    async run(page) {
+      await openEditorTab(page, "Manual");
+      await fillFields(page, { Name: "Oak", Latitude: "https://caltopo.com/map.html#ll=44.5123,-89.5456&z=15" });
     },
   },
   {

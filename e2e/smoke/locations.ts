@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 
 import type { Page } from "playwright-core";
 
+import { DOUBLE_TAP_TIMEOUT_MS } from "@/features/map/page/createSingleTapFilter";
+
 import { ANNECY, RIVER } from "../../dev/sampleData";
 import type { BrowserCase } from "../BrowserCase";
 import { restartApp } from "../createBrowserSession";
@@ -47,6 +49,20 @@ export const cases: BrowserCase[] = [
       await openEditorTab(page, "Map");
 
       await (await waitForMap(page)).click();
+
+      await assertPinLongitude(page, 40, "West");
+    },
+  },
+  {
+    name: "a double tap on the map page does not move the pin",
+    async run(page) {
+      await openEditorTab(page, "Map");
+      const map = await waitForMap(page);
+      await map.click();
+      await assertPinLongitude(page, 40, "West");
+
+      await map.dblclick({ position: { x: 60, y: 150 } });
+      await page.waitForTimeout(2 * DOUBLE_TAP_TIMEOUT_MS);
 
       await assertPinLongitude(page, 40, "West");
     },

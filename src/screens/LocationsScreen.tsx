@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useDeferredValue, useMemo } from "react";
 
 import { AppRefreshControl } from "@/components/AppRefreshControl";
 import { Button } from "@/components/Button";
@@ -11,6 +11,7 @@ import { ScreenLayout } from "@/components/ScreenLayout";
 import { useWindRefresh } from "@/features/hunting/hooks/useWindRefresh";
 import { CurrentLocationRow } from "@/features/locationList/components/CurrentLocationRow";
 import { LocationList } from "@/features/locationList/components/LocationList";
+import { useFilterText } from "@/features/locationList/hooks/useFilterText";
 import { StorageNotice } from "@/features/locations/components/StorageNotice";
 import { useActiveLocation, useSavedLocations } from "@/features/locations/hooks/useLocations";
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
@@ -22,7 +23,7 @@ export function LocationsScreen(): ReactElement {
   const navigation = useNavigation();
   const locations = useSavedLocations();
   const activeLocationId = useActiveLocation()?.id;
-  const [filterText, setFilterText] = useState("");
+  const [filterText, setFilterText] = useFilterText(locations.length);
   const query = useDeferredValue(filterText.trim());
   const matchingLocations = useMemo(() => filterByName(locations, query), [locations, query]);
   const { isAvailable: showsWind, isRefreshing, refreshWinds } = useWindRefresh();

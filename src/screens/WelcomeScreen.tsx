@@ -1,8 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { BrandMark } from "@/components/BrandMark";
+import { IconButton } from "@/components/IconButton";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { FirstLocationActions } from "@/features/locations/components/FirstLocationActions";
 import { StorageNotice } from "@/features/locations/components/StorageNotice";
@@ -12,8 +14,25 @@ const MARK_HEIGHT_FRACTION = 0.14;
 
 export function WelcomeScreen(): ReactElement {
   const { height } = useWindowDimensions();
+  const navigation = useNavigation();
+  const header = (
+    <View style={styles.header}>
+      <IconButton
+        icon="information-circle-outline"
+        label="About"
+        color="textSecondary"
+        onPress={() => navigation.navigate("About")}
+      />
+      <IconButton
+        icon="settings-outline"
+        label="Settings"
+        color="textSecondary"
+        onPress={() => navigation.navigate("Tabs", { screen: "Settings" })}
+      />
+    </View>
+  );
   return (
-    <ScreenLayout>
+    <ScreenLayout header={header}>
       <StorageNotice />
       <View style={styles.hero}>
         <BrandMark size={Math.round(height * MARK_HEIGHT_FRACTION)} />
@@ -33,6 +52,7 @@ export function WelcomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: "row", justifyContent: "flex-end", marginRight: -SPACING.sm, marginVertical: -SPACING.xs },
   hero: {
     width: "100%",
     maxWidth: 310,
@@ -41,7 +61,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.md,
-    paddingTop: SPACING.lg,
   },
   wordmark: { textTransform: "uppercase" },
   centered: { textAlign: "center" },

@@ -1,16 +1,9 @@
 import fc from "fast-check";
 
-import {
-  BLANK_ANGLE_DRAFT,
-  convertAngleDraft,
-  createAngleDraft,
-  parseAngleDraft,
-  setAngleField,
-  setHemisphere,
-} from "./angleDraft";
+import { BLANK_ANGLE_DRAFT, convertAngleDraft, createAngleDraft, parseAngleDraft, setHemisphere } from "./angleDraft";
 
 function typeLatitude(text, draft = BLANK_ANGLE_DRAFT) {
-  return setAngleField(draft, "lat", "degrees", text);
+  return { ...draft, degrees: text };
 }
 
 function createDmsDraft(degrees, minutes, seconds, hemisphere = "N") {
@@ -93,6 +86,12 @@ describe("hemisphere", () => {
 
   test("deleting a typed minus makes the angle positive", () => {
     expect(parseAngleDraft(typeLatitude("45.5", typeLatitude("-45.5")), "lat").angleDeg).toBe(45.5);
+  });
+
+  test("deleting a typed minus restores the toggled hemisphere", () => {
+    const draft = typeLatitude("-45.5", setHemisphere(BLANK_ANGLE_DRAFT, "lat", "S"));
+
+    expect(parseAngleDraft(typeLatitude("45.5", draft), "lat").angleDeg).toBe(-45.5);
   });
 
   test("editing the digits keeps the selected hemisphere", () => {

@@ -11,7 +11,8 @@ export type AngleField = (typeof ANGLE_FIELDS)[number];
 
 /**
  * The field texts of one axis, in the format in which they were last edited. The other format is derived for display,
- * so switching format never rounds or discards the input. The decimal format uses only `degrees`.
+ * so switching format never rounds or discards the input. The decimal format uses only `degrees`. A sign or letter in
+ * `degrees` takes precedence over `hemisphere` for as long as it is there.
  */
 export type AngleDraft = Record<AngleField, string> & { format: CoordinateFormat; hemisphere: Hemisphere | null };
 
@@ -55,10 +56,11 @@ export function isAngleDraftBlank({ degrees, minutes, seconds }: AngleDraft): bo
 
 /** An unsigned decimal is north or east by convention. DMS has no default. */
 export function getSelectedHemisphere(draft: AngleDraft, axis: Axis): Hemisphere | null {
-  return draft.hemisphere ?? (draft.format === "decimal" ? AXES[axis].positive : null);
+  const defaultHemisphere = draft.format === "decimal" ? AXES[axis].positive : null;
+  return getTypedHemisphere(draft.degrees, axis) ?? draft.hemisphere ?? defaultHemisphere;
 }
 
-function getTypedHemisphere(degreesText: string, axis: Axis): Hemisphere | null {
+export function getTypedHemisphere(degreesText: string, axis: Axis): Hemisphere | null {
   const direction = DIRECTION_PATTERNS[axis].exec(normalizeNumericText(degreesText))?.[0];
   if (direction === undefined) return null;
   const { positive, negative } = AXES[axis];
@@ -67,13 +69,6 @@ function getTypedHemisphere(degreesText: string, axis: Axis): Hemisphere | null 
 
 function removeDirection(degreesText: string, axis: Axis): string {
   return normalizeNumericText(degreesText).replace(DIRECTION_PATTERNS[axis], "").trim();
-}
-
-/** A typed sign or letter selects the hemisphere, and deleting it clears that selection. */
-export function setAngleField(draft: AngleDraft, axis: Axis, field: AngleField, text: string): AngleDraft {
-  if (field !== "degrees") return { ...draft, [field]: text };
-  const toggledHemisphere = getTypedHemisphere(draft.degrees, axis) === null ? draft.hemisphere : null;
-  return { ...draft, degrees: text, hemisphere: getTypedHemisphere(text, axis) ?? toggledHemisphere };
 }
 
 /** Also removes a typed sign or letter, so that the text never contradicts `hemisphere`. */

@@ -1,10 +1,13 @@
 import {
+  applyGpsFix,
   createLocationDraft,
   getDraftCoordinates,
   hasUnsavedChanges,
+  listUnsignedAxes,
   parseLocationDraft,
   setDraftCoordinates,
   setDraftField,
+  setDraftHemisphere,
 } from "./locationDraft";
 
 const ORIGINAL = { name: "River", lat: 45.123456789, lon: -122.6, source: "gps" };
@@ -53,4 +56,43 @@ test.each([null, ORIGINAL])("invalid text in the draft of %j is an unsaved chang
   const draft = createLocationDraft(original);
 
   expect(hasUnsavedChanges({ ...draft, lat: { ...draft.lat, degrees: "95" } }, original)).toBe(true);
+});
+
+test("a fix does not replace stored coordinates whose source is gps", () => {
+  const draft = createLocationDraft(ORIGINAL);
+
+  expect(applyGpsFix(draft, { lat: 10, lon: 20 })).toBe(draft);
+});
+
+test("a chosen time zone is an unsaved change", () => {
+  expect(hasUnsavedChanges({ ...createLocationDraft(ORIGINAL), chosenTimeZone: "UTC" }, ORIGINAL)).toBe(true);
+});
+
+describe("listUnsignedAxes", () => {
+  const storedDraft = createLocationDraft(ORIGINAL);
+
+  test("is empty for unedited coordinates", () => {
+    expect(listUnsignedAxes(storedDraft)).toEqual([]);
+  });
+
+  test.each([
+    ["33.8", ["lat"]],
+    ["+33.8", []],
+    ["33.8 N", []],
+    ["-33.8", []],
+    ["33.8, 151.2", ["lat", "lon"]],
+    ["33.8 N, 151.2 E", []],
+  ])("after the latitude text %j is %j", (text, expectedAxes) => {
+    expect(listUnsignedAxes(setLatitudeText(storedDraft, text))).toEqual(expectedAxes);
+  });
+
+  test("omits an axis that was toggled before its degrees were typed", () => {
+    expect(listUnsignedAxes(setLatitudeText(setDraftHemisphere(storedDraft, "lat", "N"), "33.8"))).toEqual([]);
+  });
+
+  test("keeps an unsigned decimal after an edit of its seconds", () => {
+    const edit = { axis: "lat", format: "dms", field: "seconds", text: "5" };
+
+    expect(listUnsignedAxes(setDraftField(setLatitudeText(storedDraft, "33.8"), edit))).toEqual(["lat"]);
+  });
 });

@@ -1,7 +1,8 @@
-import type { Axis, Hemisphere } from "@/features/coordinates/axes";
+import { type Axis, AXIS_NAMES, type Hemisphere } from "@/features/coordinates/axes";
 import { areCoordinatesEqual, type Coordinates } from "@/features/coordinates/Coordinates";
+import type { ParsedPosition } from "@/features/coordinates/CoordinatesResult";
 import type { CoordinateFormat } from "@/features/coordinates/formatCoordinates";
-import { parseCoordinates } from "@/features/coordinates/parseCoordinates";
+import { parsePosition } from "@/features/coordinates/parsePosition";
 import type { Location } from "@/features/locations/Location";
 import { parseLocationName } from "@/features/locations/parseLocationName";
 
@@ -11,46 +12,88 @@ import {
   BLANK_ANGLE_DRAFT,
   convertAngleDraft,
   createAngleDraft,
+  getTypedHemisphere,
   isAngleDraftBlank,
   parseAngleDraft,
-  setAngleField,
   setHemisphere,
 } from "./angleDraft";
 
-/** The unsaved input that the GPS, Manual and Map tabs share. `source` names the last to set the coordinates. */
-export type LocationDraft = { name: string; lat: AngleDraft; lon: AngleDraft; source: Location["source"] };
+/**
+ * Why an axis has its hemisphere. `position` means that it came with a whole position (stored, pinned, pasted or a fix),
+ * and lasts until the degrees are edited. `default` means that nothing shows what the user meant.
+ */
+type HemisphereSource = "default" | "toggle" | "position";
 
-export type LocationFields = Pick<Location, "name" | "lat" | "lon" | "source">;
+/** The unsaved input that the GPS, Manual and Map tabs share. */
+export type LocationDraft = Pick<Location, "name" | "chosenTimeZone"> & {
+  lat: AngleDraft;
+  lon: AngleDraft;
+  hemisphereSources: Record<Axis, HemisphereSource>;
+  /** The last tab to set the coordinates in this draft. */
+  source: Location["source"];
+  /** True while the coordinates are the centre of a pasted link's view. */
+  isViewCenter: boolean;
+};
+
+export type LocationFields = Pick<Location, "name" | "lat" | "lon" | "source" | "chosenTimeZone">;
 
 type FieldEdit = { axis: Axis; format: CoordinateFormat; field: AngleField; text: string };
 
-const BLANK_DRAFT: LocationDraft = { name: "", lat: BLANK_ANGLE_DRAFT, lon: BLANK_ANGLE_DRAFT, source: "manual" };
+const BLANK_DRAFT: LocationDraft = {
+  name: "",
+  lat: BLANK_ANGLE_DRAFT,
+  lon: BLANK_ANGLE_DRAFT,
+  hemisphereSources: { lat: "default", lon: "default" },
+  source: "manual",
+  isViewCenter: false,
+};
 
 export function setDraftCoordinates(
   draft: LocationDraft,
   { lat, lon }: Coordinates,
   source: Location["source"],
 ): LocationDraft {
-  return { ...draft, lat: createAngleDraft(lat, "lat"), lon: createAngleDraft(lon, "lon"), source };
+  const angles = { lat: createAngleDraft(lat, "lat"), lon: createAngleDraft(lon, "lon") };
+  return { ...draft, ...angles, hemisphereSources: { lat: "position", lon: "position" }, source, isViewCenter: false };
+}
+
+export function setPastedPosition(draft: LocationDraft, position: ParsedPosition): LocationDraft {
+  const getSource = (axis: Axis): HemisphereSource => (position.unsignedAxes.includes(axis) ? "default" : "position");
+  const hemisphereSources = { lat: getSource("lat"), lon: getSource("lon") };
+  return { ...setDraftCoordinates(draft, position, "manual"), hemisphereSources, isViewCenter: position.isViewCenter };
+}
+
+function setDraftAngle(
+  draft: LocationDraft,
+  axis: Axis,
+  angle: AngleDraft,
+  hemisphereSource: HemisphereSource,
+): LocationDraft {
+  const hemisphereSources = { ...draft.hemisphereSources, [axis]: hemisphereSource };
+  return { ...draft, [axis]: angle, hemisphereSources, source: "manual", isViewCenter: false };
 }
 
 /** A whole position pasted into one field sets both axes. A keystroke never does, because more digits may follow. */
 export function setDraftField(draft: LocationDraft, { axis, format, field, text }: FieldEdit): LocationDraft {
   const angleDraft = convertAngleDraft(draft[axis], axis, format);
   const isKeystroke = Math.abs(text.length - angleDraft[field].length) === 1;
-  const pasteResult = isKeystroke ? null : parseCoordinates(text);
-  if (pasteResult?.ok) return setDraftCoordinates(draft, pasteResult, "manual");
-  return { ...draft, [axis]: setAngleField(angleDraft, axis, field, text), source: "manual" };
+  const pasteResult = isKeystroke ? null : parsePosition(text);
+  if (pasteResult?.ok) return setPastedPosition(draft, pasteResult);
+
+  const previousSource = draft.hemisphereSources[axis];
+  const hemisphereSource = previousSource === "position" && field === "degrees" ? "default" : previousSource;
+  return setDraftAngle(draft, axis, { ...angleDraft, [field]: text }, hemisphereSource);
 }
 
 export function setDraftHemisphere(draft: LocationDraft, axis: Axis, hemisphere: Hemisphere): LocationDraft {
-  return { ...draft, [axis]: setHemisphere(draft[axis], axis, hemisphere), source: "manual" };
+  return setDraftAngle(draft, axis, setHemisphere(draft[axis], axis, hemisphere), "toggle");
 }
 
 /** `original` is the location being edited, or `null` for a new one. */
 export function createLocationDraft(original: LocationFields | null): LocationDraft {
   if (original === null) return BLANK_DRAFT;
-  return setDraftCoordinates({ ...BLANK_DRAFT, name: original.name }, original, original.source);
+  const { name, chosenTimeZone } = original;
+  return setDraftCoordinates({ ...BLANK_DRAFT, name, chosenTimeZone }, original, "manual");
 }
 
 function hasCoordinateInput({ lat, lon }: LocationDraft): boolean {
@@ -69,9 +112,19 @@ export function isDraftAt(draft: LocationDraft, coordinates: Coordinates | null)
   return draftCoordinates !== null && coordinates !== null && areCoordinatesEqual(draftCoordinates, coordinates);
 }
 
-/** Sets blank coordinates, or ones that came from `previousFix`. Typed, pinned and stored coordinates stay. */
-export function applyGpsFix(draft: LocationDraft, fix: Coordinates, previousFix: Coordinates | null): LocationDraft {
-  const isReplaceable = !hasCoordinateInput(draft) || isDraftAt(draft, previousFix);
+/** Returns the axes that are north or east only by default. */
+export function listUnsignedAxes(draft: LocationDraft): Axis[] {
+  const coordinates = getDraftCoordinates(draft);
+  return AXIS_NAMES.filter((axis) => {
+    const isStated =
+      draft.hemisphereSources[axis] !== "default" || getTypedHemisphere(draft[axis].degrees, axis) !== null;
+    return !isStated && coordinates !== null && coordinates[axis] > 0;
+  });
+}
+
+/** Sets blank coordinates, or ones that came from an earlier fix. Typed, pinned and stored coordinates stay. */
+export function applyGpsFix(draft: LocationDraft, fix: Coordinates): LocationDraft {
+  const isReplaceable = !hasCoordinateInput(draft) || draft.source === "gps";
   return isReplaceable ? setDraftCoordinates(draft, fix, "gps") : draft;
 }
 
@@ -80,6 +133,7 @@ function hasOriginalCoordinates(draft: LocationDraft, original: LocationFields):
 }
 
 export function hasUnsavedChanges(draft: LocationDraft, original: LocationFields | null): boolean {
+  if (draft.chosenTimeZone !== original?.chosenTimeZone) return true;
   if (original === null) return draft.name.trim() !== "" || hasCoordinateInput(draft);
   return draft.name !== original.name || !hasOriginalCoordinates(draft, original);
 }
@@ -91,5 +145,5 @@ export function parseLocationDraft(draft: LocationDraft, original: LocationField
   if (!nameResult.ok || coordinates === null) return null;
   const isUnmoved = original !== null && hasOriginalCoordinates(draft, original);
   const { lat, lon, source } = isUnmoved ? original : { ...coordinates, source: draft.source };
-  return { name: nameResult.name, lat, lon, source };
+  return { name: nameResult.name, lat, lon, source, chosenTimeZone: draft.chosenTimeZone };
 }

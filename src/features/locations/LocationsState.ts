@@ -39,6 +39,13 @@ export function findActiveLocation(
   return findLocation(state, settings.activeLocationId) ?? state.savedLocations[0] ?? null;
 }
 
+/** Returns true if the current location exists and the Day view, the widget or the reminders use it. */
+export function isCurrentLocationInUse(state: LocationsState, settings: Settings): boolean {
+  const reminderLocationId = settings.remindersEnabled ? settings.reminderLocationId : null;
+  const usedIds = [findActiveLocation(state, settings)?.id, settings.widgetLocationId, reminderLocationId];
+  return state.currentLocation !== null && usedIds.includes(CURRENT_LOCATION_ID);
+}
+
 export function replaceLocation(state: LocationsState, location: Location): LocationsState {
   if (location.id === CURRENT_LOCATION_ID) return { ...state, currentLocation: location };
   const savedLocations = state.savedLocations.map((saved) => (saved.id === location.id ? location : saved));

@@ -10,6 +10,7 @@ export type GpsAcquisition = ReadableStore<GpsStatus | null> & {
   requestFix(): void;
   /** Starts an acquisition that never prompts. */
   refreshFix(): void;
+  /** Stops the receiver and discards the status. */
   stopAcquisition(): void;
   subscribeToFixes(listener: (fix: GpsFix) => void): Unsubscribe;
 };
@@ -28,7 +29,10 @@ export function createGpsAcquisition({ gps, reportError }: Pick<Services, "gps" 
     subscribe,
     requestFix: () => startAcquisition(true),
     refreshFix: () => startAcquisition(false),
-    stopAcquisition: () => stopReceiver?.(),
+    stopAcquisition() {
+      stopReceiver?.();
+      setState(null);
+    },
     subscribeToFixes: (listener) =>
       subscribe(() => {
         const status = getState();

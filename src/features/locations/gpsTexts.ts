@@ -1,5 +1,6 @@
 import { HOUR_MS, SECOND_MS } from "@/utils/durations";
 import { formatAge } from "@/utils/formatDuration";
+import { formatDistance, type LengthUnit } from "@/utils/formatUnits";
 
 import { GPS_TIMEOUT_MS, type GpsErrorCode, type GpsStatus, isPoorFix, POOR_ACCURACY_M } from "./acquireGpsFix";
 
@@ -23,16 +24,19 @@ export const GPS_ERROR_TEXTS: Record<GpsErrorCode, GpsText> = {
   unavailable: { title: "GPS isn’t available", message: "Try again, or enter coordinates yourself." },
 };
 
-export const POOR_FIX_TEXT: GpsText = {
-  title: "Low GPS accuracy",
-  message: `This fix may be off by more than ${POOR_ACCURACY_M / 1000} km, but you can still use it. Open sky and precise location help.`,
-};
+export function getPoorFixText(lengthUnit: LengthUnit): GpsText {
+  const distanceText = formatDistance(POOR_ACCURACY_M / 1000, lengthUnit);
+  return {
+    title: "Low GPS accuracy",
+    message: `This fix may be off by more than ${distanceText}, but you can still use it. Open sky and precise location help.`,
+  };
+}
 
 /** Returns the warning for the current location's last fix, or `null` if that fix is recent and accurate. */
-export function getFixWarning(status: GpsStatus | null, fixAgeMs: number): GpsText | null {
+export function getFixWarning(status: GpsStatus | null, fixAgeMs: number, lengthUnit: LengthUnit): GpsText | null {
   const message = `Showing your last fix, from ${formatAge(fixAgeMs)}.`;
   if (status?.state === "failed") return { title: GPS_ERROR_TEXTS[status.errorCode].title, message };
-  if (status?.state === "fixed" && isPoorFix(status.fix)) return POOR_FIX_TEXT;
+  if (status?.state === "fixed" && isPoorFix(status.fix)) return getPoorFixText(lengthUnit);
   const isOld = fixAgeMs >= OLD_FIX_AGE_MS && status?.state !== "searching";
   return isOld ? { title: "Your position may be out of date", message } : null;
 }

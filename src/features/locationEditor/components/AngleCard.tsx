@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
-import { type KeyboardTypeOptions, Platform, StyleSheet, View } from "react-native";
+import { type KeyboardTypeOptions, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { ErrorText } from "@/components/ErrorText";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { TextField } from "@/components/TextField";
-import { AXES, type Axis, type Hemisphere } from "@/features/coordinates/axes";
+import { AXES, type Axis, type Hemisphere, HEMISPHERE_LABELS } from "@/features/coordinates/axes";
 import type { CoordinateFormat } from "@/features/coordinates/formatCoordinates";
 import {
   ANGLE_FIELDS,
@@ -19,12 +19,13 @@ import {
   parseAngleDraft,
 } from "@/features/locationEditor/angleDraft";
 import { ANGLE_ERROR_MESSAGES } from "@/features/locationEditor/inputErrorMessages";
-import { MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
+import { CONTROL_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
 
 const AXIS_LABELS = { lat: "Latitude", lon: "Longitude" };
 const FIELD_LABELS = { degrees: "Degrees", minutes: "Minutes", seconds: "Seconds" };
-const HEMISPHERE_LABELS = { N: "North", S: "South", E: "East", W: "West" };
 const OTHER_FORMAT_PREFIXES = { decimal: "Check the Decimal entry. ", dms: "Check the DMS entry. " };
+/** The width that the fields of each format and their labels need, in dp at a font scale of 1. */
+const MIN_FIELDS_WIDTHS = { decimal: 130, dms: 198 };
 
 function getKeyboardType(format: CoordinateFormat, field: AngleField): KeyboardTypeOptions {
   // The decimal pad of iOS has no minus key.
@@ -52,6 +53,7 @@ type Props = {
 };
 
 export function AngleCard({ axis, format, draft, onChangeText, onChangeHemisphere }: Props): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, CONTROL_MAX_FONT_SCALE);
   const displayedDraft = convertAngleDraft(draft, axis, format);
   const fields: readonly AngleField[] = format === "dms" ? ANGLE_FIELDS : ["degrees"];
   const hemispheres = [AXES[axis].positive, AXES[axis].negative];
@@ -63,7 +65,7 @@ export function AngleCard({ axis, format, draft, onChangeText, onChangeHemispher
   return (
     <Card title={AXIS_LABELS[axis]}>
       <View style={styles.row}>
-        <View style={[styles.fields, format === "dms" && styles.dmsFields]}>
+        <View style={[styles.fields, { flexBasis: MIN_FIELDS_WIDTHS[format] * fontScale }]}>
           {fields.map((field) => (
             <TextField
               key={`${format}-${field}`}
@@ -97,8 +99,7 @@ export function AngleCard({ axis, format, draft, onChangeText, onChangeHemispher
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", gap: SPACING.sm },
   // The fields take nearly all of the spare width. Hemispheres that wrap on a narrow screen fill their own line.
-  fields: { flexDirection: "row", gap: SPACING.sm, flexGrow: 100, flexBasis: 130 },
-  dmsFields: { flexBasis: 198 },
+  fields: { flexDirection: "row", gap: SPACING.sm, flexGrow: 100, flexShrink: 1 },
   dmsText: { paddingHorizontal: 0, textAlign: "center" },
   field: { flex: 1 },
   hemispheres: { flexGrow: 1, flexBasis: 2 * MIN_TOUCH_SIZE + SPACING.sm, flexWrap: "nowrap" },

@@ -1,12 +1,13 @@
 import type { Dispatch, ReactElement, SetStateAction } from "react";
 
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { AXIS_NAMES } from "@/features/coordinates/axes";
 import { COORDINATE_FORMAT_OPTIONS, type CoordinateFormat } from "@/features/coordinates/formatCoordinates";
 import {
   type LocationDraft,
-  setDraftCoordinates,
   setDraftField,
   setDraftHemisphere,
+  setPastedPosition,
 } from "@/features/locationEditor/locationDraft";
 
 import { AngleCard } from "./AngleCard";
@@ -28,7 +29,7 @@ export function CoordinateFields({ draft, setDraft, format, onChangeFormat }: Pr
         value={format}
         onChange={onChangeFormat}
       />
-      {(["lat", "lon"] as const).map((axis) => (
+      {AXIS_NAMES.map((axis) => (
         <AngleCard
           key={axis}
           axis={axis}
@@ -38,9 +39,7 @@ export function CoordinateFields({ draft, setDraft, format, onChangeFormat }: Pr
           onChangeHemisphere={(hemisphere) => setDraft((current) => setDraftHemisphere(current, axis, hemisphere))}
         />
       ))}
-      <PasteCoordinatesButton
-        onPaste={(coordinates) => setDraft((current) => setDraftCoordinates(current, coordinates, "manual"))}
-      />
+      <PasteCoordinatesButton onPaste={(position) => setDraft((current) => setPastedPosition(current, position))} />
     </>
   );
 }

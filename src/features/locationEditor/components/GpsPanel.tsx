@@ -1,4 +1,4 @@
-import { type Dispatch, type ReactElement, type SetStateAction, useEffect, useRef, useState } from "react";
+import { type Dispatch, type ReactElement, type SetStateAction, useEffect, useState } from "react";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -6,7 +6,6 @@ import { Card } from "@/components/Card";
 import { DetailRow } from "@/components/DetailRow";
 import { Notice } from "@/components/Notice";
 import { type CoordinateFormat, formatCoordinates } from "@/features/coordinates/formatCoordinates";
-import { formatAccuracy } from "@/features/locationEditor/formatAccuracy";
 import {
   applyGpsFix,
   isDraftAt,
@@ -17,11 +16,12 @@ import { isPoorFix } from "@/features/locations/acquireGpsFix";
 import { GpsErrorNotice } from "@/features/locations/components/GpsErrorNotice";
 import { GpsSearchingCard } from "@/features/locations/components/GpsSearchingCard";
 import { createGpsAcquisition } from "@/features/locations/createGpsAcquisition";
-import { POOR_FIX_TEXT } from "@/features/locations/gpsTexts";
+import { getPoorFixText } from "@/features/locations/gpsTexts";
 import { useGpsAcquisition } from "@/features/locations/hooks/useGpsAcquisition";
+import { useSetting } from "@/features/settings/hooks/useSettings";
 import { useServices } from "@/hooks/useServices";
 import { useStoreValue } from "@/hooks/useStoreValue";
-import type { GpsFix } from "@/services/Gps";
+import { formatDistance } from "@/utils/formatUnits";
 
 type Props = {
   draft: LocationDraft;
@@ -36,12 +36,8 @@ export function GpsPanel({ draft, setDraft, format, onEnterManually }: Props): R
   const [acquisition] = useState(() => createGpsAcquisition(services));
   const { requestFix } = acquisition;
   const status = useStoreValue(acquisition, (state) => state);
-  const lastFixRef = useRef<GpsFix | null>(null);
-  useGpsAcquisition(acquisition, (fix) => {
-    const previousFix = lastFixRef.current;
-    lastFixRef.current = fix;
-    setDraft((current) => applyGpsFix(current, fix, previousFix));
-  });
+  const lengthUnit = useSetting("lengthUnit");
+  useGpsAcquisition(acquisition, (fix) => setDraft((current) => applyGpsFix(current, fix)));
   useEffect(() => requestFix(), [requestFix]);
 
   if (status === null || status.state === "searching") return <GpsSearchingCard />;
@@ -58,7 +54,7 @@ export function GpsPanel({ draft, setDraft, format, onEnterManually }: Props): R
         </AppText>
         <DetailRow
           label="Accuracy"
-          value={fix.accuracyM === null ? "Not reported" : `±${formatAccuracy(fix.accuracyM)}`}
+          value={fix.accuracyM === null ? "Not reported" : `±${formatDistance(fix.accuracyM / 1000, lengthUnit)}`}
         />
         {!isDraftAt(draft, fix) && (
           <>
@@ -69,7 +65,7 @@ export function GpsPanel({ draft, setDraft, format, onEnterManually }: Props): R
           </>
         )}
       </Card>
-      {isPoorFix(fix) && <Notice isError icon="warning-outline" {...POOR_FIX_TEXT} />}
+      {isPoorFix(fix) && <Notice isError icon="warning-outline" {...getPoorFixText(lengthUnit)} />}
       <Button variant="secondary" icon="refresh" label="Update position" onPress={requestFix} />
     </>
   );

@@ -11,6 +11,7 @@ import { useSetting } from "@/features/settings/hooks/useSettings";
 
 import { CoordinateFields } from "./CoordinateFields";
 import { GpsPanel } from "./GpsPanel";
+import { TimeZoneRow } from "./TimeZoneRow";
 
 type Tab = Location["source"];
 
@@ -55,6 +56,10 @@ export function LocationForm({ draft, setDraft, onMapTouchChange }: Props): Reac
       ) : (
         <CoordinateFields draft={draft} setDraft={setDraft} format={format} onChangeFormat={setFormat} />
       )}
+      <TimeZoneRow
+        chosenTimeZone={draft.chosenTimeZone}
+        onChange={(chosenTimeZone) => setDraft((current) => ({ ...current, chosenTimeZone }))}
+      />
     </>
   );
 }

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from "react";
 import { AppDialog } from "@/components/AppDialog";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import type { Coordinates } from "@/features/coordinates/Coordinates";
-import { parseCoordinates } from "@/features/coordinates/parseCoordinates";
+import type { ParsedPosition } from "@/features/coordinates/CoordinatesResult";
+import { parsePosition } from "@/features/coordinates/parsePosition";
 import { PASTE_ERROR_MESSAGES } from "@/features/locationEditor/inputErrorMessages";
 import { useServices } from "@/hooks/useServices";
 import { CONTROL_MAX_FONT_SCALE } from "@/theme/metrics";
 
-type Props = { onPaste(coordinates: Coordinates): void };
+type Props = { onPaste(position: ParsedPosition): void };
 
 /** An error opens a dialog, because text below the last control of a form can be outside the viewport. */
 export function PasteCoordinatesButton({ onPaste }: Props): ReactElement {
@@ -19,7 +19,7 @@ export function PasteCoordinatesButton({ onPaste }: Props): ReactElement {
 
   async function pasteCoordinates(): Promise<void> {
     try {
-      const result = parseCoordinates(await clipboard.readText());
+      const result = parsePosition(await clipboard.readText());
       if (!result.ok) return setErrorMessage(PASTE_ERROR_MESSAGES[result.errorCode]);
       haptics.playSelection();
       onPaste(result);

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
@@ -15,6 +15,7 @@ import { useSetting } from "@/features/settings/hooks/useSettings";
 import { useNowMs } from "@/hooks/useClock";
 import { formatAge } from "@/utils/formatDuration";
 
+import { ForgetCurrentLocationDialog } from "./ForgetCurrentLocationDialog";
 import { LocationCard } from "./LocationCard";
 import { LocationSummary } from "./LocationSummary";
 
@@ -26,15 +27,17 @@ export function CurrentLocationRow({ isActive, onEnterManually }: Props): ReactE
   const coordFormat = useSetting("coordFormat");
   const { status, requestFix } = useCurrentLocationGps();
   const { pendingStatus, openCurrentLocation } = useOpenCurrentLocation();
+  const [isForgetDialogOpen, setIsForgetDialogOpen] = useState(false);
   const isSearching = status?.state === "searching";
   const promptText = isSearching ? "Finding your position…" : "Use GPS for times wherever you are";
   const menuItems: MenuItem[] = [
     { title: "Update position", icon: "locate", onPress: requestFix },
     {
-      title: "Hours and wind",
+      title: "Hours, wind and tides",
       icon: "compass-outline",
       onPress: () => navigation.navigate("LocationOptions", { locationId: CURRENT_LOCATION_ID }),
     },
+    { title: "Turn off and forget", icon: "close-circle-outline", onPress: () => setIsForgetDialogOpen(true) },
   ];
 
   return (
@@ -62,6 +65,7 @@ export function CurrentLocationRow({ isActive, onEnterManually }: Props): ReactE
       {pendingStatus?.state === "failed" && (
         <GpsErrorNotice errorCode={pendingStatus.errorCode} onRetry={requestFix} onEnterManually={onEnterManually} />
       )}
+      {isForgetDialogOpen && <ForgetCurrentLocationDialog onClose={() => setIsForgetDialogOpen(false)} />}
     </>
   );
 }
@@ -69,7 +73,7 @@ export function CurrentLocationRow({ isActive, onEnterManually }: Props): ReactE
 function FixStatusText({ location }: { location: Location }): ReactElement {
   const { status } = useCurrentLocationGps();
   const fixAgeMs = useNowMs() - Date.parse(location.updatedAt);
-  const warning = getFixWarning(status, fixAgeMs);
+  const warning = getFixWarning(status, fixAgeMs, useSetting("lengthUnit"));
   const note = status?.state === "searching" ? "Updating…" : warning?.title;
   return (
     <AppText variant="caption" color={warning === null ? "textSecondary" : "error"}>

@@ -14,6 +14,7 @@ import { useNowMs, useToday } from "@/hooks/useClock";
 import { SPACING } from "@/theme/metrics";
 import { clampDate } from "@/utils/calendarDate";
 import { formatDuration } from "@/utils/formatDuration";
+import { getZoneAbbreviation } from "@/utils/timeZone";
 
 function formatPeriodCountdown({ period, hasStarted, remainingMs }: PeriodCountdown): string {
   const kindLabel = PERIOD_KIND_LABELS[period.kind];
@@ -40,6 +41,11 @@ export function LocationSummary({ location }: Props): ReactElement {
           </AppText>
         )}
       </View>
+      {location.needsTimeZoneRefresh && (
+        <AppText variant="caption" color="textSecondary">
+          Times in {getZoneAbbreviation(nowMs, location.timeZone)} (phone’s time zone)
+        </AppText>
+      )}
       {hasPreferredWinds(location) && <CurrentWindStatus location={location} />}
     </>
   );

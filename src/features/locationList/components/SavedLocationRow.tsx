@@ -30,7 +30,11 @@ export const SavedLocationRow = memo(function SavedLocationRow(props: Props): Re
     },
     { title: "Rename", icon: "text-outline", onPress: () => onAction("rename", location) },
     { title: "Edit", icon: "create-outline", onPress: () => onAction("edit", location) },
-    { title: "Hours and wind", icon: "compass-outline", onPress: () => onAction("editHuntingOptions", location) },
+    {
+      title: "Hours, wind and tides",
+      icon: "compass-outline",
+      onPress: () => onAction("editHuntingOptions", location),
+    },
     { title: "Delete", icon: "trash-outline", onPress: () => onAction("delete", location) },
   ];
   return (

@@ -15,23 +15,28 @@ export function FirstLocationActions(): ReactElement {
   const { pendingStatus, openCurrentLocation } = useOpenCurrentLocation();
   const openEditor = (): void => navigation.navigate("LocationEditor", {});
 
-  if (pendingStatus?.state === "failed") {
-    return (
-      <GpsErrorNotice errorCode={pendingStatus.errorCode} onRetry={openCurrentLocation} onEnterManually={openEditor} />
-    );
-  }
   return (
     <View style={styles.actions}>
-      <AppText color="textSecondary" style={styles.prompt}>
-        Add a place or use GPS
-      </AppText>
-      {pendingStatus?.state === "searching" ? (
-        <GpsSearchingCard />
+      {pendingStatus?.state === "failed" ? (
+        <GpsErrorNotice
+          errorCode={pendingStatus.errorCode}
+          onRetry={openCurrentLocation}
+          onEnterManually={openEditor}
+        />
       ) : (
-        <Button label="Use GPS" onPress={openCurrentLocation} />
+        <>
+          <AppText color="textSecondary" style={styles.prompt}>
+            Add a place or use GPS
+          </AppText>
+          {pendingStatus?.state === "searching" ? (
+            <GpsSearchingCard />
+          ) : (
+            <Button label="Use GPS" onPress={openCurrentLocation} />
+          )}
+          <Button variant="secondary" label="Add place" onPress={openEditor} />
+        </>
       )}
-      <Button variant="secondary" label="Add place" onPress={openEditor} />
-      <Button variant="text" label="Import GPX" onPress={() => navigation.navigate("Transfer")} />
+      <Button variant="text" label="Import or restore" onPress={() => navigation.navigate("Transfer")} />
     </View>
   );
 }

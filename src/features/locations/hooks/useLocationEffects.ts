@@ -1,6 +1,8 @@
 import { useCallback, useEffect } from "react";
 
-import { useUpdateSettings } from "@/features/settings/hooks/useSettings";
+import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
+import { isCurrentLocationInUse } from "@/features/locations/LocationsState";
+import { useSettingsStore, useUpdateSettings } from "@/features/settings/hooks/useSettings";
 import { useRequiredContext } from "@/hooks/useRequiredContext";
 import { useResumeEffect } from "@/hooks/useResumeEffect";
 import { useSnackbar } from "@/hooks/useSnackbar";
@@ -15,21 +17,23 @@ export function useLocationEffects(): void {
   const updateSettings = useUpdateSettings();
   useLocationDeletionEffect(({ locationId, nextLocationId }, { activeLocationId }) => {
     if (activeLocationId === locationId) updateSettings({ activeLocationId: nextLocationId });
+    if (locationId === CURRENT_LOCATION_ID) updateSettings({ useCurrentLocation: false });
   });
   useCurrentLocationUpdates();
 }
 
-/** Stores each fix as the current location. Once that exists, it is refreshed on launch and on resume, with no prompt. */
+/** Stores each fix as the current location. While in use, it is refreshed on launch and on resume, with no prompt. */
 function useCurrentLocationUpdates(): void {
   const store = useLocationStore();
+  const settingsStore = useSettingsStore();
   const acquisition = useRequiredContext(CurrentLocationGpsContext, "CurrentLocationGpsContext");
   const { showFailure } = useSnackbar();
 
   const refreshCurrentLocation = useCallback(() => {
     // useGpsAcquisition repeats a failed acquisition.
     const hasFailed = acquisition.getState()?.state === "failed";
-    if (store.getState().currentLocation !== null && !hasFailed) acquisition.refreshFix();
-  }, [store, acquisition]);
+    if (isCurrentLocationInUse(store.getState(), settingsStore.getState()) && !hasFailed) acquisition.refreshFix();
+  }, [store, settingsStore, acquisition]);
   useEffect(refreshCurrentLocation, [refreshCurrentLocation]);
   useResumeEffect(refreshCurrentLocation);
 

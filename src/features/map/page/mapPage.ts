@@ -1,10 +1,11 @@
 // The entry point of the page inside the map's web view. scripts/generateMapPage.ts bundles it; Metro does not.
-import { divIcon, type LatLng, Map as LeafletMap, marker } from "leaflet";
+import { divIcon, type LatLng, type LeafletMouseEvent, Map as LeafletMap, marker } from "leaflet";
 
 import type { Coordinates } from "@/features/coordinates/Coordinates";
 import type { MapCommand, MapStyle, MapViewport } from "@/features/map/mapProtocol";
 
 import { connectToApp, postMapMessage } from "./bridge";
+import { createSingleTapFilter } from "./createSingleTapFilter";
 import { createTileLayer } from "./createTileLayer";
 
 const PIN_ICON = divIcon({
@@ -78,7 +79,11 @@ function runCommand(command: MapCommand): void {
   }
 }
 
-map.on("click", ({ latlng }) => postMapMessage({ type: "tap", coordinates: wrapCoordinates(latlng) }));
+const { handleTap, cancelTap } = createSingleTapFilter<LeafletMouseEvent>(({ latlng }) =>
+  postMapMessage({ type: "tap", coordinates: wrapCoordinates(latlng) }),
+);
+map.on("click", handleTap);
+map.on("dblclick", cancelTap);
 map.on("moveend", () => {
   if (map.hasLayer(pin)) setPin(wrapCoordinates(pin.getLatLng()));
   postMapMessage({ type: "pan", viewport: { center: wrapCoordinates(map.getCenter()), zoom: map.getZoom() } });
