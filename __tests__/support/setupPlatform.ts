@@ -17,6 +17,15 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 
+// If it finds Node's Buffer, which a phone lacks, the library assumes that Expo's UTF-8 TextDecoder is a complete one.
+jest.mock("@exodus/bytes/encoding.js", () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const actualExports = jest.requireActual("@exodus/bytes/encoding.js");
+  globalThis.Buffer = nodeBuffer;
+  return actualExports;
+});
+
 let consoleErrorSpy;
 
 beforeEach(() => {
