@@ -10,6 +10,7 @@ import { DaySwipeArea } from "@/features/day/components/DaySwipeArea";
 import { EventTimesCards } from "@/features/day/components/EventTimesCards";
 import { IndexTermsCard } from "@/features/day/components/IndexTermsCard";
 import { MoonPhaseCard } from "@/features/day/components/MoonPhaseCard";
+import { RecoveryNotices } from "@/features/day/components/RecoveryNotices";
 import { SkyPanel } from "@/features/day/components/SkyPanel";
 import { ShootingHoursRow } from "@/features/hunting/components/ShootingHoursRow";
 import { CurrentLocationNotice } from "@/features/locations/components/CurrentLocationNotice";
@@ -87,6 +88,7 @@ function LocationDay({ location }: { location: Location }): ReactElement {
 
   return (
     <ScreenLayout header={header} scrollViewRef={scrollViewRef}>
+      <RecoveryNotices />
       <CurrentLocationNotice location={location} />
       <OpenTripRow />
       <DaySwipeArea onSwipe={stepDate}>

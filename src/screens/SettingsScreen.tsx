@@ -8,6 +8,7 @@ import { ScreenLayout } from "@/components/ScreenLayout";
 import { StorageNotice } from "@/features/locations/components/StorageNotice";
 import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 import { RemindersRow } from "@/features/reminders/components/RemindersRow";
+import { DamagedSettingsNotice } from "@/features/settings/components/DamagedSettingsNotice";
 import { SettingControl } from "@/features/settings/components/SettingControl";
 import { WeekStartRow } from "@/features/settings/components/WeekStartRow";
 import { WidgetRow } from "@/features/widget/components/WidgetRow";
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <ScreenLayout header={<ScreenHeader overline="Moonwake" title="Settings" />}>
       <StorageNotice />
+      <DamagedSettingsNotice onOpenReminders={() => navigation.navigate("Reminders")} />
       <RowCard>
         <SettingControl name="theme" />
         <RemindersRow onPress={() => navigation.navigate("Reminders")} />
