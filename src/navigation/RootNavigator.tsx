@@ -38,6 +38,10 @@ export function RootNavigator(): ReactElement {
           name="TideStation"
           getComponent={() => require("@/screens/TideStationScreen").TideStationScreen}
         />
+        <Stack.Screen
+          name="CompareOptions"
+          getComponent={() => require("@/screens/CompareOptionsScreen").CompareOptionsScreen}
+        />
         <Stack.Screen name="Weather" getComponent={() => require("@/screens/WeatherScreen").WeatherScreen} />
         <Stack.Screen name="Trip" getComponent={() => require("@/screens/TripScreen").TripScreen} />
         <Stack.Screen name="TripEditor" getComponent={() => require("@/screens/TripEditorScreen").TripEditorScreen} />
