@@ -10,7 +10,7 @@ const shootingHours = { minutesBeforeSunrise: 30, minutesAfterSunset: 30 };
 async function launchOnOptions(location) {
   const services = await launchApp({ locations: [location] });
   await openTab("Locations");
-  await selectMenuItem(location.name, "Hours and wind");
+  await selectMenuItem(location.name, "Hours, wind and tides");
   return services;
 }
 

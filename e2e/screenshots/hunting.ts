@@ -12,7 +12,7 @@ const locations: Location[] = [
 
 export const cases: BrowserCase[] = [
   { name: "hunting-day", locations, run: (page) => waitForText(page, "Good wind") },
-  { name: "hunting-options", locations, run: (page) => selectRiverMenuItem(page, "Hours and wind") },
+  { name: "hunting-options", locations, run: (page) => selectRiverMenuItem(page, "Hours, wind and tides") },
   { name: "hunting-locations", locations, run: (page) => openTab(page, "Locations") },
   { name: "hunting-weather", locations, run: (page) => pressButton(page, /^Weather: /) },
 ];
