@@ -11,7 +11,7 @@ export const JUNEAU = createLocation({
   tideAnchor: { lat: 58.29, lon: -134.4 },
 });
 
-/** A diurnal tide, so a date can have one extreme or none. */
+/** A diurnal tide, so a date can have only one extreme. */
 export const PENSACOLA = createLocation({
   id: "pensacola",
   name: "Pensacola Bay",
