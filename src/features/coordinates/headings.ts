@@ -14,6 +14,8 @@ const LONGITUDE_FIRST_PATTERNS = [
   /\bPOINT(?:\(|(?: ?Z)? ?\(-?[\d.]+ )/,
   // GeoJSON and KML
   /\bCOORDINATES(?:>|\W{1,4}\[)/,
+  // An array that would otherwise start with an Antarctic latitude
+  /\[ ?-[6-8]\d\./,
 ];
 
 /** A hemisphere heading is south or west next to another marker, as in "Lat (N), Long (W)" and "N/W". */
@@ -21,7 +23,9 @@ export function findHeadings(standardText: string, tokens: readonly Token[]): He
   const terms = tokens.filter((token) => isMarker(token) || token.kind === "number" || isOrdinaryWord(token));
   return {
     isLongitudeFirst: LONGITUDE_FIRST_PATTERNS.some((pattern) => pattern.test(standardText)),
-    namesSouthOrWest: terms.some((term, index) => canNegate(term) && (isMarker(terms[index - 1]) || isMarker(terms[index + 1]))),
+    namesSouthOrWest: terms.some(
+      (term, index) => canNegate(term) && (isMarker(terms[index - 1]) || isMarker(terms[index + 1])),
+    ),
   };
 }
 

@@ -1,11 +1,11 @@
-import { isInteger, type Token, type TokenKind } from "./Token";
+import { isInteger, isMarker, type Token, type TokenKind } from "./Token";
 
 /** One angle as written. Its ranges are unchecked, and its label, sign and direction can contradict each other. */
 export type AngleMatch = {
   label: Token | undefined;
   direction: Token | undefined;
   isDirectionLeading: boolean;
-  /** A `sign` or a `dash` token. A dash beside a direction is punctuation and is omitted. */
+  /** A `sign` or a `dash` token. A dash before a marker, or in an angle with a direction, is punctuation and is omitted. */
   sign: Token | undefined;
   /** The texts of the degrees and, where present, the minutes and the seconds. */
   components: string[];
@@ -50,7 +50,7 @@ export function matchAngle(tokens: readonly Token[]): AngleMatch | null {
   }
 
   const hasDirection = tokens.some(({ kind }) => kind === "direction");
-  if (hasDirection) readToken("dash");
+  if (isMarker(tokens[1])) readToken("dash");
   const label = readMarker("label");
   const leadingDirection = readMarker("direction");
   if (hasDirection) readToken("dash");

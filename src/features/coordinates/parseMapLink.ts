@@ -19,7 +19,10 @@ function readFirstPair(link: string, readers: PairReader[], isViewCenter: boolea
 
 /** Reads the coordinates written in a geo URI or a map URL. It makes no request, so it cannot expand a short link. */
 export function parseMapLink(linkText: string): PositionResult {
-  const link = linkText.replace(SCHEME_PATTERN, "").replace(TRAILING_PUNCTUATION_PATTERN, "").replace(/%2C/gi, ",");
+  const link = linkText
+    .replace(SCHEME_PATTERN, "")
+    .replace(TRAILING_PUNCTUATION_PATTERN, "")
+    .replace(/%2C|, /gi, ",");
   const { markers, viewCenters } = MAP_LINK_FORMATS.find(({ pattern }) => pattern.test(link)) ?? UNKNOWN_SITE_FORMAT;
   const result = readFirstPair(link, markers, false) ?? readFirstPair(link, viewCenters, true);
   return result ?? { ok: false, errorCode: "linkWithoutCoordinates" };

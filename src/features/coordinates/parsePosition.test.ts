@@ -32,8 +32,14 @@ describe("a position in prose", () => {
     "Oak stand\nN 44° 30.738'\nW 089° 32.736'",
     "Stand 2\r\n44 30.738 N,\r\n\r\n89 32.736 W\r\nElev 310 m",
     "Oak stand\n44.5123\n-89.5456",
+    "Ridge North, N 44° 30.738'\nW 89° 32.736'",
+    "Oak\n- Lat: 44.5123\n- Lon: -89.5456",
+    "Oak\n• Lat: 44.5123\n• Lon: -89.5456",
+    "10/17/2027 44.5123, -89.5456 6:30am",
+    `N44°30'44.28" W89°32'44.16" 5 miles in`,
     "Deer stand — N44.5123 W89.5456",
     "Deer stand 44.5123, —89.5456",
+    "Lat.44.5123 Long.-89.5456",
     "LatLng(44.5123, -89.5456)",
     "Lat (N): 44.5123, Long (W): 89.5456",
     "Lat (N), Long (W): 44.5123, -89.5456",
@@ -67,6 +73,7 @@ describe("a position in prose", () => {
     ["longitudeFirst", "LngLat(-89.5456, 44.5123)"],
     ["longitudeFirst", "fromLonLat([-89.5456, 44.5123])"],
     ["longitudeFirst", "Point(-89.5456, 44.5123)"],
+    ["longitudeFirst", "center: [-89.5456, 44.5123]"],
     ["longitudeFirst", "X, Y: -89.5456, 44.5123"],
     ["longitudeFirst", "-89.5456, 44.5123 (lon, lat)"],
     ["longitudeFirst", "Longitude (E), Latitude (N): 6.1712, 45.8512"],
@@ -78,7 +85,28 @@ describe("a position in prose", () => {
   });
 
   test("prose around a signed position gives that position or an error", () => {
-    const words = ["north", "South", "east", "West", "S", "W", "E", "Long", "lat", "Stand", "2", "6am", "—", "-", ",", ".", "(", ")", ":", "\n"];
+    const words = [
+      "north",
+      "South",
+      "east",
+      "West",
+      "S",
+      "W",
+      "E",
+      "Long",
+      "lat",
+      "Stand",
+      "2",
+      "6am",
+      "—",
+      "-",
+      ",",
+      ".",
+      "(",
+      ")",
+      ":",
+      "\n",
+    ];
     const prose = fc.array(fc.constantFrom(...words), { maxLength: 3 }).map((items) => items.join(" "));
     const pairs = fc.constantFrom("44.5123, -89.5456", "44.5123 -89.5456", "44°30.738', -89°32.736'");
     const property = fc.property(prose, pairs, prose, (prefix, pair, suffix) => {
@@ -97,6 +125,8 @@ describe("links", () => {
     "Here https://maps.google.com/?q=44.5123,-89.5456!",
     "Here (maps.google.com/?q=44.5123,-89.5456).",
     "2 https://maps.google.com/?q=44.5123,-89.5456",
+    "https://maps.google.com/?q=44.5123, -89.5456",
+    "geo:44.5123, -89.5456",
     "https://osmand.net/map?pin=44.5123,-89.5456",
     "https://osmand.net/map/?pin=44.5123%2C-89.5456#9/44.1/-89.1",
     "https://www.google.com/maps/dir//44.5123,-89.5456",
@@ -128,12 +158,13 @@ describe("links", () => {
     expect(parsePosition(text)).toMatchObject({ ...STAND, isViewCenter: true });
   });
 
-  test.each(["geo:51.4779,5.0E-4", "https://www.google.com/maps/@51.4779,5e-4,15z", "https://maps.google.com/?q=51.4779,5.0E-4"])(
-    "reads the exponent in %j",
-    (text) => {
-      expect(parsePosition(text)).toMatchObject({ lat: 51.4779, lon: 0.0005 });
-    },
-  );
+  test.each([
+    "geo:51.4779,5.0E-4",
+    "https://www.google.com/maps/@51.4779,5e-4,15z",
+    "https://maps.google.com/?q=51.4779,5.0E-4",
+  ])("reads the exponent in %j", (text) => {
+    expect(parsePosition(text)).toMatchObject({ lat: 51.4779, lon: 0.0005 });
+  });
 
   test.each([
     "https://www.google.com/maps/dir/44.1,-89.1/Oak/@44.3,-89.3,11z",

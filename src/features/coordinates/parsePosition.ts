@@ -7,8 +7,11 @@ export const MAX_TEXT_LENGTH = 2000;
 /** Covers the rounding between two notations of one position. */
 const SAME_POSITION_TOLERANCE_KM = 0.03;
 
-/** A link starts with a scheme, or with a host name as an address bar shows it. */
-const LINK_PATTERN = /(?:\b(?:https?:\/\/|geo:)|(?<![\w.-])(?:[\w-]+\.)+[a-z]{2,}[/?])[^\s<>]+/gi;
+/** A scheme, or a host name as an address bar shows it. */
+const LINK_START = String.raw`\b(?:https?://|geo:)|(?<![\w.-])(?:[\w-]+\.)+[a-z]{2,}[/?]`;
+/** A typed link can have a space inside its pair: "?q=45.5, -122.6". */
+const LONGITUDE_AFTER_SPACE = String.raw`(?<=[=:]-?[\d.]{1,20},) -?\d[^\s<>]*`;
+const LINK_PATTERN = new RegExp(String.raw`(?:${LINK_START})[^\s<>]+(?:${LONGITUDE_AFTER_SPACE})?`, "gi");
 /** A word on a line of its own, so the numbers around a link are read as parts of a message. */
 const LINK_PLACEHOLDER = "\nLINK\n";
 

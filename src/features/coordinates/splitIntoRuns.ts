@@ -31,7 +31,7 @@ export function getNumericTokens({ tokens }: Run): Token[] {
 function canShareAngle(left: Token | undefined, right: Token | undefined): boolean {
   if (left === undefined || right === undefined) return false;
   if (left.kind === "dash" || right.kind === "dash") return right.isAttached;
-  const canContinue = isInteger(left) || ["sign", "unit", "connector"].includes(left.kind);
+  const canContinue = isInteger(left) || ["sign", "connector"].includes(left.kind) || ["°", "'"].includes(left.text);
   return canContinue && ["number", "unit", "connector"].includes(right.kind);
 }
 
@@ -44,12 +44,11 @@ function isWord(tokens: readonly Token[], index: number): boolean {
 }
 
 /** Returns true if `tokens` is one angle whose precision or marker shows that it is a coordinate. */
-function isLoneCoordinate(tokens: readonly Token[]): boolean {
-  const angleTokens = tokens.filter(({ kind }, index) => kind !== "separator" || index < tokens.length - 1);
-  return tokens.some((token) => isPrecise(token) || isMarker(token)) && matchAngle(angleTokens) !== null;
+function isLoneCoordinate(run: Run): boolean {
+  return run.tokens.some((token) => isPrecise(token) || isMarker(token)) && matchAngle(getNumericTokens(run)) !== null;
 }
 
-/** Splits `tokens` at words, punctuation and line breaks, except at a line break between two lone coordinates. */
+/** Splits `tokens` at words, punctuation and line breaks, but joins two lone coordinates with no word between. */
 export function splitIntoRuns(tokens: readonly Token[]): Run[] {
   const runs: Run[] = [];
   let startIndex = 0;
@@ -58,13 +57,21 @@ export function splitIntoRuns(tokens: readonly Token[]): Run[] {
   function addRun(endIndex: number): void {
     const runTokens = tokens.slice(startIndex, endIndex);
     if (!runTokens.some(({ kind }) => kind === "number")) return;
-    const precedesWord = isWord(tokens, endIndex);
+    const run = {
+      tokens: runTokens,
+      followsWord: isWord(tokens, startIndex - 1),
+      precedesWord: isWord(tokens, endIndex),
+    };
     const previousRun = runs[runs.length - 1];
-    const isOnNextLine = tokens.slice(previousEndIndex, startIndex).every(({ kind }) => kind === "lineBreak");
-    if (previousRun && isOnNextLine && isLoneCoordinate(previousRun.tokens) && isLoneCoordinate(runTokens)) {
-      runs[runs.length - 1] = { ...previousRun, tokens: [...previousRun.tokens, ...runTokens], precedesWord };
+    const isAdjacent = !tokens.slice(previousEndIndex, startIndex).some(({ kind }) => kind === "word");
+    if (previousRun && isAdjacent && isLoneCoordinate(previousRun) && isLoneCoordinate(run)) {
+      runs[runs.length - 1] = {
+        ...run,
+        tokens: [...previousRun.tokens, ...runTokens],
+        followsWord: previousRun.followsWord,
+      };
     } else {
-      runs.push({ tokens: runTokens, followsWord: isWord(tokens, startIndex - 1), precedesWord });
+      runs.push(run);
     }
     previousEndIndex = endIndex;
   }
