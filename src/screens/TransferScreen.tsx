@@ -7,8 +7,7 @@ import { StorageNotice } from "@/features/locations/components/StorageNotice";
 import { useLocationStore } from "@/features/locations/hooks/useLocations";
 import { ExportCard } from "@/features/waypoints/components/ExportCard";
 import { ImportCard } from "@/features/waypoints/components/ImportCard";
-import { ImportFooter } from "@/features/waypoints/components/ImportFooter";
-import { ImportPreviewList } from "@/features/waypoints/components/ImportPreviewList";
+import { ImportPreview } from "@/features/waypoints/components/ImportPreview";
 import type { ImportPlan } from "@/features/waypoints/planImport";
 import { useStoreValue } from "@/hooks/useStoreValue";
 
@@ -32,27 +31,17 @@ export function TransferScreen({ navigation }: StackScreenProps<"Transfer">): Re
     navigation.navigate("Tabs", { screen: "Locations" }, { pop: true });
   }
 
-  if (plan === null) {
-    return (
-      <ScreenLayout header={<ScreenHeader overline="Places" title="Import & export" onBack={navigation.goBack} />}>
-        <StorageNotice />
-        {/* Without the stored locations, an import would duplicate them and an export would omit them. */}
-        {!hasLoadFailed && (
-          <>
-            <ImportCard onPlanReady={setPlan} />
-            <ExportCard />
-          </>
-        )}
-      </ScreenLayout>
-    );
-  }
+  if (plan !== null) return <ImportPreview plan={plan} onSaved={openLocations} onDismiss={closePreview} />;
   return (
-    <ScreenLayout
-      header={<ScreenHeader overline="Places" title="Review import" onBack={closePreview} />}
-      footer={<ImportFooter newLocations={plan.newLocations} onSaved={openLocations} onDismiss={closePreview} />}
-      isScrollable={false}
-    >
-      <ImportPreviewList plan={plan} />
+    <ScreenLayout header={<ScreenHeader overline="Your data" title="Backup and import" onBack={navigation.goBack} />}>
+      <StorageNotice />
+      {/* Without the stored locations, an import would duplicate them and an export would omit them. */}
+      {!hasLoadFailed && (
+        <>
+          <ImportCard onPlanReady={setPlan} />
+          <ExportCard />
+        </>
+      )}
     </ScreenLayout>
   );
 }

@@ -1,10 +1,32 @@
-import type { Location } from "@/features/locations/Location";
+import type { Axis } from "@/features/coordinates/axes";
+import type { Coordinates } from "@/features/coordinates/Coordinates";
 
-/** The fields after `lon` are present only if the waypoint has a Moonwake extension, which always includes `source`. */
-export type Waypoint = Pick<Location, "name" | "lat" | "lon"> &
-  Partial<Pick<Location, "source" | "isUS" | "timeZone" | "shootingHours" | "preferredWinds">>;
+import type { Extension } from "./parseExtension";
+
+/** The fields of `Extension` are present only in a Moonwake export, which always includes `source`. */
+export type Waypoint = Coordinates & { name: string } & Partial<Extension>;
 
 export type WaypointErrorCode =
-  "coordinatesMissing" | "coordinatesNotNumeric" | "coordinatesOutOfRange" | "extensionInvalid";
+  | "coordinatesMissing"
+  | "coordinatesUnreadable"
+  | "coordinatesOutOfRange"
+  | "coordinatesConflict"
+  | "tooManyCells"
+  | "extensionInvalid";
 
 export type SkippedWaypoint = { name: string; errorCode: WaypointErrorCode };
+
+/** `unsignedAxes` lists the angles that have neither a sign nor a hemisphere in a format that does not define one. */
+export type PositionResult =
+  | (Coordinates & { ok: true; unsignedAxes?: Axis[]; extension?: Extension })
+  | { ok: false; errorCode: WaypointErrorCode };
+
+export type WaypointFileContent = {
+  /** In file order. */
+  waypoints: Waypoint[];
+  skippedWaypoints: SkippedWaypoint[];
+  /** The number of KML lines and areas. */
+  skippedShapeCount: number;
+  /** For each axis, the indexes of the `waypoints` whose angle is unsigned and was read as north or east. */
+  unsignedIndexes: Record<Axis, number[]>;
+};

@@ -1,43 +1,64 @@
-import { MAX_LOCATION_COUNT } from "@/features/locations/Location";
-import { formatCount, formatInteger } from "@/utils/formatCount";
+import { formatCount } from "@/utils/formatCount";
 
-import type { ImportError } from "./planImport";
-import { type GpxErrorCode, MAX_FILE_SIZE_MB, MAX_WAYPOINT_COUNT } from "./readWaypointElements";
+import { MAX_FILE_SIZE_MB, MAX_WAYPOINT_COUNT } from "./importLimits";
 import type { WaypointErrorCode } from "./Waypoint";
+import type { FileErrorCode } from "./WaypointFileError";
+
+export type ImportError = { errorCode: FileErrorCode | "readFailed"; rowNumber?: number };
 
 type ErrorDescription = { title: string; message: string };
 
-const LIMIT_TITLE = `Moonwake holds up to ${formatCount(MAX_LOCATION_COUNT, "place")}`;
+const TOO_LARGE_MESSAGE = "Export only the waypoints, without tracks, and try again.";
+const MARK_SPOTS_MESSAGE = "Mark your spots as waypoints, then export those.";
+const DAMAGED_FILE_DESCRIPTION: ErrorDescription = {
+  title: "That file is damaged or cut short",
+  message: "Nothing was imported. Export or download it again.",
+};
 
-const FILE_ERROR_DESCRIPTIONS: Record<GpxErrorCode | "readFailed", ErrorDescription> = {
+const FILE_ERROR_DESCRIPTIONS: Record<ImportError["errorCode"], ErrorDescription> = {
   readFailed: {
     title: "Couldn’t open that file",
-    message:
-      "If it’s in cloud storage, download it to this phone first. Otherwise, save or export it as UTF-8 and try again.",
+    message: "If it’s in cloud storage, download it to this phone first, then try again.",
   },
-  fileTooLarge: {
-    title: `That file is over ${MAX_FILE_SIZE_MB} MB`,
-    message: "Export only the waypoints, without tracks, and try again.",
-  },
-  encodingUnsupported: {
-    title: "That file isn’t saved as UTF-8",
-    message: "Its names would come out garbled. Save or export it as UTF-8 and try again.",
-  },
-  notGpx: {
-    title: "That isn’t a GPX file",
-    message: "Export your waypoints in GPX format. KML, CSV and ZIP files won’t work.",
-  },
-  xmlMalformed: {
-    title: "That GPX file is damaged or cut short",
-    message: "Nothing was imported. Export or download it again.",
-  },
+  fileEmpty: { title: "That file is empty", message: "Export or download it again." },
+  fileTooLarge: { title: `That file is over ${MAX_FILE_SIZE_MB} MB`, message: TOO_LARGE_MESSAGE },
+  archiveTooLarge: { title: `That file is over ${MAX_FILE_SIZE_MB} MB once unzipped`, message: TOO_LARGE_MESSAGE },
   tooManyWaypoints: {
-    title: LIMIT_TITLE,
-    message: `That file has more than ${formatCount(MAX_WAYPOINT_COUNT, "waypoint")}. Export fewer and try again.`,
+    title: `That file has more than ${formatCount(MAX_WAYPOINT_COUNT, "waypoint")}`,
+    message: "Split it, or export a smaller area, and try again.",
   },
-  onlyTracks: {
-    title: "That file has only tracks or routes",
-    message: "Mark your spots as waypoints, then export those.",
+  formatUnsupported: {
+    title: "That isn’t a GPX, KML, KMZ or CSV file",
+    message: "Export your waypoints in one of those formats and try again.",
+  },
+  workbookUnsupported: {
+    title: "Save that spreadsheet as CSV first",
+    message: "In your spreadsheet app, choose Save As or Export, then CSV UTF-8.",
+  },
+  encodingInvalid: {
+    title: "That file’s text encoding can’t be read",
+    message:
+      "Some of its letters or symbols would come out garbled. Save it as UTF-8 (in Excel, CSV UTF-8) and try again.",
+  },
+  xmlMalformed: DAMAGED_FILE_DESCRIPTION,
+  archiveMalformed: DAMAGED_FILE_DESCRIPTION,
+  quoteMalformed: {
+    title: "That file has a stray quotation mark",
+    message: "Remove it, or save the file again from a spreadsheet app.",
+  },
+  columnsMissing: {
+    title: "Can’t tell which columns hold the position",
+    message: "Put a row of headings above your spots, with Name, Latitude and Longitude, and try again.",
+  },
+  columnsAmbiguous: {
+    title: "That file has more than one position in a row",
+    message: "Keep one Latitude column and one Longitude column, and try again.",
+  },
+  onlyTracks: { title: "That file has only tracks or routes", message: MARK_SPOTS_MESSAGE },
+  onlyShapes: { title: "That file has only lines or areas", message: MARK_SPOTS_MESSAGE },
+  onlyNetworkLinks: {
+    title: "That file only links to an online map",
+    message: "Export the map again with its network link option turned off.",
   },
   noWaypoints: {
     title: "That file has no waypoints",
@@ -47,17 +68,14 @@ const FILE_ERROR_DESCRIPTIONS: Record<GpxErrorCode | "readFailed", ErrorDescript
 
 export const WAYPOINT_ERROR_MESSAGES: Record<WaypointErrorCode, string> = {
   coordinatesMissing: "Latitude or longitude is missing",
-  coordinatesNotNumeric: "Latitude or longitude isn’t a number",
+  coordinatesUnreadable: "Latitude or longitude can’t be read",
   coordinatesOutOfRange: "Latitude or longitude is out of range",
+  coordinatesConflict: "Its row gives two different positions",
+  tooManyCells: "Its row has more cells than headings. Look for a stray comma",
   extensionInvalid: "Its Moonwake settings are damaged",
 };
 
-export function describeImportError(error: ImportError): ErrorDescription {
-  if (error.errorCode !== "locationLimitExceeded") return FILE_ERROR_DESCRIPTIONS[error.errorCode];
-  const newText = formatCount(error.newLocationCount, "new place");
-  const availableText = error.availableCount === 0 ? "no room left" : `room for ${formatInteger(error.availableCount)}`;
-  return {
-    title: LIMIT_TITLE,
-    message: `That file has ${newText}, and you have ${availableText}. Export fewer, or delete some saved places.`,
-  };
+export function describeImportError({ errorCode, rowNumber }: ImportError): ErrorDescription {
+  const { title, message } = FILE_ERROR_DESCRIPTIONS[errorCode];
+  return { title: rowNumber === undefined ? title : `${title} in row ${rowNumber}`, message };
 }

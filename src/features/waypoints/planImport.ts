@@ -2,41 +2,38 @@ import type { NewLocation } from "@/features/locations/createLocationStore";
 import { MAX_LOCATION_COUNT } from "@/features/locations/Location";
 
 import { findDuplicates } from "./findDuplicates";
-import { parseGpx } from "./parseGpx";
-import type { GpxErrorCode } from "./readWaypointElements";
-import type { SkippedWaypoint, Waypoint } from "./Waypoint";
+import type { Waypoint, WaypointFileContent } from "./Waypoint";
 
-export type ImportPlan = {
-  newLocations: NewLocation[];
+export const IMPORT_GROUP_NAMES = ["newWaypoints", "duplicateWaypoints", "skippedWaypoints"] as const;
+
+export type ImportGroupName = (typeof IMPORT_GROUP_NAMES)[number];
+
+export type ImportPlan = Pick<WaypointFileContent, "skippedWaypoints" | "skippedShapeCount"> & {
+  newWaypoints: Waypoint[];
   duplicateWaypoints: Waypoint[];
-  skippedWaypoints: SkippedWaypoint[];
+  /** The number of locations that can still be saved. */
+  availableCount: number;
 };
 
-export type ImportError =
-  | { errorCode: GpxErrorCode | "readFailed" }
-  | { errorCode: "locationLimitExceeded"; newLocationCount: number; availableCount: number };
-
-export type ImportResult = ({ ok: true } & ImportPlan) | ({ ok: false } & ImportError);
-
-function convertToLocation(waypoint: Waypoint): NewLocation {
-  return { source: "manual", ...waypoint, needsTimeZoneRefresh: waypoint.timeZone === undefined };
+/** Sorts the waypoints of a file into new, duplicate and invalid ones, without saving anything. */
+export function planImport(content: WaypointFileContent, savedLocations: readonly Waypoint[]): ImportPlan {
+  const { waypoints, skippedWaypoints, skippedShapeCount } = content;
+  const duplicates = findDuplicates(waypoints, savedLocations);
+  return {
+    newWaypoints: waypoints.filter((waypoint) => !duplicates.has(waypoint)),
+    duplicateWaypoints: [...duplicates],
+    skippedWaypoints,
+    skippedShapeCount,
+    availableCount: Math.max(MAX_LOCATION_COUNT - savedLocations.length, 0),
+  };
 }
 
-/** Sorts the waypoints of `xml` into new, duplicate and invalid ones, without saving anything. */
-export function planImport(
-  xml: string,
-  savedLocations: readonly Waypoint[],
-  onXmlError?: (error: unknown) => void,
-): ImportResult {
-  const skippedWaypoints: SkippedWaypoint[] = [];
-  const result = parseGpx(xml, { onWaypointSkipped: (waypoint) => skippedWaypoints.push(waypoint), onXmlError });
-  if (!result.ok) return result;
-
-  const duplicates = findDuplicates(result.waypoints, savedLocations);
-  const newLocations = result.waypoints.filter((waypoint) => !duplicates.has(waypoint)).map(convertToLocation);
-  const availableCount = MAX_LOCATION_COUNT - savedLocations.length;
-  if (newLocations.length > availableCount) {
-    return { ok: false, errorCode: "locationLimitExceeded", newLocationCount: newLocations.length, availableCount };
-  }
-  return { ok: true, newLocations, duplicateWaypoints: [...duplicates], skippedWaypoints };
+export function convertToLocation({ timeZone, ...fields }: Waypoint): NewLocation {
+  return {
+    source: "manual",
+    ...fields,
+    needsTimeZoneRefresh: timeZone === undefined,
+    ...(timeZone !== undefined && { timeZone }),
+    ...(fields.tideStationId !== undefined && { tideAnchor: { lat: fields.lat, lon: fields.lon } }),
+  };
 }

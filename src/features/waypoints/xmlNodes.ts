@@ -1,18 +1,70 @@
-// Accessors for the output of fast-xml-parser, in which an element is a string, an object or, if repeated, an array.
+import { parse, type TNode } from "txml/txml";
 
-export function listChildren(element: unknown, childName: string): unknown[] {
-  if (typeof element !== "object" || element === null) return [];
-  const children: unknown = Reflect.get(element, childName) ?? [];
-  return Array.isArray(children) ? children : [children];
+import { runOrRejectFile, WaypointFileError } from "./WaypointFileError";
+
+/**
+ * After an unclosed `script` or `style` element, txml resumes at index 7 or 8 of its input and never terminates.
+ * A closing tag at that index makes it throw instead.
+ */
+const REWIND_GUARD = `${" ".repeat(8)}</>`;
+
+function isElement(node: TNode | string): node is TNode {
+  return typeof node !== "string";
 }
 
-export function findChild(element: unknown, childName: string): unknown {
-  return listChildren(element, childName)[0];
+export function getLocalName({ tagName }: TNode): string {
+  return tagName.slice(tagName.indexOf(":") + 1);
 }
 
-/** Returns the trimmed text of the first child named `childName`. An attribute is a child with the prefix `@_`. */
-export function findChildText(element: unknown, childName: string): string | undefined {
-  const child = findChild(element, childName);
-  const text = typeof child === "string" ? child : findChild(child, "#text");
-  return typeof text === "string" ? text.trim() : undefined;
+/** Parses the source text of one element. Throws if its tags do not match. */
+export function parseElement(elementXml: string): TNode {
+  const options = {
+    pos: REWIND_GUARD.length,
+    // The default list is that of HTML, and includes GPX's `link`.
+    selfClosingTags: [],
+    // Keeps the space between text and an adjacent CDATA section.
+    keepWhitespace: true,
+    // Decoding takes a third of the time even if there is no entity.
+    decodeEntities: elementXml.includes("&"),
+  };
+  const element = runOrRejectFile("xmlMalformed", () => parse(REWIND_GUARD + elementXml, options)).find(isElement);
+  if (element === undefined) throw new WaypointFileError("xmlMalformed");
+  return element;
+}
+
+function listChildren(element: TNode | undefined): TNode[] {
+  return element?.children.filter(isElement) ?? [];
+}
+
+/** Returns the children by local name. Of several, the first that has the namespace prefix of `element` is kept. */
+export function indexChildren(element: TNode | undefined): Map<string, TNode> {
+  const prefix = element === undefined ? "" : getPrefix(element);
+  const children = new Map<string, TNode>();
+  for (const child of listChildren(element)) {
+    const localName = getLocalName(child);
+    if (children.get(localName)?.tagName !== prefix + localName) children.set(localName, child);
+  }
+  return children;
+}
+
+export function listDescendants(element: TNode | undefined): TNode[] {
+  return listChildren(element).flatMap((child) => [child, ...listDescendants(child)]);
+}
+
+/** Returns the trimmed text that is directly inside `element`. */
+export function getText(element: TNode | undefined): string | undefined {
+  return element?.children
+    .filter((child) => !isElement(child))
+    .join("")
+    .trim();
+}
+
+/** Returns the namespace prefix with its colon, or "". */
+function getPrefix({ tagName }: TNode): string {
+  return tagName.slice(0, tagName.indexOf(":") + 1);
+}
+
+/** Returns the trimmed value. An attribute whose prefix is not that of `element` is a different attribute. */
+export function getAttribute(element: TNode, name: string): string | undefined {
+  return (element.attributes[name] ?? element.attributes[getPrefix(element) + name])?.trim();
 }

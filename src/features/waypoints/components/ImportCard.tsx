@@ -4,41 +4,41 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Notice } from "@/components/Notice";
+import { ProgressCard } from "@/components/ProgressCard";
+import { HemisphereDialog } from "@/features/locations/components/HemisphereDialog";
+import { useHemisphereEvidence } from "@/features/locations/hooks/useHemisphereEvidence";
 import { useLocationStore } from "@/features/locations/hooks/useLocations";
+import {
+  applyHemisphereAnswer,
+  findHemisphereQuestion,
+  type HemisphereQuestion,
+} from "@/features/waypoints/hemisphereQuestion";
+import { useWaypointFile } from "@/features/waypoints/hooks/useWaypointFile";
 import { describeImportError } from "@/features/waypoints/importMessages";
-import { type ImportError, type ImportPlan, type ImportResult, planImport } from "@/features/waypoints/planImport";
-import { MAX_FILE_BYTE_COUNT } from "@/features/waypoints/readWaypointElements";
-import { useExclusiveAction } from "@/hooks/useExclusiveAction";
-import { useServices } from "@/hooks/useServices";
-import type { PickedFile } from "@/services/Files";
-import { decodeText } from "@/utils/decodeText";
+import { type ImportPlan, planImport } from "@/features/waypoints/planImport";
+import type { WaypointFileContent } from "@/features/waypoints/Waypoint";
 
 type Props = { onPlanReady(plan: ImportPlan): void };
 
 export function ImportCard({ onPlanReady }: Props): ReactElement {
-  const { files, reportError } = useServices();
   const store = useLocationStore();
-  const [importError, setImportError] = useState<ImportError | null>(null);
+  const evidence = useHemisphereEvidence();
+  const [pendingFile, setPendingFile] = useState<{ content: WaypointFileContent; question: HemisphereQuestion } | null>(
+    null,
+  );
 
-  async function planFileImport(file: PickedFile): Promise<ImportResult> {
-    if ((file.byteCount ?? 0) > MAX_FILE_BYTE_COUNT) return { ok: false, errorCode: "fileTooLarge" };
-    return planImport(decodeText(await file.readBytes()), store.getState().savedLocations, reportError);
+  function openPreview(content: WaypointFileContent): void {
+    setPendingFile(null);
+    onPlanReady(planImport(content, store.getState().savedLocations));
   }
 
-  const { isRunning, runAction: chooseFile } = useExclusiveAction(async () => {
-    setImportError(null);
-    try {
-      const file = await files.pickFile();
-      if (file === null) return;
-      const result = await planFileImport(file);
-      if (result.ok) onPlanReady(result);
-      else setImportError(result);
-    } catch (error) {
-      reportError(error);
-      setImportError({ errorCode: "readFailed" });
-    }
+  const { progress, importError, chooseFile, cancelRead } = useWaypointFile((content) => {
+    const question = findHemisphereQuestion(content, evidence);
+    if (question === null) openPreview(content);
+    else setPendingFile({ content, question });
   });
 
+  if (progress !== null) return <ProgressCard label="Reading waypoints…" fraction={progress} onCancel={cancelRead} />;
   return (
     <>
       {importError !== null && <Notice isError icon="alert-circle-outline" {...describeImportError(importError)} />}
@@ -47,11 +47,19 @@ export function ImportCard({ onPlanReady }: Props): ReactElement {
           Bring your spots with you
         </AppText>
         <AppText color="textSecondary">
-          Add waypoints from a GPS unit, another app or a Moonwake backup. You’ll see what’s new before anything is
-          saved.
+          Add waypoints from a GPS unit, a map app or a spreadsheet, as GPX, KML, KMZ or CSV. You choose which to keep
+          before anything is saved.
         </AppText>
-        <Button label="Choose GPX file" icon="folder-open-outline" disabled={isRunning} onPress={chooseFile} />
+        <Button label="Choose file" icon="folder-open-outline" onPress={chooseFile} />
       </Card>
+      {pendingFile !== null && (
+        <HemisphereDialog
+          {...pendingFile.question}
+          message="This file doesn’t say. Your answer applies to every spot without a sign or letter."
+          onChoose={(answer) => openPreview(applyHemisphereAnswer(pendingFile.content, pendingFile.question, answer))}
+          onCancel={() => setPendingFile(null)}
+        />
+      )}
     </>
   );
 }

@@ -1,16 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
 import { RIVER } from "@dev/sampleData";
-import { buildNumberedWaypointsXml, buildTrackXml, MIXED_GPX, wrapInGpx } from "@dev/sampleGpx";
-import { chooseFile, launchTransferScreen } from "@tests/support/gpxActions";
+import { buildTrackXml, MIXED_GPX, wrapInGpx } from "@dev/sampleGpx";
 import { launchApp } from "@tests/support/launchApp";
 import { pressButton } from "@tests/support/userActions";
+import { chooseFile, launchTransferScreen } from "@tests/support/waypointActions";
 
 describe("after a failed read of the locations", () => {
   async function launchWithFailedRead() {
     const services = await launchApp({ locations: [RIVER], prepare: ({ storage }) => (storage.failsReads = true) });
     services.storage.failsReads = false;
-    await pressButton("Import GPX");
+    await pressButton(/^Import/);
     return services;
   }
 
@@ -18,7 +18,7 @@ describe("after a failed read of the locations", () => {
     await launchWithFailedRead();
 
     expect(screen.getByText(/^Couldn’t open your/)).toBeOnTheScreen();
-    expect(screen.queryByText(/Choose GPX file|Keep a backup/)).toBeNull();
+    expect(screen.queryByText(/Choose file|Take your spots/)).toBeNull();
   });
 
   test("detects duplicates after Try again", async () => {
@@ -33,10 +33,13 @@ describe("after a failed read of the locations", () => {
 
 describe("rejected files", () => {
   test.each([
-    ["That isn’t a GPX file", "name,lat,lon"],
+    ["That file is empty", ""],
+    ["That isn’t a GPX, KML, KMZ or CSV file", "<html></html>"],
     ["That file has only tracks or routes", wrapInGpx(buildTrackXml(5))],
-    ["That GPX file is damaged or cut short", MIXED_GPX.slice(0, -10)],
-    [/1,000 new places, and you have room for 999/, wrapInGpx(buildNumberedWaypointsXml(1000))],
+    ["That file is damaged or cut short", MIXED_GPX.slice(0, -10)],
+    ["That file’s text encoding can’t be read", Buffer.from(MIXED_GPX.replace("River", "Lago Espolón"), "latin1")],
+    ["That file has a stray quotation mark in row 2", `name,lat,lon\n"Pond,1,2`],
+    ["Can’t tell which columns hold the position", "Pond,1,2"],
   ])("shows %s", async (expectedText, fileText) => {
     await chooseFile(await launchTransferScreen(), fileText);
 
@@ -46,27 +49,27 @@ describe("rejected files", () => {
   test("reports the parser's error for a damaged file", async () => {
     const services = await launchTransferScreen();
 
-    await chooseFile(services, MIXED_GPX.slice(0, -10));
+    await chooseFile(services, MIXED_GPX.replace("</name>", ""));
 
     expect(services.reportError).toHaveBeenCalledWith(expect.any(Error));
   });
 
-  test("names the encoding when the file cannot be read as text", async () => {
+  test("shows a failure of the read", async () => {
     const services = await launchTransferScreen();
-    services.files.pickedFile = { byteCount: 100, readBytes: () => Promise.reject(new Error("Invalid encoding")) };
+    services.files.pickedFile = { byteCount: 100, readBytes: () => Promise.reject(new Error("Read failed")) };
 
-    await pressButton("Choose GPX file");
+    await pressButton("Choose file");
 
-    expect(screen.getByText(/export it as UTF-8/)).toBeOnTheScreen();
+    expect(screen.getByText("Couldn’t open that file")).toBeOnTheScreen();
   });
 
-  test("rejects a file over 10 MB without reading it", async () => {
+  test("rejects a file over 50 MB without reading it", async () => {
     const services = await launchTransferScreen();
-    services.files.pickedFile = { byteCount: 11_000_000, readBytes: jest.fn() };
+    services.files.pickedFile = { byteCount: 53_000_000, readBytes: jest.fn() };
 
-    await pressButton("Choose GPX file");
+    await pressButton("Choose file");
 
-    expect(screen.getByText("That file is over 10 MB")).toBeOnTheScreen();
+    expect(screen.getByText("That file is over 50 MB")).toBeOnTheScreen();
     expect(services.files.pickedFile.readBytes).not.toHaveBeenCalled();
   });
 
@@ -74,7 +77,7 @@ describe("rejected files", () => {
     const services = await launchTransferScreen();
     jest.spyOn(services.files, "pickFile").mockRejectedValue(new Error("Picker failed"));
 
-    await pressButton("Choose GPX file");
+    await pressButton("Choose file");
 
     expect(screen.getByText("Couldn’t open that file")).toBeOnTheScreen();
   });
@@ -82,9 +85,9 @@ describe("rejected files", () => {
   test("shows no failure when the picker is canceled", async () => {
     await launchTransferScreen();
 
-    await pressButton("Choose GPX file");
+    await pressButton("Choose file");
 
     expect(screen.queryByText("Couldn’t open that file")).toBeNull();
-    expect(screen.getByRole("button", { name: "Choose GPX file" })).toBeEnabled();
+    expect(screen.getByRole("button", { name: "Choose file" })).toBeEnabled();
   });
 });

@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
+import { buildGpx } from "@/features/waypoints/buildGpx";
 import { ANNECY, createLocation, RIVER } from "@dev/sampleData";
 import { buildNumberedWaypointsXml, buildWaypointXml, MIXED_GPX, wrapInGpx } from "@dev/sampleGpx";
-import { chooseFile, launchTransferScreen, readStoredFields } from "@tests/support/gpxActions";
 import { advanceTime, launchApp } from "@tests/support/launchApp";
 import { pressButton, pressControl } from "@tests/support/userActions";
+import { chooseFile, launchTransferScreen, readStoredFields } from "@tests/support/waypointActions";
 
 describe("export", () => {
   const LOCATIONS = [
@@ -30,7 +31,7 @@ describe("export", () => {
     await pressButton("Export 4 places");
     screen.unmount();
     const newServices = await launchApp();
-    await pressButton("Import GPX");
+    await pressButton(/^Import/);
 
     await chooseFile(newServices, oldServices.files.sharedFiles[0].text);
     await pressButton("Add 4 places");
@@ -46,6 +47,26 @@ describe("export", () => {
 
     expect(screen.getByRole("tab", { name: "Duplicate, 4" })).toBeSelected();
     expect(screen.queryByRole("button", { name: /^Add \d/ })).toBeNull();
+  });
+
+  test("writes the stored zone, and not the device's zone that replaces a nautical one", async () => {
+    const services = await launchTransferScreen([
+      RIVER,
+      createLocation({ id: "reef", lon: -126, timeZone: "Etc/GMT+8" }),
+    ]);
+
+    await pressButton("Export 2 places");
+
+    expect(services.files.sharedFiles[0].text).toContain("<timeZone>Etc/GMT+8</timeZone>");
+  });
+
+  test("restores a location that was exported without a zone", async () => {
+    const services = await launchTransferScreen();
+    await chooseFile(services, buildGpx([{ ...ANNECY, needsTimeZoneRefresh: true }]));
+
+    await pressButton("Add 1 place");
+
+    expect((await readStoredFields(services))[1]).toMatchObject({ name: ANNECY.name, needsTimeZoneRefresh: true });
   });
 
   test("shows a failure of the share sheet", async () => {
@@ -159,7 +180,7 @@ describe("leaving the preview", () => {
     act(() => addListener.mock.calls.forEach(([, listener]) => listener()));
     await advanceTime();
 
-    expect(screen.getByRole("button", { name: "Choose GPX file" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Choose file" })).toBeOnTheScreen();
   });
 
   test("the iOS swipe returns to the import card", async () => {
@@ -168,7 +189,7 @@ describe("leaving the preview", () => {
     fireEvent(screen.getByText("Review import"), "nativeDismissCancelled", { nativeEvent: { dismissCount: 1 } });
     await advanceTime();
 
-    expect(screen.getByRole("button", { name: "Choose GPX file" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Choose file" })).toBeOnTheScreen();
   });
 
   test("a day link opens the Day view", async () => {

@@ -1,0 +1,19 @@
+import { reportProgress, type TaskOptions } from "@/utils/TaskOptions";
+
+const BATCH_SIZE = 500;
+
+/** Returns the options for one of `stepCount` steps that each take an equal part of the progress. */
+export function getStepOptions({ signal, onProgress }: TaskOptions, stepIndex: number, stepCount: number): TaskOptions {
+  return { signal, onProgress: (fraction) => onProgress?.((stepIndex + fraction) / stepCount) };
+}
+
+export async function processInBatches<Item>(
+  items: readonly Item[],
+  taskOptions: TaskOptions,
+  processItem: (item: Item) => void,
+): Promise<void> {
+  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+    await reportProgress(taskOptions, startIndex / items.length);
+    items.slice(startIndex, startIndex + BATCH_SIZE).forEach(processItem);
+  }
+}
