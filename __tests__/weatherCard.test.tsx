@@ -17,10 +17,16 @@ function expectSolunarDataOfToday() {
   expect(screen.getByText("Waning gibbous")).toBeOnTheScreen();
 }
 
-test("today's card shows the current conditions and the next five hours", async () => {
+test("today's card shows the current conditions", async () => {
   await launchWithWeather();
 
-  const card = screen.getByLabelText("Weather: 56°, Mostly clear, Wind NNW 3 mph, 30.26 inHg, steady");
+  expect(screen.getByLabelText("Weather: 56°, Mostly clear, Wind NNW 3 mph, 30.26 inHg, steady")).toBeOnTheScreen();
+});
+
+test("today's card shows the next five hours", async () => {
+  await launchWithWeather();
+
+  const card = screen.getByLabelText(/^Weather:/);
   const hourTexts = within(card)
     .getAllByText(/[AP]M$/)
     .map(({ props }) => props.children);

@@ -95,9 +95,13 @@ test.each([
   expect(screen.getAllByText(/^Updated/)[0]).toHaveTextContent(expectedLabel);
 });
 
-describe.each(["widgetLocationId", "reminderLocationId"])("the missing zone of the inactive %s", (settingName) => {
+describe.each([
+  ["widgetLocationId", "marsh"],
+  ["reminderLocationId", "marsh"],
+  ["comparedLocationIds", ["marsh"]],
+])("the missing zone of an inactive location in %s", (settingName, settingValue) => {
   const marsh = { ...RIVER, id: "marsh", lat: 44.5, lon: -89.5, needsTimeZoneRefresh: true };
-  const userData = { locations: [RIVER, marsh], settings: { [settingName]: marsh.id } };
+  const userData = { locations: [RIVER, marsh], settings: { [settingName]: settingValue } };
 
   test("is fetched at launch", async () => {
     const services = await launchWithWeather(userData);

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
+import { AppText } from "@/components/AppText";
 import type { Location } from "@/features/locations/Location";
 import { useSetting } from "@/features/settings/hooks/useSettings";
 import { WindVerdictBadge } from "@/features/weather/components/WindVerdictBadge";
@@ -24,7 +26,14 @@ export function CurrentWindStatus({ location }: { location: Location }): ReactEl
   if (conditions === null || verdict === "unknown") {
     return <WindVerdictBadge verdict="unknown" text={status === "refreshing" ? "Getting the wind…" : undefined} />;
   }
-  const windTexts = verdict === "calm" ? [] : [formatWind(conditions, windUnit)];
-  const text = [WIND_VERDICT_LABELS[verdict], ...windTexts, snapshotLabel].join(" · ");
-  return <WindVerdictBadge verdict={verdict} text={text} />;
+  const label = WIND_VERDICT_LABELS[verdict];
+  const text = verdict === "calm" ? label : `${label} · ${formatWind(conditions, windUnit)}`;
+  return (
+    <View>
+      <WindVerdictBadge verdict={verdict} text={text} />
+      <AppText variant="footnote" color="textSecondary">
+        {snapshotLabel}
+      </AppText>
+    </View>
+  );
 }
