@@ -23,7 +23,7 @@ async function launchOnLocations(locations) {
 
 test("stores the selected directions", async () => {
   const services = await launchOnLocations([{ ...RIVER, preferredWinds: ["S", "W"] }]);
-  await selectMenuItem("River", "Hours and wind");
+  await selectMenuItem("River", "Hours, wind and tides");
   await pressControl("checkbox", "Wind from NE");
   await pressControl("checkbox", "Wind from S");
 
@@ -41,7 +41,7 @@ test("marks nothing without preferred winds", async () => {
 test("marks each period that has a preferred wind", async () => {
   await launchApp({ locations: [preferEveryWind(RIVER)] });
 
-  expect(screen.getAllByText("Good wind")).toHaveLength(4);
+  expect(screen.getAllByLabelText(/, Good wind$/)).toHaveLength(4);
 });
 
 test("marks no period in calm weather", async () => {

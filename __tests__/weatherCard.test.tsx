@@ -66,7 +66,7 @@ test("acceptance check 6: a date 60 days ahead has periods, an index and a phase
   await pressButton("Next month");
   await pressButton(/December 16, 2027/);
 
-  expect(screen.getByText(/^Moon overhead/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Overhead/)).toBeOnTheScreen();
   expect(screen.getByText(/^Why \d stars?$/)).toBeOnTheScreen();
   expect(screen.getByText("Waning gibbous")).toBeOnTheScreen();
   expect(screen.getByText(NO_FORECAST_TEXT)).toBeOnTheScreen();
