@@ -24,6 +24,19 @@ describe.each([
   });
 });
 
+test.each([
+  { kind: "high", delayMinutes: 13, heightRatio: 0.73 },
+  { kind: "low", delayMinutes: 15, heightRatio: 0.83 },
+])("applies the $kind offsets of Bogue Inlet to its reference station", ({ kind, delayMinutes, heightRatio }) => {
+  const reference = predictTideExtremes("noaa/8654400", dateInterval).find((extreme) => extreme.kind === kind);
+
+  expect(predictTideExtremes("noaa/TEC2837", dateInterval)).toContainEqual({
+    kind,
+    timeMs: reference.timeMs + delayMinutes * MINUTE_MS,
+    heightM: reference.heightM * heightRatio,
+  });
+});
+
 test("includes an extreme at startMs", () => {
   const [extreme] = predictTideExtremes(stationId, dateInterval);
 
