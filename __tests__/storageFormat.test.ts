@@ -1,5 +1,5 @@
 import { createLocationCollection } from "@/features/locations/createLocationCollection";
-import { readSettings } from "@/features/settings/settingsStorage";
+import { readStoredSettings } from "@/features/settings/settingsStorage";
 import { createFakeStorage } from "@dev/fakes/createFakeStorage";
 import version1Records from "@tests/fixtures/storageVersion1.json";
 
@@ -20,5 +20,7 @@ test("reads every field of the version 1 locations", async () => {
 });
 
 test("reads every field of the version 1 settings", async () => {
-  expect(await readSettings(createVersion1Storage())).toEqual(version1Records["moonwake/settings"].data);
+  expect((await readStoredSettings(createVersion1Storage())).settings).toEqual(
+    version1Records["moonwake/settings"].data,
+  );
 });
