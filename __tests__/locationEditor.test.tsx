@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions, StyleSheet } from "react-native";
 
 import { ANNECY, RIVER } from "@dev/sampleData";
 import { advanceTime, launchApp } from "@tests/support/launchApp";
@@ -16,6 +17,11 @@ const RIVER_FIELDS = { Name: "River", Latitude: "45.5", Longitude: "-122.6" };
 
 function getSaveButton() {
   return screen.getByRole("button", { name: "Save" });
+}
+
+/** Returns the `flexBasis` of `element` or of its nearest ancestor that has one. */
+function findFlexBasis(element) {
+  return StyleSheet.flatten(element.props.style)?.flexBasis ?? findFlexBasis(element.parent);
 }
 
 async function enterDmsLocation() {
@@ -206,4 +212,16 @@ describe("a link without a marker", () => {
 
     expect(screen.queryByText(/only the center of a map view/)).toBeNull();
   });
+});
+
+test("the row of DMS fields is wide enough for three labels at 200% text", async () => {
+  const secondsLabelWidth = 75;
+  const getDimensions = jest
+    .spyOn(Dimensions, "get")
+    .mockReturnValue({ width: 390, height: 844, scale: 3, fontScale: 2 });
+
+  await launchEditor({ settings: { coordFormat: "dms" } });
+  getDimensions.mockRestore();
+
+  expect(findFlexBasis(screen.getByLabelText("Latitude seconds"))).toBeGreaterThan(3 * secondsLabelWidth);
 });

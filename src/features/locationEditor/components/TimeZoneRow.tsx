@@ -18,7 +18,7 @@ export function TimeZoneRow({ chosenTimeZone, onChange }: Props): ReactElement {
         <ListRow
           icon="time-outline"
           label="Time zone"
-          description={getTimeZoneChoice(chosenTimeZone).name}
+          value={getTimeZoneChoice(chosenTimeZone).name}
           onPress={() => setIsDialogOpen(true)}
         />
       </RowCard>
