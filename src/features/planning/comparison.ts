@@ -13,7 +13,7 @@ export type DateSummary = {
   date: CalendarDate;
   /** Null if every window of the date has a conflict, or none remains. */
   best: Recommendation | null;
-  /** The score of `best` as a fraction (0 to 1) of the highest score of any date. */
+  /** The score of `best`, scaled from 0 for the lowest of any date to 1 for the highest. */
   relativeScore: number;
 };
 
@@ -25,6 +25,12 @@ export function listRecommendations(rows: readonly ComparisonRow[]): Recommendat
     .sort((first, second) => compareCandidates(first.window, second.window));
 }
 
+function normalizeScore(score: number, scores: number[]): number {
+  const minScore = Math.min(...scores);
+  const maxScore = Math.max(...scores);
+  return minScore === maxScore ? 1 : (score - minScore) / (maxScore - minScore);
+}
+
 /** Summarizes the next 7 dates of every location in date order. Locations with different current dates give more. */
 export function summarizeDates(rows: readonly ComparisonRow[], nowMs: number): DateSummary[] {
   const startDates = new Set(rows.map(({ location }) => getLocalDate(nowMs, location.timeZone)));
@@ -32,10 +38,11 @@ export function summarizeDates(rows: readonly ComparisonRow[], nowMs: number): D
   const recommendations = listRecommendations(rows);
   const summaries = Array.from(dates)
     .sort()
-    .map((date) => {
-      const best = recommendations.find(({ window }) => window.date === date) ?? null;
-      return { date, best, score: Math.max(0, best?.window.score ?? 0) };
-    });
-  const maxScore = Math.max(1, ...summaries.map(({ score }) => score));
-  return summaries.map(({ date, best, score }) => ({ date, best, relativeScore: score / maxScore }));
+    .map((date) => ({ date, best: recommendations.find(({ window }) => window.date === date) ?? null }));
+  const scores = summaries.flatMap(({ best }) => best?.window.score ?? []);
+  return summaries.map(({ date, best }) => ({
+    date,
+    best,
+    relativeScore: best === null ? 0 : normalizeScore(best.window.score, scores),
+  }));
 }

@@ -11,7 +11,7 @@ import { useTheme } from "@/theme/ThemeContext";
 import type { CalendarDate } from "@/utils/calendarDate";
 import { formatDate } from "@/utils/formatDate";
 
-const MIN_BAR_WIDTH = 6;
+const MIN_BAR_WIDTH = 8;
 const MAX_BAR_WIDTH = 30;
 
 function describeDate({ date, best }: DateSummary): string {

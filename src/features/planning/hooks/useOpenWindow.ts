@@ -15,7 +15,9 @@ export function useOpenWindow(): (location: Location, window: BestWindow) => voi
   const activateLocation = useActivateLocation();
   const setSelectedDate = useSetSelectedDate();
   return useCallback(
-    (location, { date, startMs, endMs, conflict }) => {
+    (location, { startMs, endMs, conflict }) => {
+      // Shooting hours can extend past midnight, so this can differ from the window's `date`.
+      const date = getLocalDate(startMs, location.timeZone);
       activateLocation(location.id);
       setSelectedDate(date === getLocalDate(clock.getNowMs(), location.timeZone) ? null : date);
       const params = conflict === null ? { markedWindow: { locationId: location.id, startMs, endMs } } : undefined;

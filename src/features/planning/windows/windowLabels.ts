@@ -68,17 +68,16 @@ export function listReasons(window: BestWindow, windUnit: WindUnit): Reason[] {
   return reasons;
 }
 
-/** Returns "SW 9 · Major" for a window that has no conflict. */
+/** Returns "SW 9 · Major", and one more line each for a preferred tide, precipitation and a missing forecast. */
 function formatCompactReasons(window: BestWindow, windUnit: WindUnit): string {
-  const { hasForecast, wind, hasPreferredTide, isPrecipitationLikely } = window;
-  const [solunarReason] = window.solunarReasons;
-  const texts = [
-    hasForecast ? wind && formatCompactWind(wind, windUnit) : NO_FORECAST_TEXT,
-    solunarReason && SOLUNAR_REASON_LABELS[solunarReason],
-    hasPreferredTide && PREFERRED_TIDE_TEXT,
-    isPrecipitationLikely && formatPrecipitation(window),
-  ];
-  return texts.filter(Boolean).join(" · ");
+  const { hasForecast, wind, solunarReasons } = window;
+  const windTexts = hasForecast && wind !== null ? [formatCompactWind(wind, windUnit)] : [];
+  const solunarTexts = solunarReasons.slice(0, 1).map((reason) => SOLUNAR_REASON_LABELS[reason]);
+  const lines = [[...windTexts, ...solunarTexts].join(" · ")];
+  if (window.hasPreferredTide) lines.push(PREFERRED_TIDE_TEXT);
+  if (window.isPrecipitationLikely) lines.push(formatPrecipitation(window));
+  if (!hasForecast) lines.push(NO_FORECAST_TEXT);
+  return lines.filter((line) => line !== "").join("\n");
 }
 
 /** Returns the forecast value behind the conflict of `window`, such as "WNW 12 mph", or "" if it has none. */
