@@ -4,6 +4,12 @@ import { ANNECY, RIVER } from "@dev/sampleData";
 import { launchApp, restartApp } from "@tests/support/launchApp";
 import { addLocation, readStoredLocations, selectMenuItem } from "@tests/support/locationActions";
 import { openTab, pressButton, pressControl } from "@tests/support/userActions";
+import { chooseFile, launchTransferScreen } from "@tests/support/waypointActions";
+
+const TWO_WAYPOINTS_GPX = `<gpx>
+  <wpt lat="44" lon="-89"><name>Oak</name></wpt>
+  <wpt lat="45" lon="-90"><name>Creek</name></wpt>
+</gpx>`;
 
 async function launchWithFullDisk() {
   const services = await launchApp({ locations: [RIVER, ANNECY] });
@@ -31,6 +37,19 @@ test("a save that fails and is retried stores the location once", async () => {
   await restartApp(services);
 
   expect(await readStoredNames(services)).toEqual([RIVER.name, ANNECY.name, "Pond"]);
+});
+
+test("an import that fails and is retried stores each location once", async () => {
+  const services = await launchTransferScreen();
+  await chooseFile(services, TWO_WAYPOINTS_GPX);
+  services.storage.freeByteCount = 0;
+  await pressButton("Add 2 places");
+
+  services.storage.freeByteCount = Infinity;
+  await pressButton("Add 2 places");
+  await restartApp(services);
+
+  expect(await readStoredNames(services)).toEqual([RIVER.name, "Oak", "Creek"]);
 });
 
 test("a location whose deletion failed exists after a restart", async () => {

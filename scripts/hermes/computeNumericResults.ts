@@ -1,12 +1,15 @@
 import { getHorizontalPosition } from "@/features/astronomy/getHorizontalPosition";
 import { findPrincipalPhases } from "@/features/astronomy/moonPhases";
 import { computeShootingWindow } from "@/features/hunting/shootingWindow";
+import { compareRates } from "@/features/log/analysis/compareRates";
 import { findBestDays } from "@/features/planning/findBestDays";
+import { findBestWindows } from "@/features/planning/windows/findBestWindows";
 import { computeSolunarDays } from "@/features/solunar/computeSolunarDays";
 import { predictTideExtremes } from "@/features/tides/predictTideExtremes";
 import { addDays, getUtcMidnightMs, MIN_DATE } from "@/utils/calendarDate";
 import { DAY_MS } from "@/utils/durations";
 
+import { buildSnapshot, buildTrips, MARSH } from "./numericInputs";
 import { APIA, createLocation, FAIRBANKS, MIRANDA, RIVER, TROMSO } from "../../dev/sampleData";
 
 const LOCATIONS = [RIVER, TROMSO, FAIRBANKS, APIA, MIRANDA, createLocation({ lat: -89.5, lon: 0, timeZone: "UTC" })];
@@ -31,6 +34,14 @@ export async function computeNumericResults(): Promise<Record<string, unknown>> 
     findBestDays: await Promise.all(LOCATIONS.map((location) => findBestDays(location, YEAR_QUERY))),
     predictTideExtremes: STATION_IDS.map((stationId) =>
       TIMES_MS.map((startMs) => predictTideExtremes(stationId, { startMs, endMs: startMs + 3 * DAY_MS })),
+    ),
+    findBestWindows: TIMES_MS.slice(90, 120).map((nowMs) =>
+      [MARSH, TROMSO].map((location) =>
+        findBestWindows(location, { snapshot: buildSnapshot(nowMs), nowMs, maxWindKph: 25 }),
+      ),
+    ),
+    compareRates: [5, 40, 5000].map((tripCount) =>
+      [1, 6, 20].map((maxInsideCount) => compareRates(buildTrips(tripCount, maxInsideCount))),
     ),
   };
 }

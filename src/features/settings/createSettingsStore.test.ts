@@ -2,7 +2,7 @@ import { createFakeLocalization } from "@dev/fakes/createFakeLocalization";
 import { createFakeStorage } from "@dev/fakes/createFakeStorage";
 
 import { createSettingsStore } from "./createSettingsStore";
-import { readSettings } from "./settingsStorage";
+import { readStoredSettings } from "./settingsStorage";
 
 const SETTINGS_KEY = "moonwake/settings";
 
@@ -27,7 +27,7 @@ test("an update keeps truncated JSON under another key", async () => {
   await store.updateSettings({ clock: "24" });
 
   expect([...storage.entries.values()]).toContain(truncatedText);
-  expect(await readSettings(storage)).toEqual({ clock: "24" });
+  expect((await readStoredSettings(storage)).settings).toEqual({ clock: "24" });
 });
 
 test("an update never overwrites a newer format version", async () => {
@@ -47,7 +47,7 @@ test("an update after a failed load keeps the stored fields", async () => {
 
   await store.updateSettings({ clock: "24" });
 
-  expect(await readSettings(storage)).toEqual({ theme: "red", clock: "24" });
+  expect((await readStoredSettings(storage)).settings).toEqual({ theme: "red", clock: "24" });
 });
 
 test("an update also stores the change of an earlier failed update", async () => {
@@ -58,7 +58,7 @@ test("an update also stores the change of an earlier failed update", async () =>
 
   await store.updateSettings({ clock: "24" });
 
-  expect(await readSettings(storage)).toEqual({ theme: "red", clock: "24" });
+  expect((await readStoredSettings(storage)).settings).toEqual({ theme: "red", clock: "24" });
 });
 
 test("reports the name of an invalid field", async () => {

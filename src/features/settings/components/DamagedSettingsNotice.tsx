@@ -13,9 +13,9 @@ type Props = { onOpenReminders?(): void };
 export function DamagedSettingsNotice({ onOpenReminders }: Props): ReactElement | null {
   const store = useSettingsStore();
   const { showFailure } = useSnackbar();
-  const hasDamagedSettings = useStoreValue(store.damagedNamesStore, (names) => names.length > 0);
+  const damagedNames = useStoreValue(store.damagedNamesStore, (names) => names);
   const affectsReminders = useAreReminderSettingsDamaged();
-  if (!hasDamagedSettings) return null;
+  if (damagedNames.length === 0) return null;
 
   function acceptDefaults(): void {
     store.discardDamagedSettings().catch((error: unknown) => {
@@ -23,6 +23,7 @@ export function DamagedSettingsNotice({ onOpenReminders }: Props): ReactElement 
     });
   }
 
+  const widgetText = damagedNames.includes("widgetLocationId") ? ", also for the widget’s place" : "";
   const adviceText = affectsReminders
     ? "Reminders that were already set still arrive, until you set them up again or keep the defaults."
     : "Check your choices in Settings.";
@@ -31,7 +32,7 @@ export function DamagedSettingsNotice({ onOpenReminders }: Props): ReactElement 
       isError
       icon="alert-circle-outline"
       title="Couldn’t read some settings"
-      message={`Moonwake is using its defaults. ${adviceText}`}
+      message={`Moonwake is using its defaults${widgetText}. ${adviceText}`}
     >
       {affectsReminders && onOpenReminders !== undefined && (
         <Button variant="secondary" label="Set up reminders" onPress={onOpenReminders} />

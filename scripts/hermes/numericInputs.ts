@@ -1,0 +1,40 @@
+import type { TripSplit } from "@/features/log/analysis/compareRates";
+import type { WeatherSnapshot } from "@/features/weather/WeatherSnapshot";
+import { HOUR_MS } from "@/utils/durations";
+
+import { getSampleConditions } from "../../dev/fakes/weather/getSampleConditions";
+import { createLocation } from "../../dev/sampleData";
+
+const FORECAST_HOUR_COUNT = 7 * 24;
+
+/** It has every option that affects a best window. */
+export const MARSH = createLocation({
+  lat: 29.31,
+  lon: -94.79,
+  timeZone: "America/Chicago",
+  shootingHours: { minutesBeforeSunrise: 30, minutesAfterSunset: 20 },
+  preferredWinds: ["S", "SW", "W", "NW"],
+  tideStationId: "noaa/8771450",
+  preferredTideStages: ["rising", "high"],
+});
+
+export function buildSnapshot(fetchedAtMs: number): WeatherSnapshot {
+  const { lat, lon, timeZone } = MARSH;
+  const hourly = Array.from({ length: FORECAST_HOUR_COUNT }, (_, hourIndex) => {
+    const hourMs = fetchedAtMs + hourIndex * HOUR_MS;
+    return { ...getSampleConditions(MARSH, hourMs), time: new Date(hourMs).toISOString() };
+  });
+  const current = getSampleConditions(MARSH, fetchedAtMs);
+  const fetchedAt = new Date(fetchedAtMs).toISOString();
+  return { lat, lon, timeZone, fetchedAt, source: "global", current, hourly, daily: [] };
+}
+
+/** The verdict goes from `lower` to `higher` as `maxInsideCount` grows. */
+export function buildTrips(tripCount: number, maxInsideCount: number): TripSplit[] {
+  return Array.from({ length: tripCount }, (_, index) => ({
+    insideHours: (index % 7) / 3,
+    outsideHours: 1 + (index % 5) / 3,
+    insideCount: index % (maxInsideCount + 1),
+    outsideCount: index % 11,
+  }));
+}
