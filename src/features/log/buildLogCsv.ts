@@ -51,7 +51,7 @@ function createWeatherColumn(
 function listWeatherColumns({ tempUnit, windUnit, pressureUnit }: Units): Column[] {
   return [
     createWeatherColumn(
-      "Weather",
+      "Weather (Open-Meteo.com)",
       ({ code }) => code,
       (code) => describeWeatherCode(code).label,
     ),

@@ -76,7 +76,7 @@ export function createTripStore({ storage, clock, createUuid, reportError }: Dep
     storedOpenTripId = tripId;
   }
 
-  async function publishTrips(trips: readonly Trip[], recordCounts?: UnreadableRecordCounts): Promise<void> {
+  async function publishTrips(trips: readonly Trip[], recordCounts?: Partial<UnreadableRecordCounts>): Promise<void> {
     const openTrip = findOpenTrip(trips);
     // The trips are stored, so the operation has succeeded even if this fails. The next one repeats it.
     await saveOpenTripId(openTrip?.id ?? null).catch(reportError);
@@ -87,14 +87,14 @@ export function createTripStore({ storage, clock, createUuid, reportError }: Dep
     const storedTrips = await loadTrips();
     const validTrips = (await mapBatches(changedTrips, (batch) => batch.map(validateTrip), options)).flat();
     const trips = mergeTrips(storedTrips, validTrips);
-    for (const { id } of validTrips) {
-      if (unreadableIds.has(id)) await collection.readRecordForUpdate(id, clock.getNowMs());
-    }
+    const replacedIds = validTrips.map(({ id }) => id).filter((id) => unreadableIds.has(id));
+    for (const id of replacedIds) await collection.readRecordForUpdate(id, clock.getNowMs());
     // The index is written first, so that start-up finds every stored open trip.
     const openTrip = findOpenTrip(trips);
     if (openTrip !== null) await saveOpenTripId(openTrip.id);
     await collection.writeRecords(validTrips);
-    await publishTrips(trips);
+    for (const id of replacedIds) unreadableIds.delete(id);
+    await publishTrips(trips, { invalidRecordCount: Math.max(0, getState().invalidRecordCount - replacedIds.length) });
   }
 
   async function saveTrip(id: string, fields: TripFields): Promise<Trip> {

@@ -1,7 +1,7 @@
 import { reportProgress, type TaskOptions } from "@/utils/TaskOptions";
 
 /** The work on this many typical trips takes about one frame. */
-const BATCH_SIZE = 50;
+const BATCH_SIZE = 20;
 
 /** Returns the result of `mapBatch` for each consecutive batch of `items`, and lets the UI run between batches. */
 export async function mapBatches<Item, Result>(

@@ -5,7 +5,7 @@ import { type Entry, getRecordedInterval, type Trip } from "@/features/log/Trip"
 import { PHASE_NAMES, type PhaseName } from "@/features/solunar/SolunarDay";
 import { HOUR_MS } from "@/utils/durations";
 import type { TaskOptions } from "@/utils/TaskOptions";
-import { getOverlapMs, type TimeInterval } from "@/utils/timeInterval";
+import { getOverlapMs, mergeIntervals, type TimeInterval } from "@/utils/timeInterval";
 
 import { compareRates, type RateComparison, type Tally, type TripSplit } from "./compareRates";
 import { type DateConditions, getTripConditions, isInAnyInterval } from "./tripConditions";
@@ -31,19 +31,8 @@ export type LogAnalysis = {
 type DateTally = Tally & { tripId: string; date: DateConditions };
 type TripMeasurement = { periods: TripSplit; sun: TripSplit; tide: TripSplit | null; dateTallies: DateTally[] };
 
-/** Returns the part of `bounds` that `intervals` cover, counting an overlap once. */
-function getCoveredMs(intervals: readonly TimeInterval[], bounds: TimeInterval): number {
-  const remainder = { ...bounds };
-  let coveredMs = 0;
-  for (const interval of [...intervals].sort((first, second) => first.startMs - second.startMs)) {
-    coveredMs += getOverlapMs(interval, remainder);
-    remainder.startMs = Math.max(remainder.startMs, interval.endMs);
-  }
-  return coveredMs;
-}
-
 function splitTrip(bounds: TimeInterval, entries: readonly Entry[], intervals: readonly TimeInterval[]): TripSplit {
-  const insideMs = getCoveredMs(intervals, bounds);
+  const insideMs = sumBy(mergeIntervals(intervals), (interval) => getOverlapMs(interval, bounds));
   const insideCount = sumBy(entries, ({ timeMs, count }) => (isInAnyInterval(intervals, timeMs) ? count : 0));
   return {
     insideHours: insideMs / HOUR_MS,

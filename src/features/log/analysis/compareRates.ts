@@ -2,6 +2,8 @@ import { sumBy } from "@/features/log/sumBy";
 
 export const MIN_INFORMATIVE_TRIP_COUNT = 10;
 const MIN_Z_SCORE = 2;
+/** The z-score ignores scale, so residuals that are only floating-point error must count as 0. */
+const ROUNDING_TOLERANCE = 1e-12;
 
 /** The hours and the count of one trip, inside and outside a condition. */
 export type TripSplit = { insideHours: number; outsideHours: number; insideCount: number; outsideCount: number };
@@ -22,14 +24,14 @@ function isInformative({ insideHours, outsideHours, insideCount, outsideCount }:
 
 /** Returns the count inside the condition, minus the count that the trip's own average rate predicts there. */
 function getResidual({ insideHours, outsideHours, insideCount, outsideCount }: TripSplit): number {
-  // This form of `insideCount - totalCount * insideHours / totalHours` is exactly 0 when both sides are equal.
-  return (insideCount * outsideHours - outsideCount * insideHours) / (insideHours + outsideHours);
+  return insideCount - ((insideCount + outsideCount) * insideHours) / (insideHours + outsideHours);
 }
 
 function getVerdict(residuals: readonly number[], rateDifference: number): Verdict {
   if (residuals.length < MIN_INFORMATIVE_TRIP_COUNT) return "tooFewTrips";
   const sumOfSquares = sumBy(residuals, (residual) => residual ** 2);
-  const zScore = sumOfSquares === 0 ? 0 : sumBy(residuals, (residual) => residual) / Math.sqrt(sumOfSquares);
+  const zScore =
+    sumOfSquares < ROUNDING_TOLERANCE ? 0 : sumBy(residuals, (residual) => residual) / Math.sqrt(sumOfSquares);
   if (zScore >= MIN_Z_SCORE && rateDifference > 0) return "higher";
   if (zScore <= -MIN_Z_SCORE && rateDifference < 0) return "lower";
   return "noClearDifference";

@@ -44,7 +44,7 @@ export function describeVerdict(
     const explanation = `Log ${tripsText} with a catch or sighting, covering ${texts.bothSides}.`;
     return { headline: "Too early to tell", explanation };
   }
-  const sourceText = `From ${formatCount(informativeTripCount, "trip")} that covered both and had something logged.`;
+  const sourceText = `From ${formatCount(informativeTripCount, "trip")} that covered both and had entries.`;
   if (verdict === "noClearDifference") {
     return { headline: "No clear difference", explanation: `Any gap here could be luck. ${sourceText}` };
   }

@@ -32,7 +32,7 @@ export type EntryConditions = Pick<DateConditions, "activityIndex" | "phaseName"
   tideDirection: "rising" | "falling" | null;
 };
 
-/** A changed trip is a new object, so an entry never becomes stale. */
+/** A changed trip is a new object, so a cached value never becomes stale. */
 const conditionsByTrip = new WeakMap<Trip, TripConditions>();
 
 function roundInterval({ startMs, endMs }: TimeInterval): TimeInterval {

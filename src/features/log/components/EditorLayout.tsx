@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { type ReactElement, type ReactNode, type Ref, useEffect, useEffectEvent, useState } from "react";
+import { Keyboard, type ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { DiscardChangesGuard } from "@/components/DiscardChangesGuard";
@@ -26,6 +26,7 @@ type Props<Fields> = {
   onDelete?(): Promise<unknown>;
   /** Leaves the screen after a successful save or deletion. */
   onFinish(): void;
+  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 };
 
@@ -80,6 +81,7 @@ export function EditorLayout<Fields>(props: Props<Fields>): ReactElement {
     <ScreenLayout
       header={<ScreenHeader overline={overline} title={title} onBack={navigation.goBack} actions={deleteButton} />}
       footer={footer}
+      scrollViewRef={props.scrollViewRef}
     >
       {children}
       <DiscardChangesGuard hasChanges={hasChanges && !isFinished} />

@@ -5,6 +5,7 @@ import { Button } from "@/components/Button";
 import { ProgressCard } from "@/components/ProgressCard";
 import { SwitchRow } from "@/components/SwitchRow";
 import { buildLogCsv } from "@/features/log/buildLogCsv";
+import { useSlowProgress } from "@/features/log/hooks/useSlowProgress";
 import type { Trip } from "@/features/log/Trip";
 import { useUnits } from "@/features/settings/hooks/useUnits";
 import { useCancellableTask } from "@/hooks/useCancellableTask";
@@ -22,6 +23,7 @@ export function ExportLogDialog({ trips, onClose }: Props): ReactElement {
   const units = useUnits();
   const today = useToday(useDeviceTimeZone());
   const { progress, runTask } = useCancellableTask();
+  const slowProgress = useSlowProgress(progress);
   const [includesCoordinates, setIncludesCoordinates] = useState(false);
 
   const { isRunning, runAction: exportLog } = useExclusiveAction(async () => {
@@ -35,7 +37,7 @@ export function ExportLogDialog({ trips, onClose }: Props): ReactElement {
     onClose();
   });
 
-  const showsProgress = progress !== null && progress > 0;
+  const showsProgress = slowProgress !== null;
   const actions = (
     <>
       <Button variant="text" label="Cancel" onPress={onClose} />
@@ -49,7 +51,7 @@ export function ExportLogDialog({ trips, onClose }: Props): ReactElement {
       actions={showsProgress ? null : actions}
     >
       {showsProgress ? (
-        <ProgressCard label="Making the spreadsheet" fraction={progress} onCancel={onClose} />
+        <ProgressCard label="Making the spreadsheet" fraction={slowProgress} onCancel={onClose} />
       ) : (
         <SwitchRow
           label="Include coordinates"

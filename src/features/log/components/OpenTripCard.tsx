@@ -8,6 +8,7 @@ import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { SectionLabel } from "@/components/SectionLabel";
 import { Touchable } from "@/components/Touchable";
+import { WrappingColumn } from "@/components/WrappingColumn";
 import { formatOpenTripStatus } from "@/features/log/formatOpenTripStatus";
 import { useSaveFailure } from "@/features/log/hooks/useSaveFailure";
 import { useTripStore } from "@/features/log/hooks/useTrips";
@@ -24,6 +25,7 @@ import { TripStartPrompt } from "./TripStartPrompt";
 
 /** Keeps the main button on the first screen of a small phone. */
 const MAX_ENTRY_ROW_COUNT = 3;
+const MIN_SUMMARY_WIDTH = 130;
 
 export function OpenTripCard({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
@@ -49,21 +51,23 @@ export function OpenTripCard({ trip }: { trip: Trip }): ReactElement {
   return (
     <Card isHighlighted>
       <View style={styles.header}>
-        <Touchable
-          aria-label={`${statusText}, ${location.name}, show trip`}
-          onPress={() => navigation.navigate("Trip", { tripId })}
-          style={styles.summary}
-        >
-          <SectionLabel>{statusText}</SectionLabel>
-          <AppText variant="headline" color="textHighlight">
-            {location.name} <Icon name="chevron-forward" size={16} />
-          </AppText>
-          {entries.length > MAX_ENTRY_ROW_COUNT && (
-            <AppText variant="caption" color="textSecondary">
-              {`Latest ${MAX_ENTRY_ROW_COUNT} of ${entries.length} entries`}
+        <WrappingColumn minWidth={MIN_SUMMARY_WIDTH}>
+          <Touchable
+            aria-label={`${statusText}, ${location.name}, show trip`}
+            onPress={() => navigation.navigate("Trip", { tripId })}
+            style={styles.summary}
+          >
+            <SectionLabel>{statusText}</SectionLabel>
+            <AppText variant="headline" color="textHighlight">
+              {location.name} <Icon name="chevron-forward" size={16} />
             </AppText>
-          )}
-        </Touchable>
+            {entries.length > MAX_ENTRY_ROW_COUNT && (
+              <AppText variant="caption" color="textSecondary">
+                {`Latest ${MAX_ENTRY_ROW_COUNT} of ${entries.length} entries`}
+              </AppText>
+            )}
+          </Touchable>
+        </WrappingColumn>
         {!needsEnd && <Button variant="text" label="End trip" onPress={endTrip} style={styles.endButton} />}
       </View>
       {location.isDeviceTimeZone && (
@@ -96,7 +100,7 @@ export function OpenTripCard({ trip }: { trip: Trip }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "flex-start" },
-  summary: { flex: 1, minHeight: MIN_TOUCH_SIZE, gap: SPACING.xs },
+  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start" },
+  summary: { minHeight: MIN_TOUCH_SIZE, gap: SPACING.xs },
   endButton: { marginTop: -SPACING.md, marginRight: -SPACING.md },
 });

@@ -10,7 +10,6 @@ import { useRecentSpecies } from "@/features/log/hooks/useRecentSpecies";
 import { useSaveFailure } from "@/features/log/hooks/useSaveFailure";
 import type { Trip, TripLocation } from "@/features/log/Trip";
 import { useNowMs } from "@/hooks/useClock";
-import { useSnackbar } from "@/hooks/useSnackbar";
 
 import { ActionListDialog } from "./ActionListDialog";
 
@@ -26,7 +25,6 @@ export function QuickEntryButton({ trip, location }: Props): ReactElement {
   const weather = useCachedWeather(location);
   const recentSpecies = useRecentSpecies();
   const { addEntry, startTripWithEntry } = useEntryActions();
-  const { dismissMessage } = useSnackbar();
   const showSaveFailure = useSaveFailure();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
@@ -36,8 +34,6 @@ export function QuickEntryButton({ trip, location }: Props): ReactElement {
   }
 
   function askForSpecies(): void {
-    // The previous entry's message would cover the end of the dialog on a small screen.
-    dismissMessage();
     if (recentSpecies.length === 0) openEditor();
     else setIsDialogOpen(true);
   }
@@ -55,9 +51,9 @@ export function QuickEntryButton({ trip, location }: Props): ReactElement {
       {isDialogOpen && (
         <ActionListDialog
           title="What was it?"
-          dismissLabel="Cancel"
+          actions={<Button variant="text" label="Cancel" onPress={() => setIsDialogOpen(false)} />}
           onDismiss={() => setIsDialogOpen(false)}
-          lastRow={<ListRow label="Something else" description="Or add a count, time or note" onPress={openEditor} />}
+          lastRow={<ListRow label="Something else" description="Or add details" onPress={openEditor} />}
         >
           {recentSpecies.slice(0, MAX_SPECIES_ROW_COUNT).map((species) => (
             <ListRow

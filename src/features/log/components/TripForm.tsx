@@ -1,5 +1,5 @@
-import { type ComponentType, type ReactElement, useState } from "react";
-import { Keyboard } from "react-native";
+import { type ComponentType, type ReactElement, useRef, useState } from "react";
+import { Keyboard, type ScrollView, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -23,6 +23,8 @@ import { EditorLayout } from "./EditorLayout";
 import { TimeField } from "./TimeField";
 import { TripLocationRow } from "./TripLocationRow";
 
+/** Keeps the row that opened the calendar in view above it. */
+const CALENDAR_SCROLL_MARGIN = 72;
 const BOUNDARY_LABELS: Record<Boundary, string> = { start: "Start", end: "End" };
 
 type Props = {
@@ -46,6 +48,7 @@ export function TripForm({ trip, initialLocation, isEnding, Calendar, onSaved }:
     trip === null ? createEmptyTripDraft(initialLocation, nowMs) : createTripDraft(trip, clockFormat),
   );
   const [draft, setDraft] = useState(initialDraft);
+  const scrollViewRef = useRef<ScrollView>(null);
   const [calendarBoundary, setCalendarBoundary] = useState<Boundary | null>(null);
   const [savedTrip, setSavedTrip] = useState<Trip | null>(null);
 
@@ -96,14 +99,20 @@ export function TripForm({ trip, initialLocation, isEnding, Calendar, onSaved }:
           />
         </Card>
         {isCalendarOpen && (
-          <Calendar
-            location={location}
-            selectedDate={dates[boundary]}
-            onSelectDate={(date) => {
-              setDraft({ ...draft, [boundary]: { ...draft[boundary], date } });
-              setCalendarBoundary(null);
-            }}
-          />
+          <View
+            onLayout={({ nativeEvent }) =>
+              scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - CALENDAR_SCROLL_MARGIN })
+            }
+          >
+            <Calendar
+              location={location}
+              selectedDate={dates[boundary]}
+              onSelectDate={(date) => {
+                setDraft({ ...draft, [boundary]: { ...draft[boundary], date } });
+                setCalendarBoundary(null);
+              }}
+            />
+          </View>
         )}
       </>
     );
@@ -119,6 +128,7 @@ export function TripForm({ trip, initialLocation, isEnding, Calendar, onSaved }:
       hasChanges={JSON.stringify(draft) !== JSON.stringify(initialDraft)}
       fields={fields}
       onSave={saveTrip}
+      scrollViewRef={scrollViewRef}
       onInvalidSave={showAllErrors}
       onFinish={() => savedTrip && onSaved(savedTrip.id)}
     >

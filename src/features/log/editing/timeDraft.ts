@@ -60,11 +60,10 @@ function listCandidates(date: CalendarDate, timeOfDayMs: number, draft: TimeDraf
 export function resolveTimeDraft(draft: TimeDraft, bounds: TimeInterval, timeFormat: TimeFormat): TimeResult {
   const { timeZone, clockFormat } = timeFormat;
   if (draft.text.trim() === "") return { ok: false, errorCode: "timeRequired" };
-  const clockTime = parseClockTime(draft.text, clockFormat);
+  const clockTime = parseClockTime(draft.text, clockFormat, draft.meridiem);
   if (clockTime === null) return { ok: false, errorCode: "timeInvalid" };
 
-  const knownMeridiem = clockTime.meridiem ?? draft.meridiem;
-  const timesOfDayMs = (knownMeridiem === null ? MERIDIEMS : [knownMeridiem]).map(
+  const timesOfDayMs = (clockTime.meridiem === null ? MERIDIEMS : [clockTime.meridiem]).map(
     (meridiem) => clockTime.minuteOfHalfDay * MINUTE_MS + (meridiem === "PM" ? DAY_MS / 2 : 0),
   );
   const dates = draft.date === null ? listLocalDates(bounds, timeZone) : [draft.date];

@@ -10,7 +10,7 @@ import { formatInteger } from "@/utils/formatCount";
 import { useSaveFailure } from "./useSaveFailure";
 import { useTripStore } from "./useTrips";
 
-/** Each action rejects if the store does. All but `replaceEntry` offer Undo. */
+/** Each action rejects if the store does. `addEntry` and `deleteEntry` offer Undo. */
 type EntryActions = {
   addEntry(tripId: string, fields: EntryFields): Promise<void>;
   /** The trip starts at the entry's time until the user gives its real start. */
@@ -18,6 +18,11 @@ type EntryActions = {
   replaceEntry(tripId: string, entry: Entry): Promise<Trip>;
   deleteEntry(tripId: string, entry: Entry): Promise<void>;
 };
+
+function countSpecies({ entries }: Trip, species: string): number {
+  const speciesKey = getSpeciesKey(species);
+  return sumBy(entries, (entry) => (getSpeciesKey(entry.species) === speciesKey ? entry.count : 0));
+}
 
 export function useEntryActions(): EntryActions {
   const { createUuid, haptics } = useServices();
@@ -27,13 +32,6 @@ export function useEntryActions(): EntryActions {
 
   function showUndo(message: string, undoChange: () => Promise<unknown>): void {
     showMessage(message, { label: "Undo", onPress: () => void undoChange().catch(showSaveFailure) });
-  }
-
-  function confirmEntry(trip: Trip, entry: Entry, undoEntry: () => Promise<unknown>): void {
-    const speciesKey = getSpeciesKey(entry.species);
-    const totalCount = sumBy(trip.entries, ({ species, count }) => (getSpeciesKey(species) === speciesKey ? count : 0));
-    haptics.playImpact();
-    showUndo(`Logged ${formatEntryTitle(entry)} · ${formatInteger(totalCount)} this trip`, undoEntry);
   }
 
   function replaceEntry(tripId: string, entry: Entry): Promise<Trip> {
@@ -50,16 +48,18 @@ export function useEntryActions(): EntryActions {
     async addEntry(tripId, fields) {
       const entry = { ...fields, id: createUuid() };
       const trip = await store.updateTrip(tripId, ({ entries }) => ({ entries: [...entries, entry] }));
-      confirmEntry(trip, entry, () => removeEntry(tripId, entry));
+      const totalText = formatInteger(countSpecies(trip, entry.species));
+      haptics.playImpact();
+      showUndo(`Logged ${formatEntryTitle(entry)} · ${totalText} this trip`, () => removeEntry(tripId, entry));
     },
     async startTripWithEntry(location, fields) {
       const entry = { ...fields, id: createUuid() };
-      const trip = await store.addTrip({
+      await store.addTrip({
         ...createOpenTrip(location, entry.timeMs),
         isStartAssumed: true,
         entries: [entry],
       });
-      confirmEntry(trip, entry, () => store.deleteTrip(trip.id));
+      haptics.playImpact();
     },
     replaceEntry,
     async deleteEntry(tripId, entry) {

@@ -1,0 +1,33 @@
+import { createTripCollection } from "@/features/log/tripStorage";
+import { RIVER, seedStorage } from "@dev/sampleData";
+
+import { launchApp } from "./launchApp";
+import { enterFields } from "./locationActions";
+import { openTab, pressButton } from "./userActions";
+
+/** Launches the app on the Day tab with `trips` stored. */
+export function launchWithTrips(trips, { prepare, ...options } = {}) {
+  return launchApp({
+    locations: [RIVER],
+    async prepare(services) {
+      await seedStorage(services.storage, { trips });
+      await prepare?.(services);
+    },
+    ...options,
+  });
+}
+
+export async function launchLog(trips = [], options) {
+  const services = await launchWithTrips(trips, options);
+  await openTab("Log");
+  return services;
+}
+
+export async function saveFields(textByLabel) {
+  await enterFields(textByLabel);
+  await pressButton("Save");
+}
+
+export async function readStoredTrips({ storage }) {
+  return (await createTripCollection(storage).readAllRecords()).records;
+}

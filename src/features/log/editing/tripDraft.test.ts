@@ -1,0 +1,100 @@
+import { copyLocation } from "@/features/log/copyLocation";
+import { ANNECY, RIVER } from "@dev/sampleData";
+import { createTrip, createWeather, parseLocalTime } from "@tests/support/logFixtures";
+
+import { EMPTY_TIME_DRAFT } from "./timeDraft";
+import { createTripDraft, parseTripDraft } from "./tripDraft";
+
+const CONTEXT = { original: null, isEndRequired: true, nowMs: parseLocalTime("2027-12-01 09:00"), clockFormat: "12" };
+
+function parseTimes({ date = "2027-10-16", start = "6:30", end = "11", endDate = null, note = "" }, context) {
+  const draft = {
+    location: copyLocation(RIVER),
+    start: { ...EMPTY_TIME_DRAFT, date, text: start },
+    end: { ...EMPTY_TIME_DRAFT, date: endDate, text: end },
+    note,
+  };
+  return parseTripDraft(draft, { ...CONTEXT, ...context });
+}
+
+test.each([
+  ["630", "11", "06:30", "11:00"],
+  ["10", "2", "10:00", "14:00"],
+  ["3", "715", "15:00", "19:15"],
+  ["12:30", "4", "12:30", "16:00"],
+  ["4am", "11pm", "04:00", "23:00"],
+  ["10pm", "2", "22:00", "2027-10-17 02:00"],
+  ["22:00", "24:00", "22:00", "2027-10-17 00:00"],
+])("reads %j to %j as %s to %s", (start, end, expectedStart, expectedEnd) => {
+  expect(parseTimes({ start, end }).fields).toMatchObject({
+    startMs: parseLocalTime(expectedStart),
+    endMs: parseLocalTime(expectedEnd),
+  });
+});
+
+test("reads an ambiguous start as AM while PM is in the future", () => {
+  expect(parseTimes({ date: "2027-12-01", start: "3", end: "8" }).fields.startMs).toBe(
+    parseLocalTime("2027-12-01 03:00"),
+  );
+});
+
+test.each([
+  [{ date: "2027-11-06", start: "11pm", end: "3am" }, 5],
+  [{ date: "2027-03-13", start: "11pm", end: "3am" }, 3],
+  [{ date: "2027-11-07", start: "1:45am", end: "1:15am" }, 0.5],
+])("%j across a clock change lasts %d hours", (times, expectedHours) => {
+  const { startMs, endMs } = parseTimes(times).fields;
+
+  expect((endMs - startMs) / 3_600_000).toBe(expectedHours);
+});
+
+test.each([
+  [{ start: "9am", end: "8am" }, { end: "endNotAfterStart" }],
+  [{ start: "9am", end: "9am" }, { end: "endNotAfterStart" }],
+  [{ endDate: "2027-10-15" }, { end: "endNotAfterStart" }],
+  [{ endDate: "2027-10-24" }, { end: "tripTooLong" }],
+  [{ end: " " }, { end: "timeRequired" }],
+  [{ date: "2027-12-01" }, { end: "timeInFuture" }],
+  [{ date: "2100-12-31" }, { start: "timeInFuture" }],
+  [{ date: "1900-01-01" }, { start: "timeTooEarly" }],
+  [{ date: "2027-03-13", start: "11pm", end: "2:30am" }, { end: "timeSkipped" }],
+])("%j gives the error %j", (times, expectedErrorCodes) => {
+  expect(parseTimes(times)).toMatchObject({ fields: null, errorCodes: expectedErrorCodes });
+});
+
+test("returns tripNoteTooLong for 5,001 characters", () => {
+  expect(parseTimes({ note: "a".repeat(5001) }).errorCodes.note).toBe("tripNoteTooLong");
+});
+
+test("an empty end leaves the trip open unless an end is required", () => {
+  expect(parseTimes({ end: "" }, { isEndRequired: false }).fields.endMs).toBeNull();
+});
+
+describe("with an entry at 08:00", () => {
+  const original = createTrip({ entries: [{ time: "08:00", weather: createWeather("08:00") }] });
+
+  function parseRelocatedEntry(location) {
+    const draft = { ...createTripDraft(original, "12"), location: copyLocation(location) };
+    return parseTripDraft(draft, { ...CONTEXT, original }).fields.entries[0];
+  }
+
+  test.each([
+    [{ start: "8:01" }, { start: "startAfterEntry" }],
+    [{ end: "7:59" }, { end: "endBeforeEntry" }],
+    [{ end: "8:00" }, { end: null }],
+  ])("%j gives %j", (times, expectedErrorCodes) => {
+    expect(parseTimes(times, { original }).errorCodes).toMatchObject(expectedErrorCodes);
+  });
+
+  test("the same location leaves the entry unchanged", () => {
+    expect(parseRelocatedEntry(RIVER)).toEqual(original.entries[0]);
+  });
+
+  test("a location in another zone keeps the entry's clock time", () => {
+    expect(parseRelocatedEntry(ANNECY).timeMs).toBe(parseLocalTime("08:00", ANNECY));
+  });
+
+  test("a distant location removes the entry's weather", () => {
+    expect(parseRelocatedEntry({ ...RIVER, lat: 44 }).weather).toBeNull();
+  });
+});
