@@ -59,7 +59,8 @@ export function OpenTripCard({ trip }: { trip: Trip }): ReactElement {
           >
             <SectionLabel>{statusText}</SectionLabel>
             <AppText variant="headline" color="textHighlight">
-              {location.name} <Icon name="chevron-forward" size={16} />
+              {location.name}&nbsp;
+              <Icon name="chevron-forward" size={16} />
             </AppText>
             {entries.length > MAX_ENTRY_ROW_COUNT && (
               <AppText variant="caption" color="textSecondary">

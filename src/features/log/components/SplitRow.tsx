@@ -4,15 +4,15 @@ import { StyleSheet, View } from "react-native";
 import { WrappingColumn } from "@/components/WrappingColumn";
 import { SPACING } from "@/theme/metrics";
 
-const MIN_TEXT_WIDTH = 140;
+const DEFAULT_MIN_TEXT_WIDTH = 140;
 
-type Props = { trailing: ReactNode; children: ReactNode };
+type Props = { trailing: ReactNode; minTextWidth?: number; children: ReactNode };
 
 /** A text column with a value at the end of the row. With large text, the value moves to its own line. */
-export function SplitRow({ trailing, children }: Props): ReactElement {
+export function SplitRow({ trailing, minTextWidth = DEFAULT_MIN_TEXT_WIDTH, children }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      <WrappingColumn minWidth={MIN_TEXT_WIDTH}>{children}</WrappingColumn>
+      <WrappingColumn minWidth={minTextWidth}>{children}</WrappingColumn>
       {trailing}
     </View>
   );

@@ -13,6 +13,9 @@ import { formatCount } from "@/utils/formatCount";
 
 import { SplitRow } from "./SplitRow";
 
+/** Fits a date and a time range on one line. */
+const MIN_TEXT_WIDTH = 195;
+
 export const TripRow = memo(function TripRow({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
   const { location } = trip;
@@ -26,7 +29,10 @@ export const TripRow = memo(function TripRow({ trip }: { trip: Trip }): ReactEle
       onPress={() => navigation.navigate("Trip", { tripId: trip.id })}
     >
       <Card>
-        <SplitRow trailing={<ActivityIndexStars activityIndex={activityIndex} starSize={15} />}>
+        <SplitRow
+          minTextWidth={MIN_TEXT_WIDTH}
+          trailing={<ActivityIndexStars activityIndex={activityIndex} starSize={15} />}
+        >
           <AppText variant="headline">{location.name}</AppText>
           <AppText variant="caption" color="textSecondary">
             {timesText}
