@@ -20,7 +20,7 @@ function skipSection(xml: string, startIndex: number): number {
  * unclosed, or as soon as there are more than `maxCount`.
  *
  * Tracks can be nearly all of a file. On Hermes, `indexOf` passes over them about 10 times as fast as a regular
- * expression, and 200 times as fast as an XML parser.
+ * expression, and at least 100 times as fast as an XML parser.
  */
 export function extractElements(xml: string, localName: string, maxCount: number): string[] {
   // Matches at the name in a tag. Captures the text of the tag before the name, and the text after it.

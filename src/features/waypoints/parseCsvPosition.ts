@@ -15,6 +15,9 @@ const MAX_ANGLE_TEXT_LENGTH = 100;
 const SAME_ANGLE_TOLERANCE_DEG = 0.001;
 
 const HEMISPHERE_CELL_PATTERN = /^(?:[NSEW]|north|south|east|west)$/i;
+const TEXT_MARKER_PATTERN = /^'/;
+/** A spreadsheet's "(122.6)" or "122.6-". */
+const ACCOUNTING_NEGATIVE_PATTERN = /^\(([\d.,]+)\)$|^([\d.,]+)-$/;
 const WHOLE_DEGREES_PATTERN = /^\D*\d+\D*$/;
 /** An NMEA angle such as 4530.000, which `parseAngle` reads only with its hemisphere. */
 const PACKED_ANGLE_PATTERN = /^\d{4}[\d.]*$/;
@@ -41,10 +44,10 @@ function applyHemisphere(angle: AngleResult, axis: Axis, hemisphere: string | nu
   return { ok: true, angleDeg: applySign(angle.angleDeg, hemisphere === AXES[axis].negative), isUnsigned: false };
 }
 
-/** A spreadsheet marks text with a leading apostrophe. A plain number bypasses `parseAngle`, which is several times slower. */
+/** A plain number bypasses `parseAngle`, which is several times slower. */
 function parseAngleCell(cell: string, axis: Axis): AngleResult {
   if (cell.length > MAX_ANGLE_TEXT_LENGTH) return { ok: false, errorCode: "textTooLong" };
-  const text = cell.startsWith("'") ? cell.slice(1) : cell;
+  const text = cell.replace(TEXT_MARKER_PATTERN, "").replace(ACCOUNTING_NEGATIVE_PATTERN, "-$1$2");
   const value = parseDecimal(text);
   if (value === null) return parseAngle(text, axis);
   if (Math.abs(value) > AXES[axis].maxDeg)

@@ -25,6 +25,8 @@ test.each([
   ["decimal minutes", "name,lat,lon\nPond,N 45 30.000,W 122 36.000"],
   ["NMEA angles", "name,lat,lon\nPond,4530.000N,12236.000W"],
   ["NMEA angles and hemisphere columns", "name,lat,N/S,lon,E/W\nPond,4530.000,N,12236.000,W"],
+  ["a negative in brackets", "name,lat,lon\nPond,45.5,(122.6)"],
+  ["a trailing minus", "name,lat,lon\nPond,45.5,122.6-"],
   ["a typographic minus", "name,lat,lon\nPond,45.5,−122.6"],
   ["an exponent and a text marker", "name,lat,lon\nPond,4.55E+01,'-122.6"],
   ["hemisphere columns", "name,lat,N/S,lon,E/W\nPond,45.5,N,122.6,W"],
