@@ -5,11 +5,13 @@ import type { ReturnTabParams } from "@/features/locations/hooks/useOpenLocation
 import type { CalendarDate } from "@/utils/calendarDate";
 import type { TimeInterval } from "@/utils/timeInterval";
 
+export type LocationsView = "list" | "compare";
+
 export type TabParamList = {
   /** `markedWindow` is drawn on the timeline of its location. */
   Day: { markedWindow: TimeInterval & { locationId: string } } | undefined;
   Week: undefined;
-  Locations: ReturnTabParams;
+  Locations: (NonNullable<ReturnTabParams> & { view?: LocationsView }) | undefined;
   Log: { view: "trips" | "analysis" } | undefined;
   Settings: undefined;
 };
