@@ -1,5 +1,7 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useDeferredValue, useMemo } from "react";
+import { StyleSheet } from "react-native";
 
 import { AppRefreshControl } from "@/components/AppRefreshControl";
 import { Button } from "@/components/Button";
@@ -8,6 +10,7 @@ import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
 import { useWindRefresh } from "@/features/hunting/hooks/useWindRefresh";
 import { CurrentLocationRow } from "@/features/locationList/components/CurrentLocationRow";
 import { LocationList } from "@/features/locationList/components/LocationList";
@@ -15,12 +18,26 @@ import { useFilterText } from "@/features/locationList/hooks/useFilterText";
 import { StorageNotice } from "@/features/locations/components/StorageNotice";
 import { useActiveLocation, useSavedLocations } from "@/features/locations/hooks/useLocations";
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
+import { CompareOptionsButton } from "@/features/planning/components/CompareOptionsButton";
+import { CompareView } from "@/features/planning/components/CompareView";
 import { WeatherAttribution } from "@/features/weather/components/WeatherAttribution";
+import { SPACING } from "@/theme/metrics";
 import { filterByName, MIN_FILTERABLE_COUNT } from "@/utils/filterByName";
 import { formatCount } from "@/utils/formatCount";
 
-export function LocationsScreen(): ReactElement {
+import type { LocationsView, TabParamList } from "./routes";
+
+const VIEW_OPTIONS: SegmentOption<LocationsView>[] = [
+  { value: "list", label: "List" },
+  { value: "compare", label: "Compare" },
+];
+
+type Props = BottomTabScreenProps<TabParamList, "Locations">;
+
+export function LocationsScreen({ route, navigation: tabNavigation }: Props): ReactElement {
   const navigation = useNavigation();
+  // The view is a route param, so the tab bar preserves it and a navigation from `LocationHeader` resets it.
+  const view = route.params?.view ?? "list";
   const locations = useSavedLocations();
   const activeLocationId = useActiveLocation()?.id;
   const [filterText, setFilterText] = useFilterText(locations.length);
@@ -36,14 +53,24 @@ export function LocationsScreen(): ReactElement {
         title="Locations"
         actions={
           <>
-            {showsWind && (
+            {view === "compare" && <CompareOptionsButton />}
+            {view === "list" && showsWind && (
               <IconButton icon="refresh" label="Refresh wind" disabled={isRefreshing} onPress={refreshWinds} />
             )}
             <IconButton icon="add" label="New place" onPress={openEditor} />
           </>
         }
       />
-      {(locations.length >= MIN_FILTERABLE_COUNT || filterText !== "") && (
+      <SegmentedControl
+        label="Locations view"
+        segmentRole="tab"
+        options={VIEW_OPTIONS}
+        value={view}
+        onChange={(nextView) => tabNavigation.setParams({ view: nextView })}
+        minSegmentWidth="30%"
+        style={styles.viewControl}
+      />
+      {view === "list" && (locations.length >= MIN_FILTERABLE_COUNT || filterText !== "") && (
         <FilterField value={filterText} onChange={setFilterText} />
       )}
     </>
@@ -79,15 +106,22 @@ export function LocationsScreen(): ReactElement {
   );
   return (
     <ScreenLayout header={header} isScrollable={false}>
-      <LocationList
-        locations={matchingLocations}
-        activeLocationId={activeLocationId}
-        header={listHeader}
-        footer={listFooter}
-        refreshControl={
-          showsWind ? <AppRefreshControl refreshing={isRefreshing} onRefresh={refreshWinds} /> : undefined
-        }
-      />
+      {view === "compare" && <CompareView />}
+      {view === "list" && (
+        <LocationList
+          locations={matchingLocations}
+          activeLocationId={activeLocationId}
+          header={listHeader}
+          footer={listFooter}
+          refreshControl={
+            showsWind ? <AppRefreshControl refreshing={isRefreshing} onRefresh={refreshWinds} /> : undefined
+          }
+        />
+      )}
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  viewControl: { marginBottom: SPACING.xs },
+});
