@@ -32,7 +32,10 @@ async function readFields(storage: KeyValueStorage): Promise<Record<string, unkn
   return record.status === "valid" ? record.data : UNREADABLE_FIELDS;
 }
 
-/** Validates each stored field separately, so that a damaged one does not reset the others. */
+/**
+ * Returns the settings that the user has chosen; the others are not stored and follow the device's locale. Each field
+ * is validated separately, so that a damaged one does not reset the others.
+ */
 export async function readStoredSettings(storage: KeyValueStorage): Promise<StoredSettings> {
   const fields = await readFields(storage);
   const storedNames = SETTING_NAMES.filter((name) => name in fields);
@@ -41,11 +44,6 @@ export async function readStoredSettings(storage: KeyValueStorage): Promise<Stor
     settings: Object.fromEntries(validNames.map((name) => [name, fields[name]])),
     damagedNames: storedNames.filter((name) => !validNames.includes(name)),
   };
-}
-
-/** Returns the settings that the user has chosen. The others are not stored and follow the device's locale. */
-export async function readSettings(storage: KeyValueStorage): Promise<Partial<Settings>> {
-  return (await readStoredSettings(storage)).settings;
 }
 
 /** Merges `changes` into the stored settings. An `undefined` value removes its field. */
