@@ -17,6 +17,7 @@ import { WeekView } from "@/features/planning/components/WeekView";
 import { getWeekRange } from "@/features/planning/dateRanges";
 import { useBestDaysSearch } from "@/features/planning/hooks/useBestDaysSearch";
 import { useSelectedDate } from "@/features/selectedDate/hooks/useSelectedDate";
+import { SHARE_TITLES } from "@/features/sharing/ShareSelection";
 import { type CalendarDate, type DateRange, getMonthRange } from "@/utils/calendarDate";
 
 import { WelcomeScreen } from "./WelcomeScreen";
@@ -66,14 +67,12 @@ function LocationWeek({ location }: { location: Location }): ReactElement {
   const header = (
     <>
       <LocationHeader location={location} date={headerDate} returnTab="Week">
-        {!isSearch && (
-          <IconButton
-            icon="share-outline"
-            label="Share this day"
-            color="textSecondary"
-            onPress={() => navigation.navigate("ShareDay")}
-          />
-        )}
+        <IconButton
+          icon="share-outline"
+          label={SHARE_TITLES[segment]}
+          color="textSecondary"
+          onPress={() => navigation.navigate("Share", { scope: segment, date: selectedDate })}
+        />
       </LocationHeader>
       {isSearch && search.dayCount === "custom" ? (
         <CustomRangeLabel range={visibleRange} />

@@ -35,7 +35,7 @@ export function formatSpokenSummary(day: SolunarDay): string {
 }
 
 /** Returns "Clocks change to PST" for a date with a UTC offset transition, and otherwise null. */
-function describeClockChange({ startMs, endMs }: TimeInterval, timeZone: string): string | null {
+export function describeClockChange({ startMs, endMs }: TimeInterval, timeZone: string): string | null {
   return endMs - startMs === DAY_MS ? null : `Clocks change to ${getZoneAbbreviation(endMs, timeZone)}`;
 }
 

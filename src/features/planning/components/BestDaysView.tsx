@@ -6,7 +6,7 @@ import { ErrorText } from "@/components/ErrorText";
 import { ListRow } from "@/components/ListRow";
 import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
 import { SwitchRow } from "@/components/SwitchRow";
-import { type DateRangeErrorCode, getRangeErrorCode, MAX_SEARCH_DAY_COUNT } from "@/features/planning/dateRanges";
+import { getRangeErrorCode, RANGE_ERROR_MESSAGES } from "@/features/planning/dateRanges";
 import { useBestDaysSearch } from "@/features/planning/hooks/useBestDaysSearch";
 import type { BestDaysSearch } from "@/features/settings/BestDaysSearch";
 import type { SolunarLocation } from "@/features/solunar/SolunarDay";
@@ -23,11 +23,6 @@ const DAY_COUNT_OPTIONS: SegmentOption<BestDaysSearch["dayCount"]>[] = [
   { value: "custom", label: "Custom" },
 ];
 const MIN_WINDOW_WIDTH_FOR_ONE_ROW = 375;
-
-const RANGE_ERROR_MESSAGES: Record<DateRangeErrorCode, string> = {
-  rangeReversed: "The last day comes before the first. Pick a later last day.",
-  rangeTooLong: `That is more than ${MAX_SEARCH_DAY_COUNT} days. Pick a shorter range.`,
-};
 
 type Props = {
   location: SolunarLocation;
