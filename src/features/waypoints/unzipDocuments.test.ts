@@ -48,7 +48,11 @@ test("reads a document that spans several chunks", async () => {
 });
 
 test.each([
-  ["over 50 MB once unzipped", "archiveTooLarge", zipWithDeclaredSize(MAX_FILE_BYTE_COUNT + 1)],
+  [
+    "over 50 MB once unzipped",
+    "archiveTooLarge",
+    zipSync({ "doc.kml": new Uint8Array(MAX_FILE_BYTE_COUNT + 1) }, { level: 1 }),
+  ],
   ["a document above its declared size", "archiveMalformed", zipWithDeclaredSize(10)],
   ["a document below its declared size", "archiveMalformed", zipWithDeclaredSize(1000)],
   ["a truncated directory", "archiveMalformed", zipSync({ "doc.kml": POND_KML }).slice(0, -10)],
