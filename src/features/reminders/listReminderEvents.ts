@@ -1,7 +1,7 @@
 import { computeShootingWindow } from "@/features/hunting/shootingWindow";
 import type { ReminderKind, ReminderOptions } from "@/features/settings/ReminderOptions";
-import { getLightSpans } from "@/features/solunar/getLightSpans";
 import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
+import { overlapsDaylight } from "@/features/solunar/overlapsDaylight";
 import { getPeriodInterval, listPeriods } from "@/features/solunar/periods";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import { findLocationTideStation } from "@/features/tides/findLocationTideStation";
@@ -10,8 +10,8 @@ import { TIDE_KIND_LABELS } from "@/features/tides/tideLabels";
 import { MINUTE_MS } from "@/utils/durations";
 import { type ClockFormat, formatTime, formatZonedTimeRange } from "@/utils/formatTime";
 import { formatHeight, type LengthUnit } from "@/utils/formatUnits";
-import { areOverlapping, type TimeInterval } from "@/utils/timeInterval";
-import { getDateInterval, getZoneAbbreviation } from "@/utils/timeZone";
+import type { TimeInterval } from "@/utils/timeInterval";
+import { getZoneAbbreviation } from "@/utils/timeZone";
 
 import { type ReminderLocation, TIDE_KINDS } from "./reminderKinds";
 
@@ -34,9 +34,7 @@ function passesDaylightFilter(
   day: SolunarDay,
   { location, options }: ReminderRequest,
 ): boolean {
-  if (!options.isDaylightOnly) return true;
-  const lightSpans = getLightSpans(day, getDateInterval(day.date, location.timeZone));
-  return lightSpans.some((span) => span.level !== "night" && areOverlapping(span, interval));
+  return !options.isDaylightOnly || overlapsDaylight(interval, day, location.timeZone);
 }
 
 function listPeriodEvents(day: SolunarDay, request: ReminderRequest): ReminderEvent[] {
