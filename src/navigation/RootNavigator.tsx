@@ -49,7 +49,11 @@ export function RootNavigator(): ReactElement {
           name="EntryEditor"
           getComponent={() => require("@/screens/EntryEditorScreen").EntryEditorScreen}
         />
-        <Stack.Screen name="ShareDay" getComponent={() => require("@/screens/ShareDayScreen").ShareDayScreen} />
+        <Stack.Screen name="Share" getComponent={() => require("@/screens/ShareScreen").ShareScreen} />
+        <Stack.Screen
+          name="ShareDatePicker"
+          getComponent={() => require("@/screens/ShareDatePickerScreen").ShareDatePickerScreen}
+        />
         <Stack.Screen name="Transfer" getComponent={() => require("@/screens/TransferScreen").TransferScreen} />
         <Stack.Screen name="Reminders" getComponent={() => require("@/screens/RemindersScreen").RemindersScreen} />
         <Stack.Screen name="Widget" getComponent={() => require("@/screens/WidgetScreen").WidgetScreen} />

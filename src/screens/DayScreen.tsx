@@ -70,7 +70,7 @@ function LocationDay({ location }: { location: Location }): ReactElement {
           icon="share-outline"
           label="Share this day"
           color="textSecondary"
-          onPress={() => navigation.navigate("ShareDay")}
+          onPress={() => navigation.navigate("Share", { scope: "day", date })}
         />
       </LocationHeader>
       <DateControl

@@ -2,7 +2,8 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { ReturnTabParams } from "@/features/locations/hooks/useOpenLocation";
-import type { CalendarDate } from "@/utils/calendarDate";
+import type { ShareSelection } from "@/features/sharing/ShareSelection";
+import type { CalendarDate, DateRange } from "@/utils/calendarDate";
 import type { TimeInterval } from "@/utils/timeInterval";
 
 export type LocationsView = "list" | "compare";
@@ -32,7 +33,9 @@ export type StackParamList = {
   TripEditor: { tripId?: string; isEnding?: boolean };
   /** Edits the entry with `entryId`, or adds one. Without `tripId`, the entry starts a trip at the active location. */
   EntryEditor: { tripId?: string; entryId?: string };
-  ShareDay: undefined;
+  Share: ShareSelection;
+  /** Picks `bound` of `customRange`, and returns to `Share` with the same `date`. */
+  ShareDatePicker: { date: CalendarDate; customRange: DateRange; bound: keyof DateRange };
   Transfer: undefined;
   Reminders: undefined;
   Widget: undefined;
