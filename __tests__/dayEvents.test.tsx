@@ -75,10 +75,10 @@ test("has two daylight spans on the timeline when sunset precedes sunrise", asyn
 test.each([
   ["2026-07-24", "Sun up all day"],
   ["2026-12-21", "Sun down all day"],
-])("shows the polar text on %s", async (date, expectedText) => {
+])("renders the polar text beside the compass and in the times on %s", async (date, expectedText) => {
   await launchAtUtcNoon(TROMSO, date);
 
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.getAllByText(expectedText)).toHaveLength(2);
 });
 
 test.each([
@@ -93,7 +93,7 @@ test.each([
 test("renders the polar text of a moon that does not rise", async () => {
   await launchAtUtcNoon(TROMSO, "2027-06-21");
 
-  expect(screen.getByText("Moon down all day")).toBeOnTheScreen();
+  expect(screen.getAllByText("Moon down all day")).toHaveLength(2);
 });
 
 test("does not label a transit below the horizon as overhead", async () => {

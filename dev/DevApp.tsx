@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { App } from "@/App";
@@ -19,10 +19,13 @@ export function DevApp(): ReactElement | null {
   const [baseServices, setBaseServices] = useState<Services | null>(null);
   const [scenario, setScenario] = useState<Scenario>(() => (IS_BROWSER ? parseScenario(window.location.search) : {}));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const services = useMemo(() => {
+  const [services, setServices] = useState<Services | null>(null);
+
+  useEffect(() => {
+    if (baseServices === null) return;
     // The browser's weather is always a fake, which must follow the scenario's clock.
     const weather = scenario.weather ?? (IS_BROWSER ? "normal" : undefined);
-    return baseServices && applyScenario(baseServices, { ...scenario, weather });
+    applyScenario(baseServices, { ...scenario, weather }).then(setServices, console.error);
   }, [baseServices, scenario]);
 
   useEffect(() => {
@@ -31,7 +34,8 @@ export function DevApp(): ReactElement | null {
   }, []);
 
   function restartWithScenario(nextScenario: Scenario): void {
-    setScenario(nextScenario);
+    setServices(null);
+    setScenario({ ...nextScenario });
     setIsMenuOpen(false);
   }
 

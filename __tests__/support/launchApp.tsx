@@ -21,13 +21,13 @@ async function mountApp(services) {
 }
 
 /**
- * Renders the whole app on fakes and returns them. `prepare` receives the fakes after `locations` and `settings` have
+ * Renders the whole app on fakes and returns them. `prepare` receives the fakes after `userData` has
  * been stored and before the first render.
  */
-export async function launchApp({ now = SAMPLE_NOW, locations, settings, prepare } = {}) {
+export async function launchApp({ now = SAMPLE_NOW, prepare, ...userData } = {}) {
   jest.setSystemTime(new Date(now));
   const services = createFakeServices({ getNowMs: () => Date.now() });
-  await seedStorage(services.storage, { locations, settings });
+  await seedStorage(services.storage, userData);
   await prepare?.(services);
   await mountApp(services);
   return services;

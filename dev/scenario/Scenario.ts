@@ -7,6 +7,7 @@ import { SAMPLE_NOW } from "../sampleData";
 
 /** The values that the scenario menu offers for each field. */
 export const SCENARIO_OPTIONS = {
+  data: ["sample"],
   network: ["offline"],
   weather: WEATHER_BEHAVIORS,
   usWeather: WEATHER_BEHAVIORS,
@@ -19,6 +20,8 @@ export const SCENARIO_OPTIONS = {
 
 const scenarioSchema = v.partial(
   v.object({
+    /** Replaces the stored data with sample locations and trips, in memory only. */
+    data: v.picklist(SCENARIO_OPTIONS.data),
     network: v.picklist(SCENARIO_OPTIONS.network),
     weather: v.picklist(SCENARIO_OPTIONS.weather),
     usWeather: v.picklist(SCENARIO_OPTIONS.usWeather),

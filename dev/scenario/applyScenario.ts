@@ -2,6 +2,7 @@ import type { Services } from "@/services/Services";
 import { createStore } from "@/utils/createStore";
 
 import type { Scenario } from "./Scenario";
+import { createSampleStorage } from "../createSampleStorage";
 import { createFakeExactAlarms } from "../fakes/createFakeExactAlarms";
 import { createFakeGps } from "../fakes/createFakeGps";
 import { createFakeNotifications } from "../fakes/createFakeNotifications";
@@ -11,7 +12,7 @@ function rejectStorageCall(): Promise<never> {
   return Promise.reject(new Error("The scenario fails this storage call"));
 }
 
-export function applyScenario(baseServices: Services, scenario: Scenario): Services {
+export async function applyScenario(baseServices: Services, scenario: Scenario): Promise<Services> {
   const services = { ...baseServices };
   const { now } = scenario;
   if (now !== undefined) services.clock = { getNowMs: () => Date.parse(now) };
@@ -34,6 +35,7 @@ export function applyScenario(baseServices: Services, scenario: Scenario): Servi
     services.notifications = notifications;
   }
   if (scenario.exactAlarms === "permissionDenied") services.exactAlarms = createFakeExactAlarms(false);
+  if (scenario.data === "sample") services.storage = await createSampleStorage(services.clock.getNowMs());
   if (scenario.storage === "failingReads") {
     services.storage = { ...services.storage, getItem: rejectStorageCall, multiGet: rejectStorageCall };
   }

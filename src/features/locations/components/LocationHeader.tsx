@@ -8,12 +8,13 @@ import { Touchable } from "@/components/Touchable";
 import { formatCoordinates } from "@/features/coordinates/formatCoordinates";
 import type { Location } from "@/features/locations/Location";
 import { useSetting } from "@/features/settings/hooks/useSettings";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { HEADER_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
 import type { CalendarDate } from "@/utils/calendarDate";
 import { getInstantAtLocalHour, getZoneAbbreviation } from "@/utils/timeZone";
 
 /** A longer name is set smaller, because the header does not scroll. */
-const MAX_FULL_SIZE_NAME_LENGTH = 20;
+const MAX_FULL_SIZE_NAME_LENGTH = 18;
 
 type Props = {
   location: Location;
@@ -29,6 +30,7 @@ type Props = {
 export function LocationHeader({ location, date, returnTab, children }: Props): ReactElement {
   const navigation = useNavigation();
   const coordFormat = useSetting("coordFormat");
+  const isCompact = useIsNarrowWindow() || location.name.length > MAX_FULL_SIZE_NAME_LENGTH;
   const noonMs = getInstantAtLocalHour(date, 12, location.timeZone);
   const abbreviation = getZoneAbbreviation(noonMs, location.timeZone);
   const zoneText = location.needsTimeZoneRefresh ? `${abbreviation} (phone’s time zone)` : abbreviation;
@@ -47,7 +49,7 @@ export function LocationHeader({ location, date, returnTab, children }: Props): 
               variant="smallTitle"
               color="textHighlight"
               maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-              style={[styles.name, location.name.length > MAX_FULL_SIZE_NAME_LENGTH && styles.longName]}
+              style={[styles.name, isCompact && styles.compactName]}
             >
               {location.name}
             </AppText>
@@ -69,6 +71,6 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   nameRow: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   name: { flexShrink: 1 },
-  longName: { fontSize: 15, letterSpacing: 0 },
+  compactName: { fontSize: 15, letterSpacing: 0 },
   actions: { flexDirection: "row", marginRight: -SPACING.sm },
 });
