@@ -13,11 +13,11 @@ import {
   type Units,
   WIND_UNIT_SYMBOLS,
 } from "@/utils/formatUnits";
+import { mapBatches } from "@/utils/mapBatches";
 import type { TaskOptions } from "@/utils/TaskOptions";
 import { getLocalDate } from "@/utils/timeZone";
 
 import { type EntryConditions, getEntryConditions } from "./analysis/tripConditions";
-import { mapBatches } from "./mapBatches";
 import type { Entry, EntryWeather, Trip } from "./Trip";
 import { formatZone, LIGHT_LEVEL_LABELS } from "./tripTexts";
 

@@ -4,9 +4,9 @@ import type { Services } from "@/services/Services";
 import type { UnreadableRecordCounts } from "@/storage/createRecordCollection";
 import { createStore, type ReadableStore } from "@/utils/createStore";
 import { createTaskQueue } from "@/utils/createTaskQueue";
+import { mapBatches } from "@/utils/mapBatches";
 import type { TaskOptions } from "@/utils/TaskOptions";
 
-import { mapBatches } from "./mapBatches";
 import { assertWithinLimit, compareNewestFirst, mergeTrips } from "./mergeTrips";
 import { sumBy } from "./sumBy";
 import { type Trip, type TripFields, tripSchema } from "./Trip";

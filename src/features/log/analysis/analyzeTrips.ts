@@ -1,9 +1,9 @@
-import { mapBatches } from "@/features/log/mapBatches";
 import { getSpeciesKey, rankSpecies, type SpeciesCount, sumBySpecies } from "@/features/log/species";
 import { sumBy } from "@/features/log/sumBy";
 import { type Entry, getRecordedInterval, type Trip } from "@/features/log/Trip";
 import { PHASE_NAMES, type PhaseName } from "@/features/solunar/SolunarDay";
 import { HOUR_MS } from "@/utils/durations";
+import { mapBatches } from "@/utils/mapBatches";
 import type { TaskOptions } from "@/utils/TaskOptions";
 import { getOverlapMs, mergeIntervals, type TimeInterval } from "@/utils/timeInterval";
 
