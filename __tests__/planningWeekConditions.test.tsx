@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { createLocation, RIVER } from "@dev/sampleData";
+import { RIVER } from "@dev/sampleData";
+import { JUNEAU } from "@dev/sampleTideLocations";
 import { getBestLabel, launchWithForecast } from "@tests/support/compareActions";
 import { openTab, pressButton } from "@tests/support/userActions";
 
@@ -56,9 +57,7 @@ test("a row lists the shooting hours", async () => {
 });
 
 test("a row lists the highs and lows", async () => {
-  const juneau = createLocation({ lat: 58.3, lon: -134.41, timeZone: "America/Juneau", tideStationId: "noaa/9452210" });
-
-  await openWeek({ locations: [juneau], now: "2024-07-26T08:00:00-08:00" });
+  await openWeek({ locations: [JUNEAU], now: "2024-07-26T08:00:00-08:00" });
 
   expect(
     screen.getByRole("button", { name: /July 26.*Low 11:2\da −0\.[45] ft, High 5:5\dp 16\.[78] ft/ }),

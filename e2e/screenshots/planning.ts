@@ -1,8 +1,10 @@
 import type { Page } from "playwright-core";
 
+import { DEFAULT_BEST_DAYS_SEARCH } from "@/features/settings/BestDaysSearch";
+
 import { createLocation, MIRANDA, RIVER, TROMSO } from "../../dev/sampleData";
 import type { BrowserCase } from "../BrowserCase";
-import { openTab, pressButton, scrollToText } from "../pageActions";
+import { openTab, pressButton, scrollToText, waitForText } from "../pageActions";
 
 const JETTY = createLocation({
   name: "Galveston jetty",
@@ -49,6 +51,21 @@ export const cases: BrowserCase[] = [
     },
   },
   { name: "best-days", locations: [RIVER], run: (page) => openSegment(page, "Best days") },
+  {
+    name: "best-days-ties",
+    locations: [RIVER],
+    settings: {
+      bestDaysSearch: {
+        ...DEFAULT_BEST_DAYS_SEARCH,
+        dayCount: "custom",
+        customRange: { startDate: "2027-01-01", endDate: "2027-12-31" },
+      },
+    },
+    async run(page) {
+      await openSegment(page, "Best days");
+      await waitForText(page, "tied");
+    },
+  },
   {
     name: "best-days-reversed",
     locations: [RIVER],

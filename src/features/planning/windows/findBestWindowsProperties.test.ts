@@ -10,11 +10,11 @@ import { addDays } from "@/utils/calendarDate";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/utils/durations";
 import { getDateInterval, getLocalDate } from "@/utils/timeZone";
 import { ANNECY, APIA, createLocation, FAIRBANKS, MIRANDA, REYKJAVIK, RIVER, TROMSO } from "@dev/sampleData";
+import { JUNEAU } from "@dev/sampleTideLocations";
 
 import { findBestWindows } from "./findBestWindows";
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-const JUNEAU = createLocation({ lat: 58.3, lon: -134.41, timeZone: "America/Juneau", tideStationId: "noaa/9452210" });
 const GALVESTON = createLocation({
   lat: 29.31,
   lon: -94.79,
