@@ -14,7 +14,7 @@ export type RecordFormat<Data> = {
 export type DecodedRecord<Data> = { status: "valid"; data: Data } | { status: "invalid" | "newerVersion" };
 
 const envelopeSchema = v.object({ version: v.pipe(v.number(), v.integer()), data: v.optional(v.unknown()) });
-const envelopeTextSchema = v.pipe(v.string(), v.parseJson(), envelopeSchema);
+const jsonTextSchema = v.pipe(v.string(), v.parseJson());
 
 /** Returns the version that this release writes. Appending a migration increments it. */
 export function getCurrentVersion({ firstVersion, migrations }: RecordFormat<unknown>): number {
@@ -28,7 +28,13 @@ export function encodeRecord<Data>(format: RecordFormat<Data>, data: Data): stri
 
 /** Migrates stored `text` to the current version of `format`, and validates the result. */
 export function decodeRecord<Data>(format: RecordFormat<Data>, text: string): DecodedRecord<Data> {
-  const envelope = v.safeParse(envelopeTextSchema, text);
+  const json = v.safeParse(jsonTextSchema, text);
+  return json.success ? decodeParsedRecord(format, json.output) : { status: "invalid" };
+}
+
+/** Like `decodeRecord`, for a `record` whose JSON is already parsed. */
+export function decodeParsedRecord<Data>(format: RecordFormat<Data>, record: unknown): DecodedRecord<Data> {
+  const envelope = v.safeParse(envelopeSchema, record);
   if (!envelope.success || envelope.output.version < format.firstVersion) return { status: "invalid" };
   const { version, data } = envelope.output;
   if (version > getCurrentVersion(format)) return { status: "newerVersion" };

@@ -84,5 +84,31 @@ test("discardDamagedSettings removes only the damaged fields", async () => {
 
   await store.discardDamagedSettings();
 
-  expect(storage.entries.get(SETTINGS_KEY)).toBe('{"version":1,"data":{"theme":"red"}}');
+  expect(storage.entries.get(SETTINGS_KEY)).toBe('{"version":1,"data":{"theme":"red","changeTimesMs":{}}}');
+});
+
+test("an update stores the change time of its own fields only", async () => {
+  const { store, storage } = setUpStore('{"version":1,"data":{"theme":"red","changeTimesMs":{"theme":-5}}}');
+
+  await store.updateSettings({ clock: "24" });
+
+  expect((await readStoredSettings(storage)).changeTimesMs).toEqual({ theme: -5, clock: 0 });
+});
+
+test("readChosenSettings includes a change whose write failed", async () => {
+  const { store, storage } = setUpStore('{"version":1,"data":{"theme":"red"}}');
+  storage.shouldFailWrite = () => true;
+  await expect(store.updateSettings({ clock: "24" })).rejects.toThrow();
+
+  expect((await store.readChosenSettings()).settings).toEqual({ theme: "red", clock: "24" });
+});
+
+test("a later update keeps a restored value", async () => {
+  const { store, storage } = setUpStore('{"version":1,"data":{}}');
+  await store.updateSettings({ theme: "light" });
+  await store.restoreSettings({ settings: { theme: "red" }, changeTimesMs: { theme: 5 } });
+
+  await store.updateSettings({ clock: "24" });
+
+  expect((await readStoredSettings(storage)).settings).toEqual({ theme: "red", clock: "24" });
 });
