@@ -28,6 +28,8 @@ export const settingsSchema = v.object({
   comparedLocationIds: v.nullable(v.array(v.string())),
   /** A higher wind speed is a conflict for a best window. */
   maxWindKph: v.pipe(v.number(), v.finite(), v.minValue(1)),
+  /** When a backup file was last made, or `null` if none was. */
+  lastBackupTimeMs: v.nullable(v.pipe(v.number(), v.finite())),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;

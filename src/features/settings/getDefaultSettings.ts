@@ -26,5 +26,6 @@ export function getDefaultSettings(preferences: LocalePreferences): Settings {
     bestDaysSearch: DEFAULT_BEST_DAYS_SEARCH,
     comparedLocationIds: null,
     maxWindKph: 40,
+    lastBackupTimeMs: null,
   };
 }
