@@ -26,6 +26,7 @@ import {
 } from "./providerTimeZone";
 
 type LocationChanges = Partial<Omit<Location, "id" | "createdAt" | "updatedAt">>;
+export type LocationUpdate = { locationId: string; changes: LocationChanges };
 export type NewLocation = LocationChanges & Pick<Location, "name" | "lat" | "lon" | "source">;
 type LookupResult = { timeZone?: string; isUS?: boolean };
 /** `nextLocationId` is that of the following saved location, or of the first if the last one was deleted. */
@@ -37,6 +38,8 @@ export type LocationStore = ReadableStore<LocationsState> & {
   /** Adds all of `newLocations` or none. Rejects with `RangeError` above `MAX_LOCATION_COUNT`. */
   addLocations(newLocations: readonly NewLocation[]): Promise<Location[]>;
   updateLocation(locationId: string, changes: LocationChanges): Promise<void>;
+  /** Applies all of `updates` or none, in one write. */
+  updateLocations(updates: readonly LocationUpdate[]): Promise<void>;
   /** Deletes a saved location, or the current location with its last fix. */
   deleteLocation(locationId: string): Promise<void>;
   subscribeToDeletions(listener: (deletion: LocationDeletion) => void): Unsubscribe;
@@ -69,10 +72,10 @@ export function createLocationStore({ storage, clock, localization, createUuid }
     }
   }
 
-  async function saveLocation(location: Location): Promise<void> {
-    const validLocation = v.parse(locationSchema, location);
-    await collection.writeRecords([validLocation]);
-    setState(replaceLocation(getState(), validLocation));
+  async function saveLocations(locations: readonly Location[]): Promise<void> {
+    const validLocations = locations.map((location) => v.parse(locationSchema, location));
+    await collection.writeRecords(validLocations);
+    setState(validLocations.reduce(replaceLocation, getState()));
   }
 
   async function addLocations(newLocations: readonly NewLocation[]): Promise<Location[]> {
@@ -89,17 +92,18 @@ export function createLocationStore({ storage, clock, localization, createUuid }
     return locations;
   }
 
-  async function updateLocation(locationId: string, changes: LocationChanges): Promise<void> {
-    const location = findLocation(getState(), locationId);
-    if (location === null) throw new RangeError(`locationId must identify a location, received ${locationId}`);
-    await saveChanges(location, changes);
+  async function updateLocations(updates: readonly LocationUpdate[]): Promise<void> {
+    const locations = updates.map(({ locationId, changes }) => {
+      const location = findLocation(getState(), locationId);
+      if (location === null) throw new RangeError(`locationId must identify a location, received ${locationId}`);
+      return applyChanges(location, changes);
+    });
+    await saveLocations(locations);
   }
 
-  async function saveChanges(location: Location, changes: LocationChanges): Promise<void> {
+  function applyChanges(location: Location, changes: LocationChanges): Location {
     const updatedLocation = { ...location, ...changes, updatedAt: new Date(clock.getNowMs()).toISOString() };
-    await saveLocation(
-      setProviderTimeZone(updatedLocation, getProviderTimeZone(updatedLocation), getTimeZoneOrigin(location)),
-    );
+    return setProviderTimeZone(updatedLocation, getProviderTimeZone(updatedLocation), getTimeZoneOrigin(location));
   }
 
   async function deleteLocation(locationId: string): Promise<void> {
@@ -118,9 +122,9 @@ export function createLocationStore({ storage, clock, localization, createUuid }
       getState().currentLocation ?? (await collection.readRecordForUpdate(CURRENT_LOCATION_ID, clock.getNowMs()));
     if (currentLocation === null) {
       const fields: NewLocation = { name: CURRENT_LOCATION_NAME, source: "gps", ...position };
-      return saveLocation(buildLocation(CURRENT_LOCATION_ID, fields, clock.getNowMs(), localization.getTimeZone()));
+      return saveLocations([buildLocation(CURRENT_LOCATION_ID, fields, clock.getNowMs(), localization.getTimeZone())]);
     }
-    return saveChanges(currentLocation, isRedundantFix(fix, currentLocation) ? {} : position);
+    return saveLocations([applyChanges(currentLocation, isRedundantFix(fix, currentLocation) ? {} : position)]);
   }
 
   async function applyLookupResult(target: Coordinates & { id: string }, result: LookupResult): Promise<void> {
@@ -130,9 +134,9 @@ export function createLocationStore({ storage, clock, localization, createUuid }
     const isStored =
       timeZone === getProviderTimeZone(location) && areCoordinatesEqual(getTimeZoneOrigin(location), target);
     if (timeZone !== undefined && !isStored && isKnownTimeZone(timeZone)) {
-      await saveLocation(setProviderTimeZone({ ...location, isUS }, timeZone, target));
+      await saveLocations([setProviderTimeZone({ ...location, isUS }, timeZone, target)]);
     } else if (isUS !== location.isUS) {
-      await saveLocation({ ...location, isUS });
+      await saveLocations([{ ...location, isUS }]);
     }
   }
 
@@ -142,7 +146,8 @@ export function createLocationStore({ storage, clock, localization, createUuid }
     subscribeToDeletions: deletionEmitter.subscribe,
     loadLocations: () => enqueue(loadLocations),
     addLocations: (newLocations) => enqueue(() => addLocations(newLocations)),
-    updateLocation: (locationId, changes) => enqueue(() => updateLocation(locationId, changes)),
+    updateLocation: (locationId, changes) => enqueue(() => updateLocations([{ locationId, changes }])),
+    updateLocations: (updates) => enqueue(() => updateLocations(updates)),
     deleteLocation: (locationId) => enqueue(() => deleteLocation(locationId)),
     recordFix: (fix) => enqueue(() => recordFix(fix)),
     applyLookupResult: (target, result) => enqueue(() => applyLookupResult(target, result)),
