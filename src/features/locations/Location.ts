@@ -1,6 +1,7 @@
 import * as v from "valibot";
 
 import { coordinatesSchema } from "@/features/coordinates/Coordinates";
+import { changeTimesSchema } from "@/utils/ChangeTimes";
 
 /** The `id` of the location that follows the device's GPS. Saved locations have a UUID. */
 export const CURRENT_LOCATION_ID = "current";
@@ -47,6 +48,8 @@ export const locationSchema = v.object({
   preferredTideStages: v.optional(v.array(v.picklist(TIDE_STAGES))),
   /** The station whose offer the user dismissed. */
   dismissedTideStationId: v.optional(v.string()),
+  /** When each option of the current location last changed. Its `updatedAt` is the time of its last fix. */
+  optionChangeTimesMs: v.optional(changeTimesSchema),
   createdAt: v.string(),
   updatedAt: v.string(),
 });
