@@ -36,6 +36,10 @@ export function DeviceMapWebView({
       setSupportMultipleWindows={false}
       setBuiltInZoomControls={false}
       allowsLinkPreview={false}
+      // A long press adds a location, so iOS must not start a text selection or show its magnifier.
+      textInteractionEnabled={false}
+      // The page receives a limited font scale, which Android would otherwise multiply by the system's.
+      textZoom={100}
       bounces={false}
       overScrollMode="never"
       nestedScrollEnabled
