@@ -28,6 +28,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="DatePicker" getComponent={() => require("@/screens/DatePickerScreen").DatePickerScreen} />
         <Stack.Screen
           name="LocationEditor"
+          // From iOS 26 the back swipe starts anywhere by default, where it competes with panning the map.
+          options={{ fullScreenGestureEnabled: false }}
           getComponent={() => require("@/screens/LocationEditorScreen").LocationEditorScreen}
         />
         <Stack.Screen

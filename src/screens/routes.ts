@@ -1,12 +1,13 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { Coordinates } from "@/features/coordinates/Coordinates";
 import type { ReturnTabParams } from "@/features/locations/hooks/useOpenLocation";
 import type { ShareSelection } from "@/features/sharing/ShareSelection";
 import type { CalendarDate, DateRange } from "@/utils/calendarDate";
 import type { TimeInterval } from "@/utils/timeInterval";
 
-export type LocationsView = "list" | "compare";
+export type LocationsView = "list" | "compare" | "map";
 
 export type TabParamList = {
   /** `markedWindow` is drawn on the timeline of its location. */
@@ -22,8 +23,8 @@ export type StackParamList = {
   /** Picks that bound of the best-days range with `searchBound`, and otherwise the selected date. */
   DatePicker: { searchBound: "startDate" | "endDate" } | undefined;
   CompareOptions: undefined;
-  /** Edits the location with `locationId`, or adds one if it is absent. */
-  LocationEditor: { locationId?: string };
+  /** Edits the location with `locationId`, or adds one if it is absent. `pin` opens the Map tab at that position. */
+  LocationEditor: { locationId?: string; pin?: Coordinates };
   LocationOptions: { locationId: string };
   TideStation: { locationId: string; stationId: string };
   /** Opens at `date`, or at the current time if that is today or outside the forecast. */

@@ -1,6 +1,6 @@
 import moment from "moment";
 
-import { type CalendarDate, type DateRange, getUtcMidnightMs } from "./calendarDate";
+import { addDays, type CalendarDate, type DateRange, getUtcMidnightMs } from "./calendarDate";
 
 export type DateOrder = "monthFirst" | "dayFirst";
 
@@ -53,6 +53,12 @@ export function setDateOrder(order: DateOrder): void {
 export function formatDate(date: CalendarDate, patternName: keyof typeof MONTH_FIRST_PATTERNS): string {
   const patterns = dateOrder === "dayFirst" ? DAY_FIRST_PATTERNS : MONTH_FIRST_PATTERNS;
   return moment.utc(getUtcMidnightMs(date)).format(patterns[patternName]);
+}
+
+/** Returns "Today", "Tomorrow" or "Sun, Oct 17". */
+export function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
+  if (date === today) return "Today";
+  return date === addDays(today, 1) ? "Tomorrow" : formatDate(date, "weekdayMonthDay");
 }
 
 /** Returns "Oct 12 – 18, 2027" or "12 – 18 Oct 2027", repeating the month and the year only where they differ. */

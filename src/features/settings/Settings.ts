@@ -24,6 +24,8 @@ export const settingsSchema = v.object({
   reminderLocationId: v.nullable(v.string()),
   reminderOptions: reminderOptionsSchema,
   bestDaysSearch: bestDaysSearchSchema,
+  /** The order of the list of saved locations. */
+  locationSortKey: v.picklist(["createdAt", "name", "distance"]),
   /** `null` compares the active location and its nearest neighbours. */
   comparedLocationIds: v.nullable(v.array(v.string())),
   /** A higher wind speed is a conflict for a best window. */

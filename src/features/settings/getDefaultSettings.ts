@@ -24,6 +24,7 @@ export function getDefaultSettings(preferences: LocalePreferences): Settings {
     reminderLocationId: null,
     reminderOptions: DEFAULT_REMINDER_OPTIONS,
     bestDaysSearch: DEFAULT_BEST_DAYS_SEARCH,
+    locationSortKey: "createdAt",
     comparedLocationIds: null,
     maxWindKph: 40,
     lastBackupTimeMs: null,
