@@ -2,7 +2,7 @@
 export const MIN_FILTERABLE_COUNT = 8;
 
 /** Removes case, Latin diacritics and apostrophes, which a phone keyboard makes slow or inconsistent to type. */
-function foldText(text: string): string {
+export function foldText(text: string): string {
   return text
     .toLowerCase()
     .normalize("NFD")
