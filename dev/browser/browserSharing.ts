@@ -13,4 +13,11 @@ export const browserSharing: Sharing = {
     link.download = fileName;
     link.click();
   },
+  /** A page cannot write a PDF, so this downloads the HTML, which the browser prints to the same pages. */
+  async printPdf({ html }) {
+    return {
+      shareFile: (fileName) =>
+        browserFiles.shareTextFile({ fileName: `${fileName}.html`, mimeType: "text/html", text: html }),
+    };
+  },
 };

@@ -7,7 +7,7 @@ import { addDays, listDates, MIN_DATE } from "@/utils/calendarDate";
 import { MINUTE_MS } from "@/utils/durations";
 import { RIVER } from "@dev/sampleData";
 
-import { buildPeriodUid } from "./buildPeriodUid";
+import { buildPeriodUid } from "./eventUids";
 
 const [TRANSIT_PERIOD] = computeSolunarDay(RIVER, "2027-10-17").majors;
 

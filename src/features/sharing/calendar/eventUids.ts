@@ -1,6 +1,10 @@
+// Calendar apps match a repeated import by its UIDs, so their formats must not change between releases.
+
 import { EPHEMERIDES } from "@/features/astronomy/ephemeris";
 import { CURRENT_LOCATION_ID, type Location } from "@/features/locations/Location";
 import type { Period } from "@/features/solunar/SolunarDay";
+import type { TideExtremeKind } from "@/features/tides/TideExtreme";
+import type { CalendarDate } from "@/utils/calendarDate";
 
 /** The moon's typical local hour angle at each trigger. */
 const NOMINAL_HOUR_ANGLES_TURNS: Record<Period["trigger"], number> = {
@@ -20,10 +24,22 @@ function getLunarDayIndex({ peak, trigger }: Period, lon: number): number {
   return Math.round(hourAngleTurns - NOMINAL_HOUR_ANGLES_TURNS[trigger]);
 }
 
-/** Calendar apps match a repeated import by this value, so its format must not change between releases. */
-export function buildPeriodUid(location: Location, period: Period): string {
+function buildUid(location: Location, eventKey: string): string {
   // `CURRENT_LOCATION_ID` is identical on every installation; `createdAt` separates the files of two senders.
   const locationKey =
     location.id === CURRENT_LOCATION_ID ? `${location.id}-${Date.parse(location.createdAt)}` : location.id;
-  return `${period.trigger}-${getLunarDayIndex(period, location.lon)}-${locationKey}@moonwake`;
+  return `${eventKey}-${locationKey}@moonwake`;
+}
+
+export function buildPeriodUid(location: Location, period: Period): string {
+  return buildUid(location, `${period.trigger}-${getLunarDayIndex(period, location.lon)}`);
+}
+
+export function buildShootingUid(location: Location, date: CalendarDate): string {
+  return buildUid(location, `shooting-${date}`);
+}
+
+/** `index` counts the extremes of `kind` on `date`. */
+export function buildTideUid(location: Location, date: CalendarDate, kind: TideExtremeKind, index: number): string {
+  return buildUid(location, `${kind}-${date}-${index}`);
 }
