@@ -6,8 +6,6 @@ import type { LengthUnit } from "@/utils/formatUnits";
 import type { SeasonRow } from "./buildSeasonRows";
 import type { SharedLocationTexts } from "./describeSharedLocation";
 
-export type ShareFormat = "image" | "text" | "pdf" | "csv" | "calendar";
-
 /** The input of every `ShareFormat`. A format prints `locationName` and `coordinatesText`, never `location.name`. */
 export type SharedContent = SharedLocationTexts & {
   location: Location;

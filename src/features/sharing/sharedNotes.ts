@@ -1,5 +1,5 @@
 import { formatShootingOffsets } from "@/features/hunting/formatShootingWindow";
-import type { Location } from "@/features/locations/Location";
+import type { Location, ShootingHours } from "@/features/locations/Location";
 import { findLocationTideStation } from "@/features/tides/findLocationTideStation";
 import { SOURCE_CREDITS } from "@/features/tides/stationTexts";
 import { formatStationName, TIDE_DISCLAIMER_TEXT } from "@/features/tides/tideLabels";
@@ -8,6 +8,8 @@ import { MINUTE_MS } from "@/utils/durations";
 import { getDateInterval, getWallTimeMs, getZoneAbbreviation } from "@/utils/timeZone";
 
 import type { SeasonRow } from "./buildSeasonRows";
+
+export const SHOOTING_DISCLAIMER_TEXT = "The start is rounded up and the end down. Local rules decide.";
 
 /** Labels `zonedText` if the device's zone substitutes for the zone of `location`. */
 export function appendDeviceZoneLabel(zonedText: string, location: Location): string {
@@ -37,10 +39,13 @@ export function formatZones(location: Location, rows: SeasonRow[], formatZone = 
   return appendDeviceZoneLabel(zonesText, location);
 }
 
+export function formatShootingRule(shootingHours: ShootingHours): string {
+  return `Shooting hours run from ${formatShootingOffsets(shootingHours)}`;
+}
+
 export function getShootingNote({ shootingHours }: Location): string | null {
   if (shootingHours === undefined) return null;
-  const offsetsText = formatShootingOffsets(shootingHours);
-  return `Shooting hours: ${offsetsText}, with the start rounded up and the end down. Local rules decide.`;
+  return `${formatShootingRule(shootingHours)}. ${SHOOTING_DISCLAIMER_TEXT}`;
 }
 
 export function getTideNote(location: Location): string | null {

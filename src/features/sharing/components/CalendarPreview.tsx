@@ -3,30 +3,39 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
-import { buildCalendarEvents } from "@/features/sharing/buildCalendarEvents";
-import { formatEventInterval } from "@/features/sharing/formatEventInterval";
-import type { SharedDay } from "@/features/sharing/SharedDay";
+import type { CalendarEvent, CalendarEventKind } from "@/features/sharing/calendar/CalendarEvent";
+import { formatEventInterval } from "@/features/sharing/calendar/formatEventInterval";
+import type { SharedContent } from "@/features/sharing/SharedContent";
+import { formatZones } from "@/features/sharing/sharedNotes";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
 import { SPACING } from "@/theme/metrics";
+import type { ColorName } from "@/theme/palettes";
 import { useTheme } from "@/theme/ThemeContext";
+import { formatInteger } from "@/utils/formatCount";
 
-export function CalendarPreview({ sharedDay }: { sharedDay: SharedDay }): ReactElement {
+const MAX_LISTED_EVENT_COUNT = 10;
+const EVENT_COLORS: Record<CalendarEventKind, ColorName> = {
+  ...PERIOD_COLORS,
+  shootingHours: "textSecondary",
+  tide: "tide",
+};
+
+type Props = { content: SharedContent; events: readonly CalendarEvent[] };
+
+export function CalendarPreview({ content: { location, rows, timeFormat }, events }: Props): ReactElement | null {
   const { colors } = useTheme();
-  const timeFormat = { timeZone: sharedDay.location.timeZone, clockFormat: sharedDay.clockFormat };
+  const unlistedCount = events.length - MAX_LISTED_EVENT_COUNT;
+  if (events.length === 0) return null;
   return (
     <Card title="Calendar events" style={styles.card}>
-      {buildCalendarEvents(sharedDay).map((event) => (
-        <View key={event.uid} accessible style={[styles.event, { borderColor: colors[PERIOD_COLORS[event.kind]] }]}>
+      {events.slice(0, MAX_LISTED_EVENT_COUNT).map((event) => (
+        <View key={event.uid} accessible style={[styles.event, { borderColor: colors[EVENT_COLORS[event.kind]] }]}>
           <AppText variant="bodyStrong">{event.title}</AppText>
           <AppText variant="caption">{formatEventInterval(event, timeFormat)}</AppText>
-          <AppText variant="footnote" color="textSecondary">
-            {event.description}
-          </AppText>
         </View>
       ))}
-      <AppText variant="caption" color="textSecondary">
-        These are sent as one .ics file. Open it with a calendar app to add them.
-      </AppText>
+      {unlistedCount > 0 && <AppText>{`And ${formatInteger(unlistedCount)} more`}</AppText>}
+      <AppText variant="caption" color="textSecondary">{`Times in ${formatZones(location, rows)}`}</AppText>
     </Card>
   );
 }

@@ -4,7 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { BrandMark } from "@/components/BrandMark";
 import { ScreenBackground } from "@/components/ScreenBackground";
 import { buildDaySummary } from "@/features/sharing/buildDaySummary";
-import type { SharedDay } from "@/features/sharing/SharedDay";
+import type { SeasonRow } from "@/features/sharing/buildSeasonRows";
+import type { SharedContent } from "@/features/sharing/SharedContent";
+import { formatZones, getShootingNote, getTideNote } from "@/features/sharing/sharedNotes";
 import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
 import { TimelineBar } from "@/features/solunar/components/TimelineBar";
@@ -14,20 +16,20 @@ import { useTheme } from "@/theme/ThemeContext";
 import { ShareCardTimes } from "./ShareCardTimes";
 import { UnscaledText } from "./UnscaledText";
 
-const MAX_WIDTH = 380;
-
-type Props = { sharedDay: SharedDay; imageRef: Ref<View> };
+type Props = { row: SeasonRow; content: SharedContent; imageRef?: Ref<View> };
 
 /**
- * The shared image and its preview. The captured view is an opaque rectangle, because messaging apps fill transparent
- * corners with black or white. It does not use `Card`, whose blur depends on views outside the capture.
+ * The shared image. It is an opaque rectangle, because messaging apps fill transparent corners with black or white.
+ * It does not use `Card`, whose blur depends on views outside the capture.
  */
-export function ShareCard({ sharedDay, imageRef }: Props): ReactElement {
+export function ShareCard({ row, content, imageRef }: Props): ReactElement {
   const { colors } = useTheme();
-  const { location, day } = sharedDay;
-  const summary = buildDaySummary(sharedDay);
+  const { day } = row;
+  const { location, locationName, coordinatesText } = content;
+  const summary = buildDaySummary(row, content);
+  const zoneNote = `Times in ${formatZones(location, [row])}`;
+  const notes = [zoneNote, getShootingNote(location), getTideNote(location)].filter((note) => note !== null);
   return (
-    <View role="group" aria-label="Image preview" style={[styles.preview, { borderColor: colors.border }]}>
       <View ref={imageRef} collapsable={false} style={styles.image}>
         <ScreenBackground />
         <View style={[styles.frame, { borderColor: colors.accentBorder }]}>
@@ -39,11 +41,11 @@ export function ShareCard({ sharedDay, imageRef }: Props): ReactElement {
           </View>
           <View style={styles.section}>
             <UnscaledText variant="smallTitle" color="textHighlight">
-              {summary.locationName}
+              {locationName}
             </UnscaledText>
-            {summary.coordinatesText !== null && (
+            {coordinatesText !== null && (
               <UnscaledText variant="footnote" color="textSecondary">
-                {summary.coordinatesText}
+                {coordinatesText}
               </UnscaledText>
             )}
             <View
@@ -68,24 +70,19 @@ export function ShareCard({ sharedDay, imageRef }: Props): ReactElement {
           </View>
           <TimelineBar day={day} timeZone={location.timeZone} height={20} />
           <ShareCardTimes summary={summary} />
-          <UnscaledText variant="footnote" color="textSecondary">
-            {summary.zoneText}
-          </UnscaledText>
+          <View style={styles.section}>
+            {notes.map((note) => (
+              <UnscaledText key={note} variant="footnote" color="textSecondary">
+                {note}
+              </UnscaledText>
+            ))}
+          </View>
         </View>
       </View>
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: {
-    width: "100%",
-    maxWidth: MAX_WIDTH,
-    alignSelf: "center",
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    overflow: "hidden",
-  },
   image: { padding: SPACING.sm },
   frame: {
     borderRadius: RADIUS.control,

@@ -5,6 +5,7 @@ import type { DaySummary } from "@/features/sharing/buildDaySummary";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
 import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import type { Period } from "@/features/solunar/SolunarDay";
+import { NO_TIDE_EXTREMES_TEXT } from "@/features/tides/tideLabels";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
@@ -20,11 +21,21 @@ export function ShareCardTimes({ summary }: Props): ReactElement {
         <PeriodTile kind="minor" summary={summary} />
       </View>
       <View style={styles.row}>
-        {summary.polarText !== null && <SunTile label="Daylight" value={summary.polarText} />}
+        {summary.polarText !== null && <ValueTile label="Daylight" value={summary.polarText} />}
         {summary.sunRows.map(({ label, value }, index) => (
-          <SunTile key={index} label={label} value={value} />
+          <ValueTile key={index} label={label} value={value} />
         ))}
       </View>
+      {summary.shootingText !== null && (
+        <View style={styles.row}>
+          <ValueTile label="Shooting hours" value={summary.shootingText} />
+        </View>
+      )}
+      {summary.tideRows !== null && (
+        <View style={styles.row}>
+          <TideTile rows={summary.tideRows} />
+        </View>
+      )}
     </View>
   );
 }
@@ -55,7 +66,7 @@ function PeriodTile({ kind, summary }: Props & { kind: Period["kind"] }): ReactE
   );
 }
 
-function SunTile({ label, value }: { label: string; value: string }): ReactElement {
+function ValueTile({ label, value }: { label: string; value: string }): ReactElement {
   const { colors } = useTheme();
   return (
     <View accessible style={[styles.tile, { backgroundColor: colors.surface }]}>
@@ -67,8 +78,36 @@ function SunTile({ label, value }: { label: string; value: string }): ReactEleme
   );
 }
 
+function TideTile({ rows }: { rows: NonNullable<DaySummary["tideRows"]> }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View accessible style={[styles.tile, { backgroundColor: colors.surface }]}>
+      <UnscaledText variant="label" color="tide">
+        Tides
+      </UnscaledText>
+      {rows.length === 0 && (
+        <UnscaledText variant="caption" color="textSecondary">
+          {NO_TIDE_EXTREMES_TEXT}
+        </UnscaledText>
+      )}
+      <View style={styles.extremes}>
+        {rows.map(({ timeText, heightText }, index) => (
+          <View key={index} style={styles.extreme}>
+            <UnscaledText variant="captionStrong">{timeText}</UnscaledText>
+            <UnscaledText variant="footnote" color="textSecondary">
+              {heightText}
+            </UnscaledText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   grid: { gap: SPACING.xs },
   row: { flexDirection: "row", gap: SPACING.xs },
   tile: { flex: 1, borderRadius: RADIUS.control, paddingVertical: SPACING.sm, gap: SPACING.xs },
+  extremes: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", rowGap: SPACING.xs },
+  extreme: { width: "50%" },
 });

@@ -22,9 +22,9 @@ export function createTextLine(text: string): CellLine {
   return { html: escapeHtml(text), widthEm: text.length * CHARACTER_WIDTH_EM };
 }
 
-/** Fills `cellCount` cells from left to right, and continues on a new line. */
+/** Splits `lines` in order into `cellCount` cells. The last cells take any shortfall or surplus. */
 export function distributeLines(lines: CellLine[], cellCount: number): TableCell[] {
-  return Array.from({ length: cellCount }, (_, cellIndex) =>
-    lines.filter((_line, lineIndex) => lineIndex % cellCount === cellIndex),
-  );
+  const slotCount = Math.max(lines.length, cellCount);
+  const getStartIndex = (cellIndex: number): number => Math.floor((cellIndex * slotCount) / cellCount);
+  return Array.from({ length: cellCount }, (_, index) => lines.slice(getStartIndex(index), getStartIndex(index + 1)));
 }

@@ -1,10 +1,11 @@
 import type { SharedContent } from "@/features/sharing/SharedContent";
 import {
+  formatShootingRule,
   formatZones,
   formatZoneWithOffset,
-  getShootingNote,
   getTideAttribution,
   getTideNote,
+  SHOOTING_DISCLAIMER_TEXT,
 } from "@/features/sharing/sharedNotes";
 import { MAX_ACTIVITY_INDEX } from "@/features/solunar/labels";
 import type { PageSize, PrintDocument } from "@/services/Sharing";
@@ -12,12 +13,13 @@ import { formatDate, formatDateRange } from "@/utils/formatDate";
 
 import {
   buildStyleSheet,
-  FOOTER_GAP_PX,
-  HEADER_HEIGHT_PX,
-  NOTE_FONT_SIZE_PX,
-  NOTE_LINE_HEIGHT_PX,
+  type FontMetrics,
+  NOTE_FONT,
   PAGE_MARGIN_PX,
   PX_PER_PT,
+  SUBTITLE_FONT,
+  TABLE_MARGIN_PX,
+  TITLE_HEIGHT_PX,
 } from "./buildStyleSheet";
 import { CHARACTER_WIDTH_EM } from "./ColumnGroup";
 import { escapeHtml } from "./escapeHtml";
@@ -31,50 +33,54 @@ const MAX_TITLE_FONT_SIZE_PX = 24;
 const MIN_TITLE_FONT_SIZE_PX = 16;
 /** Allows for a name in capitals, ideographs or emoji. */
 const TITLE_CHARACTER_WIDTH_EM = 1.1;
+const LEGEND_TEXT = `Stars rate activity out of ${MAX_ACTIVITY_INDEX}. Moon gives the part that is lit; First and Last are its quarters. A dash means none on that date.`;
 
-function renderHeader({ title, rows }: TablePage, content: SharedContent, widthPx: number): string {
-  const { location, locationName, coordinatesText } = content;
+function renderTitles(locationName: string, title: string, widthPx: number): string {
   const fittingSizePx = Math.floor(widthPx / ((locationName.length + title.length) * TITLE_CHARACTER_WIDTH_EM));
-  const fontSizePx = Math.max(MIN_TITLE_FONT_SIZE_PX, Math.min(MAX_TITLE_FONT_SIZE_PX, fittingSizePx));
-  const style = `font-size:${fontSizePx}px`;
-  const zoneText = `Times in ${formatZones(location, rows, formatZoneWithOffset)}`;
-  const subtitle = [coordinatesText, zoneText].filter((text) => text !== null).join(" · ");
-  return `<header>
-<div><h1 dir="auto" style="${style}">${escapeHtml(locationName)}</h1><h2 style="${style}">${escapeHtml(title)}</h2></div>
-<p>${escapeHtml(subtitle)}</p>
-</header>`;
+  const style = `font-size:${Math.max(MIN_TITLE_FONT_SIZE_PX, Math.min(MAX_TITLE_FONT_SIZE_PX, fittingSizePx))}px`;
+  return `<div><h1 style="${style}">${escapeHtml(locationName)}</h1><h2 style="${style}">${escapeHtml(title)}</h2></div>`;
 }
 
-function listNotes({ rows }: TablePage, { location }: SharedContent, pageNumberText: string): string[] {
+function formatSubtitle({ rows }: TablePage, { location, coordinatesText }: SharedContent): string {
+  const zoneText = `Times in ${formatZones(location, rows, formatZoneWithOffset)}`;
+  const shootingText = location.shootingHours ? formatShootingRule(location.shootingHours) : null;
+  return [coordinatesText, zoneText, shootingText].filter((text) => text !== null).join(" · ");
+}
+
+function listNotes({ rows }: TablePage, { location }: SharedContent): string[] {
   const clockChangeNotes = rows.map(
     ({ date, clockChangeText }) =>
       clockChangeText && `† ${clockChangeText} on ${formatDate(date, "weekdayMonthDay")}. The times allow for it.`,
   );
-  const legend = `Stars rate solunar activity out of ${MAX_ACTIVITY_INDEX}. Moon gives the part that is lit; First and Last are its quarters. Weekends are shaded.`;
   return [
     ...clockChangeNotes,
-    getShootingNote(location),
+    location.shootingHours ? `Shooting hours: ${SHOOTING_DISCLAIMER_TEXT}` : null,
+    LEGEND_TEXT,
     getTideNote(location),
     getTideAttribution(location),
-    `${legend} Moonwake · ${pageNumberText}`,
   ].filter((note) => note !== null);
 }
 
-function estimateFooterHeightPx(notes: string[], widthPx: number): number {
-  const charactersPerLine = widthPx / (NOTE_FONT_SIZE_PX * CHARACTER_WIDTH_EM);
-  const lineCount = notes.reduce((sum, note) => sum + Math.ceil(note.length / charactersPerLine), 0);
-  return FOOTER_GAP_PX + lineCount * NOTE_LINE_HEIGHT_PX;
+function estimateHeightPx(paragraphs: string[], { sizePx, lineHeightPx }: FontMetrics, widthPx: number): number {
+  const charactersPerLine = widthPx / (sizePx * CHARACTER_WIDTH_EM);
+  return paragraphs.reduce((sumPx, text) => sumPx + Math.ceil(text.length / charactersPerLine) * lineHeightPx, 0);
+}
+
+function renderParagraph(text: string): string {
+  return `<p>${escapeHtml(text)}</p>`;
 }
 
 function renderPage(page: TablePage, content: SharedContent, pageSize: PageSize, pageNumberText: string): string {
   const widthPx = pageSize.widthPt * PX_PER_PT - 2 * PAGE_MARGIN_PX;
   const heightPx = pageSize.heightPt * PX_PER_PT - 2 * PAGE_MARGIN_PX;
-  const notes = listNotes(page, content, pageNumberText);
-  const tableHeightPx = heightPx - HEADER_HEIGHT_PX - estimateFooterHeightPx(notes, widthPx);
+  const subtitle = formatSubtitle(page, content);
+  const notes = [...listNotes(page, content), `Moonwake · ${pageNumberText}`];
+  const headerHeightPx = TITLE_HEIGHT_PX + estimateHeightPx([subtitle], SUBTITLE_FONT, widthPx);
+  const tableHeightPx = heightPx - headerHeightPx - 2 * TABLE_MARGIN_PX - estimateHeightPx(notes, NOTE_FONT, widthPx);
   return `<section>
-${renderHeader(page, content, widthPx)}
+<header>${renderTitles(content.locationName, page.title, widthPx)}${renderParagraph(subtitle)}</header>
 ${renderTable(page.rows, listColumnGroups(page.rows, content), widthPx, tableHeightPx)}
-<footer>${notes.map((note) => `<p>${escapeHtml(note)}</p>`).join("")}</footer>
+<footer>${notes.map(renderParagraph).join("")}</footer>
 </section>`;
 }
 

@@ -4,11 +4,14 @@ import { PRINT_COLORS } from "@/theme/printColors";
 export const PX_PER_PT = 4 / 3;
 /** Exceeds the unprintable edge of an office printer. */
 export const PAGE_MARGIN_PX = 32;
-export const HEADER_HEIGHT_PX = 54;
-export const NOTE_FONT_SIZE_PX = 9;
-export const NOTE_LINE_HEIGHT_PX = 11;
-/** The space above the notes, and the outer borders of the table. */
-export const FOOTER_GAP_PX = 10;
+export const TITLE_HEIGHT_PX = 34;
+/** The space above and below the table. */
+export const TABLE_MARGIN_PX = 6;
+
+export type FontMetrics = { sizePx: number; lineHeightPx: number };
+
+export const SUBTITLE_FONT: FontMetrics = { sizePx: 11, lineHeightPx: 14 };
+export const NOTE_FONT: FontMetrics = { sizePx: 9, lineHeightPx: 11 };
 
 /**
  * Margins are padding, because iOS does not print `@page` margins and Android ignores the `margins` of expo-print.
@@ -24,14 +27,13 @@ html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-
 body { color: ${text}; background: ${background}; font-family: Helvetica, Roboto, Arial, sans-serif; }
 section { width: ${Math.floor(widthPt * PX_PER_PT)}px; padding: ${PAGE_MARGIN_PX}px ${PAGE_MARGIN_PX}px 0; }
 section + section { break-before: page; }
-header { height: ${HEADER_HEIGHT_PX}px; }
-header div { display: flex; align-items: center; justify-content: space-between; gap: 20px; height: 34px; }
-h1, h2 { font-family: Georgia, "Noto Serif", serif; line-height: 17px; }
+header div { display: flex; align-items: center; justify-content: space-between; gap: 20px; height: ${TITLE_HEIGHT_PX}px; }
+h1, h2 { font-family: "Times New Roman", "Noto Serif", serif; line-height: ${TITLE_HEIGHT_PX / 2}px; }
 h1 { min-width: 0; overflow-wrap: anywhere; }
 h2 { white-space: nowrap; }
-header p { font-size: 11px; line-height: 14px; white-space: nowrap; }
-table { width: 100%; border-collapse: collapse; border: 2px solid ${text}; font-variant-numeric: tabular-nums; }
-th, td { padding: 0 0.25em; text-align: center; white-space: nowrap; font-kerning: none; }
+header p { font-size: ${SUBTITLE_FONT.sizePx}px; line-height: ${SUBTITLE_FONT.lineHeightPx}px; }
+table { width: 100%; margin: ${TABLE_MARGIN_PX}px 0; border-collapse: collapse; border: 2px solid ${text}; }
+th, td { padding: 0 0.25em; text-align: center; white-space: nowrap; font-kerning: none; font-variant: tabular-nums; }
 th { border-bottom: 2px solid ${text}; }
 td { border-top: 1px solid ${border}; }
 .first { border-left: 1px solid ${text}; }
@@ -44,6 +46,7 @@ td { border-top: 1px solid ${border}; }
 svg { width: 1em; height: 1em; margin: -0.3em 0.35em -0.15em 0; }
 circle { fill: ${text}; }
 path { fill: ${background}; }
-footer { padding-top: 6px; font-size: ${NOTE_FONT_SIZE_PX}px; line-height: ${NOTE_LINE_HEIGHT_PX}px; }
+footer { font-size: ${NOTE_FONT.sizePx}px; line-height: ${NOTE_FONT.lineHeightPx}px; }
+footer p:last-child { text-align: right; }
 `;
 }

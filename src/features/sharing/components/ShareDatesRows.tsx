@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from "react";
+
+import { type Choice, ChoiceDialog } from "@/components/ChoiceDialog";
+import { ListRow } from "@/components/ListRow";
+import { getRangeErrorCode, MAX_SEARCH_DAY_COUNT } from "@/features/planning/dateRanges";
+import { SHARE_SCOPES, type ShareScope } from "@/features/sharing/ShareSelection";
+import type { DateRange } from "@/utils/calendarDate";
+import { formatDate, formatDateRange } from "@/utils/formatDate";
+
+const SCOPE_NAMES: Record<ShareScope, string> = {
+  day: "Day",
+  week: "Week",
+  month: "Month",
+  bestDays: "Best days",
+  custom: "Custom",
+};
+
+export type ShareDatesProps = {
+  scope: ShareScope;
+  rangesByScope: Record<ShareScope, DateRange>;
+  onSelectScope(scope: ShareScope): void;
+  onPickBound(bound: keyof DateRange): void;
+};
+
+export function ShareDatesRows({ scope, rangesByScope, onSelectScope, onPickBound }: ShareDatesProps): ReactElement {
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const range = rangesByScope[scope];
+  const showsScopeName = scope === "bestDays" || scope === "custom";
+
+  function createChoice(value: ShareScope): Choice<ShareScope> {
+    const name = SCOPE_NAMES[value];
+    if (value === "custom") return { value, name, description: `Any season, up to ${MAX_SEARCH_DAY_COUNT} days` };
+    const isValid = getRangeErrorCode(rangesByScope[value]) === null;
+    return { value, name, description: isValid ? formatDateRange(rangesByScope[value]) : undefined };
+  }
+
+  return (
+    <>
+      <ListRow
+        label="Dates"
+        value={showsScopeName ? SCOPE_NAMES[scope] : formatDateRange(range)}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {scope === "custom" && (
+        <>
+          <ListRow label="First day" value={formatDate(range.startDate, "full")} onPress={() => onPickBound("startDate")} />
+          <ListRow label="Last day" value={formatDate(range.endDate, "full")} onPress={() => onPickBound("endDate")} />
+        </>
+      )}
+      {isDialogOpen && (
+        <ChoiceDialog
+          title="Dates"
+          choices={SHARE_SCOPES.map(createChoice)}
+          selectedValue={scope}
+          onSelect={onSelectScope}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}
