@@ -1,129 +1,191 @@
-import { screen, within } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
+import { PALETTES } from "@/theme/palettes";
 import { RIVER } from "@dev/sampleData";
-import { launchApp } from "@tests/support/launchApp";
-import { parseIcsEvents } from "@tests/support/sharingFixtures";
+import { launchApp, resumeApp } from "@tests/support/launchApp";
+import { getImagePreview, openDayShare, shareFormat } from "@tests/support/sharingActions";
+import { BLIND, parseIcsEvents, TIDAL_BLIND } from "@tests/support/sharingFixtures";
 import { pressButton, pressControl } from "@tests/support/userActions";
 
-const COORDINATES_PATTERN = /45\.5|122\.6/;
-
-async function openShareScreen(options) {
-  const services = await launchApp({ locations: [RIVER], ...options });
-  await pressButton("Share this day");
-  return services;
+/** Returns the element with `text` inside the view that was captured last. */
+function findCapturedText({ sharing }, text) {
+  const { view } = sharing.sharedImages.at(-1);
+  const capturedElement = screen.UNSAFE_root.find(({ instance }) => instance === view);
+  return capturedElement.find(({ type, props }) => type === "Text" && props.children === text);
 }
 
-function getImagePreview() {
-  return within(screen.getByLabelText("Image preview"));
-}
+describe("image", () => {
+  test("is a PNG named after the date", async () => {
+    const services = await openDayShare();
 
-async function shareText(services) {
-  await pressControl("tab", "Text");
-  await pressButton("Share text");
-  return services.sharing.sharedTexts.at(-1);
-}
+    await pressButton("Share image");
 
-async function shareCalendarFile(services) {
-  await pressControl("tab", "Calendar");
-  await pressButton("Share events");
-  return services.files.sharedFiles.at(-1);
-}
+    expect(services.sharing.sharedImages[0].fileName).toBe("moonwake-2027-10-17.png");
+  });
 
-test("shares a non-collapsable view as a PNG named after the date", async () => {
-  const services = await openShareScreen();
+  test("captures a non-collapsable view", async () => {
+    const services = await openDayShare();
 
-  await pressButton("Share image");
+    await pressButton("Share image");
 
-  const [{ view, fileName }] = services.sharing.sharedImages;
-  expect(fileName).toBe("moonwake-2027-10-17.png");
-  expect(view.props.collapsable).toBe(false);
+    expect(services.sharing.sharedImages[0].view.props.collapsable).toBe(false);
+  });
+
+  test("shows the location, date, activity index and periods", async () => {
+    await openDayShare();
+
+    for (const text of ["River", "Sun, Oct 17, 2027", "Good", "1:15–3:15 AM", "6:36–7:36 PM"]) {
+      expect(getImagePreview().getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test("omits shooting hours and tides where they are off", async () => {
+    await openDayShare();
+
+    expect(getImagePreview().queryByText(/shooting|tide/i)).toBeNull();
+  });
+
+  test("shows the shooting window", async () => {
+    await openDayShare({ locations: [BLIND] });
+
+    expect(getImagePreview().getByText("7:00 AM–6:51 PM")).toBeOnTheScreen();
+  });
+
+  test("shows the tide extremes", async () => {
+    await openDayShare({ locations: [TIDAL_BLIND], now: "2024-07-26T20:00:00Z" });
+
+    expect(getImagePreview().getByText("High 16.8 ft")).toBeOnTheScreen();
+  });
+
+  test("shows the tide station and the disclaimer", async () => {
+    await openDayShare({ locations: [TIDAL_BLIND] });
+
+    expect(getImagePreview().getByText(/^Tide station: Juneau\..*Not for navigation\.$/)).toBeOnTheScreen();
+  });
+
+  test("has no text that follows the system text size", async () => {
+    await openDayShare({ locations: [TIDAL_BLIND] });
+
+    const textElements = getImagePreview().getAllByText(/./, { includeHiddenElements: true });
+
+    for (const element of textElements) expect(element).toHaveProp("allowFontScaling", false);
+  });
+
+  test("is captured with the dark palette in the red theme", async () => {
+    const services = await openDayShare({ settings: { theme: "red" } });
+
+    await pressButton("Share image");
+
+    expect(findCapturedText(services, "River")).toHaveStyle({ color: PALETTES.dark.textHighlight });
+  });
+
+  test("is previewed with the red palette in the red theme", async () => {
+    await openDayShare({ settings: { theme: "red" } });
+
+    expect(getImagePreview().getByText("River")).toHaveStyle({ color: PALETTES.red.textHighlight });
+  });
 });
 
-test("the image shows the location, date, activity index and periods", async () => {
-  await openShareScreen();
+describe("text", () => {
+  test("equals the preview", async () => {
+    const services = await openDayShare();
 
-  for (const text of ["River", "Sun, Oct 17, 2027", "Good", "1:15–3:15 AM", "6:36–7:36 PM"]) {
-    expect(getImagePreview().getByText(text)).toBeOnTheScreen();
+    const { text } = await shareFormat(services, "Text");
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test("has the selected date", async () => {
+    const services = await launchApp({ locations: [RIVER] });
+    await pressButton("Next day");
+    await pressButton("Share this day");
+
+    expect((await shareFormat(services, "Text")).text).toContain("Mon, Oct 18, 2027");
+  });
+
+  test("keeps its date when the app resumes on a later date", async () => {
+    const services = await openDayShare();
+
+    await resumeApp(services, "2027-10-19T16:00:00Z");
+
+    expect((await shareFormat(services, "Text")).text).toContain("Sun, Oct 17, 2027");
+  });
+
+  test("uses the clock format setting", async () => {
+    const services = await openDayShare({ settings: { clock: "24" } });
+
+    expect((await shareFormat(services, "Text")).text).toContain("Major 13:41–15:41");
+  });
+});
+
+describe("calendar", () => {
+  async function shareEventTitles(services) {
+    return parseIcsEvents((await shareFormat(services, "Calendar")).text).map(({ summary }) => summary);
   }
-});
 
-test("no text in the image follows the system text size", async () => {
-  await openShareScreen();
+  test("is an iCalendar file named after the date", async () => {
+    const services = await openDayShare();
 
-  const textElements = getImagePreview().getAllByText(/./, { includeHiddenElements: true });
+    const file = await shareFormat(services, "Calendar");
 
-  for (const element of textElements) expect(element).toHaveProp("allowFontScaling", false);
-});
+    expect(file).toMatchObject({ fileName: "moonwake-2027-10-17.ics", mimeType: "text/calendar" });
+  });
 
-test("shares the text that the preview shows", async () => {
-  const services = await openShareScreen();
+  test("shows the count of daylight events before it is shared", async () => {
+    await openDayShare();
 
-  const text = await shareText(services);
+    await pressControl("tab", "Calendar");
 
-  expect(screen.getByText(text)).toBeOnTheScreen();
-});
+    expect(screen.getByRole("heading", { name: "3 events" })).toBeOnTheScreen();
+  });
 
-test("shares the selected date", async () => {
-  const services = await launchApp({ locations: [RIVER] });
-  await pressButton("Next day");
-  await pressButton("Share this day");
+  test("has every period when the daylight filter is off", async () => {
+    const services = await openDayShare();
+    await pressControl("tab", "Calendar");
 
-  expect(await shareText(services)).toContain("Mon, Oct 18, 2027");
-});
+    await pressControl("switch", "Daylight only");
 
-test("uses the clock format setting", async () => {
-  const services = await openShareScreen({ settings: { clock: "24" } });
+    expect(await shareEventTitles(services)).toHaveLength(4);
+  });
 
-  expect(await shareText(services)).toContain("Major 13:41–15:41");
-});
+  test("has only the checked kinds", async () => {
+    const services = await openDayShare({ locations: [TIDAL_BLIND] });
+    await pressControl("tab", "Calendar");
 
-test("shares an iCalendar file with an event for each period", async () => {
-  const services = await openShareScreen();
+    for (const label of ["Majors", "Minors", "Tides"]) await pressControl("checkbox", label);
 
-  const file = await shareCalendarFile(services);
+    expect(await shareEventTitles(services)).toEqual(["Shooting hours · Gastineau Channel"]);
+  });
 
-  expect(file).toMatchObject({ fileName: "moonwake-2027-10-17.ics", mimeType: "text/calendar" });
-  expect(parseIcsEvents(file.text)).toHaveLength(4);
-});
+  test("offers no kind that the location lacks", async () => {
+    await openDayShare();
 
-test("the calendar preview shows both dates of a period that crosses midnight", async () => {
-  await openShareScreen({ now: "2027-10-13T16:00:00Z" });
+    await pressControl("tab", "Calendar");
 
-  await pressControl("tab", "Calendar");
+    expect(screen.queryByRole("checkbox", { name: /Shooting hours|Tides/ })).toBeNull();
+  });
 
-  expect(screen.getByText("Oct 13, 10:54 PM – Oct 14, 12:54 AM")).toBeOnTheScreen();
-});
+  test("cannot be shared without events", async () => {
+    await openDayShare();
+    await pressControl("tab", "Calendar");
 
-test("no format contains coordinates by default", async () => {
-  const services = await openShareScreen();
+    for (const label of ["Majors", "Minors"]) await pressControl("checkbox", label);
 
-  expect(getImagePreview().queryByText(COORDINATES_PATTERN)).toBeNull();
-  expect(await shareText(services)).not.toMatch(COORDINATES_PATTERN);
-  expect((await shareCalendarFile(services)).text).not.toMatch(COORDINATES_PATTERN);
-});
+    expect(screen.getByRole("button", { name: "Share 0 events" })).toBeDisabled();
+  });
 
-test("every format contains coordinates when the switch is on", async () => {
-  const services = await openShareScreen();
+  test("previews both dates of a period that crosses midnight", async () => {
+    await openDayShare({ now: "2027-10-13T16:00:00Z" });
+    await pressControl("tab", "Calendar");
 
-  await pressControl("switch", "Include coordinates");
+    await pressControl("switch", "Daylight only");
 
-  expect(getImagePreview().getByText(COORDINATES_PATTERN)).toBeOnTheScreen();
-  expect(await shareText(services)).toMatch(COORDINATES_PATTERN);
-  expect((await shareCalendarFile(services)).text).toMatch(COORDINATES_PATTERN);
-});
-
-test("the coordinates switch is off when the screen reopens", async () => {
-  await openShareScreen();
-  await pressControl("switch", "Include coordinates");
-
-  await pressButton("Back");
-  await pressButton("Share this day");
-
-  expect(screen.getByRole("switch", { name: "Include coordinates" })).not.toBeChecked();
+    expect(screen.getByText("Oct 13, 10:54 PM – Oct 14, 12:54 AM")).toBeOnTheScreen();
+  });
 });
 
 test("ignores a second press while the share sheet is open", async () => {
-  const services = await openShareScreen();
+  const services = await openDayShare();
   const shareViewImage = jest.spyOn(services.sharing, "shareViewImage").mockReturnValue(new Promise(() => {}));
 
   await pressButton("Share image");
@@ -133,7 +195,7 @@ test("ignores a second press while the share sheet is open", async () => {
 });
 
 test("shows a message when sharing fails", async () => {
-  const services = await openShareScreen();
+  const services = await openDayShare();
   jest.spyOn(services.sharing, "shareViewImage").mockRejectedValueOnce(new Error("Capture failed"));
 
   await pressButton("Share image");
@@ -142,7 +204,7 @@ test("shows a message when sharing fails", async () => {
 });
 
 test("allows a retry after a failure", async () => {
-  const services = await openShareScreen();
+  const services = await openDayShare();
   jest.spyOn(services.sharing, "shareViewImage").mockRejectedValueOnce(new Error("Capture failed"));
   await pressButton("Share image");
 

@@ -2,7 +2,11 @@ import type { View } from "react-native";
 
 import type { PrintDocument, Sharing } from "@/services/Sharing";
 
-export type FakeSharing = Sharing & { sharedTexts: string[]; sharedImages: { view: View; fileName: string }[]; sharedPdfs: (PrintDocument & { fileName: string })[] };
+export type FakeSharing = Sharing & {
+  sharedTexts: string[];
+  sharedImages: { view: View; fileName: string }[];
+  sharedPdfs: (PrintDocument & { fileName: string })[];
+};
 
 export function createFakeSharing(): FakeSharing {
   const sharing: FakeSharing = {

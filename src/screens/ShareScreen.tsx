@@ -82,7 +82,12 @@ function ShareForm({ navigation, route, location }: Props & { location: Location
       case "calendar":
         return (
           <>
-            <CalendarOptionsCard location={location} eventCount={events.length} options={calendarOptions} onChange={setCalendarOptions} />
+            <CalendarOptionsCard
+              location={location}
+              eventCount={events.length}
+              options={calendarOptions}
+              onChange={setCalendarOptions}
+            />
             <CalendarPreview content={content} events={events} />
           </>
         );
@@ -108,7 +113,9 @@ function ShareForm({ navigation, route, location }: Props & { location: Location
         />
         <SwitchRow
           label="Include coordinates"
-          description={disclosure.includesCoordinates ? "Anyone can find this exact spot." : "Your exact spot stays private."}
+          description={
+            disclosure.includesCoordinates ? "Anyone can find this exact spot." : "Your exact spot stays private."
+          }
           value={disclosure.includesCoordinates}
           onChange={(includesCoordinates) => setDisclosure({ ...disclosure, includesCoordinates })}
         />

@@ -8,6 +8,7 @@ const POSITION_PATTERNS = {
   fullPlusCode: new RegExp(String.raw`${PLUS_CODE_DIGIT}{8}\+`, "i"),
   shortPlusCode: new RegExp(String.raw`${PLUS_CODE_DIGIT}{4}\+${PLUS_CODE_DIGIT}{2}`, "i"),
   decimalPair: /\d[.,]\d{3,}\D+\d+[.,]\d{3}/,
+  degreePair: /\d°.+\d°/,
   /** NMEA, UTM and spaced grid references. */
   longNumberPair: /\d{4}\D.*\d{4}/,
   mgrs: /\b\d\d?[C-X] ?[A-Z]{2} *\d{3}/,

@@ -24,9 +24,17 @@ export function MissingRowsNotice({ range, task: { state, cancelTask, retryTask 
       if (countDaysBetween(range.startDate, range.endDate) + 1 < MIN_PROGRESS_DAY_COUNT) return null;
       return <ProgressCard label="Working out the times…" fraction={state.progress} onCancel={cancelTask} />;
     case "cancelled":
-      return <Notice icon="pause-circle-outline" title="Stopped before the times were ready">{retryButton}</Notice>;
+      return (
+        <Notice icon="pause-circle-outline" title="Stopped before the times were ready">
+          {retryButton}
+        </Notice>
+      );
     case "failed":
-      return <Notice isError icon="alert-circle-outline" title="Couldn’t work out the times">{retryButton}</Notice>;
+      return (
+        <Notice isError icon="alert-circle-outline" title="Couldn’t work out the times">
+          {retryButton}
+        </Notice>
+      );
     case "ready":
       return <Notice icon="calendar-outline" title="No matching days" message="Choose other dates." />;
   }

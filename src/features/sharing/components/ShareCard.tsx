@@ -30,55 +30,55 @@ export function ShareCard({ row, content, imageRef }: Props): ReactElement {
   const zoneNote = `Times in ${formatZones(location, [row])}`;
   const notes = [zoneNote, getShootingNote(location), getTideNote(location)].filter((note) => note !== null);
   return (
-      <View ref={imageRef} collapsable={false} style={styles.image}>
-        <ScreenBackground />
-        <View style={[styles.frame, { borderColor: colors.accentBorder }]}>
-          <View style={styles.brand}>
-            <BrandMark size={22} />
-            <UnscaledText variant="wordmark" color="accent" style={styles.wordmark}>
-              Moonwake
+    <View ref={imageRef} collapsable={false} style={styles.image}>
+      <ScreenBackground />
+      <View style={[styles.frame, { borderColor: colors.accentBorder }]}>
+        <View style={styles.brand}>
+          <BrandMark size={22} />
+          <UnscaledText variant="wordmark" color="accent" style={styles.wordmark}>
+            Moonwake
+          </UnscaledText>
+        </View>
+        <View style={styles.section}>
+          <UnscaledText variant="smallTitle" color="textHighlight">
+            {locationName}
+          </UnscaledText>
+          {coordinatesText !== null && (
+            <UnscaledText variant="footnote" color="textSecondary">
+              {coordinatesText}
             </UnscaledText>
-          </View>
-          <View style={styles.section}>
-            <UnscaledText variant="smallTitle" color="textHighlight">
-              {locationName}
+          )}
+          <View
+            style={[styles.badge, { borderColor: colors.controlBorder, backgroundColor: colors.controlBackground }]}
+          >
+            <UnscaledText variant="label" color="accent">
+              {summary.dateText}
             </UnscaledText>
-            {coordinatesText !== null && (
-              <UnscaledText variant="footnote" color="textSecondary">
-                {coordinatesText}
-              </UnscaledText>
-            )}
-            <View
-              style={[styles.badge, { borderColor: colors.controlBorder, backgroundColor: colors.controlBackground }]}
-            >
-              <UnscaledText variant="label" color="accent">
-                {summary.dateText}
-              </UnscaledText>
-            </View>
-          </View>
-          <View style={styles.activityIndex}>
-            <MoonIcon size={68} illumination={day.illumination} isWaxing={day.isWaxing} lat={location.lat} />
-            <View style={styles.section}>
-              <UnscaledText variant="largeHeadline" color="textHighlight">
-                {summary.indexLabel}
-              </UnscaledText>
-              <ActivityIndexStars activityIndex={day.index} starSize={21} />
-              <UnscaledText variant="footnote" color="textSecondary">
-                {summary.phaseText}
-              </UnscaledText>
-            </View>
-          </View>
-          <TimelineBar day={day} timeZone={location.timeZone} height={20} />
-          <ShareCardTimes summary={summary} />
-          <View style={styles.section}>
-            {notes.map((note) => (
-              <UnscaledText key={note} variant="footnote" color="textSecondary">
-                {note}
-              </UnscaledText>
-            ))}
           </View>
         </View>
+        <View style={styles.activityIndex}>
+          <MoonIcon size={68} illumination={day.illumination} isWaxing={day.isWaxing} lat={location.lat} />
+          <View style={styles.section}>
+            <UnscaledText variant="largeHeadline" color="textHighlight">
+              {summary.indexLabel}
+            </UnscaledText>
+            <ActivityIndexStars activityIndex={day.index} starSize={21} />
+            <UnscaledText variant="footnote" color="textSecondary">
+              {summary.phaseText}
+            </UnscaledText>
+          </View>
+        </View>
+        <TimelineBar day={day} timeZone={location.timeZone} height={20} />
+        <ShareCardTimes summary={summary} />
+        <View style={styles.section}>
+          {notes.map((note) => (
+            <UnscaledText key={note} variant="footnote" color="textSecondary">
+              {note}
+            </UnscaledText>
+          ))}
+        </View>
       </View>
+    </View>
   );
 }
 

@@ -43,7 +43,11 @@ export function ShareDatesRows({ scope, rangesByScope, onSelectScope, onPickBoun
       />
       {scope === "custom" && (
         <>
-          <ListRow label="First day" value={formatDate(range.startDate, "full")} onPress={() => onPickBound("startDate")} />
+          <ListRow
+            label="First day"
+            value={formatDate(range.startDate, "full")}
+            onPress={() => onPickBound("startDate")}
+          />
           <ListRow label="Last day" value={formatDate(range.endDate, "full")} onPress={() => onPickBound("endDate")} />
         </>
       )}

@@ -1,9 +1,10 @@
+import { useMemo } from "react";
+
 import { getWeekRange } from "@/features/planning/dateRanges";
-import { useBestDaysSearch } from "@/features/planning/hooks/useBestDaysSearch";
 import type { BestDaysQuery } from "@/features/planning/findBestDays";
+import { useBestDaysSearch } from "@/features/planning/hooks/useBestDaysSearch";
 import type { ShareScope, ShareSelection } from "@/features/sharing/ShareSelection";
 import { createDateRange, type DateRange, getMonthRange } from "@/utils/calendarDate";
-import { useMemo } from "react";
 
 /** Returns the dates that each scope covers. The ranges of `bestDays` and `custom` can be invalid. */
 export function useScopeRanges(

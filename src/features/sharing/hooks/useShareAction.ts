@@ -38,7 +38,10 @@ export function useShareAction(imageRef: RefObject<View | null>): ShareAction {
   // Android rejects a second request while a share sheet is open.
   const { runAction: runExclusively } = useExclusiveAction((openShareSheet: OpenShareSheet) => openShareSheet());
 
-  async function prepareShare({ format, content, events }: ShareRequest, options: TaskOptions): Promise<OpenShareSheet> {
+  async function prepareShare(
+    { format, content, events }: ShareRequest,
+    options: TaskOptions,
+  ): Promise<OpenShareSheet> {
     switch (format) {
       case "image": {
         const view = imageRef.current;
