@@ -103,6 +103,12 @@ test("folds lines to at most 75 octets for any name", async () => {
   await fc.assert(property, PROPERTY_OPTIONS);
 });
 
+test("folds a long ASCII description to at most 75 octets", async () => {
+  const lines = (await exportText({ location: TIDAL_BLIND })).split("\r\n");
+
+  expect(lines.filter((line) => line.length > 75)).toEqual([]);
+});
+
 test("terminates the last line with CRLF", async () => {
   expect(await exportText()).toMatch(/END:VCALENDAR\r\n$/);
 });

@@ -8,6 +8,16 @@ import type { TaskOptions } from "@/utils/TaskOptions";
 import type { CalendarEvent } from "./CalendarEvent";
 
 const LAST_LINE = "END:VCALENDAR";
+/** RFC 5545 allows 75, and a continuation line starts with a space. */
+const MAX_LINE_BYTE_COUNT = 74;
+const FULL_ASCII_LINE_PATTERN = new RegExp(`.{${MAX_LINE_BYTE_COUNT}}(?=.)`, "g");
+
+/** `foldLines` creates a `TextEncoder` for each character, so it receives only the long lines that are not ASCII. */
+function foldLine(line: string, encoder: TextEncoder): string {
+  const byteCount = encoder.encode(line).length;
+  if (byteCount <= MAX_LINE_BYTE_COUNT) return line;
+  return byteCount === line.length ? line.replace(FULL_ASCII_LINE_PATTERN, "$&\r\n ") : foldLines(line);
+}
 
 /** Returns an iCalendar (RFC 5545) document with times in UTC. Its events do not mark their time as busy. */
 export async function buildIcsText(
@@ -17,6 +27,7 @@ export async function buildIcsText(
   options?: TaskOptions,
 ): Promise<string> {
   const { lat, lon } = location;
+  const encoder = new TextEncoder();
   const calendar = new ICalCalendar({
     prodId: { company: "Moonwake", product: "Moonwake", language: "EN" },
     description: events.some(({ kind }) => kind === "tide") ? getTideAttribution(location) : null,
@@ -35,7 +46,8 @@ export async function buildIcsText(
       location: coordinatesText === null ? null : { title: coordinatesText, geo: { lat, lon } },
       transparency: ICalEventTransparency.TRANSPARENT,
     };
-    return foldLines(new ICalEvent(eventData, calendar).toString());
+    const lines = new ICalEvent(eventData, calendar).toString().split("\r\n");
+    return lines.map((line) => foldLine(line, encoder)).join("\r\n");
   }
 
   // `calendar.toString` would serialize a year's 3,000 events in one task, so it writes only the calendar's properties.
