@@ -5,6 +5,7 @@ import { ListRow } from "@/components/ListRow";
 import { RowCard } from "@/components/RowCard";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { BackupRow } from "@/features/backup/components/BackupRow";
 import { StorageNotice } from "@/features/locations/components/StorageNotice";
 import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 import { RemindersRow } from "@/features/reminders/components/RemindersRow";
@@ -43,11 +44,7 @@ export function SettingsScreen(): ReactElement {
             onPress={() => navigation.navigate("LocationOptions", { locationId: location.id })}
           />
         )}
-        <ListRow
-          icon="swap-vertical-outline"
-          label="Backup and import"
-          onPress={() => navigation.navigate("Transfer")}
-        />
+        <BackupRow onPress={() => navigation.navigate("Transfer")} />
         <ListRow
           icon="information-circle-outline"
           label="About Moonwake"
