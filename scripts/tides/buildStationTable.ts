@@ -8,8 +8,20 @@ import { CELL_COUNT, findCellIndex, listCellIndexes } from "@/features/tides/dat
 import type { OffsetRow, StationRow, StationTable } from "@/features/tides/data/tideTables";
 import type { TideExtremeKind } from "@/features/tides/TideExtreme";
 import { getTideSource, isEstimatedSource, type TideSource } from "@/features/tides/TideStation";
+import { DAY_MS } from "@/utils/durations";
+import { getStandardOffsetMs } from "@/utils/timeZone";
 
 const MAX_DUPLICATE_DISTANCE_KM = 1;
+/** The database gives each of these stations the name of another gauge. */
+const CORRECTED_NAMES_BY_ID: Record<string, string> = {
+  "ticon/brighton-btn-gbr-cco": "Brighton",
+  "ticon/hastings_pier-hgp-gbr-cco": "Hastings Pier",
+  "ticon/port_isaac-pti-gbr-cco": "Port Isaac",
+  "ticon/scarborough-sca-gbr-cco": "Scarborough",
+  "ticon/severn_bridge-ssc-gbr-cco": "Severn Bridge",
+  "ticon/teignmouth_pier-tnp-gbr-cco": "Teignmouth Pier",
+  "ticon/west_bay_harbour-wbh-gbr-cco": "West Bay Harbour",
+};
 
 /** Removes the noise of the database's 32-bit floats. */
 function roundValue(value: number): number {
@@ -35,18 +47,30 @@ function comparePreference(first: Station, second: Station): number {
   return rankDifference || (second.quality?.score ?? 0) - (first.quality?.score ?? 0);
 }
 
-function findDuplicateIds(stations: readonly Station[]): Set<string> {
-  const duplicateIds = new Set<string>();
+/** Returns the ids of the stations that have no preferred station within `MAX_DUPLICATE_DISTANCE_KM`. */
+function findPreferredIds(stations: readonly Station[]): Set<string> {
+  const preferredIds = new Set<string>();
   const preferredCells = createEmptyCells<Coordinates>();
   for (const station of [...stations].sort(comparePreference)) {
     const coordinates = getCoordinates(station);
     const isDuplicate = listCellIndexes(coordinates, MAX_DUPLICATE_DISTANCE_KM).some((cellIndex) =>
       preferredCells[cellIndex]?.some((other) => getDistanceKm(coordinates, other) <= MAX_DUPLICATE_DISTANCE_KM),
     );
-    if (isDuplicate) duplicateIds.add(station.id);
-    else preferredCells[findCellIndex(coordinates)]?.push(coordinates);
+    if (isDuplicate) continue;
+    preferredIds.add(station.id);
+    preferredCells[findCellIndex(coordinates)]?.push(coordinates);
   }
-  return duplicateIds;
+  return preferredIds;
+}
+
+/**
+ * NOAA's time offsets convert between local times, so across a zone boundary they include the difference of the zones:
+ * Puerto Vallarta is 2 hours later than its own gauge. The data does not say which zones NOAA assumed.
+ */
+function isInReferenceZone({ offsets, timezone }: Station, referenceStations: readonly Station[]): boolean {
+  const referenceStation = offsets && referenceStations.find(({ id }) => id === offsets.reference);
+  if (!referenceStation) return true;
+  return (getStandardOffsetMs(timezone) - getStandardOffsetMs(referenceStation.timezone)) % DAY_MS === 0;
 }
 
 function buildOffsetRow({ time, height }: NonNullable<Station["offsets"]>, kind: TideExtremeKind): OffsetRow {
@@ -54,13 +78,14 @@ function buildOffsetRow({ time, height }: NonNullable<Station["offsets"]>, kind:
   return height.type === "ratio" ? [time[kind], heightOffset, 0] : [time[kind], 1, heightOffset];
 }
 
-function buildStationRow(station: Station, isDuplicate: boolean, harmonicsIndex: number): StationRow {
-  const { id, name, offsets, chart_datum: datum } = station;
+function buildStationRow(station: Station, isListed: boolean, harmonicsIndex: number): StationRow {
+  const { id, offsets, chart_datum: datum } = station;
+  const name = CORRECTED_NAMES_BY_ID[id] ?? station.name;
   assert(datum !== undefined, `Station ${id} must have a chart datum`);
   const { lat, lon } = getCoordinates(station);
   // A derived context comes from GeoNames and OpenStreetMap, not from the station's source.
   const qualifier = station.context_derived ? "" : (station.context ?? "");
-  const fields = [id, name, qualifier, lat, lon, datum, isDuplicate ? 1 : 0, harmonicsIndex] as const;
+  const fields = [id, name, qualifier, lat, lon, datum, isListed ? 1 : 0, harmonicsIndex] as const;
   return offsets ? [...fields, buildOffsetRow(offsets, "high"), buildOffsetRow(offsets, "low")] : [...fields];
 }
 
@@ -80,12 +105,12 @@ function getAttribution(stations: readonly Station[], source: TideSource): strin
 /** `referenceStations` is in the order of the harmonic table. */
 export function buildStationTable(stations: readonly Station[], referenceStations: readonly Station[]): StationTable {
   const harmonicsIndexesById = new Map(referenceStations.map(({ id }, index) => [id, index]));
-  const duplicateIds = findDuplicateIds(stations);
+  const listedIds = findPreferredIds(stations.filter((station) => isInReferenceZone(station, referenceStations)));
   const cells = createEmptyCells<StationRow>();
   for (const station of stations) {
     const harmonicsIndex = harmonicsIndexesById.get(station.offsets?.reference ?? station.id);
     assert(harmonicsIndex !== undefined, `The reference of station ${station.id} must be in referenceStations`);
-    const row = buildStationRow(station, duplicateIds.has(station.id), harmonicsIndex);
+    const row = buildStationRow(station, listedIds.has(station.id), harmonicsIndex);
     cells[findCellIndex(getCoordinates(station))]?.push(row);
   }
   return {

@@ -3,8 +3,10 @@ import type { Station } from "@neaps/tide-database";
 const PRINCIPAL_CONSTITUENT_NAMES = ["M2", "S2", "K1", "O1"];
 /** A gauge with a smaller range is on a lake or another tideless water. */
 const MIN_TIDAL_RANGE_M = 0.1;
-/** The records of this provider have a clock error. */
-const EXCLUDED_ID_SUFFIX = "-hct";
+/** These providers have a clock error. Against adjacent NOAA stations, "sfwmd" is about 5 hours early and "cm" 7. */
+const EXCLUDED_ID_SUFFIXES = ["-hct", "-sfwmd", "-cm"];
+/** Unlike the rest of their provider, these agree with the nearest NOAA station. */
+const EXEMPT_STATION_IDS = ["ticon/los_osos_creek_bridge-los-usa-cm", "ticon/morro_bay_coast_guard_pier-mor-usa-cm"];
 const EXCLUDED_STATION_IDS = [
   // No offset between mean sea level and chart datum.
   "noaa/8519024",
@@ -14,6 +16,10 @@ const EXCLUDED_STATION_IDS = [
   "ticon/southampton-sou-gbr-da_idh",
   "ticon/tauranga-taut-nzl-ttw",
   "ticon/wanganui-075a-nzl-uhslc_rq",
+  // 1 hour earlier than Hay Point, 1 km away.
+  "ticon/half_tide_tug_harbour-h060010a-aus-bom",
+  // The longitude is 1 degree east of the gauge.
+  "ticon/astoria_river_pilots_dock-9439040-usa-da_sat",
 ];
 
 function getTidalRangeM(station: Station): number {
@@ -22,12 +28,16 @@ function getTidalRangeM(station: Station): number {
     .reduce((rangeM, { amplitude }) => rangeM + 2 * amplitude, 0);
 }
 
+function hasClockError({ id }: Station): boolean {
+  return EXCLUDED_ID_SUFFIXES.some((suffix) => id.endsWith(suffix)) && !EXEMPT_STATION_IDS.includes(id);
+}
+
 export function isUsableStation(station: Station): boolean {
   return (
     station.kind === "tide" &&
     station.license.commercial_use &&
     station.quality?.accepted === true &&
-    !station.id.endsWith(EXCLUDED_ID_SUFFIX) &&
+    !hasClockError(station) &&
     !EXCLUDED_STATION_IDS.includes(station.id) &&
     getTidalRangeM(station) >= MIN_TIDAL_RANGE_M
   );

@@ -16,8 +16,8 @@ export type TideStation = Coordinates & {
   datum: string;
   /** True if the constants and the datum are not those of a hydrographic office. */
   isEstimated: boolean;
-  /** True if a preferred station lies within 1 km. */
-  isDuplicate: boolean;
+  /** False if a preferred station lies within 1 km, or if the station's reference is in another time zone. */
+  isListed: boolean;
   /** The index in `HarmonicTable.stationPhasors` of this station, or of its reference station. */
   harmonicsIndex: number;
   /** Null for a reference station. */

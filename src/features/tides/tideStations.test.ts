@@ -36,3 +36,23 @@ test("preserves a non-ASCII station name", () => {
 
   expect(station.name).toBe("Ålesund");
 });
+
+test.each([
+  ["the Miami River", { lat: 25.77, lon: -80.2 }, "-sfwmd"],
+  ["Napa", { lat: 38.31, lon: -122.28 }, "-cm"],
+])("lists no gauge with a clock error at %s", (_name, coordinates, idSuffix) => {
+  expect(listNearbyIds(coordinates, 25).filter((id) => id.endsWith(idSuffix))).toEqual([]);
+});
+
+test("omits a subordinate station whose reference is in another time zone", () => {
+  const puertoVallarta = { lat: 20.62, lon: -105.25 };
+
+  expect(listNearbyIds(puertoVallarta, 10)).toEqual([
+    "ticon/vallarta-393a-mex-uhslc_rq",
+    "ticon/puertovallarta_flotador-19-mex-unam",
+  ]);
+});
+
+test("corrects a name that the database takes from another gauge", () => {
+  expect(findTideStation("ticon/brighton-btn-gbr-cco").name).toBe("Brighton");
+});

@@ -17,7 +17,7 @@ function parseOffsetRow([delayMinutes, heightRatio, addedHeightM]: OffsetRow): T
 }
 
 function parseStationRow(row: StationRow): TideStation {
-  const [id, name, qualifier, lat, lon, datum, duplicateFlag, harmonicsIndex, highOffset, lowOffset] = row;
+  const [id, name, qualifier, lat, lon, datum, listedFlag, harmonicsIndex, highOffset, lowOffset] = row;
   const source = getTideSource(id);
   return {
     id,
@@ -28,7 +28,7 @@ function parseStationRow(row: StationRow): TideStation {
     source,
     datum,
     isEstimated: isEstimatedSource(source),
-    isDuplicate: duplicateFlag === 1,
+    isListed: listedFlag === 1,
     harmonicsIndex,
     offsets: highOffset && lowOffset ? { high: parseOffsetRow(highOffset), low: parseOffsetRow(lowOffset) } : null,
   };
@@ -56,7 +56,7 @@ export function getTideStation(stationId: string): TideStation {
   return station;
 }
 
-/** Returns the stations within `radiusKm`, nearest first. The only duplicate kept is `selectedStationId`. */
+/** Returns the stations within `radiusKm`, nearest first. The only unlisted one is `selectedStationId`. */
 export function listNearbyTideStations(
   coordinates: Coordinates,
   radiusKm: number,
@@ -64,7 +64,7 @@ export function listNearbyTideStations(
 ): NearbyTideStation[] {
   return listCellIndexes(coordinates, radiusKm)
     .flatMap(listCellStations)
-    .filter(({ id, isDuplicate }) => !isDuplicate || id === selectedStationId)
+    .filter(({ id, isListed }) => isListed || id === selectedStationId)
     .map((station) => ({ station, distanceKm: getDistanceKm(coordinates, station) }))
     .filter(({ distanceKm }) => distanceKm <= radiusKm)
     .sort((first, second) => first.distanceKm - second.distanceKm);

@@ -14,7 +14,7 @@ export type StationRow = [
   lat: number,
   lon: number,
   datum: string,
-  duplicateFlag: 0 | 1,
+  listedFlag: 0 | 1,
   harmonicsIndex: number,
   highOffset?: OffsetRow,
   lowOffset?: OffsetRow,
