@@ -54,6 +54,15 @@ describe("What works", () => {
     expect(screen.getByLabelText("In a period: 1.5 an hour, from 3 in 2 h")).toBeOnTheScreen();
   });
 
+  test("renders a hint that a species filter keeps the hours of every location", async () => {
+    await openAnalysis(TRIPS);
+
+    await pressButton("Species: All species");
+    await pressControl("radio", "Coho, 1 logged");
+
+    expect(screen.getByText(/^These hours are from all your trips/)).toBeOnTheScreen();
+  });
+
   test("can be cancelled once it is slow", async () => {
     await launchLog(createTrips(300));
     await advanceTime(1000);

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { restartApp, resumeApp } from "@tests/support/launchApp";
+import { ANNECY, RIVER } from "@dev/sampleData";
+import { advanceTime, restartApp, resumeApp } from "@tests/support/launchApp";
 import { launchLog, launchWithTrips, readStoredTrips, saveFields } from "@tests/support/logActions";
 import { createTrip, parseLocalTime } from "@tests/support/logFixtures";
 import { openTab, pressButton, pressControl } from "@tests/support/userActions";
@@ -33,6 +34,25 @@ test("Day has no trip row without an open trip", async () => {
   await launchWithTrips([PAST_TRIP]);
 
   expect(screen.queryByText(/^Out now/)).toBeNull();
+});
+
+test("a trip starts at the location that is selected on the Log tab", async () => {
+  const services = await launchLog([], { locations: [RIVER, ANNECY] });
+  await pressButton("Place, River");
+  await pressControl("radio", /^Lac d’Annecy/);
+
+  await pressButton("Start trip");
+
+  expect(await readStoredTrips(services)).toMatchObject([{ location: { id: ANNECY.id } }]);
+});
+
+test("Start trip blocks the second tap of a double tap", async () => {
+  await launchLog();
+  await advanceTime(400);
+
+  await pressButton("Start trip");
+
+  expect(screen.getByTestId("tapShield")).toBeOnTheScreen();
 });
 
 describe("with an open trip", () => {
@@ -105,6 +125,19 @@ describe("with no open trip, a repeat", () => {
     expect(screen.getByText("Out since when?")).toBeOnTheScreen();
   });
 
+  test("still asks for the start after the trip has ended", async () => {
+    const services = await launchLog([PAST_TRIP]);
+    await repeatSpecies();
+    await pressButton("Later");
+    await pressButton("End trip");
+
+    await pressButton(/start not set/);
+    await pressButton(/^Set when you started/);
+    await saveFields({ "Start time": "7" });
+
+    expect((await readStoredTrips(services))[1].startMs).toBe(parseLocalTime("2027-10-17 07:00"));
+  });
+
   test("can be undone from the question, together with its trip", async () => {
     const services = await launchLog([PAST_TRIP]);
     await repeatSpecies();
@@ -138,6 +171,15 @@ describe("a trip that has been open for 18 hours", () => {
     await launchWithTrips([overdueTrip], { now: NOW_MS - 60_000 });
 
     expect(screen.getByText("Out now · 17 h 59 min")).toBeOnTheScreen();
+  });
+
+  test("gives a new entry no default time", async () => {
+    await launchLog([overdueTrip]);
+    await pressButton(/show trip$/);
+
+    await pressButton("Catch or sighting");
+
+    expect(screen.getByLabelText("Time")).toHaveDisplayValue("");
   });
 
   test("is absent from the comparisons", async () => {

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter, ScrollView } from "react-native";
 
 import { JETTY } from "@dev/createSampleTrips";
 import { ANNECY, RIVER } from "@dev/sampleData";
@@ -58,6 +59,18 @@ describe("a new past trip", () => {
     await saveFields({ "Start time": "dawn", Note: "Fog" });
 
     expect(screen.getByLabelText("Note")).toHaveDisplayValue("Fog");
+  });
+
+  test("scrolls to the focused note once the keyboard is open", async () => {
+    await openNewTrip();
+    fireEvent(screen.getByLabelText("Note"), "focus");
+    ScrollView.prototype.scrollToEnd.mockClear();
+
+    await act(async () =>
+      DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { screenY: 500, height: 300 } }),
+    );
+
+    expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(1);
   });
 
   test("displays the inferred half of the day", async () => {

@@ -17,7 +17,8 @@ export function EntryEditorScreen({ navigation, route }: StackScreenProps<"Entry
   const entry = trip?.entries.find(({ id }) => id === entryId) ?? null;
 
   if (location === null) return <NoticeLayout reason="locationRequired" />;
-  if (entry === null && trip !== null && trip.entries.length >= MAX_ENTRY_COUNT)
+  if (entry === null && trip !== null && trip.entries.length >= MAX_ENTRY_COUNT) {
     return <NoticeLayout reason="tripFull" />;
+  }
   return <EntryForm trip={trip} location={location} entry={entry} onFinish={navigation.goBack} />;
 }

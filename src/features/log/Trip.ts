@@ -102,7 +102,7 @@ export function getStartDate({ startMs, location }: Trip): CalendarDate {
 }
 
 /** Returns true if `trip` has been open for so long that the user has probably forgotten to end it. */
-export function isOverdue({ startMs, endMs }: Trip, nowMs: number): boolean {
+export function isOverdue({ startMs, endMs }: TripFields, nowMs: number): boolean {
   return endMs === null && nowMs - startMs >= OVERDUE_AFTER_MS;
 }
 

@@ -57,6 +57,7 @@ export function AnalysisView({ trips }: { trips: readonly Trip[] }): ReactElemen
   const analysis = task.result;
   const speciesChoices = useMemo(() => listSpeciesChoices(analysis?.speciesCounts ?? []), [analysis]);
   const locationChoices = useMemo(() => listLocationChoices(trips), [trips]);
+  const hasSeveralLocations = trips.some((trip) => trip.location.id !== trips[0]?.location.id);
 
   return (
     <>
@@ -65,6 +66,11 @@ export function AnalysisView({ trips }: { trips: readonly Trip[] }): ReactElemen
           <FilterButton title="Species" choices={speciesChoices} selectedChoice={species} onSelect={setSpecies} />
           <FilterButton title="Place" choices={locationChoices} selectedChoice={location} onSelect={setLocation} />
         </Columns>
+      )}
+      {species.value !== null && location.value === null && hasSeveralLocations && (
+        <AppText variant="caption" color="textSecondary">
+          These hours are from all your trips. Pick a place to leave out trips for other species.
+        </AppText>
       )}
       <TaskStatus task={task} progressLabel="Comparing your trips" failureTitle="Couldn’t compare your trips">
         {analysis && <AnalysisCards analysis={analysis} />}

@@ -26,7 +26,7 @@ type Props<Fields> = {
   onDelete?(): Promise<unknown>;
   /** Leaves the screen after a successful save or deletion. */
   onFinish(): void;
-  scrollViewRef?: Ref<ScrollView>;
+  scrollViewRef: Ref<ScrollView>;
   children: ReactNode;
 };
 

@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
+import type { ScrollView } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { TextField } from "@/components/TextField";
 import { createEntryDraft, type EntryFields, getEntryBounds, parseEntryDraft } from "@/features/log/editing/entryDraft";
 import { listLocalDates } from "@/features/log/editing/timeDraft";
 import { useCachedWeather } from "@/features/log/hooks/useCachedWeather";
@@ -18,6 +18,7 @@ import { getLocalDate } from "@/utils/timeZone";
 
 import { CountField } from "./CountField";
 import { EditorLayout } from "./EditorLayout";
+import { NoteField } from "./NoteField";
 import { SpeciesField } from "./SpeciesField";
 import { TimeField } from "./TimeField";
 
@@ -39,6 +40,7 @@ export function EntryForm({ trip, location, entry, onFinish }: Props): ReactElem
   const context = { trip, original: entry, cachedWeather, nowMs, timeFormat };
   const [initialDraft] = useState(() => createEntryDraft(context));
   const [draft, setDraft] = useState(initialDraft);
+  const scrollViewRef = useRef<ScrollView>(null);
 
   const { timeMs, errorCodes, fields } = parseEntryDraft(draft, context);
   const { getErrorProps, showAllErrors } = useFieldErrors(errorCodes);
@@ -61,6 +63,7 @@ export function EntryForm({ trip, location, entry, onFinish }: Props): ReactElem
       onInvalidSave={showAllErrors}
       onDelete={trip !== null && entry !== null ? () => deleteEntry(trip.id, entry) : undefined}
       onFinish={onFinish}
+      scrollViewRef={scrollViewRef}
     >
       <Card>
         <SpeciesField
@@ -99,11 +102,10 @@ export function EntryForm({ trip, location, entry, onFinish }: Props): ReactElem
           {`${tripText} · ${formatZone(location, timeMs ?? trip?.startMs ?? nowMs)}`}
         </AppText>
       </Card>
-      <TextField
-        label="Note"
-        multiline
+      <NoteField
         value={draft.note}
-        onChangeText={(note) => setDraft({ ...draft, note })}
+        scrollViewRef={scrollViewRef}
+        onChange={(note) => setDraft({ ...draft, note })}
         {...getErrorProps("note")}
       />
     </EditorLayout>

@@ -101,7 +101,7 @@ export function OpenTripCard({ trip }: { trip: Trip }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start" },
+  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
   summary: { minHeight: MIN_TOUCH_SIZE, gap: SPACING.xs },
-  endButton: { marginTop: -SPACING.md, marginRight: -SPACING.md },
+  endButton: { marginRight: -SPACING.md },
 });

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { useBlockTaps } from "@/components/TapShield";
+import { useActivateLocation } from "@/features/locations/hooks/useActivateLocation";
 import { useActiveTripLocation } from "@/features/log/hooks/useActiveTripLocation";
 import { useSaveFailure } from "@/features/log/hooks/useSaveFailure";
 import { useTrips, useTripStore } from "@/features/log/hooks/useTrips";
@@ -12,6 +13,7 @@ import { useNowMs } from "@/hooks/useClock";
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 
 import { QuickEntryButton } from "./QuickEntryButton";
+import { TripLocationRow } from "./TripLocationRow";
 import { UnavailableNotice } from "./UnavailableNotice";
 
 /** The first card of the list while no trip is open. */
@@ -20,9 +22,13 @@ export function StartTripCard(): ReactElement {
   const store = useTripStore();
   const tripCount = useTrips()?.length ?? 0;
   const location = useActiveTripLocation();
+  const activateLocation = useActivateLocation();
   const nowMs = useNowMs();
+  const blockTaps = useBlockTaps();
   const showSaveFailure = useSaveFailure();
   const { runAction: startTrip } = useExclusiveAction(async (tripLocation: TripLocation) => {
+    // The buttons of the open trip replace this one.
+    blockTaps();
     await store.addTrip(createOpenTrip(tripLocation, nowMs)).catch(showSaveFailure);
   });
 
@@ -36,9 +42,7 @@ export function StartTripCard(): ReactElement {
   }
   return (
     <Card isHighlighted title="Heading out?">
-      <AppText variant="headline" color="textHighlight">
-        {location.name}
-      </AppText>
+      <TripLocationRow location={location} onChange={({ id }) => activateLocation(id)} />
       <Button variant="secondary" icon="play-outline" label="Start trip" onPress={() => startTrip(location)} />
       <QuickEntryButton trip={null} location={location} />
     </Card>

@@ -6,7 +6,6 @@ import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { RowCard } from "@/components/RowCard";
-import { TextField } from "@/components/TextField";
 import { type Boundary, createEmptyTripDraft, createTripDraft, parseTripDraft } from "@/features/log/editing/tripDraft";
 import { useFieldErrors } from "@/features/log/hooks/useFieldErrors";
 import { useTripStore } from "@/features/log/hooks/useTrips";
@@ -20,6 +19,7 @@ import { formatDuration } from "@/utils/formatDuration";
 import { getInstantAtLocalHour } from "@/utils/timeZone";
 
 import { EditorLayout } from "./EditorLayout";
+import { NoteField } from "./NoteField";
 import { TimeField } from "./TimeField";
 import { TripLocationRow } from "./TripLocationRow";
 
@@ -140,11 +140,10 @@ export function TripForm({ trip, initialLocation, isEnding, Calendar, onSaved }:
       <AppText variant="caption" color="textSecondary">
         {joinDetails([durationText, `Times are in ${zoneText}`, formatEntryRange(entries, timeFormat)])}
       </AppText>
-      <TextField
-        label="Note"
-        multiline
+      <NoteField
         value={draft.note}
-        onChangeText={(note) => setDraft({ ...draft, note })}
+        scrollViewRef={scrollViewRef}
+        onChange={(note) => setDraft({ ...draft, note })}
         {...getErrorProps("note")}
       />
     </EditorLayout>

@@ -20,7 +20,8 @@ export const TripRow = memo(function TripRow({ trip }: { trip: Trip }): ReactEle
   const navigation = useNavigation();
   const { location } = trip;
   const zoneText = location.isDeviceTimeZone ? formatZone(location, trip.startMs) : null;
-  const timesText = joinDetails([formatTripTimes(trip, useSetting("clock")), zoneText]);
+  const startText = trip.isStartAssumed ? "start not set" : null;
+  const timesText = joinDetails([formatTripTimes(trip, useSetting("clock")), zoneText, startText]);
   const summary = summarizeEntries(trip.entries);
   const activityIndex = computeSolunarDay(location, getStartDate(trip)).index;
   return (

@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
 import { formatCoordinates } from "@/features/coordinates/formatCoordinates";
 import { getEntryConditions } from "@/features/log/analysis/tripConditions";
 import type { Trip } from "@/features/log/Trip";
@@ -15,6 +17,7 @@ import { formatDuration } from "@/utils/formatDuration";
 import { SplitRow } from "./SplitRow";
 
 export function TripSummaryCard({ trip }: { trip: Trip }): ReactElement {
+  const navigation = useNavigation();
   const clockFormat = useSetting("clock");
   const coordFormat = useSetting("coordFormat");
   const { location, startMs, endMs, note } = trip;
@@ -38,6 +41,14 @@ export function TripSummaryCard({ trip }: { trip: Trip }): ReactElement {
         {joinDetails([formatCoordinates(location, coordFormat), station && `Tides from ${formatStationName(station)}`])}
       </AppText>
       {note !== "" && <AppText selectable>{note}</AppText>}
+      {trip.isStartAssumed && (
+        <ListRow
+          icon="time-outline"
+          label="Set when you started"
+          description="Until then, this trip starts at its first entry."
+          onPress={() => navigation.navigate("TripEditor", { tripId: trip.id })}
+        />
+      )}
     </Card>
   );
 }

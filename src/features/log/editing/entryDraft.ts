@@ -2,6 +2,7 @@ import { parseLocationName } from "@/features/locations/parseLocationName";
 import {
   type Entry,
   type EntryWeather,
+  isOverdue,
   MAX_ANIMAL_COUNT,
   MAX_ENTRY_NOTE_LENGTH,
   MAX_TRIP_DURATION_MS,
@@ -52,12 +53,13 @@ export function getEntryBounds({ trip, nowMs }: EntryDraftContext): TimeInterval
   return { startMs, endMs: endMs ?? Math.min(Math.max(nowMs, startMs), startMs + MAX_TRIP_DURATION_MS) };
 }
 
-/** A new entry starts with the current time, unless its trip is over. */
+/** A new entry starts with the current time, unless its trip is finished or overdue. */
 export function createEntryDraft(context: EntryDraftContext): EntryDraft {
-  const { original, nowMs, timeFormat } = context;
+  const { trip, original, nowMs, timeFormat } = context;
   const bounds = getEntryBounds(context);
   if (original === null) {
-    const time = bounds.endMs === nowMs ? createTimeDraft(nowMs, bounds, timeFormat) : EMPTY_TIME_DRAFT;
+    const isInProgress = trip === null || (bounds.endMs === nowMs && !isOverdue(trip, nowMs));
+    const time = isInProgress ? createTimeDraft(nowMs, bounds, timeFormat) : EMPTY_TIME_DRAFT;
     return { species: "", countText: "1", time, note: "" };
   }
   const { species, count, timeMs, note } = original;

@@ -81,11 +81,15 @@ function formatDigits(timeMs: number, timeFormat: TimeFormat): string {
   return formatTime(timeMs, timeFormat).replace(/\s[AP]M$/, "");
 }
 
-/** Returns a draft that resolves to `timeMs`. It leaves the rest to inference if the text alone gives that instant. */
+/** Returns the draft that resolves to `timeMs` and leaves the most to inference, so that it follows later `bounds`. */
 export function createTimeDraft(timeMs: number, bounds: TimeInterval, timeFormat: TimeFormat): TimeDraft {
-  const inferredDraft = { ...EMPTY_TIME_DRAFT, text: formatDigits(timeMs, timeFormat) };
-  const result = resolveTimeDraft(inferredDraft, bounds, timeFormat);
-  return result.ok && result.timeMs === timeMs ? inferredDraft : createExplicitTimeDraft(timeMs, timeFormat);
+  const explicitDraft = createExplicitTimeDraft(timeMs, timeFormat);
+  const textDraft = { ...EMPTY_TIME_DRAFT, text: explicitDraft.text };
+  for (const draft of [textDraft, { ...textDraft, meridiem: explicitDraft.meridiem }]) {
+    const result = resolveTimeDraft(draft, bounds, timeFormat);
+    if (result.ok && result.timeMs === timeMs) return draft;
+  }
+  return explicitDraft;
 }
 
 /** Returns a draft that resolves to `timeMs` within any bounds. */

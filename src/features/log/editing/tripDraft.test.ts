@@ -98,3 +98,38 @@ describe("with an entry at 08:00", () => {
     expect(parseRelocatedEntry({ ...RIVER, lat: 44 }).weather).toBeNull();
   });
 });
+
+describe("a new start date", () => {
+  function parseWithStart(tripFields, startChanges) {
+    const original = createTrip(tripFields);
+    const draft = createTripDraft(original, "12");
+    return parseTripDraft({ ...draft, start: { ...draft.start, ...startChanges } }, { ...CONTEXT, original }).fields;
+  }
+
+  test("moves an entry to the same clock time across a clock change", () => {
+    const { entries } = parseWithStart({ entries: [{ time: "08:00" }] }, { date: "2027-11-20" });
+
+    expect(entries[0].timeMs).toBe(parseLocalTime("2027-11-20 08:00"));
+  });
+
+  test("removes the weather of a moved entry", () => {
+    const { entries } = parseWithStart({ entries: [{ weather: createWeather("06:30") }] }, { date: "2027-10-15" });
+
+    expect(entries[0].weather).toBeNull();
+  });
+
+  test("moves the end of a trip that lasts over 12 hours", () => {
+    const { endMs } = parseWithStart({ start: "05:00", end: "18:00" }, { date: "2027-10-15" });
+
+    expect(endMs).toBe(parseLocalTime("2027-10-15 18:00"));
+  });
+
+  test("leaves an entry unchanged if the end keeps its date", () => {
+    const { entries } = parseWithStart(
+      { start: "00:30", end: "02:00", entries: [{ time: "01:00" }] },
+      { date: "2027-10-15", text: "11pm" },
+    );
+
+    expect(entries[0].timeMs).toBe(parseLocalTime("01:00"));
+  });
+});

@@ -1,6 +1,7 @@
 import { getDistanceKm } from "@/features/coordinates/getDistanceKm";
 import {
   type Entry,
+  getStartDate,
   MAX_TRIP_DURATION_MS,
   MAX_TRIP_NOTE_LENGTH,
   MIN_TIME_MS,
@@ -8,8 +9,8 @@ import {
   type TripFields,
   type TripLocation,
 } from "@/features/log/Trip";
-import type { CalendarDate } from "@/utils/calendarDate";
-import { HOUR_MS, MINUTE_MS } from "@/utils/durations";
+import { type CalendarDate, countDaysBetween } from "@/utils/calendarDate";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/utils/durations";
 import type { ClockFormat } from "@/utils/formatTime";
 import type { TimeInterval } from "@/utils/timeInterval";
 import { getInstantAtLocalHour, getLocalDate, getWallTimeMs } from "@/utils/timeZone";
@@ -32,6 +33,7 @@ const MAX_INFERRED_DURATION_MS = 16 * HOUR_MS;
 const MAX_WEATHER_DISTANCE_KM = 25;
 
 export type Boundary = "start" | "end";
+type BoundaryDates = Record<Boundary, CalendarDate>;
 export type TripDraft = { location: TripLocation; start: TimeDraft; end: TimeDraft; note: string };
 
 export type TripDraftContext = {
@@ -44,7 +46,7 @@ export type TripDraftContext = {
 };
 
 export type ParsedTripDraft = {
-  dates: Record<Boundary, CalendarDate>;
+  dates: BoundaryDates;
   /** The instant that each field names, even if it has an error. */
   timesMs: Record<Boundary, number | null>;
   entries: Entry[];
@@ -68,11 +70,20 @@ export function createTripDraft({ location, startMs, endMs, note }: Trip, clockF
   return { location, start: createExplicitTimeDraft(startMs, timeFormat), end, note };
 }
 
-/** Returns the entries of `trip` at `location`. Like the start and the end, they keep their clock times in a new zone. */
-function relocateEntries(trip: Trip, location: TripLocation): Entry[] {
+/** Returns the number of days by which `dates` move the whole of a finished `trip`, or 0 if they only resize it. */
+function countMovedDays(trip: Trip, dates: BoundaryDates): number {
+  if (trip.endMs === null) return 0;
+  const startDayCount = countDaysBetween(getStartDate(trip), dates.start);
+  const endDayCount = countDaysBetween(getLocalDate(trip.endMs, trip.location.timeZone), dates.end);
+  return startDayCount === endDayCount ? startDayCount : 0;
+}
+
+/** Returns the entries of `trip` at `location` on `dates`. Like the start and the end, they keep their clock times. */
+function moveEntries(trip: Trip, location: TripLocation, dates: BoundaryDates): Entry[] {
+  const shiftMs = countMovedDays(trip, dates) * DAY_MS;
   const keepsWeather = getDistanceKm(trip.location, location) <= MAX_WEATHER_DISTANCE_KM;
   return trip.entries.map((entry) => {
-    const timesMs = listOccurrences(getWallTimeMs(entry.timeMs, trip.location.timeZone), location.timeZone);
+    const timesMs = listOccurrences(getWallTimeMs(entry.timeMs, trip.location.timeZone) + shiftMs, location.timeZone);
     const timeMs = timesMs.includes(entry.timeMs) ? entry.timeMs : (timesMs[0] ?? entry.timeMs);
     return { ...entry, timeMs, weather: keepsWeather && timeMs === entry.timeMs ? entry.weather : null };
   });
@@ -103,7 +114,6 @@ export function parseTripDraft(draft: TripDraft, context: TripDraftContext): Par
   const { original, isEndRequired, nowMs, clockFormat } = context;
   const { location } = draft;
   const { timeZone } = location;
-  const entries = original === null ? [] : relocateEntries(original, location);
   const note = draft.note.trim();
 
   const startDate = draft.start.date ?? getLocalDate(nowMs, timeZone);
@@ -114,6 +124,8 @@ export function parseTripDraft(draft: TripDraft, context: TripDraftContext): Par
   const end = resolveTimeDraft(draft.end, getEndBounds(startMs ?? startBounds.startMs), { timeZone, clockFormat });
   const endMs = end.ok ? end.timeMs : null;
   const endDate = endMs === null ? (draft.end.date ?? startDate) : getLocalDate(endMs, timeZone);
+  const dates = { start: startDate, end: endDate };
+  const entries = original === null ? [] : moveEntries(original, location, dates);
   const endErrorCode = end.ok ? validateEnd(startMs, end.timeMs, entries, nowMs) : end.errorCode;
 
   const errorCodes: ParsedTripDraft["errorCodes"] = {
@@ -123,11 +135,5 @@ export function parseTripDraft(draft: TripDraft, context: TripDraftContext): Par
   };
   const isValid = startMs !== null && Object.values(errorCodes).every((errorCode) => errorCode === null);
   const fields = isValid ? { location, startMs, endMs, note, entries, isStartAssumed: undefined } : null;
-  return {
-    dates: { start: startDate, end: endDate },
-    timesMs: { start: startMs, end: endMs },
-    entries,
-    errorCodes,
-    fields,
-  };
+  return { dates, timesMs: { start: startMs, end: endMs }, entries, errorCodes, fields };
 }
