@@ -10,13 +10,15 @@ import { createTaskQueue } from "@/utils/createTaskQueue";
 import { isKnownTimeZone } from "@/utils/timeZone";
 
 import { createLocationCollection } from "./createLocationCollection";
+import { CURRENT_LOCATION_ID, type Location, locationSchema, MAX_LOCATION_COUNT } from "./Location";
 import {
-  CURRENT_LOCATION_ID,
-  CURRENT_LOCATION_NAME,
-  type Location,
-  locationSchema,
-  MAX_LOCATION_COUNT,
-} from "./Location";
+  applyEdit,
+  applyFix,
+  buildCurrentLocation,
+  buildLocation,
+  type LocationChanges,
+  type NewLocation,
+} from "./locationChanges";
 import { EMPTY_LOCATIONS_STATE, findLocation, type LocationsState, replaceLocation } from "./LocationsState";
 import {
   getProviderTimeZone,
@@ -25,9 +27,8 @@ import {
   setProviderTimeZone,
 } from "./providerTimeZone";
 
-type LocationChanges = Partial<Omit<Location, "id" | "createdAt" | "updatedAt">>;
 export type LocationUpdate = { locationId: string; changes: LocationChanges };
-export type NewLocation = LocationChanges & Pick<Location, "name" | "lat" | "lon" | "source">;
+export type { NewLocation };
 type LookupResult = { timeZone?: string; isUS?: boolean };
 /** `nextLocationId` is that of the following saved location, or of the first if the last one was deleted. */
 export type LocationDeletion = { locationId: string; nextLocationId: string | null };
@@ -40,6 +41,8 @@ export type LocationStore = ReadableStore<LocationsState> & {
   updateLocation(locationId: string, changes: LocationChanges): Promise<void>;
   /** Applies all of `updates` or none, in one write. */
   updateLocations(updates: readonly LocationUpdate[]): Promise<void>;
+  /** Adds or replaces all of `locations` or none, keeping their `id` and timestamps. It has the limit of `addLocations`. */
+  writeLocations(locations: readonly Location[]): Promise<void>;
   /** Deletes a saved location, or the current location with its last fix. */
   deleteLocation(locationId: string): Promise<void>;
   subscribeToDeletions(listener: (deletion: LocationDeletion) => void): Unsubscribe;
@@ -60,12 +63,7 @@ export function createLocationStore({ storage, clock, localization, createUuid }
   async function loadLocations(): Promise<void> {
     try {
       const { records: locations, ...recordCounts } = await collection.readAllRecords();
-      setState({
-        savedLocations: locations.filter(({ id }) => id !== CURRENT_LOCATION_ID).sort(compareCreationOrder),
-        currentLocation: locations.find(({ id }) => id === CURRENT_LOCATION_ID) ?? null,
-        hasLoadFailed: false,
-        ...recordCounts,
-      });
+      setState({ ...groupLocations(locations), hasLoadFailed: false, ...recordCounts });
     } catch (error) {
       setState({ ...getState(), hasLoadFailed: true });
       throw error;
@@ -78,11 +76,15 @@ export function createLocationStore({ storage, clock, localization, createUuid }
     setState(validLocations.reduce(replaceLocation, getState()));
   }
 
-  async function addLocations(newLocations: readonly NewLocation[]): Promise<Location[]> {
-    const locationCount = getState().savedLocations.length + newLocations.length;
-    if (locationCount > MAX_LOCATION_COUNT) {
+  function assertCapacity(addedCount: number): void {
+    const locationCount = getState().savedLocations.length + addedCount;
+    if (addedCount > 0 && locationCount > MAX_LOCATION_COUNT) {
       throw new RangeError(`locationCount must be at most ${MAX_LOCATION_COUNT}, received ${locationCount}`);
     }
+  }
+
+  async function addLocations(newLocations: readonly NewLocation[]): Promise<Location[]> {
+    assertCapacity(newLocations.length);
     const nowMs = clock.getNowMs();
     const timeZone = localization.getTimeZone();
     // Consecutive creation times preserve the order of the batch across a restart.
@@ -96,14 +98,26 @@ export function createLocationStore({ storage, clock, localization, createUuid }
     const locations = updates.map(({ locationId, changes }) => {
       const location = findLocation(getState(), locationId);
       if (location === null) throw new RangeError(`locationId must identify a location, received ${locationId}`);
-      return applyChanges(location, changes);
+      return applyEdit(location, changes, clock.getNowMs());
     });
     await saveLocations(locations);
   }
 
-  function applyChanges(location: Location, changes: LocationChanges): Location {
-    const updatedLocation = { ...location, ...changes, updatedAt: new Date(clock.getNowMs()).toISOString() };
-    return setProviderTimeZone(updatedLocation, getProviderTimeZone(updatedLocation), getTimeZoneOrigin(location));
+  async function writeLocations(locations: readonly Location[]): Promise<void> {
+    if (locations.length === 0) return;
+    const { savedLocations, currentLocation, invalidRecordCount } = getState();
+    const loadedLocations = currentLocation === null ? savedLocations : [...savedLocations, currentLocation];
+    const validLocations = locations.map((location) => v.parse(locationSchema, location));
+    const locationsById = new Map([...loadedLocations, ...validLocations].map((location) => [location.id, location]));
+    const merged = groupLocations([...locationsById.values()]);
+    assertCapacity(merged.savedLocations.length - savedLocations.length);
+
+    const unreadableIds = new Set(await collection.listRecordIds());
+    for (const { id } of loadedLocations) unreadableIds.delete(id);
+    const replacedIds = locations.map(({ id }) => id).filter((id) => unreadableIds.has(id));
+    for (const id of replacedIds) await collection.readRecordForUpdate(id, clock.getNowMs());
+    await collection.writeRecords(validLocations);
+    setState({ ...getState(), ...merged, invalidRecordCount: Math.max(0, invalidRecordCount - replacedIds.length) });
   }
 
   async function deleteLocation(locationId: string): Promise<void> {
@@ -117,14 +131,11 @@ export function createLocationStore({ storage, clock, localization, createUuid }
   }
 
   async function recordFix(fix: GpsFix): Promise<void> {
-    const position = { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM ?? undefined };
-    const currentLocation =
-      getState().currentLocation ?? (await collection.readRecordForUpdate(CURRENT_LOCATION_ID, clock.getNowMs()));
-    if (currentLocation === null) {
-      const fields: NewLocation = { name: CURRENT_LOCATION_NAME, source: "gps", ...position };
-      return saveLocations([buildLocation(CURRENT_LOCATION_ID, fields, clock.getNowMs(), localization.getTimeZone())]);
-    }
-    return saveLocations([applyChanges(currentLocation, isRedundantFix(fix, currentLocation) ? {} : position)]);
+    const nowMs = clock.getNowMs();
+    const location = getState().currentLocation ?? (await collection.readRecordForUpdate(CURRENT_LOCATION_ID, nowMs));
+    await saveLocations([
+      location === null ? buildCurrentLocation(fix, nowMs, localization.getTimeZone()) : applyFix(location, fix, nowMs),
+    ]);
   }
 
   async function applyLookupResult(target: Coordinates & { id: string }, result: LookupResult): Promise<void> {
@@ -148,27 +159,21 @@ export function createLocationStore({ storage, clock, localization, createUuid }
     addLocations: (newLocations) => enqueue(() => addLocations(newLocations)),
     updateLocation: (locationId, changes) => enqueue(() => updateLocations([{ locationId, changes }])),
     updateLocations: (updates) => enqueue(() => updateLocations(updates)),
+    writeLocations: (locations) => enqueue(() => writeLocations(locations)),
     deleteLocation: (locationId) => enqueue(() => deleteLocation(locationId)),
     recordFix: (fix) => enqueue(() => recordFix(fix)),
     applyLookupResult: (target, result) => enqueue(() => applyLookupResult(target, result)),
   };
 }
 
-/** Returns true if `fix` is less accurate than the stored fix and its accuracy circle contains that fix. */
-function isRedundantFix(fix: GpsFix, currentLocation: Location): boolean {
-  if (fix.accuracyM === null) return false;
-  const isLessAccurate = fix.accuracyM > (currentLocation.accuracyM ?? 0);
-  return isLessAccurate && getDistanceKm(fix, currentLocation) * 1000 <= fix.accuracyM;
+function groupLocations(locations: readonly Location[]): Pick<LocationsState, "savedLocations" | "currentLocation"> {
+  return {
+    savedLocations: locations.filter(({ id }) => id !== CURRENT_LOCATION_ID).sort(compareCreationOrder),
+    currentLocation: locations.find(({ id }) => id === CURRENT_LOCATION_ID) ?? null,
+  };
 }
 
 function compareCreationOrder(first: Location, second: Location): number {
   if (first.createdAt === second.createdAt) return first.id < second.id ? -1 : 1;
   return first.createdAt < second.createdAt ? -1 : 1;
-}
-
-/** Throws for fields that would not pass validation when they are read back. */
-function buildLocation(id: string, fields: NewLocation, createdAtMs: number, deviceTimeZone: string): Location {
-  const createdAt = new Date(createdAtMs).toISOString();
-  const defaults = { timeZone: deviceTimeZone, needsTimeZoneRefresh: true, isUS: false };
-  return v.parse(locationSchema, { ...defaults, ...fields, id, createdAt, updatedAt: createdAt });
 }
