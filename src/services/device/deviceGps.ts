@@ -14,18 +14,17 @@ const WATCH_OPTIONS: ExpoLocation.LocationOptions = {
 };
 
 const MAX_FIX_AGE_MS = 15 * SECOND_MS;
-/** With Precise Location off, iOS reports a region of 1 km or more and updates it only every 15 to 20 minutes. */
-const MIN_APPROXIMATE_ACCURACY_M = 1000;
+/** With Precise Location off, iOS updates the position only every 15 to 20 minutes. */
 const MAX_APPROXIMATE_FIX_AGE_MS = 20 * MINUTE_MS;
 
 /**
  * Core Location starts with its cached fix, and `LocationsStreamer.swift` passes it on. Android is exempt:
  * its timestamps can come from the satellites, so they are not comparable with a device clock that is set wrong.
  */
-function isStaleFix({ coords, timestamp }: ExpoLocation.LocationObject): boolean {
-  const isApproximate = (coords.accuracy ?? 0) > MIN_APPROXIMATE_ACCURACY_M;
-  const maxAgeMs = isApproximate ? MAX_APPROXIMATE_FIX_AGE_MS : MAX_FIX_AGE_MS;
-  return Platform.OS === "ios" && Date.now() - timestamp > maxAgeMs;
+async function getMaxFixAgeMs(): Promise<number> {
+  if (Platform.OS !== "ios") return Infinity;
+  const { ios } = await ExpoLocation.getForegroundPermissionsAsync();
+  return ios?.accuracy === "reduced" ? MAX_APPROXIMATE_FIX_AGE_MS : MAX_FIX_AGE_MS;
 }
 
 export const deviceGps: Gps = {
@@ -33,11 +32,12 @@ export const deviceGps: Gps = {
   requestPermission: async () => (await ExpoLocation.requestForegroundPermissionsAsync()).granted,
   hasServicesEnabled: ExpoLocation.hasServicesEnabledAsync,
   async watchPosition(onFix, onError) {
+    const maxAgeMs = await getMaxFixAgeMs();
     const subscription = await ExpoLocation.watchPositionAsync(
       WATCH_OPTIONS,
-      (location) => {
-        const { latitude, longitude, accuracy } = location.coords;
-        if (!isStaleFix(location)) onFix({ lat: latitude, lon: longitude, accuracyM: accuracy });
+      ({ coords, timestamp }) => {
+        const { latitude, longitude, accuracy } = coords;
+        if (Date.now() - timestamp <= maxAgeMs) onFix({ lat: latitude, lon: longitude, accuracyM: accuracy });
       },
       onError,
     );
