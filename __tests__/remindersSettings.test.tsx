@@ -160,6 +160,15 @@ describe("location", () => {
     expect(await listLocationNames(services)).toEqual([name]);
   });
 
+  test("choosing the inactive current location takes a new fix", async () => {
+    const services = await launchRemindersScreen({ locations: [RIVER, CURRENT_LOCATION] });
+    const watchPosition = jest.spyOn(services.gps, "watchPosition");
+
+    await chooseOption("Reminder place", /^Current location/);
+
+    expect(watchPosition).toHaveBeenCalledTimes(1);
+  });
+
   test("deleting the chosen location turns reminders off and shows a message", async () => {
     const services = await launchWithReminders();
 

@@ -15,6 +15,8 @@ import { pressButton } from "@tests/support/userActions";
 import { countForecastRequests, launchWithWeather, openWeather } from "@tests/support/weatherActions";
 import { buildLocationNorthOfRiver } from "@tests/support/weatherFixtures";
 
+const MARSH = { ...RIVER, id: "marsh", lat: 44.5, lon: -89.5, needsTimeZoneRefresh: true };
+
 async function reconnect(services) {
   await setConnected(services, false);
   await setConnected(services, true);
@@ -96,12 +98,11 @@ test.each([
 });
 
 describe.each([
-  ["widgetLocationId", "marsh"],
-  ["reminderLocationId", "marsh"],
-  ["comparedLocationIds", ["marsh"]],
+  ["widgetLocationId", MARSH.id],
+  ["reminderLocationId", MARSH.id],
+  ["comparedLocationIds", [MARSH.id]],
 ])("the missing zone of an inactive location in %s", (settingName, settingValue) => {
-  const marsh = { ...RIVER, id: "marsh", lat: 44.5, lon: -89.5, needsTimeZoneRefresh: true };
-  const userData = { locations: [RIVER, marsh], settings: { [settingName]: settingValue } };
+  const userData = { locations: [RIVER, MARSH], settings: { remindersEnabled: true, [settingName]: settingValue } };
 
   test("is fetched at launch", async () => {
     const services = await launchWithWeather(userData);
@@ -120,6 +121,26 @@ describe.each([
 
     expect((await readStoredLocations(services))[1].timeZone).toBe("America/Chicago");
   });
+});
+
+test("sends no request for the location of disabled reminders", async () => {
+  const settings = { remindersEnabled: false, reminderLocationId: MARSH.id };
+
+  const services = await launchWithWeather({ locations: [RIVER, MARSH], settings });
+
+  expect(countForecastRequests(services)).toBe(1);
+});
+
+test("Weather labels hours in the device's zone while it shows the snapshot of a neighbor", async () => {
+  const neighbor = buildLocationNorthOfRiver(0.6, { needsTimeZoneRefresh: true });
+  const services = await launchWithWeather({ locations: [RIVER, neighbor] });
+  await setConnected(services, false);
+
+  act(() => services.links.emitUrl(buildDayLink({ locationId: neighbor.id })));
+  await advanceTime();
+  await openWeather();
+
+  expect(screen.getByText(/\(phone’s time zone\) · Wind in mph$/)).toBeOnTheScreen();
 });
 
 test("changing the date sends no request, even for a stale snapshot", async () => {

@@ -43,6 +43,16 @@ export const cases: BrowserCase[] = [
       await scrollToText(page, "Remind me of");
     },
   },
+  {
+    name: "reminders-timing",
+    locations: [MARSH],
+    settings: { reminderOptions: { ...reminderOptions, minActivityIndex: 3 } },
+    async run(page) {
+      await enableReminders(page);
+      await waitForText(page, /^Set through/);
+      await scrollToText(page, "How long before");
+    },
+  },
   { name: "reminders-stopped-kinds", locations: [RIVER], settings: { reminderOptions }, run: enableReminders },
   {
     name: "reminders-denied",

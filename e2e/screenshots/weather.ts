@@ -89,6 +89,12 @@ export const cases: BrowserCase[] = [
   createCase("weather-stands", { locations: STANDS }, restartAfter(3 * HOUR_MS, { network: "offline" }), (page) =>
     openTab(page, "Locations"),
   ),
+  createCase(
+    "weather-stands-progress",
+    { locations: STANDS, scenario: { weather: "timeout" } },
+    (page) => openTab(page, "Locations"),
+    (page) => waitForText(page, "Updating weather…"),
+  ),
   createCase("weather-france", { locations: [ANNECY], settings: METRIC_SETTINGS }, openWeather),
   createCase(
     "weather-winter",

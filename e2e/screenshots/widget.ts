@@ -16,6 +16,13 @@ async function openWidgetScreen(page: Page): Promise<void> {
 export const cases: BrowserCase[] = [
   { name: "widget", locations: [RIVER], run: openWidgetScreen },
   {
+    name: "widget-empty",
+    async run(page) {
+      await pressButton(page, "Settings");
+      await pressButton(page, /^Widget,/);
+    },
+  },
+  {
     name: "widget-every-row",
     locations: [
       { ...MIRANDA, needsTimeZoneRefresh: true, shootingHours: { minutesBeforeSunrise: 30, minutesAfterSunset: 0 } },

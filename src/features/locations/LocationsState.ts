@@ -39,10 +39,16 @@ export function findActiveLocation(
   return findLocation(state, settings.activeLocationId) ?? state.savedLocations[0] ?? null;
 }
 
-/** Returns true if the current location exists and the Day view, the widget or the reminders use it. */
-export function isCurrentLocationInUse(state: LocationsState, settings: Settings): boolean {
+/** Returns the ids of the locations that are in use even while inactive: for the widget, the reminders or Compare. */
+export function listChosenLocationIds(settings: Settings): string[] {
   const reminderLocationId = settings.remindersEnabled ? settings.reminderLocationId : null;
-  const usedIds = [findActiveLocation(state, settings)?.id, settings.widgetLocationId, reminderLocationId];
+  return [settings.widgetLocationId, reminderLocationId, ...(settings.comparedLocationIds ?? [])].filter(
+    (id) => id !== null,
+  );
+}
+
+export function isCurrentLocationInUse(state: LocationsState, settings: Settings): boolean {
+  const usedIds = [findActiveLocation(state, settings)?.id, ...listChosenLocationIds(settings)];
   return state.currentLocation !== null && usedIds.includes(CURRENT_LOCATION_ID);
 }
 

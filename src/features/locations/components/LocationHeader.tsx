@@ -6,12 +6,13 @@ import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { formatCoordinates } from "@/features/coordinates/formatCoordinates";
+import { formatZoneLabel } from "@/features/locations/formatZoneLabel";
 import type { Location } from "@/features/locations/Location";
 import { useSetting } from "@/features/settings/hooks/useSettings";
 import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { HEADER_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
 import type { CalendarDate } from "@/utils/calendarDate";
-import { getInstantAtLocalHour, getZoneAbbreviation } from "@/utils/timeZone";
+import { getInstantAtLocalHour } from "@/utils/timeZone";
 
 /** A longer name is set smaller, because the header does not scroll. */
 const MAX_FULL_SIZE_NAME_LENGTH = 18;
@@ -32,9 +33,7 @@ export function LocationHeader({ location, date, returnTab, children }: Props): 
   const coordFormat = useSetting("coordFormat");
   const isCompact = useIsNarrowWindow() || location.name.length > MAX_FULL_SIZE_NAME_LENGTH;
   const noonMs = getInstantAtLocalHour(date, 12, location.timeZone);
-  const abbreviation = getZoneAbbreviation(noonMs, location.timeZone);
-  const zoneText = location.needsTimeZoneRefresh ? `${abbreviation} (phone’s time zone)` : abbreviation;
-  const subtitle = `${formatCoordinates(location, coordFormat)} · ${zoneText}`;
+  const subtitle = `${formatCoordinates(location, coordFormat)} · ${formatZoneLabel(location, noonMs)}`;
 
   return (
     <View style={styles.header}>

@@ -131,7 +131,32 @@ describe("with 8 distant US locations and a latency of 4 s", () => {
     );
   });
 
-  test("a cancelled refresh does not change the status of its replacement", async () => {
+  test("cancelRefreshes starts no waiting request", async () => {
+    stores.coordinator.cancelRefreshes();
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(stores.fetch).toHaveBeenCalledTimes(5);
+  });
+
+  test("cancelRefreshes keeps the snapshots that have arrived", async () => {
+    await jest.advanceTimersByTimeAsync(4000);
+
+    stores.coordinator.cancelRefreshes();
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(stores.snapshotStore.getState().entries).toHaveLength(5);
+  });
+
+  test("a refresh resolves to null after cancelRefreshes", async () => {
+    const result = stores.coordinator.refreshWeather(listIds(locations));
+    await jest.advanceTimersByTimeAsync(0);
+
+    stores.coordinator.cancelRefreshes();
+
+    expect(await result).toBeNull();
+  });
+
+  test("an aborted refresh does not change the status of its replacement", async () => {
     stores.coordinator.startUpdates();
 
     stores.lifecycle.emitResume(MINUTE_MS);

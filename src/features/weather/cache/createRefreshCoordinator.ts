@@ -14,7 +14,7 @@ import { findSnapshot, type SnapshotStore } from "./createSnapshotStore";
 import { createWeatherFetcher, type WeatherRequest } from "./createWeatherFetcher";
 import { isNearby } from "./snapshotIndex";
 
-export type RefreshStatus = "idle" | "refreshing" | "failed";
+export type RefreshStatus = "idle" | "refreshing" | "failed" | "cancelled";
 
 type StatusesById = ReadonlyMap<string, RefreshStatus>;
 type Refresh = { request: WeatherRequest; result: Promise<boolean> };
@@ -24,12 +24,14 @@ export type RefreshCoordinator = ReadableStore<StatusesById> & {
   /**
    * Fetches the weather of each location if it is stale and the device is connected, or in any case with `isForced`.
    * Nearby locations share a request, and the requests of the latest call start first. Resolves, without waiting for US
-   * wind, to the number of locations whose global forecast is up to date.
+   * wind, to the number of locations whose global forecast is up to date, or to null after `cancelRefreshes`.
    */
-  refreshWeather(locationIds: readonly string[], options?: { isForced?: boolean }): Promise<number>;
-  /** Observes resumes and connectivity. The returned function also cancels every refresh. */
+  refreshWeather(locationIds: readonly string[], options?: { isForced?: boolean }): Promise<number | null>;
+  /** Aborts every pending request at the user's request. Forecasts that have arrived are kept. */
+  cancelRefreshes(): void;
+  /** Observes resumes and connectivity. The returned function also aborts every request. */
   startUpdates(): Unsubscribe;
-  /** Calls `listener` on resume and on reconnect, after the requests that can only time out have been cancelled. */
+  /** Calls `listener` on resume and on reconnect, after the requests that can only time out have been aborted. */
   subscribeToRetries(listener: () => void): Unsubscribe;
 };
 
@@ -67,19 +69,19 @@ export function createRefreshCoordinator(
     return !isFromToday || !isFreshAt(snapshot, nowMs) || !isNearby(snapshot, location);
   }
 
-  function settleRefresh(request: WeatherRequest, hasSucceeded: boolean): void {
+  function settleRefresh(request: WeatherRequest, status: RefreshStatus): void {
     for (const [locationId, refresh] of refreshesById) {
-      // After a cancellation or a move, the location can be waiting for a later refresh.
+      // After an abort or a move, the location can be waiting for a later refresh.
       if (refresh.request !== request) continue;
       refreshesById.delete(locationId);
-      setStatus(locationId, hasSucceeded ? "idle" : "failed");
+      setStatus(locationId, status);
     }
   }
 
   function startRefresh(location: Location): Refresh {
     const request = { location, signal: controller.signal, priority: callCount };
     const result = fetchWeather(request);
-    void result.then((hasSucceeded) => settleRefresh(request, hasSucceeded));
+    void result.then((hasSucceeded) => settleRefresh(request, hasSucceeded ? "idle" : "failed"));
     return { request, result };
   }
 
@@ -97,40 +99,47 @@ export function createRefreshCoordinator(
     return refresh.result;
   }
 
-  async function refreshWeather(locationIds: readonly string[], { isForced = false } = {}): Promise<number> {
+  async function refreshWeather(locationIds: readonly string[], { isForced = false } = {}): Promise<number | null> {
     await snapshotStore.loadSnapshots(findLocations(locationIds));
     callCount += 1;
     // The locations are read again, because one can move or be deleted during the load.
-    const results = await Promise.all(
-      findLocations(locationIds).map((location) => refreshLocation(location, isForced)),
-    );
+    const locations = findLocations(locationIds);
+    const results = await Promise.all(locations.map((location) => refreshLocation(location, isForced)));
+    if (locations.some(({ id }) => getState().get(id) === "cancelled")) return null;
     return results.filter((isUpToDate) => isUpToDate).length;
   }
 
-  function cancelRefreshes(): void {
+  function abortRefreshes(status: RefreshStatus): void {
     controller.abort();
     controller = new AbortController();
-    for (const { request } of refreshesById.values()) settleRefresh(request, false);
+    for (const { request } of refreshesById.values()) settleRefresh(request, status);
   }
 
   function startUpdates(): Unsubscribe {
     const unsubscribeFromResume = lifecycle.subscribeToResume((backgroundDurationMs) => {
       // Suspension stops the timers, so the timeouts of these requests are overdue.
-      if (backgroundDurationMs > REQUEST_TIMEOUT_MS) cancelRefreshes();
+      if (backgroundDurationMs > REQUEST_TIMEOUT_MS) abortRefreshes("failed");
       retryEmitter.emit();
     });
     const unsubscribeFromConnectivity = connectivity.subscribe(() => {
       if (connectivity.getState()) retryEmitter.emit();
-      else cancelRefreshes();
+      else abortRefreshes("failed");
     });
     return () => {
       unsubscribeFromResume();
       unsubscribeFromConnectivity();
-      cancelRefreshes();
+      abortRefreshes("failed");
     };
   }
 
-  return { getState, subscribe, refreshWeather, startUpdates, subscribeToRetries: retryEmitter.subscribe };
+  return {
+    getState,
+    subscribe,
+    refreshWeather,
+    cancelRefreshes: () => abortRefreshes("cancelled"),
+    startUpdates,
+    subscribeToRetries: retryEmitter.subscribe,
+  };
 }
 
 /** A zone boundary can lie between nearby locations, so one that needs its zone shares only its own request. */

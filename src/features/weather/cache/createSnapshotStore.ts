@@ -11,7 +11,7 @@ import { findBestEntry, type IndexEntry, isNearby, limitToCapacity } from "./sna
 import { buildIndexEntry, getSnapshotKey, readIndex, readSnapshot, writeIndex } from "./snapshotStorage";
 
 /** `entries` lists every snapshot, and `snapshotsByKey` holds those that have been read or fetched. */
-export type SnapshotsState = { entries: readonly IndexEntry[]; snapshotsByKey: ReadonlyMap<string, WeatherSnapshot> };
+type SnapshotsState = { entries: readonly IndexEntry[]; snapshotsByKey: ReadonlyMap<string, WeatherSnapshot> };
 
 /** Operations run in call order. A storage failure is logged, and no operation rejects. */
 export type SnapshotStore = ReadableStore<SnapshotsState> & {

@@ -3,6 +3,7 @@ import { FlatList, type LayoutChangeEvent, StyleSheet, View } from "react-native
 
 import { AppText } from "@/components/AppText";
 import { SectionLabel } from "@/components/SectionLabel";
+import { formatZoneLabel } from "@/features/locations/formatZoneLabel";
 import type { Location } from "@/features/locations/Location";
 import { useSetting, useTimeFormat } from "@/features/settings/hooks/useSettings";
 import type { HourItem } from "@/features/weather/forecast/listHourItems";
@@ -48,12 +49,8 @@ export function HourlyForecast({
   const hasScrolledRef = useRef(false);
 
   // A later date opens at its first hour of daylight.
-  const initialIndex = isToday
-    ? 0
-    : Math.max(
-        0,
-        items.findIndex(({ isDay }) => isDay),
-      );
+  const firstDaylightIndex = items.findIndex(({ isDay }) => isDay);
+  const initialIndex = isToday ? 0 : Math.max(0, firstDaylightIndex);
   const selectedItem = items.find(({ startMs }) => startMs === selectedStartMs) ?? items[initialIndex];
   if (selectedItem === undefined) return null;
 
@@ -85,8 +82,8 @@ export function HourlyForecast({
         <SectionLabel>
           {isToday ? formatUpcomingHeading(items.length - 1) : `${formatDate(date, "longWeekday")} by the hour`}
         </SectionLabel>
-        <AppText variant="footnote" color="textSecondary">
-          Wind in {WIND_UNIT_SYMBOLS[windUnit]}
+        <AppText variant="footnote" color="textSecondary" style={styles.units}>
+          {formatZoneLabel(location, selectedItem.startMs)} · Wind in {WIND_UNIT_SYMBOLS[windUnit]}
         </AppText>
       </View>
       <FlatList
@@ -117,6 +114,7 @@ export function HourlyForecast({
 
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: SPACING.sm },
+  units: { flexShrink: 1 },
   list: { flexGrow: 0, marginHorizontal: -SCREEN_PADDING },
   listContent: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING },
 });

@@ -13,9 +13,10 @@ const NOT_COVERED_TEXT = "The saved forecast doesn’t cover this date";
 export function MissingWeatherNotice({ location }: { location: Location }): ReactElement {
   const { status, isConnected, forceRefresh } = useWeatherRefresh([location]);
   const snapshotLabel = useSnapshotLabel(useWeatherSnapshot(location), location);
-  if (status === "idle" && snapshotLabel !== null) {
+  if (status === "cancelled" || (status === "idle" && snapshotLabel !== null)) {
+    const title = snapshotLabel === null ? "No forecast saved for this place" : NOT_COVERED_TEXT;
     return (
-      <Notice icon="cloud-download-outline" title={NOT_COVERED_TEXT} message={snapshotLabel}>
+      <Notice icon="cloud-download-outline" title={title} message={snapshotLabel ?? undefined}>
         <Button variant="secondary" label="Update weather" onPress={forceRefresh} />
       </Notice>
     );

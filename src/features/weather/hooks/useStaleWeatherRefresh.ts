@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 
 import type { Location } from "@/features/locations/Location";
 import { needsTimeZoneRequest } from "@/features/locations/providerTimeZone";
+import type { RefreshCoordinator } from "@/features/weather/cache/createRefreshCoordinator";
 
 import { useWeatherStores } from "./useWeatherStores";
 
@@ -10,15 +11,24 @@ function getRefreshKey(location: Location): string {
   return [location.id, location.lat, location.lon, needsTimeZoneRequest(location)].join();
 }
 
-/** Refreshes the stale weather of `locations` when one is added or moves, on resume and on reconnect. No timer retries. */
+function refreshLocations(refreshCoordinator: RefreshCoordinator, locations: readonly Location[]): void {
+  if (locations.length > 0) void refreshCoordinator.refreshWeather(locations.map(({ id }) => id));
+}
+
+/**
+ * Refreshes the stale weather of a location when it is added to `locations` or moves, and of all of them on resume and
+ * on reconnect. Nothing else repeats a failed or cancelled request: neither a timer nor a change to another location.
+ */
 export function useStaleWeatherRefresh(locations: readonly Location[]): void {
   const { refreshCoordinator } = useWeatherStores();
-  const refreshKey = locations.map(getRefreshKey).join();
-  const refreshWeather = useEffectEvent(() => void refreshCoordinator.refreshWeather(locations.map(({ id }) => id)));
+  const previousKeysRef = useRef(new Set<string>());
 
   useEffect(() => {
-    if (refreshKey === "") return;
-    refreshWeather();
-    return refreshCoordinator.subscribeToRetries(() => refreshWeather());
-  }, [refreshCoordinator, refreshKey]);
+    const changedLocations = locations.filter((location) => !previousKeysRef.current.has(getRefreshKey(location)));
+    previousKeysRef.current = new Set(locations.map(getRefreshKey));
+    refreshLocations(refreshCoordinator, changedLocations);
+  }, [refreshCoordinator, locations]);
+
+  const retryRefresh = useEffectEvent(() => refreshLocations(refreshCoordinator, locations));
+  useEffect(() => refreshCoordinator.subscribeToRetries(() => retryRefresh()), [refreshCoordinator]);
 }

@@ -2,21 +2,18 @@ import { useEffect } from "react";
 
 import { useActiveLocation, useLocationStore } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
-import { findLocation } from "@/features/locations/LocationsState";
+import { findLocation, listChosenLocationIds } from "@/features/locations/LocationsState";
 import { needsTimeZoneRequest } from "@/features/locations/providerTimeZone";
-import { useSetting } from "@/features/settings/hooks/useSettings";
+import { useSettingsStore } from "@/features/settings/hooks/useSettings";
 import { useStoreValue } from "@/hooks/useStoreValue";
 
 import { useStaleWeatherRefresh } from "./useStaleWeatherRefresh";
 import { useWeatherStores } from "./useWeatherStores";
 
-/** Returns the locations that are chosen for the widget, the reminders or Compare and still need their zone. */
 function useChosenLocationsWithoutZone(): Location[] {
   const locationsState = useStoreValue(useLocationStore(), (state) => state);
-  const widgetLocationId = useSetting("widgetLocationId");
-  const reminderLocationId = useSetting("reminderLocationId");
-  const comparedLocationIds = useSetting("comparedLocationIds") ?? [];
-  return [widgetLocationId, reminderLocationId, ...comparedLocationIds]
+  const settings = useStoreValue(useSettingsStore(), (state) => state);
+  return listChosenLocationIds(settings)
     .flatMap((locationId) => findLocation(locationsState, locationId) ?? [])
     .filter(needsTimeZoneRequest);
 }
@@ -31,5 +28,6 @@ export function useWeatherEffects(): void {
   useEffect(() => refreshCoordinator.startUpdates(), [refreshCoordinator]);
   useEffect(() => snapshotStore.pinPosition(activeLocation), [snapshotStore, activeLocation]);
   useEffect(() => locationStore.subscribe(snapshotStore.dropUnusableSnapshots), [locationStore, snapshotStore]);
-  useStaleWeatherRefresh([activeLocation, ...locationsWithoutZone].filter((location) => location !== null));
+  useStaleWeatherRefresh(activeLocation === null ? [] : [activeLocation]);
+  useStaleWeatherRefresh(locationsWithoutZone);
 }

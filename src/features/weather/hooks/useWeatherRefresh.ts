@@ -7,8 +7,10 @@ import { useStoreValue } from "@/hooks/useStoreValue";
 
 import { useWeatherStores } from "./useWeatherStores";
 
+const STATUS_PRECEDENCE: RefreshStatus[] = ["refreshing", "failed", "cancelled"];
+
 export type WeatherRefresh = {
-  /** "refreshing" while any location is, and then "failed" if any has failed. */
+  /** The first of `STATUS_PRECEDENCE` that any location has, or else "idle". */
   status: RefreshStatus;
   isConnected: boolean;
   /** Fetches the weather whatever its age, and shows a message if that fails. */
@@ -23,12 +25,12 @@ export function useWeatherRefresh(locations: readonly Location[]): WeatherRefres
   const isConnected = useStoreValue(useServices().connectivity, (state) => state);
   const status = useStoreValue(refreshCoordinator, (statusesById): RefreshStatus => {
     const statuses = locationIds.map((locationId) => statusesById.get(locationId));
-    if (statuses.includes("refreshing")) return "refreshing";
-    return statuses.includes("failed") ? "failed" : "idle";
+    return STATUS_PRECEDENCE.find((status) => statuses.includes(status)) ?? "idle";
   });
 
   async function forceRefresh(): Promise<void> {
     const updatedCount = await refreshCoordinator.refreshWeather(locationIds, { isForced: true });
+    if (updatedCount === null) return;
     if (updatedCount < locationIds.length) showMessage(formatRefreshFailure(updatedCount, locationIds.length));
   }
   return { status, isConnected, forceRefresh };
