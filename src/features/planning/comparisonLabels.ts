@@ -2,17 +2,10 @@ import { getDistanceKm } from "@/features/coordinates/getDistanceKm";
 import type { Location } from "@/features/locations/Location";
 import { findLocationTideStation } from "@/features/tides/findLocationTideStation";
 import { formatDistance, type LengthUnit } from "@/utils/formatUnits";
-import { getZoneAbbreviation } from "@/utils/timeZone";
 
 /** Returns true unless every location is known to be in `deviceTimeZone`. */
 export function needsZoneLabels(locations: readonly Location[], deviceTimeZone: string): boolean {
   return locations.some(({ timeZone, needsTimeZoneRefresh }) => needsTimeZoneRefresh || timeZone !== deviceTimeZone);
-}
-
-/** Returns "PDT", or "CDT (phone’s time zone)" while the zone of `location` is unknown. */
-export function formatZoneLabel({ timeZone, needsTimeZoneRefresh }: Location, timestampMs: number): string {
-  const abbreviation = getZoneAbbreviation(timestampMs, timeZone);
-  return needsTimeZoneRefresh ? `${abbreviation} (phone’s time zone)` : abbreviation;
 }
 
 /** Returns "14 mi away" or "Active place". */

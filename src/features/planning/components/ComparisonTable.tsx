@@ -3,9 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { formatZoneLabel } from "@/features/locations/formatZoneLabel";
 import type { Location } from "@/features/locations/Location";
 import type { ComparisonRow, DateSummary } from "@/features/planning/comparison";
-import { formatPreferences, formatRelativePosition, formatZoneLabel } from "@/features/planning/comparisonLabels";
+import { formatPreferences, formatRelativePosition } from "@/features/planning/comparisonLabels";
 import { HALF_DAYS, type HalfDay } from "@/features/planning/windows/BestWindow";
 import { HALF_DAY_LABELS } from "@/features/planning/windows/windowLabels";
 import { useSetting } from "@/features/settings/hooks/useSettings";
