@@ -12,7 +12,7 @@ export type TokenKind =
   | "direction"
   /** The name of an axis. */
   | "label"
-  /** The `:` in "40:26", or the `:`, `=` or `.` that follows a label or a direction. */
+  /** The `:` in "40:26", the `:` or `=` after a marker, or the `.` after a label. */
   | "connector"
   /** `,`, `;`, `/` or `|`. */
   | "separator"

@@ -27,6 +27,8 @@ export function computeAngle(match: AngleMatch, axis: Axis): AngleResult {
   const isPositive = sign?.text === "+" || hemisphere === AXES[axis].positive;
   if (isNegative && isPositive) return { ok: false, errorCode: "signConflict" };
 
+  // The last component of "44 30 045" is probably thousandths of a minute.
+  if (/^\d{3}/.test(components[2] ?? "")) return { ok: false, errorCode: "secondsOutOfRange" };
   const [degrees = 0, minutes, seconds] = components.map((text) => Number(text.replace(",", ".")));
   const result = computeMagnitude({ degrees, minutes, seconds }, axis);
   if (!result.ok) return result;

@@ -11,7 +11,7 @@ const LONGITUDE_FIRST_PATTERNS = [
   // X, Y
   /\bX\W{0,3}Y\b/,
   // WKT and geometry constructors, but not "Rocky Point (44.5, -89.5)"
-  /\bPOINT(?:\(|(?: ?Z)? ?\(-?[\d.]+ )/,
+  /\b(?:MULTI)?POINT(?:\(|(?: ?Z)? ?\(\(? ?-?[\d.]+ )/,
   // GeoJSON and KML
   /\bCOORDINATES(?:>|\W{1,4}\[)/,
   // An array that would otherwise start with an Antarctic latitude

@@ -133,6 +133,7 @@ export const MAP_LINK_FORMATS: MapLinkFormat[] = [
     viewCenters: [createTemplateReader("^{lat}~{lon}", "cp")],
   },
   { pattern: /^(?:caltopo|sartopo)\.com\//i, markers: [], viewCenters: createParameterReaders("ll") },
+  { pattern: /^webmap\.onxmaps\.com\//i, markers: [], viewCenters: [createTemplateReader("#[0-9.]+/{lat}/{lon}")] },
   {
     pattern: /^gaiagps\.com\//i,
     markers: [createTemplateReader("^{lon}/{lat}", "popupLoc")],

@@ -3,6 +3,7 @@ import { isInteger, isMarker, type Token, type TokenKind } from "./Token";
 /** One angle as written. Its ranges are unchecked, and its label, sign and direction can contradict each other. */
 export type AngleMatch = {
   label: Token | undefined;
+  isLabelLeading: boolean;
   direction: Token | undefined;
   isDirectionLeading: boolean;
   /** A `sign` or a `dash` token. A dash before a marker, or in an angle with a direction, is punctuation and is omitted. */
@@ -24,8 +25,9 @@ function unpackComponents(components: string[], direction: Token | undefined): s
 }
 
 /**
- * Returns `null` unless all of `tokens` form one angle: `label? direction? sign? degrees minutes? seconds? direction?`.
- * It has at most one direction, and only its last component can have a fraction.
+ * Returns `null` unless all of `tokens` form one angle:
+ * `label? direction? sign? degrees minutes? seconds? direction? label?`.
+ * It has at most one label and one direction, and only its last component can have a fraction.
  */
 export function matchAngle(tokens: readonly Token[]): AngleMatch | null {
   let index = 0;
@@ -51,7 +53,7 @@ export function matchAngle(tokens: readonly Token[]): AngleMatch | null {
 
   const hasDirection = tokens.some(({ kind }) => kind === "direction");
   if (isMarker(tokens[1])) readToken("dash");
-  const label = readMarker("label");
+  const leadingLabel = readMarker("label");
   const leadingDirection = readMarker("direction");
   if (hasDirection) readToken("dash");
   const sign = readToken("sign") ?? readToken("dash");
@@ -70,9 +72,11 @@ export function matchAngle(tokens: readonly Token[]): AngleMatch | null {
 
   skipJoiner("separator", "direction");
   const direction = leadingDirection ?? readToken("direction");
+  const label = leadingLabel ?? readMarker("label");
   if (components.length === 0 || index < tokens.length) return null;
   return {
     label,
+    isLabelLeading: leadingLabel !== undefined,
     direction,
     isDirectionLeading: leadingDirection !== undefined,
     sign,

@@ -1,7 +1,7 @@
 import type { CoordinatesError, PositionResult } from "./CoordinatesResult";
 import { findHeadings, getHeadingError, type Headings } from "./headings";
 import { parseRun } from "./parseRun";
-import { getNumericTokens, isPrecise, type Run, splitIntoRuns } from "./splitIntoRuns";
+import { countPreciseNumbers, getNumericTokens, type Run, splitIntoRuns } from "./splitIntoRuns";
 import { standardizeNotation } from "./standardizeNotation";
 import { isInteger, isMarker, type Token } from "./Token";
 import { tokenizeText } from "./tokenizeText";
@@ -13,7 +13,7 @@ const MIN_MARKED_DIGIT_COUNT = 6;
 function resemblesPosition({ tokens }: Run): boolean {
   const numbers = tokens.filter(({ kind }) => kind === "number");
   if (numbers.length < 2) return false;
-  if (numbers.filter((number) => !isInteger(number)).length >= 2 || tokens.filter(isPrecise).length >= 2) return true;
+  if (numbers.filter((number) => !isInteger(number)).length >= 2 || countPreciseNumbers(tokens) >= 2) return true;
   const digitCount = numbers.reduce((count, { text }) => count + text.length, 0);
   return tokens.filter(isMarker).length >= 2 && digitCount >= MIN_MARKED_DIGIT_COUNT;
 }
@@ -27,7 +27,7 @@ function parseRunBesideWord(run: Run): PositionResult {
   }
   const tokens = getNumericTokens(run);
   const hasNotation = tokens.some((token) => isMarker(token) || token.kind === "unit");
-  return hasNotation || tokens.filter(isPrecise).length >= 2 ? result : AMBIGUOUS_CONTEXT;
+  return hasNotation || countPreciseNumbers(tokens) >= 2 ? result : AMBIGUOUS_CONTEXT;
 }
 
 function parseRunInContext(run: Run, headings: Headings): PositionResult {
@@ -60,7 +60,7 @@ export function parsePlainText(text: string): PositionResult[] {
   const runs = splitIntoRuns(tokens);
   const results = runs.filter(resemblesPosition).map((run) => parseRunInContext(run, headings));
   // A word between two angles leaves them in separate runs.
-  const strayAngles = runs.filter((run) => !resemblesPosition(run) && run.tokens.some(isPrecise));
+  const strayAngles = runs.filter((run) => !resemblesPosition(run) && countPreciseNumbers(run.tokens) > 0);
   if (strayAngles.length >= 2) results.push(AMBIGUOUS_CONTEXT);
   return results.length === 0 && wholeResult !== null ? [wholeResult] : results;
 }

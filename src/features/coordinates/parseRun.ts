@@ -16,7 +16,7 @@ function listReadings(tokens: readonly Token[]): Reading[] {
   const range = findNumericRange(tokens);
   const markerIndexes = tokens.flatMap((token, index) => (isMarker(token) ? [index] : []));
   const leadingIndexes = markerIndexes.filter((index) => index < range.startIndex).slice(-2);
-  const trailingIndexes = markerIndexes.filter((index) => index >= range.endIndex).slice(0, 1);
+  const trailingIndexes = markerIndexes.filter((index) => index >= range.endIndex).slice(0, 2);
 
   const readings: Reading[] = [];
   for (const startIndex of [range.startIndex, ...leadingIndexes]) {
@@ -43,8 +43,11 @@ function hasMatchingDirections({ first, second }: Reading): boolean {
   return first.isDirectionLeading === second.isDirectionLeading && isLetter(first.direction) === isLetter(second.direction);
 }
 
+/** Labels count only if both angles have one on the same side, and they name different axes. */
 function hasMatchingLabels({ first, second }: Reading): boolean {
-  return (first.label === undefined) === (second.label === undefined);
+  if (first.label === undefined || second.label === undefined) return first.label === second.label;
+  const hasBothAxes = AXIS_BY_LABEL[first.label.text] !== AXIS_BY_LABEL[second.label.text];
+  return first.isLabelLeading === second.isLabelLeading && hasBothAxes;
 }
 
 /** Returns an error if a marker that `reading` omits could be meant for it. Any other omitted marker is prose. */

@@ -4,12 +4,16 @@ import { isInteger, isMarker, type Token } from "./Token";
 /** Consecutive tokens of coordinate notation that include a number. */
 export type Run = { tokens: readonly Token[]; followsWord: boolean; precedesWord: boolean };
 
-/** A comma before only three digits can be a thousands separator. */
-const PRECISE_NUMBER_PATTERN = /\.\d{3}|,\d{4}/;
+/** ".308" is a calibre, and a comma before only three digits can be a thousands separator. */
+const PRECISE_NUMBER_PATTERN = /\d\.\d{3}|,\d{4}/;
 
-/** Returns true for three decimals or a minutes mark, which prices and temperatures do not have. */
-export function isPrecise({ kind, text }: Token): boolean {
-  return kind === "number" ? PRECISE_NUMBER_PATTERN.test(text) : kind === "unit" && text === "'";
+/** Counts the numbers that have three decimals or are minutes of arc, unlike prices, temperatures and feet. */
+export function countPreciseNumbers(tokens: readonly Token[]): number {
+  return tokens.filter(({ kind, text }, index) => {
+    const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+    const isMinutes = next?.text === "'" && (previous?.text === "°" || isInteger(previous));
+    return kind === "number" && (isMinutes || PRECISE_NUMBER_PATTERN.test(text));
+  }).length;
 }
 
 /** Returns the range of `tokens` from the first number, with its sign, to the last number, with its unit. */
@@ -27,11 +31,15 @@ export function getNumericTokens({ tokens }: Run): Token[] {
   return tokens.slice(startIndex, endIndex);
 }
 
-/** Returns true if `left` and the adjacent `right` can both be part of one signed magnitude. */
-function canShareAngle(left: Token | undefined, right: Token | undefined): boolean {
+/** Returns true if the token at `leftIndex` and the next one can both be part of one signed magnitude. */
+function canShareAngle(tokens: readonly Token[], leftIndex: number): boolean {
+  const [left, right] = [tokens[leftIndex], tokens[leftIndex + 1]];
   if (left === undefined || right === undefined) return false;
   if (left.kind === "dash" || right.kind === "dash") return right.isAttached;
-  const canContinue = isInteger(left) || ["sign", "connector"].includes(left.kind) || ["°", "'"].includes(left.text);
+  // Degrees start an angle, and a fraction ends it.
+  if (left.kind === "number" && tokens[leftIndex + 2]?.text === "°") return false;
+  const leftNumber = ["°", "'"].includes(left.text) ? tokens[leftIndex - 1] : left;
+  const canContinue = isInteger(leftNumber) || ["sign", "connector"].includes(left.kind);
   return canContinue && ["number", "unit", "connector"].includes(right.kind);
 }
 
@@ -39,16 +47,22 @@ function canShareAngle(left: Token | undefined, right: Token | undefined): boole
 function isWord(tokens: readonly Token[], index: number): boolean {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (token === undefined || !isInteger(token)) return token?.kind === "word";
-  if (previous?.kind === "word" && (token.isAttached || !canShareAngle(token, next))) return true;
-  return next?.kind === "word" && (next.isAttached || !canShareAngle(previous, token));
+  if (previous?.kind === "word" && (token.isAttached || !canShareAngle(tokens, index))) return true;
+  return next?.kind === "word" && (next.isAttached || !canShareAngle(tokens, index - 1));
 }
 
-/** Returns true if `tokens` is one angle whose precision or marker shows that it is a coordinate. */
+/** Returns true if `run` is one angle whose precision or marker shows that it is a coordinate. */
 function isLoneCoordinate(run: Run): boolean {
-  return run.tokens.some((token) => isPrecise(token) || isMarker(token)) && matchAngle(getNumericTokens(run)) !== null;
+  const isCoordinate = countPreciseNumbers(run.tokens) > 0 || run.tokens.some(isMarker);
+  return isCoordinate && matchAngle(getNumericTokens(run)) !== null;
 }
 
-/** Splits `tokens` at words, punctuation and line breaks, but joins two lone coordinates with no word between. */
+/** A marker counts, because joining the coordinates on either side of it would discard it. */
+function separatesCoordinates(token: Token): boolean {
+  return isMarker(token) || (token.kind === "word" && token.text !== "AND");
+}
+
+/** Splits `tokens` at words, punctuation and line breaks, but joins two adjacent lone coordinates. */
 export function splitIntoRuns(tokens: readonly Token[]): Run[] {
   const runs: Run[] = [];
   let startIndex = 0;
@@ -63,7 +77,7 @@ export function splitIntoRuns(tokens: readonly Token[]): Run[] {
       precedesWord: isWord(tokens, endIndex),
     };
     const previousRun = runs[runs.length - 1];
-    const isAdjacent = !tokens.slice(previousEndIndex, startIndex).some(({ kind }) => kind === "word");
+    const isAdjacent = !tokens.slice(previousEndIndex, startIndex).some(separatesCoordinates);
     if (previousRun && isAdjacent && isLoneCoordinate(previousRun) && isLoneCoordinate(run)) {
       runs[runs.length - 1] = {
         ...run,

@@ -1,9 +1,9 @@
 import { AXIS_BY_LABEL, HEMISPHERE_BY_DIRECTION, isMarker, type Token, type TokenKind } from "./Token";
 
 /** A comma between digits is a decimal comma unless a decimal point follows it. */
-const NUMBER = String.raw`(?:\d+\.\d+|\B\.\d+|\d+,\d+(?!\.?\d)|\d+)(?:E[+-]\d\d?(?!\.?\d|°))?`;
-/** 17.10.2027, 10/17/2027 and 6:30 AM are read as words. */
-const DATE_OR_TIME = String.raw`\d+(?:\.\d+){2,}|\d+/\d+/\d+|\d\d?:\d\d ?[AP]M\b`;
+const NUMBER = String.raw`(?:\d+\.\d+|(?<![\w.])\.\d+|\d+,\d+(?!\.?\d)|\d+)(?:E[+-]\d\d?(?!\.?\d|°))?`;
+/** 17.10.2027, 10/17/2027, 2027-10-17 and 6:30 AM are read as words. */
+const DATE_OR_TIME = String.raw`\d+(?:\.\d+){2,}|\d+/\d+/\d+|\d{4}-\d\d-\d\d|\d\d?:\d\d ?[AP]M\b`;
 const WORD = String.raw`[A-Z\u00c0-\u024f\u0370-\u1fff]+(?:'[A-Z]+)?|#`;
 /** Captures a word or a number. Any other character but a space is a token of its own. */
 const TOKEN_PATTERN = new RegExp(`(${WORD}|${DATE_OR_TIME})|(${NUMBER})|[^ ]`, "g");
