@@ -12,6 +12,7 @@ export type WaypointErrorCode =
   | "coordinatesOutOfRange"
   | "coordinatesConflict"
   | "tooManyCells"
+  | "summaryRow"
   | "extensionInvalid";
 
 export type SkippedWaypoint = { name: string; errorCode: WaypointErrorCode };

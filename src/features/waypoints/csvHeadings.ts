@@ -11,7 +11,7 @@ export const DIRECTION_HEADING_PATTERNS: Record<Axis, RegExp> = {
 };
 export const HEMISPHERE_HEADING_PATTERN = /^(?:n ?s|e ?w|w ?e|hem|hemi|hemisphere)$/;
 /** A merged heading cell is saved as a heading followed by empty ones. */
-export const SUBUNIT_HEADING_PATTERN = /^(?:l\w+ )?(?:m|mm|min|mins|minutes?|ss|sec|secs|seconds?)$|^$/;
+export const SUBUNIT_HEADING_PATTERN = /^(?:l\w+ )?(?:m|mm|min|mins|minutes?|ss|sec|secs|seconds?|dir|direction)$|^$/;
 const HEMISPHERE_PATTERNS: Record<Axis, [Hemisphere, RegExp][]> = {
   lat: [
     ["N", /\b(?:n|north|nord|norte)\b/],
@@ -32,7 +32,7 @@ export const PAIR_PATTERNS = [
 const NAME_WORD_PATTERN = /name\b|\b(?:nom|nombre|nome|naam|navn|namn|bezeichnung)\b/;
 export const NAME_PATTERNS = [
   /^(?:(?:waypoint|wpt|place|spot|site|mark|location) ?)?name$/,
-  /^(?:title|label|waypoint|wpt|place|spot|site|mark)$/,
+  /^(?:title|label|waypoint|wpt|place|spot|site|mark|reef|wreck|attractor|stand|blind)$/,
   NAME_WORD_PATTERN,
   /^(?:location|ident)$/,
 ];

@@ -72,6 +72,7 @@ export const WAYPOINT_ERROR_MESSAGES: Record<WaypointErrorCode, string> = {
   coordinatesOutOfRange: "Latitude or longitude is out of range",
   coordinatesConflict: "Its row gives two different positions",
   tooManyCells: "Its row has more cells than headings. Look for a stray comma",
+  summaryRow: "Its row looks like a total, not a spot",
   extensionInvalid: "Its Moonwake settings are damaged",
 };
 

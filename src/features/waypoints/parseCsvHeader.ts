@@ -12,12 +12,15 @@ import {
   SUBUNIT_HEADING_PATTERN,
 } from "./csvHeadings";
 
+/** Minutes, seconds and a hemisphere. */
+const MAX_SUBUNIT_COLUMN_COUNT = 3;
+
 /** A column that holds an angle or its hemisphere. `hemisphere` is the one that its heading names. */
 type AngleColumn = { index: number; hemisphere: Hemisphere | null };
 
 export type AngleLayout = Record<Axis, AngleColumn[]> & {
   kind: "angles";
-  /** The number of columns after an angle's own that can hold its minutes and seconds. */
+  /** The number of columns after an angle's own that can hold its minutes, seconds and hemisphere. */
   subunitColumnCount: number;
 };
 
@@ -44,11 +47,12 @@ function findAngleIndexes(headings: string[], axis: Axis): number[] {
 }
 
 function countSubunitColumns(headings: string[], degreesIndex: number): number {
-  const [minutesHeading, secondsHeading] = headings.slice(degreesIndex + 1);
-  if (minutesHeading === undefined || !SUBUNIT_HEADING_PATTERN.test(minutesHeading)) return 0;
-  if (secondsHeading === undefined) return 1;
-  // After minutes, "S" means seconds and not south.
-  return SUBUNIT_HEADING_PATTERN.test(secondsHeading.replace(/\bs$/, "sec")) ? 2 : 1;
+  const nextHeadings = headings
+    .slice(degreesIndex + 1, degreesIndex + 1 + MAX_SUBUNIT_COLUMN_COUNT)
+    // After minutes, "S" means seconds and not south.
+    .map((heading, index) => (index === 1 ? heading.replace(/\bs$/, "sec") : heading));
+  const otherIndex = nextHeadings.findIndex((heading) => !SUBUNIT_HEADING_PATTERN.test(heading));
+  return otherIndex === -1 ? nextHeadings.length : otherIndex;
 }
 
 function findAngleLayout(headings: string[]): AngleLayout | null {
@@ -77,7 +81,7 @@ function findAngleLayout(headings: string[]): AngleLayout | null {
 function createPairColumn(heading: string, index: number): PairColumn {
   return {
     index,
-    isLongitudeFirst: /\b(?:lon|lng).*lat|\bx y\b/.test(heading),
+    isLongitudeFirst: /\b(?:lon|lng).*lat|\b(?:x y|wkt|geometry)\b/.test(heading),
     hemispheres: { lat: findHemisphere(heading, "lat"), lon: findHemisphere(heading, "lon") },
   };
 }

@@ -21,7 +21,9 @@ const ACCOUNTING_NEGATIVE_PATTERN = /^\(([\d.,]+)\)$|^([\d.,]+)-$/;
 const WHOLE_DEGREES_PATTERN = /^\D*\d+\D*$/;
 /** An NMEA angle such as 4530.000, which `parseAngle` reads only with its hemisphere. */
 const PACKED_ANGLE_PATTERN = /^\d{4}[\d.]*$/;
-const WKT_POINT_PATTERN = /^POINT ?Z? ?\( ?(\S+) ([^\s)]+)/i;
+/** In a cell that holds one angle, as in "45-30.000", a dash between digits cannot be a sign. */
+const COMPONENT_DASH_PATTERN = /(\d)-(?=\d)/g;
+const WKT_POINT_PATTERN = /^(?:MULTI)?POINT ?Z?M? ?\(\(? ?([^\s,]+) ([^\s,)]+)(?: [^\s,)]+){0,2} ?\)\)?$/i;
 const DECIMAL_PAIR_PATTERN = /^[([]?([-+\d.]+)[,; ]+([-+\d.]+)[)\]]?$/;
 
 function convertErrorCode(errorCode: CoordinatesErrorCode): WaypointErrorCode {
@@ -49,7 +51,7 @@ function parseAngleCell(cell: string, axis: Axis): AngleResult {
   if (cell.length > MAX_ANGLE_TEXT_LENGTH) return { ok: false, errorCode: "textTooLong" };
   const text = cell.replace(TEXT_MARKER_PATTERN, "").replace(ACCOUNTING_NEGATIVE_PATTERN, "-$1$2");
   const value = parseDecimal(text);
-  if (value === null) return parseAngle(text, axis);
+  if (value === null) return parseAngle(text.replace(COMPONENT_DASH_PATTERN, "$1 "), axis);
   if (Math.abs(value) > AXES[axis].maxDeg)
     return { ok: false, errorCode: axis === "lat" ? "latitudeOutOfRange" : "longitudeOutOfRange" };
   return {
@@ -61,13 +63,12 @@ function parseAngleCell(cell: string, axis: Axis): AngleResult {
 
 function getAngleText(row: readonly string[], index: number, subunitColumnCount: number): string {
   const cell = getCell(row, index);
-  const hasSubunits = subunitColumnCount > 0 && WHOLE_DEGREES_PATTERN.test(cell);
-  return hasSubunits
-    ? row
-        .slice(index, index + subunitColumnCount + 1)
-        .join(" ")
-        .trim()
-    : cell;
+  if (subunitColumnCount === 0 || !/\d/.test(cell)) return cell;
+  const canHaveMinutes = WHOLE_DEGREES_PATTERN.test(cell);
+  const subunitCells = row
+    .slice(index + 1, index + 1 + subunitColumnCount)
+    .filter((text) => canHaveMinutes || HEMISPHERE_CELL_PATTERN.test(text.trim()));
+  return [cell, ...subunitCells].join(" ").trim();
 }
 
 /** A list can give an angle in several notations. The readable ones must then agree. */
@@ -102,8 +103,8 @@ function parsePairText(text: string, isLongitudeFirst: boolean): Record<Axis, An
     const [, lonText, latText] = DECIMAL_PAIR_PATTERN.exec(text) ?? [];
     if (lonText && latText) return { lat: parseAngleCell(latText, "lat"), lon: parseAngleCell(lonText, "lon") };
   }
-  // The label makes the parser reject a pair that it would otherwise read as latitude first.
-  const pair = parsePosition(isLongitudeFirst && text !== "" ? `Lon ${text}` : text);
+  // The heading makes the parser reject a pair that it would otherwise read as latitude first.
+  const pair = parsePosition(isLongitudeFirst && text !== "" ? `Lon/Lat\n${text}` : text);
   if (!pair.ok) return { lat: pair, lon: pair };
   return {
     lat: { ok: true, angleDeg: pair.lat, isUnsigned: pair.unsignedAxes.includes("lat") },

@@ -19,7 +19,7 @@ test.each([
   ["a repeated header", "name,lat,lon\nname,lat,lon\nPond,45.5,-122.6"],
   ["GIS headings", "OBJECTID,SiteName,LatDD,Long_DD\n7,Pond,45.5,-122.6"],
   ["a heading that contains Long", "Long name,lat,lon\nPond,45.5,-122.6"],
-  ["an unknown name heading", "No,Reef,lat,lon\n7,Pond,45.5,-122.6"],
+  ["an unknown name heading", "No,Lake,lat,lon\n7,Pond,45.5,-122.6"],
   ["an empty name and a description", "name,lat,lon,notes\n,45.5,-122.6,Pond"],
   ["degrees, minutes and seconds", `name,lat,lon\nPond,45°30'00"N,122°36'00"W`],
   ["decimal minutes", "name,lat,lon\nPond,N 45 30.000,W 122 36.000"],
@@ -39,6 +39,14 @@ test.each([
   ["a longitude-first position column", `name,Lon/Lat\nPond,"-122.6, 45.5"`],
   ["map links", `Title,Note,URL\nPond,,"https://www.google.com/maps/search/45.5,-122.6"`],
   ["WKT points", `WKT,name\n"POINT (-122.6 45.5)",Pond`],
+  ["WKT multipoints of one point", `WKT,name\n"MULTIPOINT Z ((-122.6 45.5 0))",Pond`],
+  ["hemisphere columns without headings", "name,Latitude,,Longitude,\nPond,45.5,N,122.6,W"],
+  ["a direction column after each angle", "name,Lat,Dir,Lon,Dir\nPond,45.5,N,122.6,W"],
+  ["a direction column for each axis", "name,Lat,Lat dir,Lon,Lon dir\nPond,45.5,N,122.6,W"],
+  ["an unrelated direction column", "name,Lat,Lon,Direction\nPond,45.5,-122.6,E"],
+  ["headings merged over four cells", "name,Latitude,,,,Longitude,,,\nPond,45,30,0,N,122,36,0,W"],
+  ["dashes between the components", "name,Lat (N),Lon (W)\nPond,45-30.000,122-36-00"],
+  ["a county name before a reef", "County name,Reef,lat,lon\nClark,Pond,45.5,-122.6"],
 ])("reads a file with %s", async (_description, text) => {
   expect(await parseContent(text)).toMatchObject({ waypoints: [POND], skippedWaypoints: [] });
 });
@@ -98,7 +106,14 @@ test.each([
   expect((await parseContent(`name,lat,lon\n${rowText}`)).skippedWaypoints).toEqual([{ name: "Ramp", errorCode }]);
 });
 
+test.each(["Total", "Grand total:", "Average"])("skips a row labelled %j", async (label) => {
+  const { skippedWaypoints } = await parseContent(`name,lat,lon\nPond,45.5,-122.6\n${label},1,1`);
+
+  expect(skippedWaypoints).toEqual([{ name: label, errorCode: "summaryRow" }]);
+});
+
 test.each([
+  ["geometry in an unknown notation", "columnsMissing", `name,geometry\nOak,"c(-89.5456, 44.5123)"`],
   ["no header", "columnsMissing", "Pond,45.5,-122.6"],
   ["X and Y headings", "columnsMissing", "name,x,y\nPond,45.5,6.2"],
   ["no longitude column", "columnsMissing", "name,lat,depth\nPond,45.5,12"],

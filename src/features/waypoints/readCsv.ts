@@ -9,6 +9,7 @@ import { getStepOptions, processInBatches } from "./importProgress";
 import { type CsvHeader, parseCsvHeader } from "./parseCsvHeader";
 import { parseCsvPosition } from "./parseCsvPosition";
 import { getCell, parseCsvRows } from "./parseCsvRows";
+import type { PositionResult } from "./Waypoint";
 import { WaypointFileError } from "./WaypointFileError";
 
 /** The first wins a tie, so that the commas of a file with one column stay in its cells. */
@@ -18,6 +19,8 @@ const MAX_PREAMBLE_LENGTH = 64 * 1024;
 const MAX_PREAMBLE_ROW_COUNT = 100;
 /** Does not match a number, a date or a time. */
 const WORD_PATTERN = /[A-Za-z\u00c0-\uffff]{2}/;
+/** The label of a row whose cells under the position headings are sums, means or counts. */
+const SUMMARY_LABEL_PATTERN = /^(?:(?:grand |sub-?)?totals?|sum|average|mean|count):?$/i;
 
 function countKnownColumns(header: CsvHeader | null): number {
   return header === null ? 0 : header.positionIndexes.length + header.nameIndexes.length;
@@ -60,10 +63,16 @@ function splitAtHeader(rows: string[][]): { header: CsvHeader; dataRows: string[
   return { header, dataRows: rows.slice(headerIndex + 1) };
 }
 
-/** Without a name column, the name is the row's first text, under a heading such as "Reef" or "Stand". */
+/** Without a name column, the name is the row's first text, under a heading such as "Lake" or "Field". */
 function listNameTexts(row: readonly string[], { nameIndexes, positionIndexes }: CsvHeader): string[] {
   if (nameIndexes.length > 0) return nameIndexes.map((index) => getCell(row, index));
   return row.filter((cell, index) => !positionIndexes.includes(index) && WORD_PATTERN.test(cell));
+}
+
+function parseRow(row: readonly string[], header: CsvHeader): PositionResult {
+  const label = row.find((cell) => cell.trim() !== "") ?? "";
+  if (SUMMARY_LABEL_PATTERN.test(label.trim())) return { ok: false, errorCode: "summaryRow" };
+  return parseCsvPosition(row, header);
 }
 
 /** Reads a table whose header names its position columns. A later header starts another table. */
@@ -79,7 +88,7 @@ export async function readCsv(fileText: string, collector: WaypointCollector, ta
   let validRowCount = 0;
   let conflictRowCount = 0;
   await processInBatches(table.dataRows, getStepOptions(taskOptions, 1, 2), (row) => {
-    const position = parseCsvPosition(row, header);
+    const position = parseRow(row, header);
     const nextHeader = !position.ok && hasAxisHeadings(row) ? parseCsvHeader(row) : null;
     if (nextHeader !== null) {
       header = nextHeader;

@@ -11,10 +11,10 @@ const LINK_KML = strToU8(wrapInKml("<NetworkLink><Link><href>files/a.kml</href><
 const BINARY_CONTENT = Uint8Array.of(0x89, 0xff, 0x00);
 
 /** Writes the sizes after the data, as Google's exporters do. */
-function zipWithDataDescriptor(bytes) {
+function zipWithDataDescriptor(bytes, options = {}) {
   const chunks = [];
   const archive = new Zip((_error, chunk) => chunks.push(chunk));
-  const entry = new ZipDeflate("doc.kml");
+  const entry = new ZipDeflate("doc.kml", options);
   archive.add(entry);
   entry.push(bytes, true);
   archive.end();
@@ -28,6 +28,30 @@ function zipWithDeclaredSize(byteCount) {
   return archive;
 }
 
+function zipWithChangedDigit() {
+  const archive = Buffer.from(zipSync({ "doc.kml": POND_KML }, { level: 0 }));
+  archive.write("3", archive.indexOf("45.5"));
+  return archive;
+}
+
+/** Moves the unzipped size to a ZIP64 field, and the directory's offset to a ZIP64 end record, as `zip -fz` does. */
+function zipWithZip64Fields() {
+  const sizeField = Buffer.alloc(8);
+  sizeField.writeUInt32LE(POND_KML.length);
+  const archive = Buffer.from(zipSync({ "doc.kml": [POND_KML, { extra: { 1: sizeField } }] }));
+  const directoryOffset = archive.indexOf("PK\x01\x02");
+  const endOffset = archive.indexOf("PK\x05\x06");
+  archive.writeUInt32LE(0xffffffff, directoryOffset + 24);
+  archive.writeUInt32LE(0xffffffff, endOffset + 16);
+  const recordAndLocator = Buffer.alloc(76);
+  recordAndLocator.write("PK\x06\x06");
+  recordAndLocator.writeUInt32LE(1, 32);
+  recordAndLocator.writeUInt32LE(directoryOffset, 48);
+  recordAndLocator.write("PK\x06\x07", 56);
+  recordAndLocator.writeUInt32LE(endOffset, 64);
+  return Buffer.concat([archive.subarray(0, endOffset), recordAndLocator, archive.subarray(endOffset)]);
+}
+
 test.each([
   ["an image before the document", zipSync({ "files/icon.png": BINARY_CONTENT, "doc.kml": POND_KML })],
   ["a document with another name", zipSync({ "Étangs/Carte.KML": POND_KML })],
@@ -35,6 +59,11 @@ test.each([
   ["a linked document", zipSync({ "doc.kml": LINK_KML, "files/a.kml": POND_KML })],
   ["macOS metadata", zipSync({ "__MACOSX/._doc.kml": BINARY_CONTENT, "doc.kml": POND_KML })],
   ["a data descriptor", zipWithDataDescriptor(POND_KML)],
+  [
+    "a ZIP signature in the deflated data",
+    zipWithDataDescriptor(Buffer.concat([strToU8("<!-- PK\x07\x08 -->"), POND_KML]), { level: 0 }),
+  ],
+  ["ZIP64 fields", zipWithZip64Fields()],
 ])("reads an archive with %s", async (_description, archive) => {
   expect((await parseContent(archive)).waypoints).toEqual([POND]);
 });
@@ -55,6 +84,7 @@ test.each([
   ],
   ["a document above its declared size", "archiveMalformed", zipWithDeclaredSize(10)],
   ["a document below its declared size", "archiveMalformed", zipWithDeclaredSize(1000)],
+  ["a checksum mismatch", "archiveMalformed", zipWithChangedDigit()],
   ["a truncated directory", "archiveMalformed", zipSync({ "doc.kml": POND_KML }).slice(0, -10)],
   ["no document", "formatUnsupported", zipSync({ "icon.png": BINARY_CONTENT })],
 ])("rejects an archive with %s as %s", async (_description, errorCode, archive) => {

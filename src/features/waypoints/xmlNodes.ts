@@ -1,3 +1,4 @@
+import { decode } from "html-entities";
 import { parse, type TNode } from "txml/txml";
 
 import { runOrRejectFile, WaypointFileError } from "./WaypointFileError";
@@ -16,6 +17,19 @@ export function getLocalName({ tagName }: TNode): string {
   return tagName.slice(tagName.indexOf(":") + 1);
 }
 
+/** txml returns a CDATA section as ordinary text, so its ampersands must survive `decodeEntities`. */
+function escapeCdataAmpersands(xml: string): string {
+  return xml
+    .split("]]>")
+    .map((part) => part.replace(/<!\[CDATA\[[^]*/, (section) => section.replaceAll("&", "&amp;")))
+    .join("]]>");
+}
+
+/** Also decodes HTML's entities, such as `&nbsp;`, which exporters write and txml does not decode. */
+function decodeEntities(text: string): string {
+  return text.includes("&") ? decode(text, { scope: "strict" }) : text;
+}
+
 /** Parses the source text of one element. Throws if its tags do not match. */
 export function parseElement(elementXml: string): TNode {
   const options = {
@@ -24,10 +38,9 @@ export function parseElement(elementXml: string): TNode {
     selfClosingTags: [],
     // Keeps the space between text and an adjacent CDATA section.
     keepWhitespace: true,
-    // Decoding takes a third of the time even if there is no entity.
-    decodeEntities: elementXml.includes("&"),
   };
-  const element = runOrRejectFile("xmlMalformed", () => parse(REWIND_GUARD + elementXml, options)).find(isElement);
+  const xml = REWIND_GUARD + (elementXml.includes("&") ? escapeCdataAmpersands(elementXml) : elementXml);
+  const element = runOrRejectFile("xmlMalformed", () => parse(xml, options)).find(isElement);
   if (element === undefined) throw new WaypointFileError("xmlMalformed");
   return element;
 }
@@ -53,10 +66,8 @@ export function listDescendants(element: TNode | undefined): TNode[] {
 
 /** Returns the trimmed text that is directly inside `element`. */
 export function getText(element: TNode | undefined): string | undefined {
-  return element?.children
-    .filter((child) => !isElement(child))
-    .join("")
-    .trim();
+  const text = element?.children.filter((child) => !isElement(child)).join("");
+  return text && decodeEntities(text).trim();
 }
 
 /** Returns the namespace prefix with its colon, or "". */
@@ -66,5 +77,6 @@ function getPrefix({ tagName }: TNode): string {
 
 /** Returns the trimmed value. An attribute whose prefix is not that of `element` is a different attribute. */
 export function getAttribute(element: TNode, name: string): string | undefined {
-  return (element.attributes[name] ?? element.attributes[getPrefix(element) + name])?.trim();
+  const value = element.attributes[name] ?? element.attributes[getPrefix(element) + name] ?? undefined;
+  return value && decodeEntities(value).trim();
 }

@@ -13,10 +13,12 @@ import {
   findHemisphereQuestion,
   type HemisphereQuestion,
 } from "@/features/waypoints/hemisphereQuestion";
-import { useWaypointFile } from "@/features/waypoints/hooks/useWaypointFile";
+import { MAX_FILE_BYTE_COUNT } from "@/features/waypoints/importLimits";
 import { describeImportError } from "@/features/waypoints/importMessages";
+import { parseWaypointFile } from "@/features/waypoints/parseWaypointFile";
 import { type ImportPlan, planImport } from "@/features/waypoints/planImport";
 import type { WaypointFileContent } from "@/features/waypoints/Waypoint";
+import { useFileReader } from "@/hooks/useFileReader";
 
 type Props = { onPlanReady(plan: ImportPlan): void };
 
@@ -32,16 +34,19 @@ export function ImportCard({ onPlanReady }: Props): ReactElement {
     onPlanReady(planImport(content, store.getState().savedLocations));
   }
 
-  const { progress, importError, chooseFile, cancelRead } = useWaypointFile((content) => {
+  const { progress, failure, chooseFile, cancelRead } = useFileReader({
+    maxByteCount: MAX_FILE_BYTE_COUNT,
+    parseFile: parseWaypointFile,
+    onRead(content: WaypointFileContent & { ok: true }) {
     const question = findHemisphereQuestion(content, evidence);
     if (question === null) openPreview(content);
     else setPendingFile({ content, question });
-  });
+  }});
 
   if (progress !== null) return <ProgressCard label="Reading waypoints…" fraction={progress} onCancel={cancelRead} />;
   return (
     <>
-      {importError !== null && <Notice isError icon="alert-circle-outline" {...describeImportError(importError)} />}
+      {failure !== null && <Notice isError icon="alert-circle-outline" {...describeImportError(failure)} />}
       <Card title="Import" isHighlighted>
         <AppText variant="headline" color="textHighlight">
           Bring your spots with you
