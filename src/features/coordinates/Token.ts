@@ -27,11 +27,23 @@ export type TokenKind =
 export type Token = { kind: TokenKind; text: string; isAttached: boolean };
 
 export const AXIS_BY_LABEL: Record<string, Axis> = {
-  LAT: "lat", LATITUDE: "lat", LON: "lon", LONG: "lon", LNG: "lon", LONGITUDE: "lon",
+  LAT: "lat",
+  LATITUDE: "lat",
+  LON: "lon",
+  LONG: "lon",
+  LNG: "lon",
+  LONGITUDE: "lon",
 };
 
 export const HEMISPHERE_BY_DIRECTION: Record<string, Hemisphere> = {
-  N: "N", NORTH: "N", S: "S", SOUTH: "S", E: "E", EAST: "E", W: "W", WEST: "W",
+  N: "N",
+  NORTH: "N",
+  S: "S",
+  SOUTH: "S",
+  E: "E",
+  EAST: "E",
+  W: "W",
+  WEST: "W",
 };
 
 /** A marker is a token that can name the axis of an angle. */

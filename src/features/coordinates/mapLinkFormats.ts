@@ -19,7 +19,10 @@ function joinPair(latText: string | undefined, lonText: string | undefined): str
 
 /** Reads values such as "45,-122", "loc:45.5,-122.6" and "45.5,-122.6(Label)". A link has no decimal commas. */
 function createParameterReader(name: string): PairReader {
-  return (link) => getParameter(link, name)?.replace(/^loc:|^ll[.:]|^.*@|\(.*$/g, "").replace(",", ";");
+  return (link) =>
+    getParameter(link, name)
+      ?.replace(/^loc:|^ll[.:]|^.*@|\(.*$/g, "")
+      .replace(",", ";");
 }
 
 function createParameterReaders(...names: string[]): PairReader[] {
@@ -141,4 +144,7 @@ export const MAP_LINK_FORMATS: MapLinkFormat[] = [
   },
 ];
 
-export const UNKNOWN_SITE_FORMAT: Omit<MapLinkFormat, "pattern"> = { markers: [readLabelledParameters], viewCenters: [] };
+export const UNKNOWN_SITE_FORMAT: Omit<MapLinkFormat, "pattern"> = {
+  markers: [readLabelledParameters],
+  viewCenters: [],
+};

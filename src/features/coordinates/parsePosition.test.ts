@@ -61,18 +61,24 @@ describe("a position in prose", () => {
     "Ledge 44.5123, -89.5456 drops 18' to 32'",
     "Stand 44.5123, -89.5456\n20' ladder, 150' from the road",
     "Bring the .308 or .270 to 44.5123, -89.5456",
+    "**Lon:** -89.5456 **Lat:** 44.5123",
+    "Stand, 44.5123, -89.5456, NW",
+    "Wind: NW 10\nLat: 44.5123\nLon: -89.5456",
     "Here...44.5123,-89.5456",
     "WPT001\t44.5123\t-89.5456\t2027-10-17",
   ])("is read from %j", (text) => {
     expect(parsePosition(text)).toMatchObject(STAND);
   });
 
-  test.each(["–33.8612, 151.2123", "Sydney: –33.8612, 151.2123", "Lat –33.8612 Lon 151.2123", "📍-33.8612, 151.2123"])(
-    "keeps the minus sign in %j",
-    (text) => {
-      expect(parsePosition(text)).toMatchObject({ lat: -33.8612, lon: 151.2123 });
-    },
-  );
+  test.each([
+    "–33.8612, 151.2123",
+    "Sydney: –33.8612, 151.2123",
+    "Lat –33.8612 Lon 151.2123",
+    "📍-33.8612, 151.2123",
+    "⚓-33.8612, 151.2123",
+  ])("keeps the minus sign in %j", (text) => {
+    expect(parsePosition(text)).toMatchObject({ lat: -33.8612, lon: 151.2123 });
+  });
 
   test("ignores a direction in the sentence after an unsigned position", () => {
     expect(parsePosition("Hide at 45.8512, 6.1712. West side")).toMatchObject({ lat: 45.8512, lon: 6.1712 });
@@ -100,6 +106,7 @@ describe("a position in prose", () => {
     ["secondsOutOfRange", "N 44 30 045 W 89 32 032"],
     ["ambiguousContext", "Longitude (-89.5456) Latitude (44.5123)"],
     ["ambiguousContext", "Bring the .308, .270"],
+    ["ambiguousContext", "Stand 44.5123, 89.5456, W"],
     ["ambiguousContext", "Camp at 44.5123, 89.5456 west of the road"],
     ["ambiguousContext", "南纬 33.8612, 东经 151.2123"],
   ])("returns %s for %j", (errorCode, text) => {

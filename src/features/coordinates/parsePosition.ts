@@ -29,7 +29,8 @@ function selectPosition(results: PositionResult[]): PositionResult | undefined {
  * Reads one position from copied text, in time proportional to its length:
  *
  * 1. A link gives its marker or destination, or else the centre of its view (`MAP_LINK_FORMATS`).
- * 2. Words, punctuation and line breaks split the other text into runs of notation (`splitIntoRuns`).
+ * 2. Words, punctuation and line breaks split the other text into runs of notation (`splitIntoRuns`). Two labels or
+ *    directions on lines of their own stay with their angles.
  * 3. A run is a position if it is two angles in exactly one way (`parseRun`). Labels and directions count only if both
  *    angles have one on the same side. Without them, latitude is first and the signs decide.
  * 4. The text is refused if a heading or an unpaired marker can contradict that reading, or if anything else in it

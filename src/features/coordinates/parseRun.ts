@@ -40,7 +40,9 @@ function isLetter(direction: Token): boolean {
 /** Directions count only if both angles have one on the same side, both as letters or both as words. */
 function hasMatchingDirections({ first, second }: Reading): boolean {
   if (first.direction === undefined || second.direction === undefined) return first.direction === second.direction;
-  return first.isDirectionLeading === second.isDirectionLeading && isLetter(first.direction) === isLetter(second.direction);
+  return (
+    first.isDirectionLeading === second.isDirectionLeading && isLetter(first.direction) === isLetter(second.direction)
+  );
 }
 
 /** Labels count only if both angles have one on the same side, and they name different axes. */
@@ -63,7 +65,9 @@ function getOmittedMarkerError(reading: Reading, run: Run): CoordinatesErrorCode
   }
 
   if (canApply(run.tokens[startIndex - 1], first, run.followsWord)) return "hemisphereMissing";
-  if (canApply(run.tokens[endIndex], second, run.precedesWord)) return "hemisphereMissing";
+  const isSeparated = run.tokens[endIndex]?.kind === "separator";
+  const nextToken = run.tokens[isSeparated ? endIndex + 1 : endIndex];
+  if (canApply(nextToken, second, run.precedesWord || isSeparated)) return "hemisphereMissing";
   const firstLabel = run.tokens.slice(0, startIndex).find(({ kind }) => kind === "label");
   const followsLongitudeLabel = firstLabel !== undefined && AXIS_BY_LABEL[firstLabel.text] === "lon";
   return followsLongitudeLabel && first.label === undefined ? "axisConflict" : null;

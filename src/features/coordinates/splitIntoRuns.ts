@@ -53,8 +53,10 @@ function isWord(tokens: readonly Token[], index: number): boolean {
 
 /** Returns true if `run` is one angle whose precision or marker shows that it is a coordinate. */
 function isLoneCoordinate(run: Run): boolean {
-  const isCoordinate = countPreciseNumbers(run.tokens) > 0 || run.tokens.some(isMarker);
-  return isCoordinate && matchAngle(getNumericTokens(run)) !== null;
+  const numericTokens = getNumericTokens(run);
+  // "NW 10" is a wind.
+  if (numericTokens.length === 1 && isInteger(numericTokens[0])) return false;
+  return (countPreciseNumbers(run.tokens) > 0 || run.tokens.some(isMarker)) && matchAngle(numericTokens) !== null;
 }
 
 /** A marker counts, because joining the coordinates on either side of it would discard it. */

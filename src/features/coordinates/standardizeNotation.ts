@@ -6,6 +6,8 @@ const PROSE_DASH_PATTERN = /[\u2014\u2015]|\u2013(?<=[a-z\u00c0-\u1fff]{2}[.)]? 
 const SPELLINGS: [pattern: RegExp, replacement: string][] = [
   // Quotation marks, which would be read as minutes or seconds: "lat": "45.5"
   [/(^|[^\w°'"])(["'])([^"']*)\2/g, "$1 $3 "],
+  // Markdown's bold marks, which `normalizeNumericText` turns into degree signs: **Lat:**
+  [/°°/g, " "],
   // A hemisphere in brackets: 45.5 (N)
   [/[([]°?([NSEW]|NORTH|SOUTH|EAST|WEST)[)\]]/g, " $1 "],
   // Units as letters or words: 40d 26m 46s, 40 deg 26 min 46 sec
@@ -33,6 +35,7 @@ export function standardizeNotation(text: string): string {
   const markerLineIndexes = lines.flatMap((line, index) => (MARKER_LINE_PATTERN.test(line) ? [index] : []));
   if (markerLineIndexes.length !== 2) return lines.join("\n");
   // The two markers join the lines around them, where their angles are.
-  const isJoined = (index: number): boolean => markerLineIndexes.includes(index) || markerLineIndexes.includes(index + 1);
+  const isJoined = (index: number): boolean =>
+    markerLineIndexes.includes(index) || markerLineIndexes.includes(index + 1);
   return lines.map((line, index) => line + (isJoined(index) ? " " : "\n")).join("");
 }

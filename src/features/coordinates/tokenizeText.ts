@@ -25,8 +25,9 @@ const UNSUPPORTED_DIRECTIONS = [
   "OVEST",
 ];
 const SIGN_WORDS = ["MINUS", "NEGATIVE"];
-/** The surrogate range and the variation selector cover emoji. */
-const PUNCTUATION_PATTERN = /[()[\]{}<>.!?…:='"°@•±\ud800-\udfff\ufe0f]/;
+/** The ranges cover arrows and emoji, except the heavy minus sign U+2796. */
+const PUNCTUATION_PATTERN =
+  /[()[\]{}<>.!?…:='"°@•±\u2190-\u21ff\u2600-\u2795\u2797-\u27bf\u2b00-\u2bff\ud800-\udfff\ufe0f]/;
 
 /** `tokens` holds the tokens that precede the one being classified. */
 type Context = { tokens: readonly Token[]; isAttached: boolean; precedesDigit: boolean };

@@ -9,14 +9,21 @@ const ZIP64_FIELD_ID = 1;
 /** Replaces a value that is in the ZIP64 extra field. */
 const ZIP64_PLACEHOLDER = 0xffffffff;
 
-export type ZipEntry = { path: string; data: Uint8Array; isCompressed: boolean; unzippedByteCount: number; checksum: number };
+export type ZipEntry = {
+  path: string;
+  data: Uint8Array;
+  isCompressed: boolean;
+  unzippedByteCount: number;
+  checksum: number;
+};
 
 function findDirectory(view: DataView): { offset: number; entryCount: number } {
   const maxOffset = view.byteLength - END_RECORD_BYTE_COUNT;
   let endOffset = maxOffset;
   while (view.getUint32(endOffset, true) !== END_RECORD_SIGNATURE) {
     endOffset -= 1;
-    if (endOffset < maxOffset - MAX_COMMENT_BYTE_COUNT) throw new Error("archive has no end of central directory record");
+    if (endOffset < maxOffset - MAX_COMMENT_BYTE_COUNT)
+      throw new Error("archive has no end of central directory record");
   }
   if (view.getUint32(endOffset - 20, true) !== ZIP64_LOCATOR_SIGNATURE) {
     return { offset: view.getUint32(endOffset + 16, true), entryCount: view.getUint16(endOffset + 10, true) };
@@ -53,7 +60,8 @@ export function listZipEntries(archive: Uint8Array): ZipEntry[] {
     const extraOffset = pathOffset + view.getUint16(offset + 28, true);
     const values = [offset + 24, offset + 20, offset + 42].map((valueOffset) => view.getUint32(valueOffset, true));
     const [unzippedByteCount = 0, dataByteCount = 0, headerOffset = 0] = resolveZip64Values(view, extraOffset, values);
-    const dataOffset = headerOffset + 30 + view.getUint16(headerOffset + 26, true) + view.getUint16(headerOffset + 28, true);
+    const dataOffset =
+      headerOffset + 30 + view.getUint16(headerOffset + 26, true) + view.getUint16(headerOffset + 28, true);
     entries.push({
       // Decoded as Latin-1, because only the ASCII characters of a path are used.
       path: strFromU8(archive.subarray(pathOffset, extraOffset), true),

@@ -38,9 +38,11 @@ function zipWithChangedDigit() {
 function zipWithZip64Fields() {
   const sizeField = Buffer.alloc(8);
   sizeField.writeUInt32LE(POND_KML.length);
-  const archive = Buffer.from(zipSync({ "doc.kml": [POND_KML, { extra: { 1: sizeField } }] }));
+  // fflate rejects the ZIP64 field id 1, so it is written below.
+  const archive = Buffer.from(zipSync({ "doc.kml": [POND_KML, { extra: { 0xcafe: sizeField } }] }));
   const directoryOffset = archive.indexOf("PK\x01\x02");
   const endOffset = archive.indexOf("PK\x05\x06");
+  archive.writeUInt16LE(1, directoryOffset + 46 + "doc.kml".length);
   archive.writeUInt32LE(0xffffffff, directoryOffset + 24);
   archive.writeUInt32LE(0xffffffff, endOffset + 16);
   const recordAndLocator = Buffer.alloc(76);

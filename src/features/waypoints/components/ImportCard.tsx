@@ -38,10 +38,11 @@ export function ImportCard({ onPlanReady }: Props): ReactElement {
     maxByteCount: MAX_FILE_BYTE_COUNT,
     parseFile: parseWaypointFile,
     onRead(content: WaypointFileContent & { ok: true }) {
-    const question = findHemisphereQuestion(content, evidence);
-    if (question === null) openPreview(content);
-    else setPendingFile({ content, question });
-  }});
+      const question = findHemisphereQuestion(content, evidence);
+      if (question === null) openPreview(content);
+      else setPendingFile({ content, question });
+    },
+  });
 
   if (progress !== null) return <ProgressCard label="Reading waypoints…" fraction={progress} onCancel={cancelRead} />;
   return (
