@@ -21,8 +21,6 @@ export type CoordinatesErrorCode =
 
 export type CoordinatesError = { ok: false; errorCode: CoordinatesErrorCode };
 
-export type CoordinatesResult = { ok: true; lat: number; lon: number } | CoordinatesError;
-
 export type ParsedPosition = {
   ok: true;
   lat: number;
@@ -33,4 +31,4 @@ export type ParsedPosition = {
   isViewCenter: boolean;
 };
 
-export type PositionResult = ParsedPosition | CoordinatesError;
+export type CoordinatesResult = ParsedPosition | CoordinatesError;

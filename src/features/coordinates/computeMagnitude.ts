@@ -5,7 +5,7 @@ import { roundAngle, STORED_DECIMAL_COUNT } from "./roundCoordinatesForStorage";
 const WHOLE_SECOND_DECIMAL_COUNT = 4;
 
 /** The unsigned components of an angle. One that the input omits is `undefined`. */
-export type AngleComponents = { degrees: number; minutes?: number; seconds?: number };
+type AngleComponents = { degrees: number; minutes?: number; seconds?: number };
 
 export type AngleRangeErrorCode =
   "latitudeOutOfRange" | "longitudeOutOfRange" | "minutesOutOfRange" | "secondsOutOfRange";

@@ -1,4 +1,4 @@
-import type { PositionResult } from "./CoordinatesResult";
+import type { CoordinatesResult } from "./CoordinatesResult";
 import { MAP_LINK_FORMATS, type PairReader, UNKNOWN_SITE_FORMAT } from "./mapLinkFormats";
 import { parseCoordinatePair } from "./parsePlainText";
 
@@ -6,7 +6,7 @@ const SCHEME_PATTERN = /^(?:https?:\/\/)?(?:www\.)?/i;
 const TRAILING_PUNCTUATION_PATTERN = /[.,;:!?…)\]}'"”’*]{1,10}$/;
 
 /** A search term is skipped, but an out-of-range marker must not fall back to the centre of the view. */
-function readFirstPair(link: string, readers: PairReader[], isViewCenter: boolean): PositionResult | null {
+function readFirstPair(link: string, readers: PairReader[], isViewCenter: boolean): CoordinatesResult | null {
   for (const readPair of readers) {
     const pairText = readPair(link);
     if (pairText === undefined) continue;
@@ -18,7 +18,7 @@ function readFirstPair(link: string, readers: PairReader[], isViewCenter: boolea
 }
 
 /** Reads the coordinates written in a geo URI or a map URL. It makes no request, so it cannot expand a short link. */
-export function parseMapLink(linkText: string): PositionResult {
+export function parseMapLink(linkText: string): CoordinatesResult {
   const link = linkText
     .replace(SCHEME_PATTERN, "")
     .replace(TRAILING_PUNCTUATION_PATTERN, "")

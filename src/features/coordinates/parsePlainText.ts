@@ -1,4 +1,4 @@
-import type { CoordinatesError, PositionResult } from "./CoordinatesResult";
+import type { CoordinatesError, CoordinatesResult } from "./CoordinatesResult";
 import { findHeadings, getHeadingError, type Headings } from "./headings";
 import { parseRun } from "./parseRun";
 import { countPreciseNumbers, getNumericTokens, type Run, splitIntoRuns } from "./splitIntoRuns";
@@ -19,7 +19,7 @@ function resemblesPosition({ tokens }: Run): boolean {
 }
 
 /** Beside a word, two numbers are a position only if their precision, units or markers show it. */
-function parseRunBesideWord(run: Run): PositionResult {
+function parseRunBesideWord(run: Run): CoordinatesResult {
   const result = parseRun(run);
   if (!result.ok) {
     const isSpecificError = result.errorCode.endsWith("OutOfRange") || result.errorCode === "ambiguousSign";
@@ -30,7 +30,7 @@ function parseRunBesideWord(run: Run): PositionResult {
   return hasNotation || countPreciseNumbers(tokens) >= 2 ? result : AMBIGUOUS_CONTEXT;
 }
 
-function parseRunInContext(run: Run, headings: Headings): PositionResult {
+function parseRunInContext(run: Run, headings: Headings): CoordinatesResult {
   const errorCode = getHeadingError(headings, run);
   if (errorCode !== null) return { ok: false, errorCode };
   return run.followsWord || run.precedesWord ? parseRunBesideWord(run) : parseRun(run);
@@ -43,13 +43,13 @@ function getWholeRun(tokens: readonly Token[]): Run | null {
 }
 
 /** Parses text that holds two angles and no words. */
-export function parseCoordinatePair(text: string): PositionResult {
+export function parseCoordinatePair(text: string): CoordinatesResult {
   const run = getWholeRun(tokenizeText(standardizeNotation(text)));
   return run === null ? { ok: false, errorCode: "unrecognizedFormat" } : parseRun(run);
 }
 
 /** Returns a result for everything in `text` that resembles a position, including what cannot be read. */
-export function parsePlainText(text: string): PositionResult[] {
+export function parsePlainText(text: string): CoordinatesResult[] {
   const standardText = standardizeNotation(text);
   const tokens = tokenizeText(standardText);
   const headings = findHeadings(standardText, tokens);

@@ -1,6 +1,6 @@
 import { AXIS_NAMES } from "./axes";
 import { computeAngle, namesAxis } from "./computeAngle";
-import type { CoordinatesErrorCode, PositionResult } from "./CoordinatesResult";
+import type { CoordinatesErrorCode, CoordinatesResult } from "./CoordinatesResult";
 import { type AngleMatch, matchAngle } from "./matchAngle";
 import { findNumericRange, getNumericTokens, type Run } from "./splitIntoRuns";
 import { AXIS_BY_LABEL, canNegate, isMarker, type Token } from "./Token";
@@ -92,7 +92,7 @@ function getAmbiguityError({ first, second, splitIndex }: Reading, { tokens }: R
   return first.components.length === second.components.length || longerAngle.endsWithUnit ? null : "ambiguousSeparator";
 }
 
-function computePosition({ first, second }: Reading): PositionResult {
+function computePosition({ first, second }: Reading): CoordinatesResult {
   const isLongitudeFirst = namesAxis(first, "lon");
   const lat = computeAngle(isLongitudeFirst ? second : first, "lat");
   if (!lat.ok) return lat;
@@ -108,7 +108,7 @@ function isSingleAngle(run: Run): boolean {
 }
 
 /** Returns the position in `run` if its numbers can be read as two angles in exactly one way. */
-export function parseRun(run: Run): PositionResult {
+export function parseRun(run: Run): CoordinatesResult {
   if (run.tokens.length > MAX_RUN_TOKEN_COUNT) return { ok: false, errorCode: "unrecognizedFormat" };
   if (isSingleAngle(run)) return { ok: false, errorCode: "singleAngle" };
 

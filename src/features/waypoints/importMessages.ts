@@ -4,7 +4,7 @@ import { MAX_FILE_SIZE_MB, MAX_WAYPOINT_COUNT } from "./importLimits";
 import type { WaypointErrorCode } from "./Waypoint";
 import type { FileErrorCode } from "./WaypointFileError";
 
-export type ImportError = { errorCode: FileErrorCode | "readFailed"; rowNumber?: number };
+type ImportError = { errorCode: FileErrorCode | "readFailed"; rowNumber?: number };
 
 type ErrorDescription = { title: string; message: string };
 

@@ -2,7 +2,7 @@ import { applySign, AXES, type Axis, AXIS_NAMES } from "@/features/coordinates/a
 import type { AngleResult } from "@/features/coordinates/computeAngle";
 import type { CoordinatesErrorCode } from "@/features/coordinates/CoordinatesResult";
 import { parseAngle } from "@/features/coordinates/parseAngle";
-import { parsePosition } from "@/features/coordinates/parsePosition";
+import { parseCoordinates } from "@/features/coordinates/parseCoordinates";
 import { roundAngle, STORED_DECIMAL_COUNT } from "@/features/coordinates/roundCoordinatesForStorage";
 
 import type { AngleLayout, CsvHeader, PairColumn } from "./parseCsvHeader";
@@ -104,7 +104,7 @@ function parsePairText(text: string, isLongitudeFirst: boolean): Record<Axis, An
     if (lonText && latText) return { lat: parseAngleCell(latText, "lat"), lon: parseAngleCell(lonText, "lon") };
   }
   // The heading makes the parser reject a pair that it would otherwise read as latitude first.
-  const pair = parsePosition(isLongitudeFirst && text !== "" ? `Lon/Lat\n${text}` : text);
+  const pair = parseCoordinates(isLongitudeFirst && text !== "" ? `Lon/Lat\n${text}` : text);
   if (!pair.ok) return { lat: pair, lon: pair };
   return {
     lat: { ok: true, angleDeg: pair.lat, isUnsigned: pair.unsignedAxes.includes("lat") },

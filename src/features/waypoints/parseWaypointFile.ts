@@ -15,8 +15,8 @@ const WORKBOOK_FILE_NAME_PATTERN = /\.(xls[xmb]?|ods|numbers)$/i;
 
 type WaypointFile = { fileName: string; bytes: Uint8Array };
 
-export type WaypointFileResult =
-  ({ ok: true } & WaypointFileContent) | ({ ok: false; errorCode: FileErrorCode } & FileErrorDetails);
+export type ParsedWaypointFile = { ok: true } & WaypointFileContent;
+export type WaypointFileFailure = { ok: false; errorCode: FileErrorCode } & FileErrorDetails;
 
 function getUnsupportedFormatCode(fileName: string): FileErrorCode {
   return WORKBOOK_FILE_NAME_PATTERN.test(fileName) ? "workbookUnsupported" : "formatUnsupported";
@@ -50,7 +50,7 @@ async function readTextFile(file: WaypointFile, collector: WaypointCollector, ta
 export async function parseWaypointFile(
   file: WaypointFile,
   taskOptions: TaskOptions = {},
-): Promise<WaypointFileResult> {
+): Promise<ParsedWaypointFile | WaypointFileFailure> {
   if (file.bytes.length > MAX_FILE_BYTE_COUNT) return { ok: false, errorCode: "fileTooLarge" };
   await reportProgress(taskOptions, 0);
   const collector = createWaypointCollector();

@@ -14,7 +14,7 @@ import { getAttribute, getText, indexChildren, parseElement } from "./xmlNodes";
 const NAME_SOURCES = ["name", "desc", "cmt"];
 const TRACK_OR_ROUTE_PATTERN = /[<:](?:trk|rte)[\s/>]/;
 
-function parsePosition(element: TNode, extensionsElement: TNode | undefined): PositionResult {
+function parseWaypointElement(element: TNode, extensionsElement: TNode | undefined): PositionResult {
   const position = parseDecimalPosition(getAttribute(element, "lat"), getAttribute(element, "lon"));
   const extensionElement = extensionsElement && indexChildren(extensionsElement).get("moonwake");
   if (!position.ok || extensionElement === undefined) return position;
@@ -31,6 +31,6 @@ export async function readGpx(xml: string, collector: WaypointCollector, taskOpt
     const element = parseElement(waypointXml);
     const children = indexChildren(element);
     const nameTexts = NAME_SOURCES.map((localName) => getText(children.get(localName)));
-    collector.addWaypoint(nameTexts, parsePosition(element, children.get("extensions")));
+    collector.addWaypoint(nameTexts, parseWaypointElement(element, children.get("extensions")));
   });
 }

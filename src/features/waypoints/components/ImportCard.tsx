@@ -15,7 +15,11 @@ import {
 } from "@/features/waypoints/hemisphereQuestion";
 import { MAX_FILE_BYTE_COUNT } from "@/features/waypoints/importLimits";
 import { describeImportError } from "@/features/waypoints/importMessages";
-import { parseWaypointFile } from "@/features/waypoints/parseWaypointFile";
+import {
+  type ParsedWaypointFile,
+  parseWaypointFile,
+  type WaypointFileFailure,
+} from "@/features/waypoints/parseWaypointFile";
 import { type ImportPlan, planImport } from "@/features/waypoints/planImport";
 import type { WaypointFileContent } from "@/features/waypoints/Waypoint";
 import { useFileReader } from "@/hooks/useFileReader";
@@ -34,10 +38,10 @@ export function ImportCard({ onPlanReady }: Props): ReactElement {
     onPlanReady(planImport(content, store.getState().savedLocations));
   }
 
-  const { progress, failure, chooseFile, cancelRead } = useFileReader({
+  const { progress, failure, chooseFile, cancelRead } = useFileReader<ParsedWaypointFile, WaypointFileFailure>({
     maxByteCount: MAX_FILE_BYTE_COUNT,
     parseFile: parseWaypointFile,
-    onRead(content: WaypointFileContent & { ok: true }) {
+    onRead(content) {
       const question = findHemisphereQuestion(content, evidence);
       if (question === null) openPreview(content);
       else setPendingFile({ content, question });
@@ -61,7 +65,7 @@ export function ImportCard({ onPlanReady }: Props): ReactElement {
       {pendingFile !== null && (
         <HemisphereDialog
           {...pendingFile.question}
-          message="This file doesn’t say. Your answer applies to every spot without a sign or letter."
+          message="Your answer applies to every spot without a sign or letter."
           onChoose={(answer) => openPreview(applyHemisphereAnswer(pendingFile.content, pendingFile.question, answer))}
           onCancel={() => setPendingFile(null)}
         />
