@@ -7,7 +7,7 @@ import { useTheme } from "@/theme/ThemeContext";
 
 import { AppText } from "./AppText";
 import { useDialogRegistration } from "./DialogUnderlay";
-import { useBlockTaps } from "./TapShield";
+import { TapShield, useBlockTaps } from "./TapShield";
 
 type Props = { title: string; onDismiss(): void; actions: ReactNode; children: ReactNode };
 
@@ -22,15 +22,17 @@ export function AppDialog({ title, onDismiss, actions, children }: Props): React
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
-          <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { borderColor: colors.controlBorder }]}>
-            <View style={styles.body}>
-              <AppText role="heading" variant="headline" color="textHighlight">
-                {title}
-              </AppText>
-              {children}
-            </View>
-            <View style={styles.actions}>{actions}</View>
-          </Dialog>
+          <TapShield isInitiallyShielded>
+            <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { borderColor: colors.controlBorder }]}>
+              <View style={styles.body}>
+                <AppText role="heading" variant="headline" color="textHighlight">
+                  {title}
+                </AppText>
+                {children}
+              </View>
+              <View style={styles.actions}>{actions}</View>
+            </Dialog>
+          </TapShield>
         </View>
       </KeyboardAvoidingView>
     </Portal>

@@ -8,9 +8,11 @@ const SHIELD_DURATION_MS = 350;
 
 const TapShieldContext = createContext<(() => void) | null>(null);
 
-/** Covers `children` briefly on request, so that a double tap on a closing dialog or screen reaches nothing below. */
-export function TapShield({ children }: PropsWithChildren): ReactElement {
-  const [isShielded, setIsShielded] = useState(false);
+type Props = PropsWithChildren<{ isInitiallyShielded?: boolean }>;
+
+/** Covers `children` briefly, so that the second tap of a double tap reaches no control that the first revealed. */
+export function TapShield({ isInitiallyShielded = false, children }: Props): ReactElement {
+  const [isShielded, setIsShielded] = useState(isInitiallyShielded);
   const blockTaps = useCallback(() => setIsShielded(true), []);
   useEffect(() => {
     if (!isShielded) return;
