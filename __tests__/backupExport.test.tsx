@@ -5,13 +5,13 @@ import { restartApp } from "@tests/support/launchApp";
 import { createTrips } from "@tests/support/logFixtures";
 import { openTab, pressButton } from "@tests/support/userActions";
 
-test("shares one JSON file that is named after the date", async () => {
+test("shares one JSON file that is named after the local date and time", async () => {
   const { files } = await launchBackupScreen();
 
   await pressButtonAndWait("Back up now");
 
   expect(files.sharedFiles).toMatchObject([
-    { fileName: "moonwake-backup-2027-10-17.json", mimeType: "application/json" },
+    { fileName: "moonwake-backup-2027-10-17-1102.json", mimeType: "application/json" },
   ]);
 });
 

@@ -7,14 +7,17 @@ import { useCancellableTask } from "./useCancellableTask";
 import { useExclusiveAction } from "./useExclusiveAction";
 import { useServices } from "./useServices";
 
-/** `cause` is a library's exception, which is logged. */
-type ParseFailure = { ok: false; cause?: unknown };
-type ReadFailure = { ok: false; errorCode: "readFailed" | "fileTooLarge"; cause?: unknown };
+type ReadFailure = { errorCode: "readFailed" | "fileTooLarge" };
+/** `cause` is an exception, which is logged. */
+type ParseResult<Content, Failure> = ({ ok: true } & Content) | ({ ok: false; cause?: unknown } & Failure);
 
 type Options<Content, Failure> = {
   /** A file that reports a greater size is rejected before it is read. */
   maxByteCount: number;
-  parseFile(file: { fileName: string; bytes: Uint8Array }, taskOptions: TaskOptions): Promise<Content | Failure>;
+  parseFile(
+    file: { fileName: string; bytes: Uint8Array },
+    taskOptions: TaskOptions,
+  ): Promise<ParseResult<Content, Failure>>;
   onRead(content: Content): void;
 };
 
@@ -27,7 +30,7 @@ export type FileReader<Failure> = {
 };
 
 /** Opens the file picker, parses the chosen file and passes its content to `onRead`. */
-export function useFileReader<Content extends { ok: true }, Failure extends ParseFailure>({
+export function useFileReader<Content, Failure>({
   maxByteCount,
   parseFile,
   onRead,
@@ -36,21 +39,18 @@ export function useFileReader<Content extends { ok: true }, Failure extends Pars
   const { progress, runTask, cancelTask } = useCancellableTask();
   const [failure, setFailure] = useState<Failure | ReadFailure | null>(null);
 
-  function rejectFile(reason: Failure | ReadFailure): void {
-    if (reason.cause !== undefined) reportError(reason.cause);
-    setFailure(reason);
-  }
-
-  function handleError(cause: unknown): void {
-    rejectFile({ ok: false, errorCode: "readFailed", cause });
+  function handleError(error: unknown): void {
+    reportError(error);
+    setFailure({ errorCode: "readFailed" });
   }
 
   async function readFile({ fileName, byteCount, readBytes }: PickedFile): Promise<void> {
-    if ((byteCount ?? 0) > maxByteCount) return rejectFile({ ok: false, errorCode: "fileTooLarge" });
+    if ((byteCount ?? 0) > maxByteCount) return setFailure({ errorCode: "fileTooLarge" });
     const result = await runTask(async (taskOptions) => parseFile({ fileName, bytes: await readBytes() }, taskOptions));
     if (result === null) return;
-    if (result.ok) onRead(result);
-    else rejectFile(result);
+    if (result.ok) return onRead(result);
+    if (result.cause !== undefined) reportError(result.cause);
+    setFailure(result);
   }
 
   const { runAction: chooseFile } = useExclusiveAction(async () => {

@@ -1,8 +1,16 @@
 import { getStepOptions } from "@/features/waypoints/importProgress";
+import { formatTime } from "@/utils/formatTime";
 import { reportProgress, type TaskOptions } from "@/utils/TaskOptions";
+import { getLocalDate } from "@/utils/timeZone";
 
 import { buildBackupText } from "./buildBackupText";
 import { readUserData, type UserDataStores } from "./readUserData";
+
+/** Includes the time, so that a new device's backup does not replace the old device's file of the same date. */
+export function buildBackupFileName(nowMs: number, timeZone: string): string {
+  const timeText = formatTime(nowMs, { timeZone, clockFormat: "24" }).replace(":", "");
+  return `moonwake-backup-${getLocalDate(nowMs, timeZone)}-${timeText}.json`;
+}
 
 /** Returns the text of a backup of this device, whose own `lastBackupTimeMs` is `nowMs`. It changes no store. */
 export async function exportBackup(

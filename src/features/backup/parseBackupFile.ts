@@ -14,7 +14,6 @@ import { type Backup, BACKUP_VERSION, MAX_BACKUP_BYTE_COUNT } from "./Backup";
 
 export type BackupErrorCode =
   "fileEmpty" | "fileTooLarge" | "notBackup" | "jsonMalformed" | "contentInvalid" | "newerVersion";
-export type BackupFailure = { ok: false; errorCode: BackupErrorCode };
 
 type BackupFile = { fileName: string; bytes: Uint8Array };
 
@@ -107,7 +106,7 @@ async function parseBackup(file: BackupFile, taskOptions: TaskOptions): Promise<
 export async function parseBackupFile(
   file: BackupFile,
   taskOptions: TaskOptions = {},
-): Promise<{ ok: true; backup: Backup } | BackupFailure> {
+): Promise<{ ok: true; backup: Backup } | { ok: false; errorCode: BackupErrorCode }> {
   try {
     return { ok: true, backup: await parseBackup(file, taskOptions) };
   } catch (error) {

@@ -189,3 +189,30 @@ describe("applyLookupResult", () => {
     expect(getNames(await loadStore(storage))).toEqual([]);
   });
 });
+
+test("updateLocations applies no update if one locationId is unknown", async () => {
+  const { store, storage } = await setUpStore();
+  const updates = [RIVER.id, "unknown"].map((locationId) => ({ locationId, changes: { name: "Renamed" } }));
+
+  await expect(store.updateLocations(updates)).rejects.toThrow("received unknown");
+
+  expect(getNames(await loadStore(storage))).toEqual(["River"]);
+});
+
+describe("writeLocations", () => {
+  test("rejects the 1,001st location", async () => {
+    const { store } = await setUpStore();
+    const locations = Array.from({ length: 1000 }, (_, index) => ({ ...RIVER, id: `location-${index}` }));
+
+    await expect(store.writeLocations(locations)).rejects.toThrow("locationCount must be at most 1000, received 1001");
+  });
+
+  test("never overwrites a newer format version", async () => {
+    const newerText = '{"version":2,"data":{}}';
+    const storage = createFakeStorage({ "moonwake/locations/river": newerText });
+
+    await expect((await loadStore(storage)).writeLocations([RIVER])).rejects.toThrow("greater than 1");
+
+    expect(storage.entries.get("moonwake/locations/river")).toBe(newerText);
+  });
+});

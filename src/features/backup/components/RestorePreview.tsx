@@ -60,7 +60,7 @@ export function RestorePreview(props: Props): ReactElement {
         <AppText color="textSecondary">
           {hasChanges(plan)
             ? "Restoring deletes nothing. Where this phone and the backup differ, the newer edit is kept."
-            : "There’s nothing to restore. This phone already has everything in this backup."}
+            : "There’s nothing to restore. Everything in this backup is already here, or has been edited on this phone."}
         </AppText>
       </Card>
       {plan.log.endedTrips.map((trip) => (

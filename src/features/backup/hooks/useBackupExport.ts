@@ -1,9 +1,9 @@
 import { MAX_BACKUP_SIZE_MB } from "@/features/backup/Backup";
 import { BackupSizeError } from "@/features/backup/buildBackupText";
-import { exportBackup } from "@/features/backup/exportBackup";
+import { buildBackupFileName, exportBackup } from "@/features/backup/exportBackup";
 import { useSetting, useUpdateSettings } from "@/features/settings/hooks/useSettings";
 import { useCancellableTask } from "@/hooks/useCancellableTask";
-import { useDeviceTimeZone, useToday } from "@/hooks/useClock";
+import { useDeviceTimeZone } from "@/hooks/useClock";
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useServices } from "@/hooks/useServices";
 import { useSnackbar } from "@/hooks/useSnackbar";
@@ -25,7 +25,7 @@ type BackupExport = {
 export function useBackupExport(): BackupExport {
   const { files, clock } = useServices();
   const stores = useUserDataStores();
-  const today = useToday(useDeviceTimeZone());
+  const timeZone = useDeviceTimeZone();
   const previousBackupTimeMs = useSetting("lastBackupTimeMs");
   const updateSettings = useUpdateSettings();
   const { showMessage, showFailure } = useSnackbar();
@@ -36,7 +36,7 @@ export function useBackupExport(): BackupExport {
     try {
       const text = await runTask((taskOptions) => exportBackup(stores, nowMs, taskOptions));
       if (text === null) return;
-      await files.shareTextFile({ fileName: `moonwake-backup-${today}.json`, mimeType: "application/json", text });
+      await files.shareTextFile({ fileName: buildBackupFileName(nowMs, timeZone), mimeType: "application/json", text });
     } catch (error) {
       showFailure(error instanceof BackupSizeError ? TOO_LARGE_MESSAGE : FAILURE_MESSAGE, error);
       return;

@@ -1,5 +1,5 @@
 import { MAX_BACKUP_BYTE_COUNT } from "@/features/backup/Backup";
-import { type BackupFailure, parseBackupFile } from "@/features/backup/parseBackupFile";
+import { type BackupErrorCode, parseBackupFile } from "@/features/backup/parseBackupFile";
 import { planRestore, type RestorePlan } from "@/features/backup/planRestore";
 import { readUserData } from "@/features/backup/readUserData";
 import { getStepOptions } from "@/features/waypoints/importProgress";
@@ -7,12 +7,12 @@ import { type FileReader, useFileReader } from "@/hooks/useFileReader";
 
 import { useUserDataStores } from "./useUserDataStores";
 
-type Failure = BackupFailure | { ok: false; errorCode: "storageReadFailed"; cause: unknown };
+type Failure = { errorCode: BackupErrorCode | "storageReadFailed" };
 
 /** Opens the file picker, reads the chosen backup and passes its plan to `onPlanReady`. It changes no user data. */
 export function useBackupFile(onPlanReady: (plan: RestorePlan) => void): FileReader<Failure> {
   const stores = useUserDataStores();
-  return useFileReader<{ ok: true; plan: RestorePlan }, Failure>({
+  return useFileReader<{ plan: RestorePlan }, Failure>({
     maxByteCount: MAX_BACKUP_BYTE_COUNT,
     async parseFile(file, taskOptions) {
       const result = await parseBackupFile(file, getStepOptions(taskOptions, 0, 2));
