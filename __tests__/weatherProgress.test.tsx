@@ -8,11 +8,11 @@ import { countForecastRequests, launchWithWeather } from "@tests/support/weather
 
 const LATENCY_MS = 4 * SECOND_MS;
 
-function createStands(count, fields) {
+function createWindLocations(count, fields) {
   return createNumberedLocations(count).map((location) => ({ ...location, preferredWinds: ["N"], ...fields }));
 }
 
-async function launchWithSlowRefresh(locations = createStands(10)) {
+async function launchWithSlowRefresh(locations = createWindLocations(10)) {
   const services = await launchWithWeather({ locations, weather: { latencyMs: LATENCY_MS } });
   await openTab("Locations");
   return services;
@@ -27,7 +27,7 @@ test("renders no progress during the first second", async () => {
 });
 
 test("renders no progress for a single location", async () => {
-  await launchWithSlowRefresh(createStands(1));
+  await launchWithSlowRefresh(createWindLocations(1));
 
   await advanceTime(2 * SECOND_MS);
 
@@ -85,7 +85,7 @@ describe("Cancel", () => {
 });
 
 test("the arrival of one location's zone does not repeat the failed request of another", async () => {
-  const services = await launchWithWeather({ locations: createStands(3, { needsTimeZoneRefresh: true }) });
+  const services = await launchWithWeather({ locations: createWindLocations(3, { needsTimeZoneRefresh: true }) });
   const fetch = jest.spyOn(services.weather, "fetch").mockRejectedValueOnce(new TypeError("Network request failed"));
 
   await openTab("Locations");

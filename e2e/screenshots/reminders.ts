@@ -50,7 +50,7 @@ export const cases: BrowserCase[] = [
     async run(page) {
       await enableReminders(page);
       await waitForText(page, /^Set through/);
-      await scrollToText(page, "How long before");
+      await scrollToText(page, "Daylight only");
     },
   },
   { name: "reminders-stopped-kinds", locations: [RIVER], settings: { reminderOptions }, run: enableReminders },
