@@ -92,7 +92,7 @@ test("replaces a plus code name", async () => {
 test("renders the reason for a replaced name", async () => {
   await openDayShare({ locations: [PLUS_CODE_LOCATION] });
 
-  expect(screen.getByText("Hidden, because it gives away the spot.")).toBeOnTheScreen();
+  expect(screen.getByText("Sent as “My spot”, because it gives away the position.")).toBeOnTheScreen();
 });
 
 test("shares an edited name", async () => {

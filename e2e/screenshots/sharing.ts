@@ -79,7 +79,7 @@ export const cases: BrowserCase[] = [
       await pressButton(page, /^First day, /);
       await pressButton(page, "Next month");
       await pressButton(page, /^Sunday, November 28/);
-      await waitForText(page, "Check the dates");
+      await waitForText(page, "The last day comes before the first.");
     },
   },
   {

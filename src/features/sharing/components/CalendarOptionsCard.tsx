@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { Icon } from "@/components/Icon";
 import { Segment } from "@/components/Segment";
 import { SwitchRow } from "@/components/SwitchRow";
 import type { Location } from "@/features/locations/Location";
@@ -58,7 +59,9 @@ export function CalendarOptionsCard({ location, eventCount, options, onChange }:
             isSelected={kinds.includes(kind)}
             onPress={() => toggleKind(kind)}
             style={styles.kind}
-          />
+          >
+            <Icon name={kinds.includes(kind) ? "checkbox" : "square-outline"} size={18} />
+          </Segment>
         ))}
       </View>
       <SwitchRow
@@ -73,5 +76,5 @@ export function CalendarOptionsCard({ location, eventCount, options, onChange }:
 
 const styles = StyleSheet.create({
   kinds: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  kind: { flexGrow: 1, flexBasis: "40%" },
+  kind: { flexGrow: 1, minWidth: "45%", flexDirection: "row", gap: SPACING.xs },
 });

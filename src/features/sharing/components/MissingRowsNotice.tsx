@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { ProgressCard } from "@/components/ProgressCard";
-import { getRangeErrorCode, RANGE_ERROR_MESSAGES } from "@/features/planning/dateRanges";
+import { getRangeErrorCode } from "@/features/planning/dateRanges";
 import type { SeasonRowsTask } from "@/features/sharing/hooks/useSeasonRows";
 import { countDaysBetween, type DateRange } from "@/utils/calendarDate";
 
@@ -12,12 +12,9 @@ const MIN_PROGRESS_DAY_COUNT = 32;
 
 type Props = { range: DateRange; task: SeasonRowsTask };
 
-/** Gives the reason why `task` has no rows for `range`. */
+/** Gives the reason why `task` has no rows for `range`. `ShareDatesRows` reports an invalid range. */
 export function MissingRowsNotice({ range, task: { state, cancelTask, retryTask } }: Props): ReactElement | null {
-  const errorCode = getRangeErrorCode(range);
-  if (errorCode !== null) {
-    return <Notice isError icon="calendar-outline" title="Check the dates" message={RANGE_ERROR_MESSAGES[errorCode]} />;
-  }
+  if (getRangeErrorCode(range) !== null) return null;
   const retryButton = <Button variant="secondary" label="Try again" onPress={retryTask} />;
   switch (state.status) {
     case "loading":

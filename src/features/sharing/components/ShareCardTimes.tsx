@@ -108,6 +108,6 @@ const styles = StyleSheet.create({
   grid: { gap: SPACING.xs },
   row: { flexDirection: "row", gap: SPACING.xs },
   tile: { flex: 1, borderRadius: RADIUS.control, paddingVertical: SPACING.sm, gap: SPACING.xs },
-  extremes: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", rowGap: SPACING.xs },
+  extremes: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", rowGap: SPACING.sm },
   extreme: { width: "50%" },
 });

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from "react";
 
 import { type Choice, ChoiceDialog } from "@/components/ChoiceDialog";
+import { ErrorText } from "@/components/ErrorText";
 import { ListRow } from "@/components/ListRow";
-import { getRangeErrorCode, MAX_SEARCH_DAY_COUNT } from "@/features/planning/dateRanges";
+import { getRangeErrorCode, MAX_SEARCH_DAY_COUNT, RANGE_ERROR_MESSAGES } from "@/features/planning/dateRanges";
 import { SHARE_SCOPES, type ShareScope } from "@/features/sharing/ShareSelection";
 import type { DateRange } from "@/utils/calendarDate";
 import { formatDate, formatDateRange } from "@/utils/formatDate";
@@ -25,6 +26,7 @@ export type ShareDatesProps = {
 export function ShareDatesRows({ scope, rangesByScope, onSelectScope, onPickBound }: ShareDatesProps): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const range = rangesByScope[scope];
+  const errorCode = getRangeErrorCode(range);
   const showsScopeName = scope === "bestDays" || scope === "custom";
 
   function createChoice(value: ShareScope): Choice<ShareScope> {
@@ -38,19 +40,20 @@ export function ShareDatesRows({ scope, rangesByScope, onSelectScope, onPickBoun
     <>
       <ListRow
         label="Dates"
-        value={showsScopeName ? SCOPE_NAMES[scope] : formatDateRange(range)}
+        description={showsScopeName ? SCOPE_NAMES[scope] : formatDateRange(range)}
         onPress={() => setIsDialogOpen(true)}
       />
       {scope === "custom" && (
         <>
           <ListRow
             label="First day"
-            value={formatDate(range.startDate, "full")}
+            description={formatDate(range.startDate, "full")}
             onPress={() => onPickBound("startDate")}
           />
-          <ListRow label="Last day" value={formatDate(range.endDate, "full")} onPress={() => onPickBound("endDate")} />
+          <ListRow label="Last day" description={formatDate(range.endDate, "full")} onPress={() => onPickBound("endDate")} />
         </>
       )}
+      {errorCode !== null && <ErrorText>{RANGE_ERROR_MESSAGES[errorCode]}</ErrorText>}
       {isDialogOpen && (
         <ChoiceDialog
           title="Dates"

@@ -17,8 +17,7 @@ export function SharedNameRow({ name, sharedName, onChange }: NameProps & { shar
     <>
       <ListRow
         label="Name"
-        description={sharedName === name ? undefined : "Hidden, because it gives away the spot."}
-        value={sharedName}
+        description={sharedName === name ? name : `Sent as “${sharedName}”, because it gives away the position.`}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && <NameDialog name={name} onChange={onChange} onClose={() => setIsEditing(false)} />}

@@ -12,7 +12,7 @@ import { formatDateRange } from "@/utils/formatDate";
 
 type Props = { format: "pdf" | "csv"; content: SharedContent };
 
-/** Describes the table in the theme's colours. A picture of a white page would dazzle at night. */
+/** Describes the table in the theme's colours. A rendering of the white page would ignore the Red theme. */
 export function TablePreview({ format, content }: Props): ReactElement {
   const { localization } = useServices();
   const { location, range, rows, isRanked } = content;
