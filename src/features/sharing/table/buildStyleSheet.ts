@@ -16,7 +16,8 @@ export const NOTE_FONT: FontMetrics = { sizePx: 9, lineHeightPx: 11 };
 /**
  * Margins are padding, because iOS does not print `@page` margins and Android ignores the `margins` of expo-print.
  * WebKit prints 1.25 px to the point unless the document is wider than that, so a section has the paper's full width
- * at `PX_PER_PT`, which gives both platforms the same scale.
+ * at `PX_PER_PT`, which gives both platforms the same scale. `font-size-adjust` scales a substitute font to the digit
+ * width of Helvetica and Roboto.
  */
 export function buildStyleSheet({ widthPt, heightPt }: PageSize): string {
   const { text, background, border, shadedRow } = PRINT_COLORS;
@@ -34,6 +35,7 @@ h2 { white-space: nowrap; }
 header p { font-size: ${SUBTITLE_FONT.sizePx}px; line-height: ${SUBTITLE_FONT.lineHeightPx}px; }
 table { width: 100%; margin: ${TABLE_MARGIN_PX}px 0; border-collapse: collapse; border: 2px solid ${text}; }
 th, td { padding: 0 0.25em; text-align: center; white-space: nowrap; font-kerning: none; font-variant: tabular-nums; }
+th, td { font-size-adjust: ch-width 0.56; }
 th { border-bottom: 2px solid ${text}; }
 td { border-top: 1px solid ${border}; }
 .first { border-left: 1px solid ${text}; }
