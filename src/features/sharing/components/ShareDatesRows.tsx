@@ -50,7 +50,11 @@ export function ShareDatesRows({ scope, rangesByScope, onSelectScope, onPickBoun
             description={formatDate(range.startDate, "full")}
             onPress={() => onPickBound("startDate")}
           />
-          <ListRow label="Last day" description={formatDate(range.endDate, "full")} onPress={() => onPickBound("endDate")} />
+          <ListRow
+            label="Last day"
+            description={formatDate(range.endDate, "full")}
+            onPress={() => onPickBound("endDate")}
+          />
         </>
       )}
       {errorCode !== null && <ErrorText>{RANGE_ERROR_MESSAGES[errorCode]}</ErrorText>}
