@@ -19,11 +19,13 @@ export function IconButton({ icon, label, onPress, color = "accent", disabled }:
       accessibilityLabel={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, disabled && styles.disabled]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: MIN_TOUCH_SIZE / 2, margin: 0 },
+  // The Red theme has one hue, so the disabled colour alone looks enabled.
+  disabled: { opacity: 0.45 },
 });

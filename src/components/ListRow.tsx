@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { type AccessibilityProps, StyleSheet, View } from "react-native";
+import { type AccessibilityProps, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
 
@@ -7,10 +7,13 @@ import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
+/** The window width, at a font scale of 1, that fits a label and a value side by side. */
+const MIN_INLINE_VALUE_WIDTH = 280;
+
 type Props = AccessibilityProps & {
   label: string;
   description?: string;
-  /** The current choice, at the end of the row. */
+  /** The current choice, at the end of the row, or below the label if the text is large. */
   value?: string;
   icon?: IconName;
   onPress(): void;
@@ -20,6 +23,8 @@ type Props = AccessibilityProps & {
 
 export function ListRow(props: Props): ReactElement {
   const { label, description, value, icon, onPress, accessory, ...accessibilityProps } = props;
+  const { width, fontScale } = useWindowDimensions();
+  const isValueInline = width >= MIN_INLINE_VALUE_WIDTH * fontScale;
   return (
     <Touchable
       aria-label={[label, description, value].filter((text) => text !== undefined).join(", ")}
@@ -30,13 +35,14 @@ export function ListRow(props: Props): ReactElement {
       {icon !== undefined && <Icon name={icon} size={22} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{label}</AppText>
+        {value !== undefined && !isValueInline && <AppText variant="caption">{value}</AppText>}
         {description !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {description}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && isValueInline && (
         <AppText variant="caption" color="textSecondary" style={styles.value}>
           {value}
         </AppText>
