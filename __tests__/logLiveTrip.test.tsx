@@ -64,6 +64,15 @@ describe("with an open trip", () => {
     expect(screen.getByRole("button", { name: "Steelhead, 9:02 AM" })).toBeOnTheScreen();
   });
 
+  test("the species dialog blocks the second tap of a double tap", async () => {
+    await launchLog([OPEN_TRIP]);
+    await advanceTime(400);
+
+    await pressButton("Catch or sighting");
+
+    expect(screen.getByTestId("tapShield", { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   test("Undo removes only the new entry", async () => {
     const services = await launchLog([OPEN_TRIP]);
     await repeatSpecies();

@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactElement } from "react";
-import { ScrollView, useWindowDimensions } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 
 import { AppDialog } from "@/components/AppDialog";
+import { SPACING } from "@/theme/metrics";
 
 const LIST_HEIGHT_FRACTION = 0.42;
 
@@ -15,8 +16,14 @@ export function ActionListDialog({ lastRow, children, ...dialogProps }: Props): 
   const maxHeight = useWindowDimensions().height * LIST_HEIGHT_FRACTION;
   return (
     <AppDialog {...dialogProps}>
-      <ScrollView style={{ maxHeight }}>{children}</ScrollView>
+      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.rows}>
+        {children}
+      </ScrollView>
       {lastRow}
     </AppDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { gap: SPACING.xs },
+});

@@ -1,4 +1,7 @@
+import fc from "fast-check";
+
 import { copyLocation } from "@/features/log/copyLocation";
+import { MINUTE_MS } from "@/utils/durations";
 import { ANNECY, RIVER } from "@dev/sampleData";
 import { createTrip, createWeather, parseLocalTime } from "@tests/support/logFixtures";
 
@@ -133,3 +136,29 @@ describe("a new start date", () => {
     expect(entries[0].timeMs).toBe(parseLocalTime("01:00"));
   });
 });
+
+test.each(["12", "24"])(
+  "an unedited draft with a %s-hour clock keeps every time around a clock change",
+  (clockFormat) => {
+    const trip = createTrip({ start: "2027-11-06 12:00", entries: [{}] });
+    const offsetArbitrary = fc.integer({ min: 1, max: 60 }).map((stepCount) => stepCount * 15 * MINUTE_MS);
+
+    fc.assert(
+      fc.property(offsetArbitrary, offsetArbitrary, offsetArbitrary, (startOffsetMs, entryOffsetMs, endOffsetMs) => {
+        const startMs = trip.startMs + startOffsetMs;
+        const timeMs = startMs + entryOffsetMs;
+        const times = { startMs, endMs: timeMs + endOffsetMs, entries: [{ ...trip.entries[0], timeMs }] };
+        const original = { ...trip, ...times };
+
+        const { fields } = parseTripDraft(createTripDraft(original, clockFormat), {
+          ...CONTEXT,
+          original,
+          clockFormat,
+        });
+
+        expect(fields).toMatchObject(times);
+      }),
+      { seed: 20271107, numRuns: 300 },
+    );
+  },
+);
