@@ -25,11 +25,11 @@ test("the Settings row shows the date of the last backup after a restart", async
   expect(screen.getByRole("button", { name: "Backup and import, Last backup Oct 17, 2027" })).toBeOnTheScreen();
 });
 
-test("the snackbar button reverts the date of the last backup", async () => {
+test("Undo reverts the date of the last backup", async () => {
   await launchBackupScreen({ settings: { lastBackupTimeMs: Date.parse("2027-03-02T20:00:00Z") } });
   await pressButtonAndWait("Back up now");
 
-  await pressButton("I didn’t save it");
+  await pressButton("Undo");
 
   expect(screen.getByText("Last backup Mar 2, 2027")).toBeOnTheScreen();
 });

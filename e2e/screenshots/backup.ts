@@ -47,7 +47,7 @@ export const cases: BrowserCase[] = [
     async run(page) {
       await openFromSettings(page);
       await pressButton(page, "Back up now");
-      await waitForText(page, "Backup made");
+      await waitForText(page, "Marked as backed up");
     },
   },
   {

@@ -43,8 +43,8 @@ export function useBackupExport(): BackupExport {
     }
     updateSettings({ lastBackupTimeMs: nowMs });
     // The share sheet resolves in the same way if the user dismisses it, so only the user knows the outcome.
-    showMessage("Backup made", {
-      label: "I didn’t save it",
+    showMessage("Marked as backed up", {
+      label: "Undo",
       onPress: () => updateSettings({ lastBackupTimeMs: previousBackupTimeMs }),
     });
   });
