@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Searchbar } from "react-native-paper";
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/theme/metrics";
+import { CONTROL_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
 type Props = { label?: string; value: string; onChange(value: string): void; onFocusChange?(isFocused: boolean): void };
@@ -20,6 +20,7 @@ export function FilterField({ label = "Filter by name", value, onChange, onFocus
       icon="search"
       clearIcon="close"
       autoCorrect={false}
+      maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       keyboardAppearance={isDark ? "dark" : "light"}
       style={[styles.field, { backgroundColor: colors.inputBackground, borderColor: colors.inputBorder }]}
