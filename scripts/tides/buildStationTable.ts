@@ -12,6 +12,13 @@ import { DAY_MS } from "@/utils/durations";
 import { getStandardOffsetMs } from "@/utils/timeZone";
 
 const MAX_DUPLICATE_DISTANCE_KM = 1;
+/** These stations disagree with their neighbours, so they are not listed. */
+const UNRELIABLE_STATION_IDS = [
+  // 1 hour earlier than Hay Point, 1 km away.
+  "ticon/half_tide_tug_harbour-h060010a-aus-bom",
+  // The longitude is 1 degree east of the gauge.
+  "ticon/astoria_river_pilots_dock-9439040-usa-da_sat",
+];
 /** The database gives each of these stations the name of another gauge. */
 const CORRECTED_NAMES_BY_ID: Record<string, string> = {
   "ticon/brighton-btn-gbr-cco": "Brighton",
@@ -105,7 +112,10 @@ function getAttribution(stations: readonly Station[], source: TideSource): strin
 /** `referenceStations` is in the order of the harmonic table. */
 export function buildStationTable(stations: readonly Station[], referenceStations: readonly Station[]): StationTable {
   const harmonicsIndexesById = new Map(referenceStations.map(({ id }, index) => [id, index]));
-  const listedIds = findPreferredIds(stations.filter((station) => isInReferenceZone(station, referenceStations)));
+  const reliableStations = stations.filter(
+    (station) => isInReferenceZone(station, referenceStations) && !UNRELIABLE_STATION_IDS.includes(station.id),
+  );
+  const listedIds = findPreferredIds(reliableStations);
   const cells = createEmptyCells<StationRow>();
   for (const station of stations) {
     const harmonicsIndex = harmonicsIndexesById.get(station.offsets?.reference ?? station.id);

@@ -16,10 +16,6 @@ const EXCLUDED_STATION_IDS = [
   "ticon/southampton-sou-gbr-da_idh",
   "ticon/tauranga-taut-nzl-ttw",
   "ticon/wanganui-075a-nzl-uhslc_rq",
-  // 1 hour earlier than Hay Point, 1 km away.
-  "ticon/half_tide_tug_harbour-h060010a-aus-bom",
-  // The longitude is 1 degree east of the gauge.
-  "ticon/astoria_river_pilots_dock-9439040-usa-da_sat",
 ];
 
 function getTidalRangeM(station: Station): number {
