@@ -5,6 +5,7 @@ export type FileErrorCode =
   | "tooManyWaypoints"
   | "formatUnsupported"
   | "workbookUnsupported"
+  | "backupUnsupported"
   | "encodingInvalid"
   | "xmlMalformed"
   | "archiveMalformed"

@@ -35,6 +35,7 @@ const FILE_ERROR_DESCRIPTIONS: Record<ImportError["errorCode"], ErrorDescription
     title: "Save that spreadsheet as CSV first",
     message: "In your spreadsheet app, choose Save As or Export, then CSV UTF-8.",
   },
+  backupUnsupported: { title: "That’s a Moonwake backup", message: "To open it, use Restore a backup, above." },
   encodingInvalid: {
     title: "That file’s text encoding can’t be read",
     message:

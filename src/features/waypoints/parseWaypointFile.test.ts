@@ -34,6 +34,7 @@ test.each([
   ["Latin-1 bytes in CSV", "encodingInvalid", "a.csv", Buffer.from(LAKE_CSV, "latin1")],
   ["an image", "formatUnsupported", "a.jpg", [0xff, 0xd8, 0xff, 0xe0]],
   ["GeoJSON", "formatUnsupported", "a.json", `{"type":"Point",\n"coordinates":[1,2]}`],
+  ["a backup", "backupUnsupported", "a.json", `{"format":"moonwake-backup","version":1}`],
   ["a zipped workbook", "workbookUnsupported", "a.xlsx", zipSync({ "xl/workbook.xml": strToU8("<workbook/>") })],
   ["a binary workbook", "workbookUnsupported", "a.xls", [0xd0, 0xcf, 0x11, 0xe0]],
 ])("rejects %s with %s", async (_description, errorCode, fileName, content) => {

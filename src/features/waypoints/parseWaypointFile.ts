@@ -1,3 +1,4 @@
+import { BACKUP_FORMAT_NAME } from "@/utils/backupFormatName";
 import { decodeText } from "@/utils/decodeText";
 import { reportProgress, type TaskOptions } from "@/utils/TaskOptions";
 
@@ -38,7 +39,9 @@ async function readTextFile(file: WaypointFile, collector: WaypointCollector, ta
   const text = runOrRejectFile(errorCode, () => decodeText(bytes));
   const firstCharacter = /\S/.exec(text)?.[0];
   if (firstCharacter === undefined) throw new WaypointFileError("fileEmpty");
-  if (firstCharacter === "{") throw new WaypointFileError("formatUnsupported");
+  if (firstCharacter === "{") {
+    throw new WaypointFileError(text.includes(BACKUP_FORMAT_NAME) ? "backupUnsupported" : "formatUnsupported");
+  }
   const readDocument = firstCharacter === "<" ? readXml : readCsv;
   await readDocument(text, collector, taskOptions);
 }

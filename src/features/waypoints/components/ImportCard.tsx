@@ -52,7 +52,7 @@ export function ImportCard({ onPlanReady }: Props): ReactElement {
   return (
     <>
       {failure !== null && <Notice isError icon="alert-circle-outline" {...describeImportError(failure)} />}
-      <Card title="Import" isHighlighted>
+      <Card title="Import">
         <AppText variant="headline" color="textHighlight">
           Bring your spots with you
         </AppText>
@@ -60,7 +60,7 @@ export function ImportCard({ onPlanReady }: Props): ReactElement {
           Add waypoints from a GPS unit, a map app or a spreadsheet, as GPX, KML, KMZ or CSV. You choose which to keep
           before anything is saved.
         </AppText>
-        <Button label="Choose file" icon="folder-open-outline" onPress={chooseFile} />
+        <Button variant="secondary" label="Choose file" icon="folder-open-outline" onPress={chooseFile} />
       </Card>
       {pendingFile !== null && (
         <HemisphereDialog
