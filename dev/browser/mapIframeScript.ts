@@ -8,6 +8,22 @@ addEventListener("message", (event) => {
   if (event.source === parent) window.eval(event.data);
 });
 
+// A held mouse button stands in for a long press.
+const LONG_PRESS_MS = 600;
+const MAX_LONG_PRESS_DISTANCE_PX = 3;
+let press = null;
+addEventListener("pointerdown", ({ pointerType, button, target, clientX, clientY }) => {
+  if (pointerType !== "mouse" || button !== 0) return;
+  const event = new MouseEvent("contextmenu", { bubbles: true, clientX, clientY });
+  press = { clientX, clientY, timeoutId: setTimeout(() => target.dispatchEvent(event), LONG_PRESS_MS) };
+});
+addEventListener("pointermove", ({ clientX, clientY }) => {
+  if (press === null) return;
+  const distancePx = Math.hypot(clientX - press.clientX, clientY - press.clientY);
+  if (distancePx > MAX_LONG_PRESS_DISTANCE_PX) clearTimeout(press.timeoutId);
+});
+addEventListener("pointerup", () => clearTimeout(press?.timeoutId));
+
 const TILE_SIZE_PX = 256;
 const CELL_SIZE_PX = 2;
 

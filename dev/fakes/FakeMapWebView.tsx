@@ -4,13 +4,13 @@ import { View } from "react-native";
 import type { MapWebViewProps } from "@/services/MapWebView";
 
 /**
- * Runs no page. A test sends a page message with `fireEvent(map, "message", data)`, and reads the last injected script
- * from the accessibility value.
+ * Runs no page. A test sends a page message with `fireEvent(map, "message", data)`, and reads the injected scripts from
+ * the accessibility value.
  */
 export function FakeMapWebView({ ref, accessibilityLabel }: MapWebViewProps): ReactElement {
-  const [injectedScript, setInjectedScript] = useState("");
+  const [injectedCode, setInjectedCode] = useState("");
 
-  useImperativeHandle(ref, () => ({ injectJavaScript: setInjectedScript }), []);
+  useImperativeHandle(ref, () => ({ injectJavaScript: (script) => setInjectedCode((code) => code + script) }), []);
 
-  return <View accessibilityLabel={accessibilityLabel} accessibilityValue={{ text: injectedScript }} />;
+  return <View accessibilityLabel={accessibilityLabel} accessibilityValue={{ text: injectedCode }} />;
 }

@@ -7,17 +7,21 @@ import { LocationForm } from "@/features/locationEditor/components/LocationForm"
 import { LocationLimitNotice } from "@/features/locationEditor/components/LocationLimitNotice";
 import { SaveLocationFooter } from "@/features/locationEditor/components/SaveLocationFooter";
 import { useSaveLocation } from "@/features/locationEditor/hooks/useSaveLocation";
-import { createLocationDraft, hasUnsavedChanges } from "@/features/locationEditor/locationDraft";
+import { createLocationDraft, hasUnsavedChanges, setDraftCoordinates } from "@/features/locationEditor/locationDraft";
 import { useLocation, useLocationStore } from "@/features/locations/hooks/useLocations";
 import { MAX_LOCATION_COUNT } from "@/features/locations/Location";
 
 import type { StackScreenProps } from "./routes";
 
 export function LocationEditorScreen({ navigation, route }: StackScreenProps<"LocationEditor">): ReactElement {
-  const { locationId = null } = route.params;
+  const { locationId = null, pin } = route.params;
   const store = useLocationStore();
   const original = useLocation(locationId);
-  const [draft, setDraft] = useState(() => createLocationDraft(original));
+  const [initialDraft] = useState(() => {
+    const storedDraft = createLocationDraft(original);
+    return pin === undefined ? storedDraft : setDraftCoordinates(storedDraft, pin, "map");
+  });
+  const [draft, setDraft] = useState(initialDraft);
   const [isMapTouched, setIsMapTouched] = useState(false);
   // Read once, so that saving the last permitted location does not show `LocationLimitNotice`.
   const [isOverLimit] = useState(locationId === null && store.getState().savedLocations.length >= MAX_LOCATION_COUNT);
@@ -44,8 +48,8 @@ export function LocationEditorScreen({ navigation, route }: StackScreenProps<"Lo
       footer={<SaveLocationFooter draft={draft} original={original} saveStatus={saveStatus} onSave={saveLocation} />}
       scrollEnabled={!isMapTouched}
     >
-      <LocationForm draft={draft} setDraft={setDraft} onMapTouchChange={setIsMapTouched} />
-      <DiscardChangesGuard hasChanges={!isSaved && hasUnsavedChanges(draft, original)} />
+      <LocationForm locationId={locationId} draft={draft} setDraft={setDraft} onMapTouchChange={setIsMapTouched} />
+      <DiscardChangesGuard hasChanges={!isSaved && draft !== initialDraft && hasUnsavedChanges(draft, original)} />
     </ScreenLayout>
   );
 }

@@ -1,28 +1,20 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useDeferredValue, useMemo } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppRefreshControl } from "@/components/AppRefreshControl";
-import { Button } from "@/components/Button";
-import { FilterField } from "@/components/FilterField";
 import { IconButton } from "@/components/IconButton";
-import { Notice } from "@/components/Notice";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
-import { useWindRefresh } from "@/features/hunting/hooks/useWindRefresh";
-import { CurrentLocationRow } from "@/features/locationList/components/CurrentLocationRow";
-import { LocationList } from "@/features/locationList/components/LocationList";
-import { useFilterText } from "@/features/locationList/hooks/useFilterText";
-import { StorageNotice } from "@/features/locations/components/StorageNotice";
-import { useActiveLocation, useSavedLocations } from "@/features/locations/hooks/useLocations";
-import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
+import { LocationListView } from "@/features/locationList/components/LocationListView";
+import { SortLocationsButton } from "@/features/locationList/components/SortLocationsButton";
+import { useLocationStore } from "@/features/locations/hooks/useLocations";
+import { LazyLocationsMap } from "@/features/map/components/lazyMaps";
 import { CompareOptionsButton } from "@/features/planning/components/CompareOptionsButton";
 import { CompareView } from "@/features/planning/components/CompareView";
-import { WeatherAttribution } from "@/features/weather/components/WeatherAttribution";
+import { useStoreValue } from "@/hooks/useStoreValue";
 import { SPACING } from "@/theme/metrics";
-import { filterByName, MIN_FILTERABLE_COUNT } from "@/utils/filterByName";
 import { formatCount } from "@/utils/formatCount";
 
 import type { LocationsView, TabParamList } from "./routes";
@@ -30,6 +22,7 @@ import type { LocationsView, TabParamList } from "./routes";
 const VIEW_OPTIONS: SegmentOption<LocationsView>[] = [
   { value: "list", label: "List" },
   { value: "compare", label: "Compare" },
+  { value: "map", label: "Map" },
 ];
 
 type Props = BottomTabScreenProps<TabParamList, "Locations">;
@@ -38,26 +31,18 @@ export function LocationsScreen({ route, navigation: tabNavigation }: Props): Re
   const navigation = useNavigation();
   // The view is a route param, so the tab bar preserves it and a navigation from `LocationHeader` resets it.
   const view = route.params?.view ?? "list";
-  const locations = useSavedLocations();
-  const activeLocationId = useActiveLocation()?.id;
-  const [filterText, setFilterText] = useFilterText(locations.length);
-  const query = useDeferredValue(filterText.trim());
-  const matchingLocations = useMemo(() => filterByName(locations, query), [locations, query]);
-  const { isAvailable: showsWind, isRefreshing, refreshWinds } = useWindRefresh();
-  const openEditor = (): void => navigation.navigate("LocationEditor", {});
+  const locationCount = useStoreValue(useLocationStore(), ({ savedLocations }) => savedLocations.length);
 
   const header = (
     <>
       <ScreenHeader
-        overline={locations.length === 0 ? "No saved places" : formatCount(locations.length, "saved place")}
+        overline={locationCount === 0 ? "No saved places" : formatCount(locationCount, "saved place")}
         title="Locations"
         actions={
           <>
+            {view === "list" && locationCount > 1 && <SortLocationsButton />}
             {view === "compare" && <CompareOptionsButton />}
-            {view === "list" && showsWind && (
-              <IconButton icon="refresh" label="Refresh wind" disabled={isRefreshing} onPress={refreshWinds} />
-            )}
-            <IconButton icon="add" label="New place" onPress={openEditor} />
+            <IconButton icon="add" label="New place" onPress={() => navigation.navigate("LocationEditor", {})} />
           </>
         }
       />
@@ -70,54 +55,13 @@ export function LocationsScreen({ route, navigation: tabNavigation }: Props): Re
         minSegmentWidth="30%"
         style={styles.viewControl}
       />
-      {view === "list" && (locations.length >= MIN_FILTERABLE_COUNT || filterText !== "") && (
-        <FilterField value={filterText} onChange={setFilterText} />
-      )}
-    </>
-  );
-  const listHeader = (
-    <>
-      <StorageNotice />
-      {query === "" && (
-        <CurrentLocationRow isActive={activeLocationId === CURRENT_LOCATION_ID} onEnterManually={openEditor} />
-      )}
-    </>
-  );
-  const listFooter = (
-    <>
-      {locations.length === 0 && (
-        <Notice
-          icon="map-outline"
-          title="Add a place or use GPS"
-          message="Save your spots to compare today’s rating and the next period at each."
-        />
-      )}
-      {locations.length > 0 && matchingLocations.length === 0 && (
-        <Notice
-          icon="search-outline"
-          title="No place has that name"
-          message="Check the spelling, or try fewer letters."
-        />
-      )}
-      {showsWind && <WeatherAttribution />}
-      <Button label="Add place" onPress={openEditor} />
-      <Button variant="text" label="Import or export GPX" onPress={() => navigation.navigate("Transfer")} />
     </>
   );
   return (
     <ScreenLayout header={header} isScrollable={false}>
+      {view === "list" && <LocationListView />}
       {view === "compare" && <CompareView />}
-      {view === "list" && (
-        <LocationList
-          locations={matchingLocations}
-          activeLocationId={activeLocationId}
-          header={listHeader}
-          footer={listFooter}
-          refreshControl={
-            showsWind ? <AppRefreshControl refreshing={isRefreshing} onRefresh={refreshWinds} /> : undefined
-          }
-        />
-      )}
+      {view === "map" && <LazyLocationsMap />}
     </ScreenLayout>
   );
 }

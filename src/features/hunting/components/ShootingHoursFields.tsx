@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -18,9 +18,14 @@ const PRESET_OPTIONS = [
   { value: "0", label: "30 / 0", spokenLabel: "30 minutes before sunrise to sunset" },
 ];
 
-type Props = { draft: ShootingHoursDraft; onChange(draft: ShootingHoursDraft): void };
+type Props = {
+  draft: ShootingHoursDraft;
+  onChange(draft: ShootingHoursDraft): void;
+  /** A row at the end of the card. */
+  children?: ReactNode;
+};
 
-export function ShootingHoursFields({ draft, onChange }: Props): ReactElement {
+export function ShootingHoursFields({ draft, onChange, children }: Props): ReactElement {
   function renderOffsetField(label: string, fieldName: "beforeSunriseText" | "afterSunsetText"): ReactElement {
     const isValid = parseOffsetMinutes(draft[fieldName]) !== null;
     return (
@@ -65,6 +70,7 @@ export function ShootingHoursFields({ draft, onChange }: Props): ReactElement {
       <AppText variant="caption" color="textSecondary">
         You set these yourself. Local regulations decide the legal hours.
       </AppText>
+      {children}
     </Card>
   );
 }

@@ -15,8 +15,8 @@ import { useStoreValue } from "@/hooks/useStoreValue";
 const BATCH_SIZE = 100;
 
 type WindRefresh = {
-  /** False while no location has preferred winds. */
-  isAvailable: boolean;
+  /** The locations that refresh automatically. Empty while no location has preferred winds. */
+  firstBatch: readonly Location[];
   isRefreshing: boolean;
   /** Fetches the weather of one batch whatever its age. Each call continues with the next batch. */
   refreshWinds(): Promise<void>;
@@ -44,7 +44,8 @@ export function useWindRefresh(): WindRefresh {
   const { showMessage } = useSnackbar();
   const locations = useWindLocations();
   const nextIndexRef = useRef(0);
-  useForecastRefresh(locations.slice(0, BATCH_SIZE));
+  const firstBatch = useMemo(() => locations.slice(0, BATCH_SIZE), [locations]);
+  useForecastRefresh(firstBatch);
 
   async function refreshWinds(): Promise<void> {
     const startIndex = nextIndexRef.current < locations.length ? nextIndexRef.current : 0;
@@ -60,5 +61,5 @@ export function useWindRefresh(): WindRefresh {
   }
 
   const { isRunning, runAction } = useExclusiveAction(refreshWinds);
-  return { isAvailable: locations.length > 0, isRefreshing: isRunning, refreshWinds: runAction };
+  return { firstBatch, isRefreshing: isRunning, refreshWinds: runAction };
 }

@@ -4,9 +4,8 @@ import { Card } from "@/components/Card";
 import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
 import { getDraftCoordinates, type LocationDraft, setDraftCoordinates } from "@/features/locationEditor/locationDraft";
 import { NameField } from "@/features/locations/components/NameField";
-import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
-import { MapPicker } from "@/features/map/components/MapPicker";
+import { LazyMapPicker } from "@/features/map/components/lazyMaps";
 import { useSetting } from "@/features/settings/hooks/useSettings";
 
 import { CoordinateFields } from "./CoordinateFields";
@@ -22,15 +21,16 @@ const TAB_OPTIONS: SegmentOption<Tab>[] = [
 ];
 
 type Props = {
+  /** Null for a new location. */
+  locationId: string | null;
   draft: LocationDraft;
   setDraft: Dispatch<SetStateAction<LocationDraft>>;
   onMapTouchChange(isTouched: boolean): void;
 };
 
-export function LocationForm({ draft, setDraft, onMapTouchChange }: Props): ReactElement {
-  const [tab, setTab] = useState<Tab>("manual");
+export function LocationForm({ locationId, draft, setDraft, onMapTouchChange }: Props): ReactElement {
+  const [tab, setTab] = useState<Tab>(draft.source);
   const [format, setFormat] = useState(useSetting("coordFormat"));
-  const activeLocation = useActiveLocation();
   return (
     <>
       <SegmentedControl<Tab>
@@ -44,9 +44,9 @@ export function LocationForm({ draft, setDraft, onMapTouchChange }: Props): Reac
         <NameField initialValue={draft.name} onChange={(name) => setDraft((current) => ({ ...current, name }))} />
       </Card>
       {tab === "map" && (
-        <MapPicker
+        <LazyMapPicker
           pin={getDraftCoordinates(draft)}
-          fallbackCenter={activeLocation}
+          editedLocationId={locationId}
           onPinChange={(pin) => setDraft((current) => setDraftCoordinates(current, pin, "map"))}
           onTouchChange={onMapTouchChange}
         />

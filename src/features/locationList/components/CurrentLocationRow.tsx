@@ -4,7 +4,6 @@ import { type ReactElement, useState } from "react";
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import { type MenuItem, OverflowMenu } from "@/components/OverflowMenu";
-import { formatCoordinates } from "@/features/coordinates/formatCoordinates";
 import { GpsErrorNotice } from "@/features/locations/components/GpsErrorNotice";
 import { getFixWarning } from "@/features/locations/gpsTexts";
 import { useCurrentLocationGps } from "@/features/locations/hooks/useCurrentLocationGps";
@@ -16,20 +15,24 @@ import { useNowMs } from "@/hooks/useClock";
 import { formatAge } from "@/utils/formatDuration";
 
 import { ForgetCurrentLocationDialog } from "./ForgetCurrentLocationDialog";
-import { LocationCard } from "./LocationCard";
+import { LocationRow } from "./LocationRow";
 import { LocationSummary } from "./LocationSummary";
+import { RowFrame } from "./RowFrame";
 
-type Props = { isActive: boolean; onEnterManually(): void };
+type Props = {
+  isActive: boolean;
+  /** Shown while there is no fix. */
+  promptText: string;
+  onEnterManually(): void;
+};
 
-export function CurrentLocationRow({ isActive, onEnterManually }: Props): ReactElement {
+export function CurrentLocationRow({ isActive, promptText, onEnterManually }: Props): ReactElement {
   const navigation = useNavigation();
   const location = useLocation(CURRENT_LOCATION_ID);
-  const coordFormat = useSetting("coordFormat");
   const { status, requestFix } = useCurrentLocationGps();
   const { pendingStatus, openCurrentLocation } = useOpenCurrentLocation();
   const [isForgetDialogOpen, setIsForgetDialogOpen] = useState(false);
   const isSearching = status?.state === "searching";
-  const promptText = isSearching ? "Finding your position…" : "Use GPS for times wherever you are";
   const menuItems: MenuItem[] = [
     { title: "Update position", icon: "locate", onPress: requestFix },
     {
@@ -42,9 +45,8 @@ export function CurrentLocationRow({ isActive, onEnterManually }: Props): ReactE
 
   return (
     <>
-      <LocationCard
+      <RowFrame isFirst isLast><LocationRow
         name={CURRENT_LOCATION_NAME}
-        description={location === null ? promptText : formatCoordinates(location, coordFormat)}
         isActive={isActive}
         onPress={openCurrentLocation}
         action={
@@ -55,13 +57,13 @@ export function CurrentLocationRow({ isActive, onEnterManually }: Props): ReactE
           )
         }
       >
-        {location !== null && (
+        {location === null ? (<AppText variant="footnote" color="textSecondary">{isSearching ? "Finding your position…" : promptText}</AppText>) : (
           <>
             <LocationSummary location={location} />
             <FixStatusText location={location} />
           </>
         )}
-      </LocationCard>
+      </LocationRow></RowFrame>
       {pendingStatus?.state === "failed" && (
         <GpsErrorNotice errorCode={pendingStatus.errorCode} onRetry={requestFix} onEnterManually={onEnterManually} />
       )}
@@ -76,7 +78,7 @@ function FixStatusText({ location }: { location: Location }): ReactElement {
   const warning = getFixWarning(status, fixAgeMs, useSetting("lengthUnit"));
   const note = status?.state === "searching" ? "Updating…" : warning?.title;
   return (
-    <AppText variant="caption" color={warning === null ? "textSecondary" : "error"}>
+    <AppText variant="footnote" color={warning === null ? "textSecondary" : "error"}>
       Last fix {formatAge(fixAgeMs)}
       {note !== undefined && ` · ${note}`}
     </AppText>

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useCallback, useState } from "react";
-import { FlatList, type RefreshControlProps, StyleSheet, View } from "react-native";
+import { FlatList, type RefreshControlProps, StyleSheet } from "react-native";
 
+import type { Coordinates } from "@/features/coordinates/Coordinates";
 import { useActivateLocation } from "@/features/locations/hooks/useActivateLocation";
 import { useOpenLocation } from "@/features/locations/hooks/useOpenLocation";
 import type { Location } from "@/features/locations/Location";
@@ -10,23 +11,27 @@ import { CARD_GAP } from "@/theme/metrics";
 
 import { DeleteLocationDialog } from "./DeleteLocationDialog";
 import { RenameLocationDialog } from "./RenameLocationDialog";
+import { RowFrame } from "./RowFrame";
 import { type LocationAction, SavedLocationRow } from "./SavedLocationRow";
 
 /** About one screen of rows. Each row computes its own solunar day when it mounts. */
-const RENDER_BATCH_SIZE = 6;
+const RENDER_BATCH_SIZE = 9;
 /** The height of the mounted rows, in viewports. */
 const WINDOW_SIZE = 5;
 
 type Props = {
   locations: readonly Location[];
   activeLocationId: string | undefined;
+  /** The position from which the rows measure their distance and direction. */
+  origin: Coordinates | null;
   header: ReactElement;
   footer: ReactElement;
   refreshControl: ReactElement<RefreshControlProps> | undefined;
 };
 
 /** The virtualized list of saved locations, with the dialogs that their menus open. */
-export function LocationList({ locations, activeLocationId, header, footer, refreshControl }: Props): ReactElement {
+export function LocationList(props: Props): ReactElement {
+  const { locations, activeLocationId, origin, header, footer, refreshControl } = props;
   const navigation = useNavigation();
   const contentStyle = useScrollContentStyle();
   const openLocation = useOpenLocation();
@@ -48,15 +53,16 @@ export function LocationList({ locations, activeLocationId, header, footer, refr
     <>
       <FlatList
         data={locations}
-        renderItem={({ item }) => (
-          <View style={styles.row}>
+        renderItem={({ item, index }) => (
+          <RowFrame isFirst={index === 0} isLast={index === locations.length - 1}>
             <SavedLocationRow
               location={item}
+origin={origin}
               isActive={item.id === activeLocationId}
               onOpen={openLocation}
               onAction={runAction}
             />
-          </View>
+          </RowFrame>
         )}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
@@ -77,9 +83,7 @@ export function LocationList({ locations, activeLocationId, header, footer, refr
 }
 
 const styles = StyleSheet.create({
-  // FlatList does not count a gap in the heights that it measures, so the rows carry their own spacing.
   content: { gap: 0 },
-  header: { gap: CARD_GAP },
-  row: { paddingTop: CARD_GAP },
+  header: { gap: CARD_GAP, paddingTop: 2, paddingBottom: 6 },
   footer: { gap: CARD_GAP, paddingTop: CARD_GAP },
 });

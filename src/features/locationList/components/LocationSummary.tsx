@@ -22,42 +22,49 @@ function formatPeriodCountdown({ period, hasStarted, remainingMs }: PeriodCountd
   return hasStarted ? `${kindLabel} now, ${duration} left` : `${kindLabel} in ${duration}`;
 }
 
-type Props = { location: Location };
+type Props = {
+  location: Location;
+  /** The second line, if neither the wind nor the zone needs it. */
+  fallbackNote?: string;
+};
 
 /** Today's activity index, the current or next period and the wind. A countdown is comparable across time zones. */
-export function LocationSummary({ location }: Props): ReactElement {
+export function LocationSummary({ location, fallbackNote }: Props): ReactElement {
   const today = useToday(location.timeZone);
   const nowMs = useNowMs();
   // The list bypasses the solunar cache, because scrolling it would evict every other entry.
   const day = useMemo(() => computeSolunarDay(location, clampDate(today)), [location, today]);
   const countdown = useMemo(() => getPeriodCountdown(location, nowMs), [location, nowMs]);
+  const showsWind = hasPreferredWinds(location);
+  const showsZone = location.needsTimeZoneRefresh;
   return (
     <>
-      <View style={styles.row}>
-        <ActivityIndexStars activityIndex={day.index} />
+      <View style={styles.line}>
+        <ActivityIndexStars activityIndex={day.index} starSize={13} />
         {countdown !== null && (
-          <AppText variant="captionStrong" color={PERIOD_COLORS[countdown.period.kind]} style={styles.countdown}>
+          <AppText variant="footnote" color={PERIOD_COLORS[countdown.period.kind]} style={styles.text}>
             {formatPeriodCountdown(countdown)}
           </AppText>
         )}
       </View>
-      {location.needsTimeZoneRefresh && (
-        <AppText variant="caption" color="textSecondary">
-          Times in {getZoneAbbreviation(nowMs, location.timeZone)} (phone’s time zone)
-        </AppText>
-      )}
-      {hasPreferredWinds(location) && <CurrentWindStatus location={location} />}
+      <View style={styles.line}>
+        {showsWind && <CurrentWindStatus location={location} />}
+        {showsZone && (
+          <AppText variant="footnote" color="textSecondary" style={styles.text}>
+            Times in {getZoneAbbreviation(nowMs, location.timeZone)} (phone’s time zone)
+          </AppText>
+        )}
+        {!showsWind && !showsZone && fallbackNote !== undefined && (
+          <AppText variant="footnote" color="textSecondary" style={styles.text}>
+            {fallbackNote}
+          </AppText>
+        )}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: SPACING.xs,
-  },
-  countdown: { flexShrink: 1 },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
+  text: { flexShrink: 1 },
 });

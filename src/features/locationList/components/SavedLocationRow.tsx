@@ -1,11 +1,13 @@
 import { memo, type ReactElement } from "react";
 
 import { type MenuItem, OverflowMenu } from "@/components/OverflowMenu";
+import type { Coordinates } from "@/features/coordinates/Coordinates";
 import { formatCoordinates } from "@/features/coordinates/formatCoordinates";
+import { formatDisplacement } from "@/features/locationList/formatDisplacement";
 import type { Location } from "@/features/locations/Location";
 import { useSetting } from "@/features/settings/hooks/useSettings";
 
-import { LocationCard } from "./LocationCard";
+import { LocationRow } from "./LocationRow";
 import { LocationSummary } from "./LocationSummary";
 import { SwipeToDelete } from "./SwipeToDelete";
 
@@ -13,14 +15,16 @@ export type LocationAction = "activate" | "rename" | "edit" | "editHuntingOption
 
 type Props = {
   location: Location;
+  origin: Coordinates | null;
   isActive: boolean;
   onOpen(locationId: string): void;
   onAction(action: LocationAction, location: Location): void;
 };
 
 export const SavedLocationRow = memo(function SavedLocationRow(props: Props): ReactElement {
-  const { location, isActive, onOpen, onAction } = props;
+  const { location, origin, isActive, onOpen, onAction } = props;
   const coordFormat = useSetting("coordFormat");
+  const lengthUnit = useSetting("lengthUnit");
   const menuItems: MenuItem[] = [
     {
       title: "Set active",
@@ -39,15 +43,15 @@ export const SavedLocationRow = memo(function SavedLocationRow(props: Props): Re
   ];
   return (
     <SwipeToDelete onSwipe={() => onAction("delete", location)}>
-      <LocationCard
+      <LocationRow
         name={location.name}
-        description={formatCoordinates(location, coordFormat)}
+        distanceText={origin === null ? undefined : formatDisplacement(origin, location, lengthUnit)}
         isActive={isActive}
         onPress={() => onOpen(location.id)}
         action={<OverflowMenu label={`Options for ${location.name}`} items={menuItems} />}
       >
-        <LocationSummary location={location} />
-      </LocationCard>
+        <LocationSummary location={location} fallbackNote={origin === null ? formatCoordinates(location, coordFormat) : undefined} />
+      </LocationRow>
     </SwipeToDelete>
   );
 });

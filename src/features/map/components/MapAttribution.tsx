@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     paddingVertical: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.xs,
     borderTopLeftRadius: SPACING.sm,
   },
 });

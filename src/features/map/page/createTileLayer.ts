@@ -2,8 +2,9 @@ import { type TileLayer, tileLayer } from "leaflet";
 
 import { SECOND_MS } from "@/utils/durations";
 
+import { MAX_ZOOM } from "./projection";
+
 const TILE_URL_TEMPLATE = "https://tile.openstreetmap.org/{z}/{x}/{y}.png";
-const MAX_TILE_ZOOM = 19;
 /** On a weak signal a tile request can stay pending for minutes without an error. */
 const FIRST_TILE_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -12,7 +13,7 @@ export function createTileLayer(onStatus: (hasFailed: boolean) => void): TileLay
   let hasTileError = false;
   let timeoutId: number | undefined;
 
-  return tileLayer(TILE_URL_TEMPLATE, { maxZoom: MAX_TILE_ZOOM })
+  return tileLayer(TILE_URL_TEMPLATE, { maxZoom: MAX_ZOOM })
     .on("loading", () => {
       hasTileError = false;
       window.clearTimeout(timeoutId);

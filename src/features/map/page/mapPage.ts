@@ -1,12 +1,22 @@
 // The entry point of the page inside the map's web view. scripts/generateMapPage.ts bundles it; Metro does not.
-import { divIcon, type LatLng, type LeafletMouseEvent, Map as LeafletMap, marker } from "leaflet";
+import {
+  divIcon,
+  type FitBoundsOptions,
+  type LatLng,
+  latLngBounds,
+  type LeafletMouseEvent,
+  Map as LeafletMap,
+  marker,
+} from "leaflet";
 
 import type { Coordinates } from "@/features/coordinates/Coordinates";
-import type { MapCommand, MapStyle, MapViewport } from "@/features/map/mapProtocol";
+import type { MapCamera, MapCommand, MapStyle } from "@/features/map/mapProtocol";
 
 import { connectToApp, postMapMessage } from "./bridge";
+import { createLocationLayer } from "./createLocationLayer";
 import { createSingleTapFilter } from "./createSingleTapFilter";
 import { createTileLayer } from "./createTileLayer";
+import { MAX_ZOOM, unwrapLongitude } from "./projection";
 
 const PIN_ICON = divIcon({
   className: "pin",
@@ -14,12 +24,17 @@ const PIN_ICON = divIcon({
   iconSize: [30, 40],
   iconAnchor: [15, 40],
 });
+const PIN_Z_INDEX_OFFSET = 2000;
+/** Keeps framed markers and their names clear of the edges and of the app's buttons. */
+const FRAME_PADDING: FitBoundsOptions = { paddingTopLeft: [48, 36], paddingBottomRight: [84, 76] };
 
+const isAnimated = !window.matchMedia("(prefers-reduced-motion: reduce)").matches;
 const map = new LeafletMap("map", {
   // The app draws the zoom buttons and the attribution, in its own theme and text size.
   zoomControl: false,
   attributionControl: false,
   minZoom: 1,
+  maxZoom: MAX_ZOOM,
   worldCopyJump: true,
   // Limits panning at the poles only: worldCopyJump keeps the view far inside these longitudes.
   maxBounds: [
@@ -27,9 +42,16 @@ const map = new LeafletMap("map", {
     [90, 1080],
   ],
   maxBoundsViscosity: 1,
+  // iOS fires no contextmenu event. By default Leaflet simulates one only for Safari's user agent, which the app replaces.
+  tapHold: true,
+  zoomAnimation: isAnimated,
+  fadeAnimation: isAnimated,
+  inertia: isAnimated,
 });
-const tiles = createTileLayer((hasFailed) => postMapMessage({ type: "tileStatus", hasFailed }));
-const pin = marker([0, 0], { icon: PIN_ICON, interactive: false, keyboard: false });
+const tiles = createTileLayer((hasFailed) => postMapMessage({ type: "tileStatus", hasFailed })).addTo(map);
+const locationLayer = createLocationLayer(map);
+const pin = marker([0, 0], { icon: PIN_ICON, interactive: false, keyboard: false, zIndexOffset: PIN_Z_INDEX_OFFSET });
+let pendingCamera: MapCamera | null = null;
 
 /** A longitude on a repeated copy of the world exceeds ±180. */
 function wrapCoordinates(latLng: LatLng): Coordinates {
@@ -37,38 +59,44 @@ function wrapCoordinates(latLng: LatLng): Coordinates {
   return { lat, lon: lng };
 }
 
-/** Draws the pin on the copy of the world that is nearest the centre of the view. */
 function setPin(coordinates: Coordinates | null): void {
-  if (coordinates === null) {
-    pin.remove();
-    return;
-  }
-  const worldCopyIndex = Math.round((map.getCenter().lng - coordinates.lon) / 360);
-  pin.setLatLng([coordinates.lat, coordinates.lon + worldCopyIndex * 360]).addTo(map);
+  if (coordinates === null) pin.remove();
+  else pin.setLatLng([coordinates.lat, unwrapLongitude(coordinates.lon, map.getCenter().lng)]).addTo(map);
 }
 
 function setStyle(style: MapStyle): void {
   for (const [name, value] of Object.entries(style)) document.body.style.setProperty(`--${name}`, value);
 }
 
-function setViewport({ center, zoom }: MapViewport): void {
-  map.setView([center.lat, center.lon], zoom, { animate: false });
+/** A web view has no size before its first layout or while it is hidden, so the camera can have to wait for a resize. */
+function applyPendingCamera(): void {
+  const camera = pendingCamera;
+  if (camera === null || map.getContainer().clientHeight === 0) return;
+  pendingCamera = null;
+  map.invalidateSize();
+  if ("center" in camera) {
+    map.setView([camera.center.lat, camera.center.lon], camera.zoom, { animate: false });
+  } else {
+    const [origin] = camera.positions;
+    const bounds = latLngBounds(camera.positions.map(({ lat, lon }) => [lat, unwrapLongitude(lon, origin.lon)]));
+    map.fitBounds(bounds, { ...FRAME_PADDING, maxZoom: camera.maxZoom, animate: false });
+  }
 }
 
-function runCommand(command: MapCommand): void {
-  if (command.type !== "initialize" && !map.hasLayer(tiles)) return;
+/** Requires that the map has a view. */
+function updateMap(command: Exclude<MapCommand, { type: "setStyle" | "setCamera" }>): void {
   switch (command.type) {
-    case "initialize":
-      setStyle(command.style);
-      setViewport(command.viewport);
-      setPin(command.pin);
-      tiles.addTo(map);
-      break;
-    case "setViewport":
-      setViewport(command.viewport);
-      break;
     case "setPin":
       setPin(command.coordinates);
+      break;
+    case "setLocations":
+      locationLayer.setLocations(command.locations, command.isSelectable);
+      break;
+    case "setSelection":
+      locationLayer.setSelection(command.locationId);
+      break;
+    case "setWinds":
+      locationLayer.setWinds(command.winds);
       break;
     case "changeZoom":
       map.setZoom(map.getZoom() + command.zoomDelta);
@@ -79,13 +107,26 @@ function runCommand(command: MapCommand): void {
   }
 }
 
+function runCommand(command: MapCommand): void {
+  if (command.type === "setStyle") {
+    setStyle(command.style);
+  } else if (command.type === "setCamera") {
+    pendingCamera = command.camera;
+    applyPendingCamera();
+  } else {
+    map.whenReady(() => updateMap(command));
+  }
+}
+
 const { handleTap, cancelTap } = createSingleTapFilter<LeafletMouseEvent>(({ latlng }) =>
   postMapMessage({ type: "tap", coordinates: wrapCoordinates(latlng) }),
 );
 map.on("click", handleTap);
 map.on("dblclick", cancelTap);
+map.on("contextmenu", ({ latlng }) => postMapMessage({ type: "longPress", coordinates: wrapCoordinates(latlng) }));
 map.on("moveend", () => {
   if (map.hasLayer(pin)) setPin(wrapCoordinates(pin.getLatLng()));
   postMapMessage({ type: "pan", viewport: { center: wrapCoordinates(map.getCenter()), zoom: map.getZoom() } });
 });
+window.addEventListener("resize", applyPendingCamera);
 connectToApp(runCommand);

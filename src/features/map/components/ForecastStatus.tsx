@@ -1,0 +1,45 @@
+import { memo, type ReactElement, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { IconButton } from "@/components/IconButton";
+import type { Location } from "@/features/locations/Location";
+import { WeatherFooter } from "@/features/weather/components/WeatherFooter";
+import { useForecastRefresh } from "@/features/weather/hooks/useForecastRefresh";
+import type { WeatherRefresh } from "@/features/weather/hooks/useWeatherRefresh";
+import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
+import { MIN_TOUCH_SIZE } from "@/theme/metrics";
+
+function describeMissingForecast({ status, isConnected }: WeatherRefresh): string {
+  if (!isConnected) return "You’re offline. The wind appears when you have a signal.";
+  return status === "failed" ? "Couldn’t get the forecast." : "Getting the forecast…";
+}
+
+/** Refreshes the stale forecast of `location`, and shows its age or the reason why there is none. */
+export const ForecastStatus = memo(function ForecastStatus({ location }: { location: Location }): ReactElement {
+  const locations = useMemo(() => [location], [location]);
+  const refresh = useForecastRefresh(locations);
+  const hasSnapshot = useWeatherSnapshot(location) !== null;
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        {hasSnapshot ? (
+          <WeatherFooter locations={locations} />
+        ) : (
+          <AppText variant="footnote" color="textSecondary">
+            {describeMissingForecast(refresh)}
+          </AppText>
+        )}
+      </View>
+      {refresh.status === "failed" && refresh.isConnected && (
+        <IconButton icon="refresh" label="Refresh wind" onPress={refresh.forceRefresh} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Every state has this height, so that the map does not resize when a forecast arrives.
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center" },
+  text: { flex: 1 },
+});

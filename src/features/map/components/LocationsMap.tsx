@@ -1,0 +1,140 @@
+import { useBottomTabBarHeight } from "@react-navigation/bottom-tabs";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { IconButton } from "@/components/IconButton";
+import { Notice } from "@/components/Notice";
+import type { Coordinates } from "@/features/coordinates/Coordinates";
+import { roundCoordinatesForStorage } from "@/features/coordinates/roundCoordinatesForStorage";
+import { useActiveLocation, useLocation, useSavedLocations } from "@/features/locations/hooks/useLocations";
+import { CURRENT_LOCATION_ID, type Location } from "@/features/locations/Location";
+import { centerViewport, frameNeighbors, listNeighbors, WORLD_VIEWPORT } from "@/features/map/cameras";
+import { useMapPage } from "@/features/map/hooks/useMapPage";
+import type { MapMessage } from "@/features/map/mapProtocol";
+import { useStaleWeatherRefresh } from "@/features/weather/hooks/useStaleWeatherRefresh";
+import { useServices } from "@/hooks/useServices";
+import { SCREEN_PADDING, SPACING } from "@/theme/metrics";
+
+import { ForecastPanel } from "./ForecastPanel";
+import { MapFrame } from "./MapFrame";
+import { MapLocationDialog } from "./MapLocationDialog";
+import { MapOverlay } from "./MapOverlay";
+
+function filterByIds(locations: readonly Location[], locationIds: readonly string[]): Location[] {
+  const idSet = new Set(locationIds);
+  return locations.filter(({ id }) => idSet.has(id));
+}
+
+/** Every location on a map, above the card of the selected one. */
+export function LocationsMap(): ReactElement {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const tabBarHeight = useBottomTabBarHeight();
+  const { haptics } = useServices();
+  const savedLocations = useSavedLocations();
+  const currentLocation = useLocation(CURRENT_LOCATION_ID);
+  const activeLocation = useActiveLocation();
+  const locations = useMemo(() => savedLocations.concat(currentLocation ?? []), [savedLocations, currentLocation]);
+  const neighbors = useMemo(
+    () => (activeLocation === null ? [] : listNeighbors(activeLocation, savedLocations)),
+    [activeLocation, savedLocations],
+  );
+  useStaleWeatherRefresh(isFocused && activeLocation !== null ? [activeLocation, ...neighbors] : []);
+
+  const [tappedId, setTappedId] = useState<string | null>(null);
+  const selectedLocation = useLocation(tappedId) ?? activeLocation;
+  const selectedId = selectedLocation?.id ?? null;
+  const [drawnIds, setDrawnIds] = useState<string[]>([]);
+  const drawnLocations = useMemo(() => filterByIds(locations, drawnIds), [locations, drawnIds]);
+  const [dialogLocations, setDialogLocations] = useState<Location[] | null>(null);
+
+  // The camera follows a change of active location only with focus, so a hidden map requests no tiles.
+  const [framedId, setFramedId] = useState(activeLocation?.id);
+  if (isFocused && framedId !== activeLocation?.id) {
+    setFramedId(activeLocation?.id);
+    setTappedId(null);
+  }
+
+  function openEditor(position: Coordinates | undefined): void {
+    navigation.navigate("LocationEditor", { pin: position && roundCoordinatesForStorage(position) });
+  }
+
+  function handleMessage(message: MapMessage): void {
+    switch (message.type) {
+      case "markersDrawn":
+        return setDrawnIds(message.locationIds);
+      case "markerTap":
+        if (message.locationIds.length === 1) return setTappedId(message.locationIds[0]);
+        return setDialogLocations(filterByIds(locations, message.locationIds));
+      case "longPress":
+        haptics.playImpact();
+        return openEditor(message.coordinates);
+    }
+  }
+
+  const page = useMapPage({ locations, isSelectable: true, onMessage: handleMessage });
+  const { setPageState, getViewport } = page.connection;
+
+  function frameActiveLocation(): void {
+    const camera = activeLocation === null ? WORLD_VIEWPORT : frameNeighbors(activeLocation, neighbors);
+    setPageState({ type: "setCamera", camera });
+  }
+
+  function showActiveLocation(): void {
+    setTappedId(null);
+    frameActiveLocation();
+  }
+
+  function showLocation(location: Location): void {
+    setTappedId(location.id);
+    setPageState({ type: "setCamera", camera: centerViewport(location, getViewport()) });
+  }
+
+  const resetCamera = useEffectEvent(frameActiveLocation);
+  useEffect(() => resetCamera(), [framedId]);
+  useEffect(() => setPageState({ type: "setSelection", locationId: selectedId }), [setPageState, selectedId]);
+
+  return (
+    <View style={[styles.view, { paddingBottom: tabBarHeight }]}>
+      <MapFrame
+        page={page}
+        button={activeLocation && <IconButton icon="locate" label="Show active place" onPress={showActiveLocation} />}
+        style={styles.map}
+      >
+        <MapOverlay corner="bottomLeft">
+          <IconButton icon="location-outline" label="Add place at map center" onPress={() => openEditor(getViewport()?.center)} />
+          {locations.length > 1 && (
+            <IconButton icon="list" label="Choose a place" onPress={() => setDialogLocations(locations)} />
+          )}
+        </MapOverlay>
+      </MapFrame>
+      <ScrollView alwaysBounceVertical={false} style={styles.panel} contentContainerStyle={styles.panelContent}>
+        {selectedLocation === null ? (
+          <View style={styles.notice}>
+            <Notice icon="map-outline" title="No places yet" message="Touch and hold the map to add one there." />
+          </View>
+        ) : (
+          <ForecastPanel location={selectedLocation} drawnLocations={drawnLocations} connection={page.connection} />
+        )}
+      </ScrollView>
+      {dialogLocations !== null && (
+        <MapLocationDialog
+          locations={dialogLocations}
+          selectedId={selectedId}
+          onSelect={showLocation}
+          onDismiss={() => setDialogLocations(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { flex: 1 },
+  // On a small screen or with large text, the map keeps this height and the panel scrolls.
+  map: { flexGrow: 1, flexBasis: "52%" },
+  panel: { flexGrow: 0, flexShrink: 1 },
+  panelContent: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.sm },
+  notice: { paddingBottom: SPACING.sm },
+});
