@@ -88,6 +88,15 @@ describe("the Locations list", () => {
     expect(screen.getByText("Wind unknown")).toBeOnTheScreen();
   });
 
+  test("renders the age of a stale snapshot in the row", async () => {
+    const services = await launchWithWeather({ locations: [OAK] });
+    await restartOffline(services, DAY_MS);
+
+    await openTab("Locations");
+
+    expect(screen.getByRole("button", { name: "Oak" })).toHaveTextContent(/Updated 1 day ago/);
+  });
+
   test("refreshes stale winds when it opens a week later", async () => {
     const services = await launchOnLocations([RIVER, preferEveryWind(ANNECY)]);
     await openTab("Day");

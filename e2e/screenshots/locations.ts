@@ -2,6 +2,7 @@ import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
 
 import { createNumberedLocations } from "../../dev/createNumberedLocations";
 import { ANNECY, createLocation, MIRANDA, RIVER } from "../../dev/sampleData";
+import { LANDING, STANDS } from "../../dev/sampleStands";
 import type { BrowserCase } from "../BrowserCase";
 import { fillFields, openEditorTab, openRiverMenu, selectRiverMenuItem, waitForMap } from "../locationActions";
 import { openTab, pressButton, waitForText } from "../pageActions";
@@ -24,6 +25,28 @@ export const cases: BrowserCase[] = [
   },
   { name: "locations", locations: LOCATIONS, run: (page) => openTab(page, "Locations") },
   { name: "locations-long", locations: createNumberedLocations(1000), run: (page) => openTab(page, "Locations") },
+  {
+    name: "locations-stands",
+    locations: [...STANDS, LANDING, ...LOCATIONS],
+    settings: { locationSortKey: "name" },
+    run: (page) => openTab(page, "Locations"),
+  },
+  {
+    name: "locations-sort",
+    locations: LOCATIONS,
+    async run(page) {
+      await openTab(page, "Locations");
+      await pressButton(page, "Sort places");
+    },
+  },
+  {
+    name: "locations-nearby-hours",
+    locations: [{ ...RIVER, shootingHours: { minutesBeforeSunrise: 30, minutesAfterSunset: 0 } }, ...STANDS, LANDING],
+    async run(page) {
+      await selectRiverMenuItem(page, "Hours, wind and tides");
+      await pressButton(page, /^Apply to nearby places/);
+    },
+  },
   { name: "locations-menu", locations: LOCATIONS, scenario: { gps: "permissionDenied" }, run: openRiverMenu },
   { name: "locations-rename", locations: LOCATIONS, run: (page) => selectRiverMenuItem(page, "Rename") },
   { name: "locations-delete", locations: LOCATIONS, run: (page) => selectRiverMenuItem(page, "Delete") },

@@ -21,6 +21,10 @@ import { MapFrame } from "./MapFrame";
 import { MapLocationDialog } from "./MapLocationDialog";
 import { MapOverlay } from "./MapOverlay";
 
+function findById(locations: readonly Location[], locationId: string | null | undefined): Location | null {
+  return locations.find(({ id }) => id === locationId) ?? null;
+}
+
 function filterByIds(locations: readonly Location[], locationIds: readonly string[]): Location[] {
   const idSet = new Set(locationIds);
   return locations.filter(({ id }) => idSet.has(id));
@@ -43,7 +47,7 @@ export function LocationsMap(): ReactElement {
   useStaleWeatherRefresh(isFocused && activeLocation !== null ? [activeLocation, ...neighbors] : []);
 
   const [tappedId, setTappedId] = useState<string | null>(null);
-  const selectedLocation = useLocation(tappedId) ?? activeLocation;
+  const selectedLocation = findById(locations, tappedId) ?? findById(locations, activeLocation?.id);
   const selectedId = selectedLocation?.id ?? null;
   const [drawnIds, setDrawnIds] = useState<string[]>([]);
   const drawnLocations = useMemo(() => filterByIds(locations, drawnIds), [locations, drawnIds]);
@@ -118,10 +122,10 @@ export function LocationsMap(): ReactElement {
           <ForecastPanel location={selectedLocation} drawnLocations={drawnLocations} connection={page.connection} />
         )}
       </ScrollView>
-      {dialogLocations !== null && (
+      {dialogLocations !== null && selectedLocation !== null && (
         <MapLocationDialog
           locations={dialogLocations}
-          selectedId={selectedId}
+          selectedLocation={selectedLocation}
           onSelect={showLocation}
           onDismiss={() => setDialogLocations(null)}
         />

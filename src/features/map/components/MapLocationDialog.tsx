@@ -7,12 +7,12 @@ import { useSetting } from "@/features/settings/hooks/useSettings";
 
 type Props = {
   locations: readonly Location[];
-  selectedId: string | null;
+  selectedLocation: Location;
   onSelect(location: Location): void;
   onDismiss(): void;
 };
 
-export function MapLocationDialog({ locations, selectedId, onSelect, onDismiss }: Props): ReactElement {
+export function MapLocationDialog({ locations, selectedLocation, onSelect, onDismiss }: Props): ReactElement {
   const coordFormat = useSetting("coordFormat");
   const choices = locations.map((location) => ({
     value: location,
@@ -20,11 +20,11 @@ export function MapLocationDialog({ locations, selectedId, onSelect, onDismiss }
     description: formatCoordinates(location, coordFormat),
   }));
   return (
-    <ChoiceDialog<Location | undefined>
+    <ChoiceDialog
       title="Choose a place"
       choices={choices}
-      selectedValue={locations.find(({ id }) => id === selectedId)}
-      onSelect={(location) => location && onSelect(location)}
+      selectedValue={selectedLocation}
+      onSelect={onSelect}
       onDismiss={onDismiss}
     />
   );
