@@ -26,7 +26,10 @@ async function launchDialog(otherLocations) {
 
 async function readIdsWithHours(services) {
   const locations = await readStoredLocations(services);
-  return locations.filter(({ shootingHours }) => shootingHours !== undefined).map(({ id }) => id).sort();
+  return locations
+    .filter(({ shootingHours }) => shootingHours !== undefined)
+    .map(({ id }) => id)
+    .sort();
 }
 
 test("the row is absent if no nearby location would change", async () => {

@@ -32,5 +32,7 @@ export async function zoomOutToClusters(page: Page): Promise<void> {
     await pressButton(page, "Zoom out");
     await page.waitForTimeout(ZOOM_ANIMATION_MS);
   }
-  await getMarker(page, /^\d+ places$/).first().waitFor();
+  await getMarker(page, /^\d+ places$/)
+    .first()
+    .waitFor();
 }

@@ -25,7 +25,10 @@ async function assertInView(marker: Locator): Promise<void> {
 
 async function assertEditorLatitude(page: Page, expectedDeg: number): Promise<void> {
   const latitudeDeg = Number(await getField(page, "Latitude").inputValue());
-  assert.ok(Math.abs(latitudeDeg - expectedDeg) <= LATITUDE_TOLERANCE_DEG, `Expected a latitude of ${expectedDeg}, received ${latitudeDeg}`);
+  assert.ok(
+    Math.abs(latitudeDeg - expectedDeg) <= LATITUDE_TOLERANCE_DEG,
+    `Expected a latitude of ${expectedDeg}, received ${latitudeDeg}`,
+  );
 }
 
 export const cases: BrowserCase[] = [
@@ -124,7 +127,10 @@ export const cases: BrowserCase[] = [
       await zoomOutToClusters(page);
 
       const markerCount = await getMarker(page, /./).count();
-      assert.ok(markerCount <= MAX_MARKER_COUNT, `Expected at most ${MAX_MARKER_COUNT} markers, received ${markerCount}`);
+      assert.ok(
+        markerCount <= MAX_MARKER_COUNT,
+        `Expected at most ${MAX_MARKER_COUNT} markers, received ${markerCount}`,
+      );
     },
   },
   {

@@ -51,7 +51,8 @@ function LocationOptionsForm({ location, onClose }: { location: Location; onClos
         { locationId: location.id, changes: { shootingHours, preferredWinds: draft.winds, ...draft.tides } },
         ...nearbyIds.map((locationId) => ({ locationId, changes: { shootingHours } })),
       ]);
-      if (nearbyIds.length > 0) showMessage(`Shooting hours applied to ${formatCount(nearbyIds.length, "nearby place")}.`);
+      if (nearbyIds.length > 0)
+        showMessage(`Shooting hours applied to ${formatCount(nearbyIds.length, "nearby place")}.`);
       setIsSaved(true);
     } catch (error) {
       showFailure("Couldn’t save. Check your phone’s storage and try again.", error);

@@ -16,6 +16,8 @@ export function listShootingHoursTargets(
   locations: readonly Location[],
   shootingHours: ShootingHours,
 ): Location[] {
-  const candidates = locations.filter((location) => location.id !== origin.id && !hasShootingHours(location, shootingHours));
+  const candidates = locations.filter(
+    (location) => location.id !== origin.id && !hasShootingHours(location, shootingHours),
+  );
   return sortByDistance(candidates, origin, MAX_TARGET_DISTANCE_KM);
 }

@@ -26,7 +26,9 @@ test("now is not repeated at the start of an hour", () => {
 
 test("a good-wind run covers the steps that have a preferred wind", () => {
   const noonRowIndex = 36;
-  const snapshot = buildSnapshot({}, (index) => (index === noonRowIndex || index === noonRowIndex + 1 ? { windDirDeg: 0 } : {}));
+  const snapshot = buildSnapshot({}, (index) =>
+    index === noonRowIndex || index === noonRowIndex + 1 ? { windDirDeg: 0 } : {},
+  );
 
   const { goodWindRuns } = buildSliderScale({ ...RIVER, preferredWinds: ["N"] }, snapshot, NOW_MS);
 

@@ -65,7 +65,12 @@ export function formatStep(stepMs: number, nowMs: number, timeFormat: TimeFormat
 }
 
 /** Returns the zone of a step, or null if it is the device's and no clock change lies between `nowMs` and `stepMs`. */
-export function formatStepZone(location: Location, stepMs: number, nowMs: number, deviceTimeZone: string): string | null {
+export function formatStepZone(
+  location: Location,
+  stepMs: number,
+  nowMs: number,
+  deviceTimeZone: string,
+): string | null {
   const { timeZone, needsTimeZoneRefresh } = location;
   const abbreviation = getZoneAbbreviation(stepMs, timeZone);
   if (needsTimeZoneRefresh) return `${abbreviation} (phone’s time zone)`;

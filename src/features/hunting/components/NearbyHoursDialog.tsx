@@ -40,7 +40,9 @@ export function NearbyHoursDialog({ origin, targets, shootingHours, onConfirm, o
         label={target.name}
         description={`${distanceText} · ${hoursText}`}
         accessory={<Icon name={isChecked ? "checkbox" : "square-outline"} size={24} />}
-        onPress={() => setCheckedIds(isChecked ? checkedIds.filter((id) => id !== target.id) : [...checkedIds, target.id])}
+        onPress={() =>
+          setCheckedIds(isChecked ? checkedIds.filter((id) => id !== target.id) : [...checkedIds, target.id])
+        }
       />
     );
   }
@@ -52,7 +54,12 @@ export function NearbyHoursDialog({ origin, targets, shootingHours, onConfirm, o
       actions={
         <>
           <Button variant="text" label="Cancel" onPress={onCancel} />
-          <Button variant="text" label="Apply and save" disabled={checkedIds.length === 0} onPress={() => onConfirm(checkedIds)} />
+          <Button
+            variant="text"
+            label="Apply and save"
+            disabled={checkedIds.length === 0}
+            onPress={() => onConfirm(checkedIds)}
+          />
         </>
       }
     >

@@ -45,25 +45,31 @@ export function CurrentLocationRow({ isActive, promptText, onEnterManually }: Pr
 
   return (
     <>
-      <RowFrame isFirst isLast><LocationRow
-        name={CURRENT_LOCATION_NAME}
-        isActive={isActive}
-        onPress={openCurrentLocation}
-        action={
-          location === null ? (
-            <IconButton icon="locate" label="Use GPS" disabled={isSearching} onPress={openCurrentLocation} />
+      <RowFrame isFirst isLast>
+        <LocationRow
+          name={CURRENT_LOCATION_NAME}
+          isActive={isActive}
+          onPress={openCurrentLocation}
+          action={
+            location === null ? (
+              <IconButton icon="locate" label="Use GPS" disabled={isSearching} onPress={openCurrentLocation} />
+            ) : (
+              <OverflowMenu label={`Options for ${CURRENT_LOCATION_NAME}`} items={menuItems} />
+            )
+          }
+        >
+          {location === null ? (
+            <AppText variant="footnote" color="textSecondary">
+              {isSearching ? "Finding your position…" : promptText}
+            </AppText>
           ) : (
-            <OverflowMenu label={`Options for ${CURRENT_LOCATION_NAME}`} items={menuItems} />
-          )
-        }
-      >
-        {location === null ? (<AppText variant="footnote" color="textSecondary">{isSearching ? "Finding your position…" : promptText}</AppText>) : (
-          <>
-            <LocationSummary location={location} />
-            <FixStatusText location={location} />
-          </>
-        )}
-      </LocationRow></RowFrame>
+            <>
+              <LocationSummary location={location} />
+              <FixStatusText location={location} />
+            </>
+          )}
+        </LocationRow>
+      </RowFrame>
       {pendingStatus?.state === "failed" && (
         <GpsErrorNotice errorCode={pendingStatus.errorCode} onRetry={requestFix} onEnterManually={onEnterManually} />
       )}

@@ -57,7 +57,7 @@ export function LocationList(props: Props): ReactElement {
           <RowFrame isFirst={index === 0} isLast={index === locations.length - 1}>
             <SavedLocationRow
               location={item}
-origin={origin}
+              origin={origin}
               isActive={item.id === activeLocationId}
               onOpen={openLocation}
               onAction={runAction}

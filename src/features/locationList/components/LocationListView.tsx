@@ -64,7 +64,11 @@ export function LocationListView(): ReactElement {
         />
       )}
       {locations.length > 0 && matchingLocations.length === 0 && (
-        <Notice icon="search-outline" title="No place has that name" message="Check the spelling, or try fewer letters." />
+        <Notice
+          icon="search-outline"
+          title="No place has that name"
+          message="Check the spelling, or try fewer letters."
+        />
       )}
       <WeatherFooter locations={firstBatch} />
       <Button label="Add place" onPress={openEditor} />
@@ -82,7 +86,9 @@ export function LocationListView(): ReactElement {
               <SectionLabel>Right now</SectionLabel>
             )}
           </View>
-          {showsWind && <IconButton icon="refresh" label="Refresh wind" disabled={isRefreshing} onPress={refreshWinds} />}
+          {showsWind && (
+            <IconButton icon="refresh" label="Refresh wind" disabled={isRefreshing} onPress={refreshWinds} />
+          )}
         </View>
       )}
       <LocationList
@@ -93,7 +99,9 @@ export function LocationListView(): ReactElement {
         origin={origin}
         header={header}
         footer={footer}
-        refreshControl={showsWind ? <AppRefreshControl refreshing={isRefreshing} onRefresh={refreshWinds} /> : undefined}
+        refreshControl={
+          showsWind ? <AppRefreshControl refreshing={isRefreshing} onRefresh={refreshWinds} /> : undefined
+        }
       />
     </>
   );

@@ -50,7 +50,13 @@ export function LocationRow({ name, distanceText, isActive, onPress, action, chi
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   activeBar: { position: "absolute", top: 0, bottom: 0, left: 0, width: 3 },
-  body: { flex: 1, minHeight: MIN_TOUCH_SIZE + SPACING.sm, justifyContent: "center", paddingVertical: 5, paddingLeft: SPACING.md },
+  body: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE + SPACING.sm,
+    justifyContent: "center",
+    paddingVertical: 5,
+    paddingLeft: SPACING.md,
+  },
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
   name: { maxWidth: "100%" },
   distance: { marginLeft: "auto" },

@@ -50,7 +50,10 @@ export const SavedLocationRow = memo(function SavedLocationRow(props: Props): Re
         onPress={() => onOpen(location.id)}
         action={<OverflowMenu label={`Options for ${location.name}`} items={menuItems} />}
       >
-        <LocationSummary location={location} fallbackNote={origin === null ? formatCoordinates(location, coordFormat) : undefined} />
+        <LocationSummary
+          location={location}
+          fallbackNote={origin === null ? formatCoordinates(location, coordFormat) : undefined}
+        />
       </LocationRow>
     </SwipeToDelete>
   );

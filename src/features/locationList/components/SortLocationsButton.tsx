@@ -14,7 +14,11 @@ export function SortLocationsButton(): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const choices: Choice<Settings["locationSortKey"]>[] = [
     { value: "name", name: "Name" },
-    { value: "distance", name: "Distance", description: hasFix ? "From your last GPS fix" : "From the active place, until you use GPS" },
+    {
+      value: "distance",
+      name: "Distance",
+      description: hasFix ? "From your last GPS fix" : "From the active place, until you use GPS",
+    },
     { value: "createdAt", name: "Date added" },
   ];
   return (

@@ -58,8 +58,19 @@ export function ForecastPanel({ location, drawnLocations, connection }: Props): 
     <>
       <Card isHighlighted style={styles.card}>
         <SelectedLocationButton location={location} date={getLocalDate(stepMs, location.timeZone)} wind={wind} />
-        <HourStepper timeText={timeText} zoneText={zoneText} stepIndex={stepIndex} stepCount={stepsMs.length} onChange={selectStep} />
-        <HourSlider scale={scale} stepIndex={stepIndex} valueText={`${timeText}: ${wind.description}`} onChange={selectStep} />
+        <HourStepper
+          timeText={timeText}
+          zoneText={zoneText}
+          stepIndex={stepIndex}
+          stepCount={stepsMs.length}
+          onChange={selectStep}
+        />
+        <HourSlider
+          scale={scale}
+          stepIndex={stepIndex}
+          valueText={`${timeText}: ${wind.description}`}
+          onChange={selectStep}
+        />
       </Card>
       <ForecastStatus location={location} />
     </>

@@ -57,7 +57,9 @@ export function HourSlider({ scale, stepIndex, valueText, onChange }: Props): Re
         aria-label="Forecast hour"
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => onChange(stepIndex + (nativeEvent.actionName === "increment" ? 1 : -1))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onChange(stepIndex + (nativeEvent.actionName === "increment" ? 1 : -1))
+        }
         onLayout={({ nativeEvent }) => setTrackWidth(Math.max(nativeEvent.layout.width - 2 * TRACK_INSET, 1))}
       >
         <View style={styles.content}>
@@ -81,9 +83,15 @@ const SliderTrack = memo(function SliderTrack({ scale, width }: { scale: SliderS
 
   return (
     <>
-      <View style={[styles.bar, styles.track, { backgroundColor: colors.inputBackground, borderColor: colors.inputBorder }]} />
+      <View
+        style={[styles.bar, styles.track, { backgroundColor: colors.inputBackground, borderColor: colors.inputBorder }]}
+      />
       {scale.goodWindRuns.map((run) => (
-        <View key={run.firstIndex} testID="goodWindRun" style={[styles.bar, getExtent(run), { backgroundColor: colors.wind }]} />
+        <View
+          key={run.firstIndex}
+          testID="goodWindRun"
+          style={[styles.bar, getExtent(run), { backgroundColor: colors.wind }]}
+        />
       ))}
       {scale.dateRuns.map((run) => (
         <View key={run.value} style={[styles.date, getExtent(run)]}>

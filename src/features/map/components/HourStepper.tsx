@@ -16,7 +16,12 @@ type Props = {
 export function HourStepper({ timeText, zoneText, stepIndex, stepCount, onChange }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      <IconButton icon="chevron-back" label="Previous hour" disabled={stepIndex === 0} onPress={() => onChange(stepIndex - 1)} />
+      <IconButton
+        icon="chevron-back"
+        label="Previous hour"
+        disabled={stepIndex === 0}
+        onPress={() => onChange(stepIndex - 1)}
+      />
       <View style={styles.label}>
         <AppText variant="value" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {timeText}
@@ -27,7 +32,12 @@ export function HourStepper({ timeText, zoneText, stepIndex, stepCount, onChange
           </AppText>
         )}
       </View>
-      <IconButton icon="chevron-forward" label="Next hour" disabled={stepIndex === stepCount - 1} onPress={() => onChange(stepIndex + 1)} />
+      <IconButton
+        icon="chevron-forward"
+        label="Next hour"
+        disabled={stepIndex === stepCount - 1}
+        onPress={() => onChange(stepIndex + 1)}
+      />
     </View>
   );
 }

@@ -107,7 +107,11 @@ export function LocationsMap(): ReactElement {
         style={styles.map}
       >
         <MapOverlay corner="bottomLeft">
-          <IconButton icon="location-outline" label="Add place at map center" onPress={() => openEditor(getViewport()?.center)} />
+          <IconButton
+            icon="location-outline"
+            label="Add place at map center"
+            onPress={() => openEditor(getViewport()?.center)}
+          />
           {locations.length > 1 && (
             <IconButton icon="list" label="Choose a place" onPress={() => setDialogLocations(locations)} />
           )}

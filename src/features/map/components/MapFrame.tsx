@@ -35,7 +35,11 @@ export function MapFrame({ page, button, style, children, ...viewProps }: Props)
       {hasTileError && <TileErrorBanner onRetry={() => runPageAction({ type: "reloadTiles" })} />}
       <MapOverlay corner="topRight">
         <IconButton icon="add" label="Zoom in" onPress={() => runPageAction({ type: "changeZoom", zoomDelta: 1 })} />
-        <IconButton icon="remove" label="Zoom out" onPress={() => runPageAction({ type: "changeZoom", zoomDelta: -1 })} />
+        <IconButton
+          icon="remove"
+          label="Zoom out"
+          onPress={() => runPageAction({ type: "changeZoom", zoomDelta: -1 })}
+        />
         {button}
       </MapOverlay>
       {children}

@@ -12,7 +12,10 @@ function indexPositions(positions) {
 }
 
 test("each location is in exactly one cluster at every zoom level", () => {
-  const position = fc.tuple(fc.double({ min: -90, max: 90, noNaN: true }), fc.double({ min: -180, max: 180, noNaN: true }));
+  const position = fc.tuple(
+    fc.double({ min: -90, max: 90, noNaN: true }),
+    fc.double({ min: -180, max: 180, noNaN: true }),
+  );
   const property = fc.property(fc.array(position), fc.integer({ min: 1, max: MAX_ZOOM }), (positions, zoom) => {
     const clusters = indexPositions(positions).listClusters(WORLD_BOX, zoom);
 
@@ -30,20 +33,29 @@ test("1,000 locations in one view form at most 50 clusters", () => {
 });
 
 test("a cluster of identical positions has no expansion zoom", () => {
-  const [cluster] = indexPositions([[45, 6], [45, 6]]).listClusters(WORLD_BOX, 10);
+  const [cluster] = indexPositions([
+    [45, 6],
+    [45, 6],
+  ]).listClusters(WORLD_BOX, 10);
 
   expect(cluster.expansionZoom).toBeNull();
 });
 
 test("a cluster splits at its expansion zoom", () => {
-  const index = indexPositions([[45, 6], [45.001, 6]]);
+  const index = indexPositions([
+    [45, 6],
+    [45.001, 6],
+  ]);
   const [{ expansionZoom }] = index.listClusters(WORLD_BOX, 10);
 
   expect(index.listClusters(WORLD_BOX, expansionZoom)).toHaveLength(2);
 });
 
 test("a box across the antimeridian contains the locations on both sides", () => {
-  const index = indexPositions([[-16.8, 179.9], [-16.8, -179.9]]);
+  const index = indexPositions([
+    [-16.8, 179.9],
+    [-16.8, -179.9],
+  ]);
 
   expect(index.listClusters([179, -17, 181, -16], 12)).toHaveLength(2);
 });

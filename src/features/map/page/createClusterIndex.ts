@@ -20,7 +20,11 @@ type BoundingBox = [west: number, south: number, east: number, north: number];
 export type ClusterIndex = { listClusters(box: BoundingBox, zoom: number): Cluster[] };
 
 export function createClusterIndex(locations: readonly MapLocation[]): ClusterIndex {
-  const index = new Supercluster<MapLocation, object>({ radius: MIN_TOUCH_SIZE, extent: TILE_SIZE_PX, maxZoom: MAX_ZOOM });
+  const index = new Supercluster<MapLocation, object>({
+    radius: MIN_TOUCH_SIZE,
+    extent: TILE_SIZE_PX,
+    maxZoom: MAX_ZOOM,
+  });
   index.load(
     locations.map((location) => ({
       type: "Feature",

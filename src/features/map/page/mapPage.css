@@ -11,7 +11,9 @@ body,
 #map {
   background: var(--backgroundColor, transparent);
   outline: none;
-  font: 700 var(--fontSize) / 1.25 system-ui, sans-serif;
+  font:
+    700 var(--fontSize) / 1.25 system-ui,
+    sans-serif;
   -webkit-touch-callout: none;
   -webkit-user-select: none;
   user-select: none;

@@ -42,7 +42,9 @@ export function drawWind(element: HTMLElement, label: string, wind: MarkerWind |
 }
 
 function areOverlapping(first: DOMRect, second: DOMRect): boolean {
-  return first.left < second.right && second.left < first.right && first.top < second.bottom && second.top < first.bottom;
+  return (
+    first.left < second.right && second.left < first.right && first.top < second.bottom && second.top < first.bottom
+  );
 }
 
 /** Hides each name that would cover a marker, the selected location's name or a name earlier in `container`. */
