@@ -79,6 +79,15 @@ test("the fields set the pin when tiles fail to load", async () => {
   expect(getLastPageCommand("setPin").coordinates).toEqual({ lat: 1, lon: 2 });
 });
 
+test("Reload map reloads failed tiles", async () => {
+  await launchMapTab();
+  await sendPageMessage({ type: "tileStatus", hasFailed: true });
+
+  await pressButton("Reload map");
+
+  expect(listPageCommands("reloadTiles")).toHaveLength(1);
+});
+
 test("failed tiles reload on reconnect", async () => {
   const services = await launchMapTab();
   await setConnected(services, false);

@@ -31,6 +31,14 @@ test("the page receives only the id, name and position of each location", async 
   ]);
 });
 
+test("a time zone lookup does not resend the locations", async () => {
+  await launchMap([CREEK, { ...ANNECY, needsTimeZoneRefresh: true }]);
+
+  await sendPageMessage({ type: "markerTap", locationIds: [ANNECY.id] });
+
+  expect(listPageCommands("setLocations")).toHaveLength(1);
+});
+
 test("the camera frames the active location and its neighbours", async () => {
   await launchMap();
 

@@ -2,9 +2,11 @@ import assert from "node:assert/strict";
 
 import type { Page } from "playwright-core";
 
+import { CURRENT_LOCATION_ID, CURRENT_LOCATION_NAME } from "@/features/locations/Location";
 import { DOUBLE_TAP_TIMEOUT_MS } from "@/features/map/page/createSingleTapFilter";
 
-import { ANNECY, RIVER } from "../../dev/sampleData";
+import { createNumberedLocations } from "../../dev/createNumberedLocations";
+import { ANNECY, RIVER, SAMPLE_NOW } from "../../dev/sampleData";
 import type { BrowserCase } from "../BrowserCase";
 import { restartApp } from "../createBrowserSession";
 import { fillFields, getField, openEditorTab, waitForMap } from "../locationActions";
@@ -12,6 +14,9 @@ import { dragHorizontally, openTab, pressButton, waitForText } from "../pageActi
 
 /** The map opens on 30° N, 40° W at zoom 1, where the world is 512 px wide. */
 const DEGREES_PER_PIXEL = 360 / 512;
+/** The status bar and home indicator of a 390 x 844 phone. */
+const PHONE_INSETS_HEIGHT = 47 + 34;
+const PREVIEW_STRIP_HEIGHT = 24;
 
 async function assertPinLongitude(
   page: Page,
@@ -97,6 +102,27 @@ export const cases: BrowserCase[] = [
       await fillFields(page, { Latitude: "45.5", Longitude: "-122.6" });
 
       await page.frameLocator("iframe").locator(".pin").waitFor();
+    },
+  },
+  {
+    name: "seven saved rows with a wind verdict fit a phone below the filter field and the current location",
+    locations: [
+      ...createNumberedLocations(8).map((location) => ({ ...location, preferredWinds: ["N" as const] })),
+      { ...RIVER, id: CURRENT_LOCATION_ID, name: CURRENT_LOCATION_NAME, updatedAt: SAMPLE_NOW },
+    ],
+    async run(page) {
+      await openTab(page, "Locations");
+      for (let number = 1; number <= 7; number += 1) {
+        await page.getByRole("button", { name: new RegExp(`^Waypoint ${number} .*(mph|Calm)`) }).waitFor();
+      }
+
+      const rowBottom = await page
+        .getByRole("button", { name: /^Waypoint 7/ })
+        .evaluate((row) => row.getBoundingClientRect().bottom);
+      const tabBarTop = await page.getByLabel("Locations tab").evaluate((tab) => tab.getBoundingClientRect().top);
+
+      const maxRowBottom = tabBarTop + PREVIEW_STRIP_HEIGHT - PHONE_INSETS_HEIGHT;
+      assert.ok(rowBottom <= maxRowBottom, `Expected a row bottom of at most ${maxRowBottom}, received ${rowBottom}`);
     },
   },
   {

@@ -1,17 +1,11 @@
 import type { MapWebViewHandle } from "@/services/MapWebView";
 
-import {
-  buildCommandScript,
-  type MapActionCommand,
-  type MapCommand,
-  type MapStateCommand,
-  type MapViewport,
-} from "./mapProtocol";
+import { buildCommandScript, type MapActionCommand, type MapStateCommand, type MapViewport } from "./mapProtocol";
 
 /** Holds the page's state, because the system can terminate a web view's process and the page then loads again. */
 export type MapConnection = {
   attachWebView(webView: MapWebViewHandle | null): void;
-  /** Sends `command` if the page is ready, and again after each later load. */
+  /** Sends `command` once the page is ready, unless it changes nothing, and again after each later load. */
   setPageState(command: MapStateCommand): void;
   runPageAction(command: MapActionCommand): void;
   /** Answers the page's `ready` message. */
@@ -23,12 +17,13 @@ export type MapConnection = {
 };
 
 export function createMapConnection(): MapConnection {
-  const commandsByType = new Map<MapStateCommand["type"], MapStateCommand>();
+  const scriptsByType = new Map<MapStateCommand["type"], string>();
   let webView: MapWebViewHandle | null = null;
   let isPageReady = false;
+  let viewport: MapViewport | null = null;
 
-  function sendCommand(command: MapCommand): void {
-    if (isPageReady) webView?.injectJavaScript(buildCommandScript(command));
+  function injectScript(script: string): void {
+    if (isPageReady) webView?.injectJavaScript(script);
   }
 
   return {
@@ -36,20 +31,21 @@ export function createMapConnection(): MapConnection {
       webView = handle;
     },
     setPageState(command) {
-      commandsByType.set(command.type, command);
-      sendCommand(command);
+      const script = buildCommandScript(command);
+      if (script === scriptsByType.get(command.type)) return;
+      if (command.type === "setCamera") viewport = "center" in command.camera ? command.camera : null;
+      scriptsByType.set(command.type, script);
+      injectScript(script);
     },
-    runPageAction: sendCommand,
+    runPageAction: (command) => injectScript(buildCommandScript(command)),
     restorePageState() {
       isPageReady = true;
-      for (const command of commandsByType.values()) sendCommand(command);
+      for (const script of scriptsByType.values()) injectScript(script);
     },
-    recordViewport(viewport) {
-      commandsByType.set("setCamera", { type: "setCamera", camera: viewport });
+    recordViewport(reportedViewport) {
+      viewport = reportedViewport;
+      scriptsByType.set("setCamera", buildCommandScript({ type: "setCamera", camera: reportedViewport }));
     },
-    getViewport() {
-      const command = commandsByType.get("setCamera");
-      return command?.type === "setCamera" && "center" in command.camera ? command.camera : null;
-    },
+    getViewport: () => viewport,
   };
 }

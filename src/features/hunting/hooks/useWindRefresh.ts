@@ -1,6 +1,6 @@
 import { useMemo, useRef } from "react";
 
-import { getDistanceKm } from "@/features/coordinates/getDistanceKm";
+import { sortByDistance } from "@/features/coordinates/sortByDistance";
 import { useActiveLocation, useLocationStore } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
 import { hasPreferredWinds } from "@/features/weather/forecast/preferredWinds";
@@ -26,16 +26,10 @@ type WindRefresh = {
 function useWindLocations(): Location[] {
   const { savedLocations, currentLocation } = useStoreValue(useLocationStore(), (state) => state);
   const activeLocation = useActiveLocation();
-  return useMemo(
-    () =>
-      savedLocations
-        .concat(currentLocation ?? [])
-        .filter(hasPreferredWinds)
-        .map((location) => ({ location, distanceKm: getDistanceKm(activeLocation ?? location, location) }))
-        .sort((first, second) => first.distanceKm - second.distanceKm)
-        .map(({ location }) => location),
-    [savedLocations, currentLocation, activeLocation],
-  );
+  return useMemo(() => {
+    const locations = savedLocations.concat(currentLocation ?? []).filter(hasPreferredWinds);
+    return activeLocation === null ? locations : sortByDistance(locations, activeLocation);
+  }, [savedLocations, currentLocation, activeLocation]);
 }
 
 /** Refreshes the stale weather of the first batch of locations with preferred winds while the screen has focus. */

@@ -7,7 +7,7 @@ import { useActivateLocation } from "@/features/locations/hooks/useActivateLocat
 import { useOpenLocation } from "@/features/locations/hooks/useOpenLocation";
 import type { Location } from "@/features/locations/Location";
 import { useScrollContentStyle } from "@/hooks/useScrollContentStyle";
-import { CARD_GAP } from "@/theme/metrics";
+import { CARD_GAP, SPACING } from "@/theme/metrics";
 
 import { DeleteLocationDialog } from "./DeleteLocationDialog";
 import { RenameLocationDialog } from "./RenameLocationDialog";
@@ -84,6 +84,6 @@ export function LocationList(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: 0 },
-  header: { gap: CARD_GAP, paddingTop: 2, paddingBottom: 6 },
+  header: { gap: CARD_GAP, paddingBottom: SPACING.xs },
   footer: { gap: CARD_GAP, paddingTop: CARD_GAP },
 });

@@ -5,8 +5,7 @@ import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import type { Location } from "@/features/locations/Location";
 import { WeatherFooter } from "@/features/weather/components/WeatherFooter";
-import { useForecastRefresh } from "@/features/weather/hooks/useForecastRefresh";
-import type { WeatherRefresh } from "@/features/weather/hooks/useWeatherRefresh";
+import { useWeatherRefresh, type WeatherRefresh } from "@/features/weather/hooks/useWeatherRefresh";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 
@@ -15,10 +14,10 @@ function describeMissingForecast({ status, isConnected }: WeatherRefresh): strin
   return status === "failed" ? "Couldn’t get the forecast." : "Getting the forecast…";
 }
 
-/** Refreshes the stale forecast of `location`, and shows its age or the reason why there is none. */
+/** The age of the forecast of `location`, or the reason why there is none. */
 export const ForecastStatus = memo(function ForecastStatus({ location }: { location: Location }): ReactElement {
   const locations = useMemo(() => [location], [location]);
-  const refresh = useForecastRefresh(locations);
+  const refresh = useWeatherRefresh(locations);
   const hasSnapshot = useWeatherSnapshot(location) !== null;
   return (
     <View style={styles.row}>

@@ -16,6 +16,7 @@ import { useStaleWeatherRefresh } from "@/features/weather/hooks/useStaleWeather
 import { useServices } from "@/hooks/useServices";
 import { SCREEN_PADDING, SPACING } from "@/theme/metrics";
 
+import { AddLocationButton } from "./AddLocationButton";
 import { ForecastPanel } from "./ForecastPanel";
 import { MapFrame } from "./MapFrame";
 import { MapLocationDialog } from "./MapLocationDialog";
@@ -38,7 +39,7 @@ export function LocationsMap(): ReactElement {
   const { haptics } = useServices();
   const savedLocations = useSavedLocations();
   const currentLocation = useLocation(CURRENT_LOCATION_ID);
-  const activeLocation = useActiveLocation();
+  const activeLocation = useActiveLocation() ?? currentLocation;
   const locations = useMemo(() => savedLocations.concat(currentLocation ?? []), [savedLocations, currentLocation]);
   const neighbors = useMemo(
     () => (activeLocation === null ? [] : listNeighbors(activeLocation, savedLocations)),
@@ -49,6 +50,7 @@ export function LocationsMap(): ReactElement {
   const [tappedId, setTappedId] = useState<string | null>(null);
   const selectedLocation = findById(locations, tappedId) ?? findById(locations, activeLocation?.id);
   const selectedId = selectedLocation?.id ?? null;
+  useStaleWeatherRefresh(isFocused && selectedLocation !== null ? [selectedLocation] : []);
   const [drawnIds, setDrawnIds] = useState<string[]>([]);
   const drawnLocations = useMemo(() => filterByIds(locations, drawnIds), [locations, drawnIds]);
   const [dialogLocations, setDialogLocations] = useState<Location[] | null>(null);
@@ -107,11 +109,7 @@ export function LocationsMap(): ReactElement {
         style={styles.map}
       >
         <MapOverlay corner="bottomLeft">
-          <IconButton
-            icon="location-outline"
-            label="Add place at map center"
-            onPress={() => openEditor(getViewport()?.center)}
-          />
+          <AddLocationButton onPress={() => openEditor(getViewport()?.center)} />
           {locations.length > 1 && (
             <IconButton icon="list" label="Choose a place" onPress={() => setDialogLocations(locations)} />
           )}

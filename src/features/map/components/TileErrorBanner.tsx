@@ -4,15 +4,17 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import { useServices } from "@/hooks/useServices";
+import { useStoreValue } from "@/hooks/useStoreValue";
 import { COMPACT_MAX_FONT_SCALE, SPACING } from "@/theme/metrics";
 
 import { MapOverlay } from "./MapOverlay";
 
 type Props = { onRetry(): void };
 
-/** Also calls `onRetry` when the device reconnects. */
+/** Calls `onRetry` when the device reconnects, so it has no button while offline. */
 export function TileErrorBanner({ onRetry }: Props): ReactElement {
   const { connectivity } = useServices();
+  const isConnected = useStoreValue(connectivity, (state) => state);
   useEffect(
     () =>
       connectivity.subscribe(() => {
@@ -25,11 +27,11 @@ export function TileErrorBanner({ onRetry }: Props): ReactElement {
       <AppText variant="caption" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.text}>
         The map couldn’t load
       </AppText>
-      <IconButton icon="refresh" label="Reload map" onPress={onRetry} />
+      {isConnected && <IconButton icon="refresh" label="Reload map" onPress={onRetry} />}
     </MapOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { paddingLeft: SPACING.md },
+  text: { paddingHorizontal: SPACING.sm, paddingVertical: 2 },
 });

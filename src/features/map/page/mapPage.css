@@ -149,7 +149,7 @@ body,
   left: 50%;
   transform: translateX(-50%);
   width: max-content;
-  max-width: 12em;
+  max-width: 15em;
   padding: 1px 6px;
   border-radius: 8px;
   overflow-wrap: break-word;
