@@ -4,7 +4,7 @@ import { LANDING, STANDS } from "../../dev/sampleStands";
 import type { BrowserCase } from "../BrowserCase";
 import { selectRiverMenuItem, waitForMap } from "../locationActions";
 import { getMarker, openMapOffline, openMapView, zoomOutToClusters } from "../mapActions";
-import { dragHorizontally, pressButton } from "../pageActions";
+import { dragHorizontally, pressButton, waitForText } from "../pageActions";
 
 const locations = [...STANDS, LANDING];
 
@@ -25,6 +25,15 @@ export const cases: BrowserCase[] = [
     scenario: { weather: "serverError" },
     async run(page) {
       await openMapView(page);
+    },
+  },
+  {
+    name: "map-updating",
+    locations,
+    scenario: { weather: "timeout" },
+    async run(page) {
+      await openMapView(page);
+      await waitForText(page, "Updating weather…");
     },
   },
   {

@@ -13,6 +13,7 @@ import { useLocationStore } from "@/features/locations/hooks/useLocations";
 import { LazyLocationsMap } from "@/features/map/components/lazyMaps";
 import { CompareOptionsButton } from "@/features/planning/components/CompareOptionsButton";
 import { CompareView } from "@/features/planning/components/CompareView";
+import { RefreshProgressCard } from "@/features/weather/components/RefreshProgressCard";
 import { useStoreValue } from "@/hooks/useStoreValue";
 import { SPACING } from "@/theme/metrics";
 import { formatCount } from "@/utils/formatCount";
@@ -62,6 +63,7 @@ export function LocationsScreen({ route, navigation: tabNavigation }: Props): Re
       {view === "list" && <LocationListView />}
       {view === "compare" && <CompareView />}
       {view === "map" && <LazyLocationsMap />}
+      {view !== "map" && <RefreshProgressCard />}
     </ScreenLayout>
   );
 }

@@ -1,6 +1,6 @@
 import type { AngleRangeErrorCode } from "@/features/coordinates/computeMagnitude";
 import type { CoordinatesErrorCode } from "@/features/coordinates/CoordinatesResult";
-import { MAX_TEXT_LENGTH } from "@/features/coordinates/parsePosition";
+import { MAX_TEXT_LENGTH } from "@/features/coordinates/parseCoordinates";
 import { STORED_DECIMAL_COUNT } from "@/features/coordinates/roundCoordinatesForStorage";
 import { formatCount } from "@/utils/formatCount";
 

@@ -2,7 +2,7 @@ import { type Axis, AXIS_NAMES, type Hemisphere } from "@/features/coordinates/a
 import { areCoordinatesEqual, type Coordinates } from "@/features/coordinates/Coordinates";
 import type { ParsedPosition } from "@/features/coordinates/CoordinatesResult";
 import type { CoordinateFormat } from "@/features/coordinates/formatCoordinates";
-import { parsePosition } from "@/features/coordinates/parsePosition";
+import { parseCoordinates } from "@/features/coordinates/parseCoordinates";
 import type { Location } from "@/features/locations/Location";
 import { parseLocationName } from "@/features/locations/parseLocationName";
 
@@ -77,7 +77,7 @@ function setDraftAngle(
 export function setDraftField(draft: LocationDraft, { axis, format, field, text }: FieldEdit): LocationDraft {
   const angleDraft = convertAngleDraft(draft[axis], axis, format);
   const isKeystroke = Math.abs(text.length - angleDraft[field].length) === 1;
-  const pasteResult = isKeystroke ? null : parsePosition(text);
+  const pasteResult = isKeystroke ? null : parseCoordinates(text);
   if (pasteResult?.ok) return setPastedPosition(draft, pasteResult);
 
   const previousSource = draft.hemisphereSources[axis];

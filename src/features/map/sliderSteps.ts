@@ -1,3 +1,4 @@
+import { formatZoneLabel } from "@/features/locations/formatZoneLabel";
 import type { Location } from "@/features/locations/Location";
 import { FORECAST_DAY_COUNT } from "@/features/weather/clients/createOpenMeteoClient";
 import { getConditionsAt } from "@/features/weather/forecast/getConditionsAt";
@@ -71,8 +72,6 @@ export function formatStepZone(
   nowMs: number,
   deviceTimeZone: string,
 ): string | null {
-  const { timeZone, needsTimeZoneRefresh } = location;
-  const abbreviation = getZoneAbbreviation(stepMs, timeZone);
-  if (needsTimeZoneRefresh) return `${abbreviation} (phone’s time zone)`;
-  return timeZone === deviceTimeZone && abbreviation === getZoneAbbreviation(nowMs, timeZone) ? null : abbreviation;
+  const label = formatZoneLabel(location, stepMs);
+  return location.timeZone === deviceTimeZone && label === getZoneAbbreviation(nowMs, deviceTimeZone) ? null : label;
 }

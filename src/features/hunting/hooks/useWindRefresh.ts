@@ -46,6 +46,7 @@ export function useWindRefresh(): WindRefresh {
     const endIndex = startIndex + BATCH_SIZE;
     const locationIds = locations.slice(startIndex, endIndex).map(({ id }) => id);
     const updatedCount = await refreshCoordinator.refreshWeather(locationIds, { isForced: true });
+    if (updatedCount === null) return;
     nextIndexRef.current = endIndex;
 
     const countText = formatRefreshCount(updatedCount, locations.length);

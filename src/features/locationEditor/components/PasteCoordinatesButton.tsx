@@ -4,7 +4,7 @@ import { AppDialog } from "@/components/AppDialog";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import type { ParsedPosition } from "@/features/coordinates/CoordinatesResult";
-import { parsePosition } from "@/features/coordinates/parsePosition";
+import { parseCoordinates } from "@/features/coordinates/parseCoordinates";
 import { PASTE_ERROR_MESSAGES } from "@/features/locationEditor/inputErrorMessages";
 import { useServices } from "@/hooks/useServices";
 import { CONTROL_MAX_FONT_SCALE } from "@/theme/metrics";
@@ -19,7 +19,7 @@ export function PasteCoordinatesButton({ onPaste }: Props): ReactElement {
 
   async function pasteCoordinates(): Promise<void> {
     try {
-      const result = parsePosition(await clipboard.readText());
+      const result = parseCoordinates(await clipboard.readText());
       if (!result.ok) return setErrorMessage(PASTE_ERROR_MESSAGES[result.errorCode]);
       haptics.playSelection();
       onPaste(result);

@@ -1,4 +1,4 @@
-import { useBottomTabBarHeight } from "@react-navigation/bottom-tabs";
+import { BottomTabBarHeightContext, useBottomTabBarHeight } from "@react-navigation/bottom-tabs";
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -12,9 +12,10 @@ import { CURRENT_LOCATION_ID, type Location } from "@/features/locations/Locatio
 import { centerViewport, frameNeighbors, listNeighbors, WORLD_VIEWPORT } from "@/features/map/cameras";
 import { useMapPage } from "@/features/map/hooks/useMapPage";
 import type { MapMessage } from "@/features/map/mapProtocol";
+import { RefreshProgressCard } from "@/features/weather/components/RefreshProgressCard";
 import { useStaleWeatherRefresh } from "@/features/weather/hooks/useStaleWeatherRefresh";
 import { useServices } from "@/hooks/useServices";
-import { SCREEN_PADDING, SPACING } from "@/theme/metrics";
+import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from "@/theme/metrics";
 
 import { AddLocationButton } from "./AddLocationButton";
 import { ForecastPanel } from "./ForecastPanel";
@@ -114,6 +115,12 @@ export function LocationsMap(): ReactElement {
             <IconButton icon="list" label="Choose a place" onPress={() => setDialogLocations(locations)} />
           )}
         </MapOverlay>
+        {/* As an overlay, the card does not move the slider and needs no padding for the tab bar. */}
+        <View style={styles.progress}>
+          <BottomTabBarHeightContext value={0}>
+            <RefreshProgressCard />
+          </BottomTabBarHeightContext>
+        </View>
       </MapFrame>
       <ScrollView alwaysBounceVertical={false} style={styles.panel} contentContainerStyle={styles.panelContent}>
         {selectedLocation === null ? (
@@ -140,6 +147,7 @@ const styles = StyleSheet.create({
   view: { flex: 1 },
   // On a small screen or with large text, the map keeps this height and the panel scrolls.
   map: { flexGrow: 1, flexBasis: "52%" },
+  progress: { position: "absolute", top: 0, left: 0, right: MIN_TOUCH_SIZE },
   panel: { flexGrow: 0, flexShrink: 1 },
   panelContent: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.sm },
   notice: { paddingBottom: SPACING.sm },
