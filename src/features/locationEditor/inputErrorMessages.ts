@@ -41,9 +41,11 @@ export const PASTE_ERROR_MESSAGES: Record<CoordinatesErrorCode, string> = {
   longitudeFirst: "The copied text seems to put longitude first. Enter each number in its own field.",
   hemisphereMissing: "Only one coordinate has N, S, E or W. Give both a letter, or neither.",
   hemisphereAmbiguous: "“O” means east in some languages and west in others. Use E or W.",
-  hemisphereInHeading: "The copied text names south or west away from the numbers. Put N or S and E or W beside each number.",
+  hemisphereInHeading:
+    "The copied text names south or west away from the numbers. Put N or S and E or W beside each number.",
   signConflict: "A plus or minus sign contradicts the N, S, E or W beside it. Remove the one that’s wrong.",
   axisConflict: "The copied text needs one latitude (N or S) and one longitude (E or W).",
   multiplePositions: "The copied text has more than one position. Copy one at a time.",
-  linkWithoutCoordinates: "This link doesn’t spell out a position that Moonwake can read. Open it, then copy the coordinates from the map.",
+  linkWithoutCoordinates:
+    "This link doesn’t spell out a position that Moonwake can read. Open it, then copy the coordinates from the map.",
 };
