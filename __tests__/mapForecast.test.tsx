@@ -154,6 +154,15 @@ describe("weather requests", () => {
     expect(countForecastRequests(services)).toBe(2);
   });
 
+  test("a slow one can be cancelled", async () => {
+    await launchMap({ prepare: ({ weather }) => Object.assign(weather, { behavior: "timeout" }) });
+    await advanceTime(1000);
+
+    await pressButton("Cancel");
+
+    expect(screen.getByText("The update was canceled.")).toBeOnTheScreen();
+  });
+
   test("a failed one can be retried", async () => {
     const services = await launchMap({ prepare: ({ weather }) => Object.assign(weather, { behavior: "serverError" }) });
     services.weather.requests.length = 0;

@@ -10,10 +10,11 @@ import { getDistanceKm } from "@/features/coordinates/getDistanceKm";
 import { formatShootingOffsets } from "@/features/hunting/formatShootingWindow";
 import type { Location, ShootingHours } from "@/features/locations/Location";
 import { useSetting } from "@/features/settings/hooks/useSettings";
-import { SPACING } from "@/theme/metrics";
+import { CONTROL_MAX_FONT_SCALE, SPACING } from "@/theme/metrics";
+import { formatCount } from "@/utils/formatCount";
 import { formatDistance } from "@/utils/formatUnits";
 
-const LIST_HEIGHT_FRACTION = 0.5;
+const LIST_HEIGHT_FRACTION = 0.46;
 
 type Props = {
   origin: Location;
@@ -67,8 +68,9 @@ export function NearbyHoursDialog({ origin, targets, shootingHours, onConfirm, o
         data={targets}
         renderItem={({ item }) => renderTarget(item)}
         ListHeaderComponent={
-          <AppText color="textSecondary">
-            Shooting hours become {formatShootingOffsets(shootingHours)} at {origin.name} and at each checked place.
+          <AppText color="textSecondary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+            Shooting hours become {formatShootingOffsets(shootingHours)} at {origin.name} and at{" "}
+            {formatCount(checkedIds.length, "checked place")}.
           </AppText>
         }
         style={{ maxHeight }}

@@ -11,6 +11,7 @@ import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 
 function describeMissingForecast({ status, isConnected }: WeatherRefresh): string {
   if (!isConnected) return "You’re offline. The wind appears when you have a signal.";
+  if (status === "cancelled") return "The update was canceled.";
   return status === "failed" ? "Couldn’t get the forecast." : "Getting the forecast…";
 }
 
@@ -19,6 +20,7 @@ export const ForecastStatus = memo(function ForecastStatus({ location }: { locat
   const locations = useMemo(() => [location], [location]);
   const refresh = useWeatherRefresh(locations);
   const hasSnapshot = useWeatherSnapshot(location) !== null;
+  const canRetry = refresh.isConnected && (refresh.status === "failed" || refresh.status === "cancelled");
   return (
     <View style={styles.row}>
       <View style={styles.text}>
@@ -30,9 +32,7 @@ export const ForecastStatus = memo(function ForecastStatus({ location }: { locat
           </AppText>
         )}
       </View>
-      {refresh.status === "failed" && refresh.isConnected && (
-        <IconButton icon="refresh" label="Refresh wind" onPress={refresh.forceRefresh} />
-      )}
+      {canRetry && <IconButton icon="refresh" label="Refresh wind" onPress={refresh.forceRefresh} />}
     </View>
   );
 });
