@@ -3,10 +3,10 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { FilterField } from "@/components/FilterField";
+import { sortByDistance } from "@/features/coordinates/sortByDistance";
 import { useDistanceOrigin } from "@/features/waypoints/hooks/useDistanceOrigin";
 import type { WaypointSelection } from "@/features/waypoints/hooks/useWaypointSelection";
 import { IMPORT_GROUP_NAMES, type ImportPlan } from "@/features/waypoints/planImport";
-import { sortByDistance } from "@/features/waypoints/sortByDistance";
 import type { SkippedWaypoint, Waypoint } from "@/features/waypoints/Waypoint";
 import { SCREEN_PADDING, SPACING } from "@/theme/metrics";
 import { filterByName, MIN_FILTERABLE_COUNT } from "@/utils/filterByName";
