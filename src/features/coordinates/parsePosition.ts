@@ -1,1 +1,0 @@
-export { MAX_TEXT_LENGTH, parseCoordinates as parsePosition } from "./parseCoordinates";
