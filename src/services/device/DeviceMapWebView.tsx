@@ -1,6 +1,6 @@
 import { type ReactElement, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import { WebView } from "react-native-webview";
+import type * as WebViewModule from "react-native-webview";
 
 import type { MapWebViewProps } from "@/services/MapWebView";
 
@@ -14,7 +14,9 @@ export function DeviceMapWebView({
   accessibilityLabel,
   onMessage,
 }: MapWebViewProps): ReactElement {
-  const webViewRef = useRef<WebView>(null);
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The library is evaluated when a map first opens.
+  const { WebView }: typeof WebViewModule = require("react-native-webview");
+  const webViewRef = useRef<WebViewModule.WebView>(null);
   // The system can end the web content process to free memory, which leaves the view blank until it is recreated.
   const [restartCount, setRestartCount] = useState(0);
   const restartWebView = (): void => setRestartCount((count) => count + 1);
