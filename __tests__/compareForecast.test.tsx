@@ -81,6 +81,19 @@ test("the best window and the footer show the age of an old forecast", async () 
   expect(screen.getAllByText("Updated 3 days ago")).toHaveLength(2);
 });
 
+test("the best window shows the distance of a fresh forecast for another position", async () => {
+  const neighbor = buildLocationNorthOfRiver(20);
+  const services = await launchWithForecast({
+    locations: [RIVER, neighbor],
+    settings: { comparedLocationIds: [neighbor.id] },
+  });
+  await setConnected(services, false);
+
+  await showCompare();
+
+  expect(getBestLabel()).toMatch(/from 12 mi away$/);
+});
+
 test.each([
   [/October 23/, "Wind SW 9 mph"],
   [/October 24/, "No forecast"],

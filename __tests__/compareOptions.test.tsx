@@ -18,7 +18,16 @@ async function openOptions(options) {
 test("compares the active location and its neighbours by default", async () => {
   await openCompare({ locations: LOCATIONS });
 
-  expect(getComparedNames()).toEqual(["River", "North 1", "North 30"]);
+  expect(getComparedNames()).toEqual(["River", "North 30", "North 1"]);
+});
+
+test.each([
+  ["Comparing 3 of 4 places", LOCATIONS],
+  ["Comparing 1 place", [RIVER]],
+])("renders %j", async (expectedText, locations) => {
+  await openCompare({ locations });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test("the chosen locations persist across a restart", async () => {
@@ -29,7 +38,7 @@ test("the chosen locations persist across a restart", async () => {
   await restartApp(services);
   await showCompare();
 
-  expect(getComparedNames()).toEqual(["River", "North 1", "Lac d’Annecy"]);
+  expect(getComparedNames()).toEqual(["River", "Lac d’Annecy", "North 1"]);
 });
 
 test("Nearby places restores the default locations", async () => {
@@ -38,7 +47,7 @@ test("Nearby places restores the default locations", async () => {
   await pressControl("switch", "Nearby places");
   await pressButton("Back");
 
-  expect(getComparedNames()).toEqual(["River", "North 1", "North 30"]);
+  expect(getComparedNames()).toEqual(["River", "North 30", "North 1"]);
 });
 
 test("a lowered wind limit applies after a restart", async () => {

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { MINUTE_MS } from "@/utils/durations";
 import { ANNECY, MIRANDA, RIVER, TROMSO } from "@dev/sampleData";
 import { JUNEAU } from "@dev/sampleTideLocations";
-import { getBestLabel, getCellLabels, openCompare, showCompare } from "@tests/support/compareActions";
+import { getBestLabel, getCellLabels, getComparedNames, openCompare, showCompare } from "@tests/support/compareActions";
 import { advanceTime } from "@tests/support/launchApp";
 import { pressButton, pressControl } from "@tests/support/userActions";
 
@@ -38,23 +38,13 @@ test("pressing a window opens its location and date", async () => {
   expect(screen.getByLabelText("Tue, Oct 19, 2027, pick a date")).toBeOnTheScreen();
 });
 
-test("pressing the best window marks it in the Day view", async () => {
+test("opening a window leaves the order of the rows unchanged", async () => {
   await openCompare({ locations: [OAK, CREEK] });
+  await pressButton(/^Morning at Creek/);
 
-  await pressButton(/^Best in the next 7 days/);
-
-  expect(screen.getByText("Best window 7:07–9:07 AM")).toBeOnTheScreen();
-});
-
-test("pressing a half day with a conflict clears the marked window", async () => {
-  await openCompare({ getConditions: (timestampMs) => (timestampMs <= MONDAY_NOON_MS ? { code: 95 } : {}) });
-  await pressControl("tab", /October 18/);
-  await pressButton(/^Afternoon at River/);
   await showCompare();
 
-  await pressButton(/^Morning at River: Storms/);
-
-  expect(screen.queryByText(/^Best window/)).toBeNull();
+  expect(getComparedNames()).toEqual(["Oak", "Creek"]);
 });
 
 test.each([
@@ -106,6 +96,12 @@ test("renders a notice in place of a recommendation when every window has a conf
 
   expect(screen.getByText("Everything in the next 7 days is ruled out")).toBeOnTheScreen();
   expect(getBestLabel()).toBeUndefined();
+});
+
+test("initially selects today when every window has a conflict", async () => {
+  await openCompare({ locations: [OAK] });
+
+  expect(screen.getByRole("tab", { name: /October 17/ })).toBeSelected();
 });
 
 test("a forecast that spans the end of DST stays aligned with local time", async () => {

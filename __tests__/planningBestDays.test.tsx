@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { DEFAULT_BEST_DAYS_SEARCH } from "@/features/settings/BestDaysSearch";
 import { RIVER } from "@dev/sampleData";
 import { advanceTime, launchApp, restartApp, resumeApp } from "@tests/support/launchApp";
 import { openTab, pressButton, pressControl } from "@tests/support/userActions";
@@ -179,4 +180,15 @@ test("a year lists every date that is tied with the tenth under one rank", async
   await advanceTime(SEARCH_DURATION_MS);
 
   expect(getResultLabels().map((label) => label.split(":")[0])).toEqual(Array(15).fill("Number 1, tied"));
+});
+
+test("the picker for the end of a reversed range opens at its start", async () => {
+  const customRange = { startDate: "2028-09-01", endDate: "2027-11-15" };
+  await openBestDays({
+    settings: { bestDaysSearch: { ...DEFAULT_BEST_DAYS_SEARCH, dayCount: "custom", customRange } },
+  });
+
+  await pressButton(/^Last day/);
+
+  expect(screen.getByRole("button", { name: /^Friday, September 1, 2028/ })).toBeSelected();
 });

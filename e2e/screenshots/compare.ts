@@ -73,6 +73,16 @@ export const cases: BrowserCase[] = [
     },
   },
   {
+    name: "compare-opened-window",
+    locations: STANDS,
+    async run(page) {
+      await openCompare(page);
+      await page.getByRole("tab", { name: /October 17/ }).click();
+      await pressButton(page, /^Afternoon at Bean field/);
+      await waitForText(page, /^Best window/);
+    },
+  },
+  {
     name: "compare-options",
     locations: [...STANDS, MIRANDA],
     async run(page) {

@@ -6,13 +6,12 @@ import { ScreenLayout } from "@/components/ScreenLayout";
 import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
 import { CalendarPicker } from "@/features/planning/components/CalendarPicker";
+import { getInitialPickerDate, RANGE_BOUND_LABELS } from "@/features/planning/dateRanges";
 import { useBestDaysSearch } from "@/features/planning/hooks/useBestDaysSearch";
 import { useSelectedDate } from "@/features/selectedDate/hooks/useSelectedDate";
 import type { CalendarDate } from "@/utils/calendarDate";
 
 import type { StackScreenProps } from "./routes";
-
-const SEARCH_BOUND_TITLES = { startDate: "First day", endDate: "Last day" };
 
 type Props = StackScreenProps<"DatePicker">;
 
@@ -25,8 +24,8 @@ function DatePickerContent({ navigation, route, location }: Props & { location: 
   const { date, today, selectDate } = useSelectedDate(location.timeZone);
   const search = useBestDaysSearch(location.timeZone);
   const searchBound = route.params?.searchBound;
-  const title = searchBound === undefined ? "Pick a date" : SEARCH_BOUND_TITLES[searchBound];
-  const initialDate = searchBound === undefined ? date : search.query[searchBound];
+  const title = searchBound === undefined ? "Pick a date" : RANGE_BOUND_LABELS[searchBound];
+  const initialDate = searchBound === undefined ? date : getInitialPickerDate(search.query, searchBound);
 
   function submitDate(pickedDate: CalendarDate): void {
     if (searchBound === undefined) selectDate(pickedDate);

@@ -48,7 +48,7 @@ function LocationDay({ location }: { location: Location }): ReactElement {
   useEffect(() => {
     if (!isSteppingRef.current) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
     isSteppingRef.current = false;
-  }, [location.id, date]);
+  }, [location.id, date, markedWindow]);
 
   function stepDate(direction: -1 | 1): void {
     const nextDate = clampDate(addDays(date, direction));

@@ -2,20 +2,24 @@ import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
 import { RIVER } from "@dev/sampleData";
 import { buildLocationNorthOfRiver } from "@tests/support/weatherFixtures";
 
-import { selectComparedLocations, sortByDistance } from "./comparedLocations";
+import { selectComparedLocations } from "./comparedLocations";
 
 const buildLocations = (distancesKm) => distancesKm.map((distanceKm) => buildLocationNorthOfRiver(distanceKm));
 
 function selectIds(otherLocations, chosenIds = null) {
-  return selectComparedLocations(sortByDistance(RIVER, [...otherLocations, RIVER]), chosenIds).map(({ id }) => id);
+  return selectComparedLocations([RIVER, ...otherLocations], RIVER, chosenIds).map(({ id }) => id);
 }
 
-test("selects the active location and then its neighbours within 100 km, nearest first", () => {
-  expect(selectIds(buildLocations([101, 99, 3]))).toEqual(["river", "north-3", "north-99"]);
+test("selects the active location and its neighbours within 100 km, in input order", () => {
+  expect(selectIds(buildLocations([101, 99, 3]))).toEqual(["river", "north-99", "north-3"]);
 });
 
-test("selects at most 12 locations", () => {
-  expect(selectIds(buildLocations(Array.from({ length: 20 }, (_, index) => index + 1)))).toHaveLength(12);
+test("selects the 11 nearest neighbours", () => {
+  const nearestLocations = buildLocations([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11]);
+
+  const ids = selectIds([buildLocationNorthOfRiver(12), ...nearestLocations]);
+
+  expect(ids).toEqual([RIVER, ...nearestLocations].map(({ id }) => id));
 });
 
 test("omits the current location as a neighbour", () => {

@@ -1,6 +1,7 @@
 import { getDistanceKm } from "@/features/coordinates/getDistanceKm";
 import type { Location } from "@/features/locations/Location";
 import { findLocationTideStation } from "@/features/tides/findLocationTideStation";
+import { formatCount } from "@/utils/formatCount";
 import { formatDistance, type LengthUnit } from "@/utils/formatUnits";
 
 /** Returns true unless every location is known to be in `deviceTimeZone`. */
@@ -22,4 +23,10 @@ export function formatPreferences(location: Location): string | null {
     texts.push(`${preferredTideStages.join(" or ")} tide`);
   }
   return texts.length === 0 ? null : `Wants ${texts.join(", ")}`;
+}
+
+/** Returns "Comparing 5 of 6 places", or "Comparing 6 places" if the counts are equal. */
+export function formatComparedCount(comparedCount: number, totalCount: number): string {
+  const totalText = formatCount(totalCount, "place");
+  return comparedCount === totalCount ? `Comparing ${totalText}` : `Comparing ${comparedCount} of ${totalText}`;
 }

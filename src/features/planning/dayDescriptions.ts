@@ -102,7 +102,7 @@ function formatRankingReason(day: SolunarDay): string {
 }
 
 export function describeBestDay(
-  location: SolunarLocation,
+  location: SolunarLocation & Pick<Location, "shootingHours">,
   day: SolunarDay,
   timeFormat: TimeFormat,
 ): BestDayDescription {

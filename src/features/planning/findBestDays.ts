@@ -1,9 +1,9 @@
 import { computeSolunarDays } from "@/features/solunar/computeSolunarDays";
 import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
-import { type CalendarDate, type DateRange, getWeekday, listDates } from "@/utils/calendarDate";
+import { type DateRange, listDates } from "@/utils/calendarDate";
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 
-import { getRangeErrorCode, MAX_SEARCH_DAY_COUNT } from "./dateRanges";
+import { isWeekend, validateDateRange } from "./dateRanges";
 import { getSunOverlapMinutes } from "./getSunOverlapMinutes";
 
 export type BestDaysQuery = DateRange & {
@@ -20,13 +20,6 @@ type Candidate = { day: SolunarDay; sunOverlapMinutes: number };
 
 /** Small enough to compute within one frame. */
 const BATCH_DATE_COUNT = 31;
-const SUNDAY = 0;
-const SATURDAY = 6;
-
-function isWeekend(date: CalendarDate): boolean {
-  const weekday = getWeekday(date);
-  return weekday === SATURDAY || weekday === SUNDAY;
-}
 
 function createCandidate(day: SolunarDay): Candidate {
   return { day, sunOverlapMinutes: getSunOverlapMinutes(day) };
@@ -48,11 +41,7 @@ function limitCandidates(sortedCandidates: Candidate[], { maxResultCount, includ
 }
 
 function validateQuery({ startDate, endDate, maxResultCount }: BestDaysQuery): void {
-  if (getRangeErrorCode({ startDate, endDate }) !== null) {
-    throw new RangeError(
-      `startDate to endDate must span 1 to ${MAX_SEARCH_DAY_COUNT} dates, received ${startDate} to ${endDate}`,
-    );
-  }
+  validateDateRange({ startDate, endDate });
   if (!Number.isInteger(maxResultCount) || maxResultCount < 0) {
     throw new RangeError(`maxResultCount must be a non-negative integer, received ${maxResultCount}`);
   }

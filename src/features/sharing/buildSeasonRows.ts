@@ -1,6 +1,6 @@
 import { computeShootingWindow, type ShootingWindow } from "@/features/hunting/shootingWindow";
 import type { Location } from "@/features/locations/Location";
-import { getRangeErrorCode, MAX_SEARCH_DAY_COUNT } from "@/features/planning/dateRanges";
+import { validateDateRange } from "@/features/planning/dateRanges";
 import { describeClockChange } from "@/features/planning/dayDescriptions";
 import { computeSolunarDays } from "@/features/solunar/computeSolunarDays";
 import type { PeriodInterval } from "@/features/solunar/periodIntervals";
@@ -64,11 +64,7 @@ export async function buildSeasonRows(
   query: SeasonQuery,
   options?: TaskOptions,
 ): Promise<SeasonRow[]> {
-  if (getRangeErrorCode(query) !== null) {
-    throw new RangeError(
-      `startDate to endDate must span 1 to ${MAX_SEARCH_DAY_COUNT} dates, received ${query.startDate} to ${query.endDate}`,
-    );
-  }
+  validateDateRange(query);
   const batches = await mapBatches(
     query.dates ?? listDates(query),
     (dates) => computeSolunarDays(location, dates).map((day) => buildSeasonRow(location, day)),

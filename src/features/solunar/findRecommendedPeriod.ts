@@ -6,7 +6,7 @@ import type { PeriodInterval } from "./periodIntervals";
 import type { LightLevel } from "./SolunarDay";
 
 /** Returns the parts of `dateInterval` from civil dawn to civil dusk. */
-export function getDawnToDuskIntervals(
+function getDawnToDuskIntervals(
   sunEvents: BodyEvent[],
   dateInterval: TimeInterval,
   initialLightLevel: LightLevel,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { findTopPeriod } from "@/features/hunting/findTopPeriod";
+import type { Location } from "@/features/locations/Location";
 import { useTimeFormat } from "@/features/settings/hooks/useSettings";
 import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
@@ -14,13 +15,13 @@ import {
   PERIOD_KIND_LABELS,
   getTriggerLabel,
 } from "@/features/solunar/labels";
-import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
+import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import { useNowMs } from "@/hooks/useClock";
 import { SPACING } from "@/theme/metrics";
 import { formatDuration } from "@/utils/formatDuration";
 import { formatTimeRange } from "@/utils/formatTime";
 
-type DayProps = { location: SolunarLocation; day: SolunarDay };
+type DayProps = { location: Location; day: SolunarDay };
 
 type Props = DayProps & {
   isToday: boolean;
@@ -45,7 +46,7 @@ export function ActivityIndexCard({ location, day, isToday, children }: Props): 
   );
 }
 
-function LiveCountdown({ location }: { location: SolunarLocation }): ReactElement | null {
+function LiveCountdown({ location }: { location: Location }): ReactElement | null {
   const countdown = getPeriodCountdown(location, useNowMs());
   if (countdown === null) return null;
   const { period, hasStarted, remainingMs } = countdown;

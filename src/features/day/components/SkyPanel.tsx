@@ -1,9 +1,10 @@
-import { type ReactElement, useDeferredValue, useMemo } from "react";
+import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useMemo } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { useTimelineCursor } from "@/features/day/hooks/useTimelineCursor";
+import { useWindowMarker } from "@/features/day/hooks/useWindowMarker";
 import type { Location } from "@/features/locations/Location";
 import { useTimeFormat } from "@/features/settings/hooks/useSettings";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
@@ -11,8 +12,8 @@ import { TideCurve } from "@/features/tides/components/TideCurve";
 import { TideSummary } from "@/features/tides/components/TideSummary";
 import { useNowMs } from "@/hooks/useClock";
 import { SPACING } from "@/theme/metrics";
-import { formatTime, formatTimeRange } from "@/utils/formatTime";
-import { areOverlapping, type TimeInterval } from "@/utils/timeInterval";
+import { formatTime } from "@/utils/formatTime";
+import type { TimeInterval } from "@/utils/timeInterval";
 import { getDateInterval, getInstantAtLocalHour } from "@/utils/timeZone";
 
 import { CursorControls } from "./CursorControls";
@@ -30,13 +31,22 @@ export function SkyPanel({ location, day, isToday, markedWindow }: Props): React
   const timeFormat = useTimeFormat(timeZone);
   const dateInterval = useMemo(() => getDateInterval(day.date, timeZone), [day.date, timeZone]);
   const nowMs = useNowMs();
-  const visibleWindow =
-    markedWindow && areOverlapping(markedWindow, dateInterval) && markedWindow.endMs > nowMs ? markedWindow : null;
+  const windowMarker = useWindowMarker(location, markedWindow, dateInterval);
   const plannedMs =
-    visibleWindow === null
+    windowMarker === null
       ? getInstantAtLocalHour(day.date, 12, timeZone)
-      : Math.max(visibleWindow.startMs, dateInterval.startMs);
+      : Math.max(windowMarker.interval.startMs, dateInterval.startMs);
   const cursor = useTimelineCursor(dateInterval, isToday ? nowMs : plannedMs);
+
+  // When a window is opened, the compass must show the wind of that window, also if it is later today.
+  const moveCursorToWindow = useEffectEvent(({ startMs }: TimeInterval) => {
+    if (isToday) cursor.moveCursor(startMs);
+    else cursor.resetCursor();
+  });
+  useEffect(() => {
+    if (markedWindow !== undefined) moveCursorToWindow(markedWindow);
+  }, [markedWindow]);
+
   // The first render omits the tides, so that it does not wait for their data to be evaluated.
   const showsTides = useDeferredValue(location.tideStationId !== undefined, false);
 
@@ -50,7 +60,7 @@ export function SkyPanel({ location, day, isToday, markedWindow }: Props): React
           dateInterval={dateInterval}
           nowMs={isToday ? nowMs : null}
           cursor={cursor}
-          markedWindow={visibleWindow}
+          windowMarker={windowMarker}
         >
           {showsTides && <TideCurve location={location} dateInterval={dateInterval} height={TIDE_CURVE_HEIGHT} />}
         </TimelineScrubber>
@@ -61,9 +71,9 @@ export function SkyPanel({ location, day, isToday, markedWindow }: Props): React
             resetLabel={isToday ? "Back to now" : "Reset"}
           />
         )}
-        {visibleWindow !== null && (
-          <AppText variant="captionStrong" color="wind">
-            Best window {formatTimeRange(visibleWindow, timeFormat)}
+        {windowMarker !== null && (
+          <AppText variant="captionStrong" color={windowMarker.color}>
+            {windowMarker.text}
           </AppText>
         )}
         <PeriodList location={location} day={day} />

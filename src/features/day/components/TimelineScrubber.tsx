@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { describeTimeline } from "@/features/day/describeTimeline";
 import type { TimelineCursor } from "@/features/day/hooks/useTimelineCursor";
+import type { WindowMarker } from "@/features/day/hooks/useWindowMarker";
 import { useTimeFormat } from "@/features/settings/hooks/useSettings";
 import { TimelineBar } from "@/features/solunar/components/TimelineBar";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
@@ -25,13 +26,13 @@ type Props = {
   /** Null unless `day` is today. */
   nowMs: number | null;
   cursor: TimelineCursor;
-  markedWindow: TimeInterval | null;
+  windowMarker: WindowMarker | null;
   /** A chart below the bar, on the same axis and under the same cursor. */
   children?: ReactNode;
 };
 
 export function TimelineScrubber(props: Props): ReactElement {
-  const { day, timeZone, dateInterval, nowMs, cursor, markedWindow, children } = props;
+  const { day, timeZone, dateInterval, nowMs, cursor, windowMarker, children } = props;
   const { cursorMs, moveCursor, stepCursor } = cursor;
   const timeFormat = useTimeFormat(timeZone);
   const [barWidth, setBarWidth] = useState(1);
@@ -67,7 +68,7 @@ export function TimelineScrubber(props: Props): ReactElement {
         >
           <TimelineBar day={day} timeZone={timeZone} height={BAR_HEIGHT} />
           {children}
-          {markedWindow !== null && <WindowOutline interval={markedWindow} dateInterval={dateInterval} />}
+          {windowMarker !== null && <WindowOutline {...windowMarker} dateInterval={dateInterval} />}
           {nowMs !== null && <TimeMarker fraction={getIntervalFraction(dateInterval, nowMs)} isFilled />}
           {cursorMs !== nowMs && <TimeMarker fraction={getIntervalFraction(dateInterval, cursorMs)} isFilled={false} />}
         </View>
@@ -77,18 +78,12 @@ export function TimelineScrubber(props: Props): ReactElement {
   );
 }
 
-function WindowOutline({
-  interval,
-  dateInterval,
-}: {
-  interval: TimeInterval;
-  dateInterval: TimeInterval;
-}): ReactElement {
+function WindowOutline({ interval, color, dateInterval }: WindowMarker & { dateInterval: TimeInterval }): ReactElement {
   const { colors } = useTheme();
   const { startMs, endMs } = clipInterval(interval, dateInterval);
   const left = `${100 * getIntervalFraction(dateInterval, startMs)}%` as const;
   const right = `${100 - 100 * getIntervalFraction(dateInterval, endMs)}%` as const;
-  return <View style={[styles.markedWindow, { left, right, borderColor: colors.wind }]} />;
+  return <View style={[styles.windowOutline, { left, right, borderColor: colors[color] }]} />;
 }
 
 const TimeMarker = memo(function TimeMarker({
@@ -111,5 +106,5 @@ const styles = StyleSheet.create({
   touchArea: { minHeight: MIN_TOUCH_SIZE, paddingTop: 10, paddingBottom: SPACING.xs },
   marker: { position: "absolute", top: 0, bottom: 2, width: 2, marginLeft: -1, alignItems: "center" },
   handle: { width: 12, height: 12, borderRadius: 6, borderWidth: 2 },
-  markedWindow: { position: "absolute", top: 6, bottom: 0, borderRadius: 6, borderWidth: 2 },
+  windowOutline: { position: "absolute", top: 6, bottom: 0, borderRadius: 6, borderWidth: 2 },
 });

@@ -3,16 +3,16 @@ import { StyleSheet, View } from "react-native";
 
 import { Notice } from "@/components/Notice";
 import { SectionLabel } from "@/components/SectionLabel";
+import type { Location } from "@/features/locations/Location";
 import { type BestDaysQuery, rankBestDays } from "@/features/planning/findBestDays";
 import { useBestDays } from "@/features/planning/hooks/useBestDays";
-import type { SolunarLocation } from "@/features/solunar/SolunarDay";
 import { CARD_GAP } from "@/theme/metrics";
 import type { CalendarDate } from "@/utils/calendarDate";
 import { formatDateRange } from "@/utils/formatDate";
 
 import { BestDayRow } from "./BestDayRow";
 
-type Props = { location: SolunarLocation; query: BestDaysQuery; onSelectDate(date: CalendarDate): void };
+type Props = { location: Location; query: BestDaysQuery; onSelectDate(date: CalendarDate): void };
 
 /** Keeps the previous results, under their own date range, until the next search completes. */
 export function BestDayList({ location, query, onSelectDate }: Props): ReactElement | null {

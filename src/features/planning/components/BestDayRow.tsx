@@ -2,17 +2,17 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import type { Location } from "@/features/locations/Location";
 import { describeBestDay, formatSpokenSummary } from "@/features/planning/dayDescriptions";
 import type { RankedDay } from "@/features/planning/findBestDays";
 import { useTimeFormat } from "@/features/settings/hooks/useSettings";
 import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { MoonIcon } from "@/features/solunar/components/MoonIcon";
-import type { SolunarLocation } from "@/features/solunar/SolunarDay";
 import type { CalendarDate } from "@/utils/calendarDate";
 
 import { DayCard } from "./DayCard";
 
-type Props = RankedDay & { location: SolunarLocation; onSelectDate(date: CalendarDate): void };
+type Props = RankedDay & { location: Location; onSelectDate(date: CalendarDate): void };
 
 export function BestDayRow({ location, day, rank, isTied, onSelectDate }: Props): ReactElement {
   const { dateText, recommendedPeriodText, reasonText } = describeBestDay(

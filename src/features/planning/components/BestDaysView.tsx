@@ -3,18 +3,17 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Card } from "@/components/Card";
 import { ErrorText } from "@/components/ErrorText";
-import { ListRow } from "@/components/ListRow";
 import { SegmentedControl, type SegmentOption } from "@/components/SegmentedControl";
 import { SwitchRow } from "@/components/SwitchRow";
+import type { Location } from "@/features/locations/Location";
 import { getRangeErrorCode, RANGE_ERROR_MESSAGES } from "@/features/planning/dateRanges";
 import { useBestDaysSearch } from "@/features/planning/hooks/useBestDaysSearch";
 import type { BestDaysSearch } from "@/features/settings/BestDaysSearch";
-import type { SolunarLocation } from "@/features/solunar/SolunarDay";
 import { SPACING } from "@/theme/metrics";
 import type { CalendarDate, DateRange } from "@/utils/calendarDate";
-import { formatDate } from "@/utils/formatDate";
 
 import { BestDayList } from "./BestDayList";
+import { RangeBoundRows } from "./RangeBoundRows";
 
 const DAY_COUNT_OPTIONS: SegmentOption<BestDaysSearch["dayCount"]>[] = [
   { value: 30, label: "30 days" },
@@ -25,7 +24,7 @@ const DAY_COUNT_OPTIONS: SegmentOption<BestDaysSearch["dayCount"]>[] = [
 const MIN_WINDOW_WIDTH_FOR_ONE_ROW = 375;
 
 type Props = {
-  location: SolunarLocation;
+  location: Location;
   onPickBound(bound: keyof DateRange): void;
   onSelectDate(date: CalendarDate): void;
 };
@@ -45,22 +44,7 @@ export function BestDaysView({ location, onPickBound, onSelectDate }: Props): Re
           onChange={setDayCount}
           minSegmentWidth={width / fontScale >= MIN_WINDOW_WIDTH_FOR_ONE_ROW ? "20%" : "40%"}
         />
-        {dayCount === "custom" && (
-          <>
-            <ListRow
-              icon="calendar-outline"
-              label="First day"
-              description={formatDate(query.startDate, "full")}
-              onPress={() => onPickBound("startDate")}
-            />
-            <ListRow
-              icon="calendar-outline"
-              label="Last day"
-              description={formatDate(query.endDate, "full")}
-              onPress={() => onPickBound("endDate")}
-            />
-          </>
-        )}
+        {dayCount === "custom" && <RangeBoundRows range={query} onPickBound={onPickBound} />}
         {errorCode !== null && <ErrorText>{RANGE_ERROR_MESSAGES[errorCode]}</ErrorText>}
         <SwitchRow label="Weekends only" value={query.weekendsOnly} onChange={setWeekendsOnly} />
       </Card>

@@ -11,6 +11,7 @@ import { useOpenWindow } from "@/features/planning/hooks/useOpenWindow";
 import { formatWindowTime, listReasons, type ReasonKind } from "@/features/planning/windows/windowLabels";
 import { useSetting, useTimeFormat } from "@/features/settings/hooks/useSettings";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
+import { isNearby } from "@/features/weather/cache/snapshotIndex";
 import { useSnapshotLabel } from "@/features/weather/hooks/useSnapshotLabel";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
 import { isFreshAt } from "@/features/weather/WeatherSnapshot";
@@ -31,12 +32,12 @@ const REASON_COLORS: Record<ReasonKind, ColorName> = {
   noForecast: "textSecondary",
 };
 
-/** Returns the age of the location's snapshot, or null if it is missing or fresh. */
-function useStaleSnapshotLabel(location: Location): string | null {
+/** Returns the age and distance of the location's snapshot, or null if it is missing, or fresh and nearby. */
+function useFallbackSnapshotLabel(location: Location): string | null {
   const snapshot = useWeatherSnapshot(location);
   const label = useSnapshotLabel(snapshot, location);
   const nowMs = useNowMs();
-  return snapshot === null || isFreshAt(snapshot, nowMs) ? null : label;
+  return snapshot === null || (isFreshAt(snapshot, nowMs) && isNearby(snapshot, location)) ? null : label;
 }
 
 type Props = Recommendation & {
@@ -53,8 +54,8 @@ export function BestWindowCard({ location, window, title, locationName, zoneLabe
   const timeText = formatWindowTime(window, useToday(location.timeZone), useTimeFormat(location.timeZone));
   const reasons = listReasons(window, useSetting("windUnit"));
   const zonedTimeText = zoneLabel === undefined ? timeText : `${timeText} ${zoneLabel}`;
-  const staleLabel = useStaleSnapshotLabel(location);
-  const ageText = window.hasForecast ? staleLabel : null;
+  const fallbackLabel = useFallbackSnapshotLabel(location);
+  const ageText = window.hasForecast ? fallbackLabel : null;
   const spokenTexts = [locationName, zonedTimeText, ...reasons.map(({ text }) => text), ageText];
   return (
     <Touchable

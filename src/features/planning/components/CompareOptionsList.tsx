@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -8,16 +8,16 @@ import { ListRow } from "@/components/ListRow";
 import { RowCard } from "@/components/RowCard";
 import { SectionLabel } from "@/components/SectionLabel";
 import { SwitchRow } from "@/components/SwitchRow";
+import { sortByDistance } from "@/features/coordinates/sortByDistance";
 import type { Location } from "@/features/locations/Location";
 import { MAX_COMPARED_LOCATION_COUNT, MAX_NEIGHBOR_DISTANCE_KM } from "@/features/planning/comparedLocations";
-import { formatRelativePosition } from "@/features/planning/comparisonLabels";
+import { formatComparedCount, formatRelativePosition } from "@/features/planning/comparisonLabels";
 import { useComparedLocations } from "@/features/planning/hooks/useComparedLocations";
 import { useSetting, useUpdateSettings } from "@/features/settings/hooks/useSettings";
 import { useScrollContentStyle } from "@/hooks/useScrollContentStyle";
 import { useSnackbar } from "@/hooks/useSnackbar";
 import { CARD_GAP, SPACING } from "@/theme/metrics";
 import { filterByName, MIN_FILTERABLE_COUNT } from "@/utils/filterByName";
-import { formatCount } from "@/utils/formatCount";
 import { formatDistance } from "@/utils/formatUnits";
 
 import { WindLimitCard } from "./WindLimitCard";
@@ -25,6 +25,7 @@ import { WindLimitCard } from "./WindLimitCard";
 /** The wind limit and the choice of locations. Every change is stored at once. */
 export function CompareOptionsList({ activeLocation }: { activeLocation: Location }): ReactElement {
   const { allLocations, comparedLocations } = useComparedLocations(activeLocation);
+  const sortedLocations = useMemo(() => sortByDistance(allLocations, activeLocation), [allLocations, activeLocation]);
   const chosenIds = useSetting("comparedLocationIds") ?? [];
   const lengthUnit = useSetting("lengthUnit");
   const updateSettings = useUpdateSettings();
@@ -75,7 +76,7 @@ export function CompareOptionsList({ activeLocation }: { activeLocation: Locatio
         />
       </RowCard>
       <View style={styles.inset}>
-        <SectionLabel>{`Comparing ${comparedIds.length} of ${formatCount(allLocations.length, "place")}`}</SectionLabel>
+        <SectionLabel>{formatComparedCount(comparedIds.length, allLocations.length)}</SectionLabel>
       </View>
       {allLocations.length >= MIN_FILTERABLE_COUNT && <FilterField value={query} onChange={setQuery} />}
     </View>
@@ -83,7 +84,7 @@ export function CompareOptionsList({ activeLocation }: { activeLocation: Locatio
 
   return (
     <FlatList
-      data={filterByName(allLocations, query)}
+      data={filterByName(sortedLocations, query)}
       renderItem={({ item }) => renderLocation(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={<AppText color="textSecondary">No match. Try another name.</AppText>}

@@ -12,7 +12,7 @@ import { formatZoneLabel } from "@/features/locations/formatZoneLabel";
 import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 import type { Location } from "@/features/locations/Location";
 import { listRecommendations, summarizeDates } from "@/features/planning/comparison";
-import { needsZoneLabels } from "@/features/planning/comparisonLabels";
+import { formatComparedCount, needsZoneLabels } from "@/features/planning/comparisonLabels";
 import { useComparedLocations } from "@/features/planning/hooks/useComparedLocations";
 import { useComparisonRows } from "@/features/planning/hooks/useComparisonRows";
 import { useSetting } from "@/features/settings/hooks/useSettings";
@@ -21,7 +21,6 @@ import { useForecastRefresh } from "@/features/weather/hooks/useForecastRefresh"
 import { useDeviceTimeZone, useFocusedNowMs } from "@/hooks/useClock";
 import { useScrollContentStyle } from "@/hooks/useScrollContentStyle";
 import type { CalendarDate } from "@/utils/calendarDate";
-import { formatCount } from "@/utils/formatCount";
 import { formatWindSpeed } from "@/utils/formatUnits";
 
 import { BestWindowCard } from "./BestWindowCard";
@@ -94,7 +93,7 @@ function Comparison({ activeLocation }: { activeLocation: Location }): ReactElem
       <RowCard>
         <ListRow
           icon="options-outline"
-          label={`Comparing ${comparedLocations.length} of ${formatCount(allLocations.length, "place")}`}
+          label={formatComparedCount(comparedLocations.length, allLocations.length)}
           description={`Wind up to ${windLimitText}`}
           onPress={() => navigation.navigate("CompareOptions")}
         />
@@ -115,7 +114,7 @@ function ComparisonResults({ locations, activeLocation }: ResultsProps): ReactEl
   const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
   const summary =
     summaries.find(({ date }) => date === selectedDate) ??
-    summaries.find(({ date }) => date === (best?.window ?? rows[0]?.windows[0])?.date) ??
+    summaries.find(({ date }) => date === best?.window.date) ??
     summaries[0];
 
   return (

@@ -12,6 +12,7 @@ import { HALF_DAY_LABELS } from "@/features/planning/windows/windowLabels";
 import { useSetting } from "@/features/settings/hooks/useSettings";
 import { COMPACT_MAX_FONT_SCALE, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
+import { formatDate } from "@/utils/formatDate";
 import { getInstantAtLocalHour } from "@/utils/timeZone";
 
 import { EmptyWindowCell, WindowCell } from "./WindowCell";
@@ -57,6 +58,11 @@ export function ComparisonTable({ rows, summary, activeLocation, hasZoneLabels }
   return (
     <Card style={styles.card}>
       <View aria-hidden style={rowStyle}>
+        {hasNameColumn && (
+          <AppText variant="label" color="textSecondary" style={styles.column}>
+            {formatDate(date, "weekdayDay")}
+          </AppText>
+        )}
         <View style={cellsStyle}>
           {HALF_DAYS.map((halfDay) => (
             <AppText

@@ -19,5 +19,5 @@ export function CustomRangeLabel({ range }: { range: DateRange }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center", marginBottom: SPACING.xs },
+  row: { minHeight: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center", marginBottom: -SPACING.xs },
 });

@@ -30,8 +30,8 @@ const STATUS_ICONS: Record<CellStatus, { name: IconName; color: ColorName }> = {
 
 function getStatus({ conflict, hasForecast }: BestWindow, isBestOfDate: boolean): CellStatus {
   if (conflict !== null) return conflict;
-  if (isBestOfDate) return "bestOfDate";
-  return hasForecast ? "suitable" : "noForecast";
+  if (!hasForecast) return "noForecast";
+  return isBestOfDate ? "bestOfDate" : "suitable";
 }
 
 type Props = { location: Location; window: BestWindow; isBestOfDate: boolean };

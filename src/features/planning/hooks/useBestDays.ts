@@ -1,15 +1,16 @@
 import { useEffect, useState } from "react";
 
+import type { Location } from "@/features/locations/Location";
 import { type BestDaysQuery, findBestDays } from "@/features/planning/findBestDays";
-import type { SolunarDay, SolunarLocation } from "@/features/solunar/SolunarDay";
+import type { SolunarDay } from "@/features/solunar/SolunarDay";
 
-type SearchResult = { location: SolunarLocation; query: BestDaysQuery; days: SolunarDay[] };
+type SearchResult = { location: Location; query: BestDaysQuery; days: SolunarDay[] };
 
 /**
  * Returns the last completed search, or `null` before the first. A new `location` or `query` object aborts the running
  * search. A failure is thrown to the error boundary.
  */
-export function useBestDays(location: SolunarLocation, query: BestDaysQuery): SearchResult | null {
+export function useBestDays(location: Location, query: BestDaysQuery): SearchResult | null {
   const [result, setResult] = useState<SearchResult | null>(null);
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
 

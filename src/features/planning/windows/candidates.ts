@@ -1,8 +1,8 @@
 import { computeShootingWindow } from "@/features/hunting/shootingWindow";
-import { getDawnToDuskIntervals } from "@/features/solunar/findRecommendedPeriod";
+import { getLightSpans } from "@/features/solunar/getLightSpans";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import { HOUR_MS, MINUTE_MS } from "@/utils/durations";
-import type { TimeInterval } from "@/utils/timeInterval";
+import { mergeIntervals, type TimeInterval } from "@/utils/timeInterval";
 import { getDateInterval } from "@/utils/timeZone";
 
 import type { HalfDay, WindowLocation } from "./BestWindow";
@@ -10,7 +10,7 @@ import type { HalfDay, WindowLocation } from "./BestWindow";
 const CANDIDATE_DURATION_MS = 2 * HOUR_MS;
 const CANDIDATE_STEP_MS = 15 * MINUTE_MS;
 
-export function getDurationMs({ startMs, endMs }: TimeInterval): number {
+function getDurationMs({ startMs, endMs }: TimeInterval): number {
   return endMs - startMs;
 }
 
@@ -27,8 +27,8 @@ export function getUsableInterval(location: WindowLocation, day: SolunarDay): Ti
     const shootingWindow = computeShootingWindow(location, day.date, location.shootingHours);
     return shootingWindow.ok && getDurationMs(shootingWindow) > 0 ? shootingWindow : null;
   }
-  const events = day.events.map(({ kind, time }) => ({ kind, timestampMs: Date.parse(time) }));
-  const intervals = getDawnToDuskIntervals(events, getDateInterval(day.date, location.timeZone), day.initialLightLevel);
+  const lightSpans = getLightSpans(day, getDateInterval(day.date, location.timeZone));
+  const intervals = mergeIntervals(lightSpans.filter(({ level }) => level !== "night"));
   // A second, shorter interval is twilight that belongs to an adjacent date and crosses midnight.
   return intervals.sort((first, second) => getDurationMs(second) - getDurationMs(first))[0] ?? null;
 }

@@ -19,15 +19,19 @@ function getCoveredMs({ startMs, endMs }: TimeInterval, intervals: TimeInterval[
   return coveredMs;
 }
 
-function findConflict(
+function isAtLeastHalf(coveredMs: number, { startMs, endMs }: TimeInterval): boolean {
+  return coveredMs >= (endMs - startMs) / 2;
+}
+
+export function findConflict(
   candidate: TimeInterval,
-  factors: WindowFactors,
-  hasPreferredTide: boolean,
+  { weather, preferredTide }: Pick<WindowFactors, "weather" | "preferredTide">,
 ): WindowConflict | null {
-  if (getCoveredMs(candidate, factors.weather.thunderstorm) > 0) return "thunderstorm";
-  if (getCoveredMs(candidate, factors.weather.strongWind) > 0) return "strongWind";
-  if (getCoveredMs(candidate, factors.weather.wrongWind) > 0) return "wrongWind";
-  return factors.preferredTide === null || hasPreferredTide ? null : "wrongTide";
+  if (getCoveredMs(candidate, weather.thunderstorm) > 0) return "thunderstorm";
+  if (getCoveredMs(candidate, weather.strongWind) > 0) return "strongWind";
+  if (getCoveredMs(candidate, weather.wrongWind) > 0) return "wrongWind";
+  if (preferredTide !== null && !isAtLeastHalf(getCoveredMs(candidate, preferredTide), candidate)) return "wrongTide";
+  return null;
 }
 
 export function rateCandidate(candidate: TimeInterval, factors: WindowFactors): RatedCandidate {
@@ -35,7 +39,7 @@ export function rateCandidate(candidate: TimeInterval, factors: WindowFactors): 
   const { weather } = factors;
   const durationMs = endMs - startMs;
   const preferredTideMs = factors.preferredTide === null ? 0 : getCoveredMs(candidate, factors.preferredTide);
-  const hasPreferredTide = preferredTideMs >= durationMs / 2;
+  const hasPreferredTide = isAtLeastHalf(preferredTideMs, candidate);
   const hasPreferredWind = getCoveredMs(candidate, weather.preferredWind) === durationMs;
   const isPrecipitationLikely = getCoveredMs(candidate, weather.likelyPrecipitation) > 0;
 
@@ -49,7 +53,7 @@ export function rateCandidate(candidate: TimeInterval, factors: WindowFactors): 
   return {
     startMs,
     endMs,
-    conflict: findConflict(candidate, factors, hasPreferredTide),
+    conflict: findConflict(candidate, factors),
     hasForecast: getCoveredMs(candidate, weather.known) === durationMs,
     hasPreferredWind,
     hasPreferredTide,

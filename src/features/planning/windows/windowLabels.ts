@@ -2,22 +2,16 @@ import { computeSolunarDay } from "@/features/solunar/computeSolunarDay";
 import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import { WIND_VERDICT_LABELS } from "@/features/weather/forecast/preferredWinds";
 import { CALM_TEXT, formatCompactWind, formatWind, isCalm } from "@/features/weather/forecast/wind";
-import { addDays, type CalendarDate } from "@/utils/calendarDate";
+import type { CalendarDate } from "@/utils/calendarDate";
 import { formatCount } from "@/utils/formatCount";
-import { formatDate } from "@/utils/formatDate";
+import { formatRelativeDate } from "@/utils/formatDate";
 import { formatTimeRange, type TimeFormat } from "@/utils/formatTime";
 import { formatPercent, type WindUnit } from "@/utils/formatUnits";
 import { getLocalDate } from "@/utils/timeZone";
 
-import {
-  type BestWindow,
-  HALF_DAYS,
-  type HalfDay,
-  type SolunarReason,
-  type WindowConflict,
-  type WindowLocation,
-} from "./BestWindow";
+import { type BestWindow, HALF_DAYS, type HalfDay, type SolunarReason, type WindowLocation } from "./BestWindow";
 import { getUsableInterval, listCandidates } from "./candidates";
+import type { CurrentConflict } from "./findCurrentConflict";
 
 export type ReasonKind =
   SolunarReason | "activityIndex" | "preferredTide" | "preferredWind" | "wind" | "precipitation" | "noForecast";
@@ -26,11 +20,12 @@ type CellDescription = { title: string; detail: string; spokenText: string };
 
 export const HALF_DAY_LABELS: Record<HalfDay, string> = { morning: "Morning", afternoon: "Afternoon" };
 
-const CONFLICT_LABELS: Record<WindowConflict, string> = {
+export const CONFLICT_LABELS: Record<CurrentConflict, string> = {
   thunderstorm: "Storms",
   strongWind: "Too windy",
   wrongWind: WIND_VERDICT_LABELS.wrong,
   wrongTide: "Wrong tide",
+  outsideShootingHours: "Outside shooting hours",
 };
 
 const SOLUNAR_REASON_LABELS: Record<SolunarReason, string> = {
@@ -115,11 +110,6 @@ export function formatPreferredWindHalfDays(windows: BestWindow[], date: Calenda
   );
   const halfDays = HALF_DAYS.filter((halfDay) => matches.some((window) => window.halfDay === halfDay));
   return halfDays.length === 0 ? null : `${WIND_VERDICT_LABELS.good}: ${halfDays.join(" and ")}`;
-}
-
-function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
-  if (date === today) return "Today";
-  return date === addDays(today, 1) ? "Tomorrow" : formatDate(date, "weekdayMonthDay");
 }
 
 /** Returns "Tomorrow, 7:21–9:21 AM" or "Sat, Nov 6, 7:21–9:21 AM". The date is the one on which `window` starts. */

@@ -1,3 +1,4 @@
+import { formatZoneLabel } from "@/features/locations/formatZoneLabel";
 import type { SeasonRow } from "@/features/sharing/buildSeasonRows";
 import type { SharedContent } from "@/features/sharing/SharedContent";
 import { appendDeviceZoneLabel, getShootingNote, getTideNote } from "@/features/sharing/sharedNotes";
@@ -8,14 +9,12 @@ import { TIDE_KIND_LABELS } from "@/features/tides/tideLabels";
 import { MINUTE_MS, roundToMinute } from "@/utils/durations";
 import { formatTime, formatZonedTimeRange } from "@/utils/formatTime";
 import { formatHeight } from "@/utils/formatUnits";
-import { getZoneAbbreviation } from "@/utils/timeZone";
 
 import type { CalendarEvent } from "./CalendarEvent";
 import { buildPeriodUid, buildShootingUid, buildTideUid } from "./eventUids";
 
 function formatZonedTime(timestampMs: number, { location, timeFormat }: SharedContent): string {
-  const timeText = `${formatTime(timestampMs, timeFormat)} ${getZoneAbbreviation(timestampMs, timeFormat.timeZone)}`;
-  return appendDeviceZoneLabel(timeText, location);
+  return `${formatTime(timestampMs, timeFormat)} ${formatZoneLabel(location, timestampMs)}`;
 }
 
 function listPeriodEvents({ day }: SeasonRow, content: SharedContent): CalendarEvent[] {

@@ -76,5 +76,5 @@ export function CalendarOptionsCard({ location, eventCount, options, onChange }:
 
 const styles = StyleSheet.create({
   kinds: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  kind: { flexGrow: 1, minWidth: "45%", flexDirection: "row", gap: SPACING.xs },
+  kind: { flexGrow: 1, minWidth: "48%", flexDirection: "row", gap: SPACING.xs },
 });

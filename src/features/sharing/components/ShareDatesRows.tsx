@@ -3,10 +3,11 @@ import { type ReactElement, useState } from "react";
 import { type Choice, ChoiceDialog } from "@/components/ChoiceDialog";
 import { ErrorText } from "@/components/ErrorText";
 import { ListRow } from "@/components/ListRow";
+import { RangeBoundRows } from "@/features/planning/components/RangeBoundRows";
 import { getRangeErrorCode, MAX_SEARCH_DAY_COUNT, RANGE_ERROR_MESSAGES } from "@/features/planning/dateRanges";
 import { SHARE_SCOPES, type ShareScope } from "@/features/sharing/ShareSelection";
 import type { DateRange } from "@/utils/calendarDate";
-import { formatDate, formatDateRange } from "@/utils/formatDate";
+import { formatDateRange } from "@/utils/formatDate";
 
 const SCOPE_NAMES: Record<ShareScope, string> = {
   day: "Day",
@@ -16,14 +17,14 @@ const SCOPE_NAMES: Record<ShareScope, string> = {
   custom: "Custom",
 };
 
-export type ShareDatesProps = {
+type Props = {
   scope: ShareScope;
   rangesByScope: Record<ShareScope, DateRange>;
   onSelectScope(scope: ShareScope): void;
   onPickBound(bound: keyof DateRange): void;
 };
 
-export function ShareDatesRows({ scope, rangesByScope, onSelectScope, onPickBound }: ShareDatesProps): ReactElement {
+export function ShareDatesRows({ scope, rangesByScope, onSelectScope, onPickBound }: Props): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const range = rangesByScope[scope];
   const errorCode = getRangeErrorCode(range);
@@ -43,20 +44,7 @@ export function ShareDatesRows({ scope, rangesByScope, onSelectScope, onPickBoun
         description={showsScopeName ? SCOPE_NAMES[scope] : formatDateRange(range)}
         onPress={() => setIsDialogOpen(true)}
       />
-      {scope === "custom" && (
-        <>
-          <ListRow
-            label="First day"
-            description={formatDate(range.startDate, "full")}
-            onPress={() => onPickBound("startDate")}
-          />
-          <ListRow
-            label="Last day"
-            description={formatDate(range.endDate, "full")}
-            onPress={() => onPickBound("endDate")}
-          />
-        </>
-      )}
+      {scope === "custom" && <RangeBoundRows range={range} onPickBound={onPickBound} />}
       {errorCode !== null && <ErrorText>{RANGE_ERROR_MESSAGES[errorCode]}</ErrorText>}
       {isDialogOpen && (
         <ChoiceDialog

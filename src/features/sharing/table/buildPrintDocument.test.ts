@@ -81,6 +81,12 @@ test("has a section for each month of the range", async () => {
   expect(titles).toEqual(["October 2027", "November 2027", "December 2027", "January 2028"]);
 });
 
+test("has one section for a week that spans two months", async () => {
+  const html = await buildHtml({ range: { startDate: "2027-10-30", endDate: "2027-11-05" } });
+
+  expect(listElements(html, "h2")).toEqual(["Oct 30 – Nov 5, 2027"]);
+});
+
 test("repeats the name, the zone and the shooting offsets in every header", async () => {
   const headers = listElements(await buildHtml({ location: BLIND, range: SEASON }), "header");
 

@@ -1,5 +1,5 @@
+import { isWeekend } from "@/features/planning/dateRanges";
 import type { SeasonRow } from "@/features/sharing/buildSeasonRows";
-import { getWeekday } from "@/utils/calendarDate";
 
 import { type ColumnGroup, createTextLine, type TableCell } from "./ColumnGroup";
 
@@ -12,7 +12,6 @@ const COLUMN_GAP_EM = 0.9;
 /** The border of a row, and its least padding. */
 const MIN_ROW_GAP_PX = 2;
 const MAX_ROW_GAP_PX = 16;
-const WEEKEND_WEEKDAYS = [0, 6];
 
 type GridCell = { lines: TableCell; span: number; className: string };
 
@@ -77,7 +76,7 @@ export function renderTable(rows: SeasonRow[], groups: ColumnGroup[], widthPx: n
 
   const bodyElements = bodyRows.map(({ row, cells }) =>
     renderRow("td", cells, [
-      WEEKEND_WEEKDAYS.includes(getWeekday(row.date)) ? "weekend" : "weekday",
+      isWeekend(row.date) ? "weekend" : "weekday",
       ...(row.clockChangeText === null ? [] : ["clock-change"]),
     ]),
   );
