@@ -1,4 +1,5 @@
 import { MAP_COPYRIGHT_URL } from "@/features/map/mapCopyrightUrl";
+import { SOURCE_CREDITS } from "@/features/tides/stationTexts";
 import { OPEN_METEO_URL } from "@/features/weather/openMeteoUrl";
 
 export type Topic = { heading: string; text: string };
@@ -10,7 +11,7 @@ export const METHOD_TOPICS: Topic[] = [
   },
   {
     heading: "Periods",
-    text: "A major lasts two hours, centered on the moon passing overhead or underfoot. A minor lasts one hour, centered on moonrise or moonset. The top period is the daylight period nearest sunrise or sunset.",
+    text: "A major lasts two hours, centered on the moon passing overhead or underfoot. A minor lasts one hour, centered on moonrise or moonset. The top period is the daylight period nearest sunrise or sunset, within your shooting hours if you set them.",
   },
   {
     heading: "Stars",
@@ -20,12 +21,24 @@ export const METHOD_TOPICS: Topic[] = [
     heading: "Accuracy",
     text: "Times are worked out on your phone, with no signal needed, for any date from 1900 to 2100. Outside the polar regions they are right to the minute for a level horizon at sea level. Hills and unusual air can move a rise or set by minutes. First and last light are civil twilight.",
   },
+  {
+    heading: "Best times",
+    text: "Compare and Week rule out storms, too much wind, and the wrong wind or tide. They then favor periods, the hour around sunrise and sunset, more stars and your preferred wind and tide, and count likely rain against a time. The weights are our own judgment, not evidence.",
+  },
+  {
+    heading: "Tides",
+    text: "Tides are worked out on your phone from each station’s published constants. They leave out wind, air pressure and river flow, and are not for navigation.",
+  },
+  {
+    heading: "What works",
+    text: "Each trip is compared only with itself, because good days differ from bad ones. A verdict needs 10 trips that cover both sides and a gap that luck would rarely give. It shows a pattern in your log, not a cause.",
+  },
 ];
 
 export const PRIVACY_TOPICS: Topic[] = [
   {
     heading: "No account, no tracking",
-    text: "Your places, their names and your settings are stored only on this phone. Moonwake has no server, ads or analytics.",
+    text: "Your places, their names, your log and your settings are stored only on this phone, and in backups that you make. Moonwake has no server, ads or analytics.",
   },
   {
     heading: "Weather",
@@ -45,7 +58,8 @@ export const CREDITS = [
     description: "Map data, shown with Leaflet",
     url: MAP_COPYRIGHT_URL,
   },
+  ...Object.values(SOURCE_CREDITS),
 ];
 
 export const OTHER_CREDITS_TEXT =
-  "Sun and moon formulas are from Astronomical Algorithms by Jean Meeus. Time zones are from the IANA database. Cinzel and Playfair Display are used under the SIL Open Font License, and Ionicons under the MIT License.";
+  "Sun and moon formulas are from Astronomical Algorithms by Jean Meeus. Tide constants come through the Neaps tide database; those of Kartverket and TICON-4 (Hart-Davis, Dettmering and Seitz) are adapted under CC BY 4.0. Time zones are from the IANA database. Cinzel and Playfair Display are used under the SIL Open Font License, and Ionicons under the MIT License.";
