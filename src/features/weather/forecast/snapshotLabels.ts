@@ -27,7 +27,7 @@ export function formatSnapshotAge(
   return `Updated ${formatDate(getLocalDate(fetchedAtMs, timeZone), "monthDay")}, before your phone’s clock changed`;
 }
 
-function isFallback({ snapshot, position }: DisplayedSnapshot, nowMs: number): boolean {
+export function isFallback({ snapshot, position }: DisplayedSnapshot, nowMs: number): boolean {
   return !isFreshAt(snapshot, nowMs) || !isNearby(snapshot, position);
 }
 
