@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { Icon } from "@/components/Icon";
 import { RIVER } from "@dev/sampleData";
 import {
   getBestLabel,
@@ -40,6 +41,14 @@ test("recommends a window without a forecast when offline", async () => {
   await openCompare({ prepare: disconnect });
 
   expect(getBestLabel()).toMatch(/: River\. .*No forecast$/);
+});
+
+test("the best window of a date keeps the no-forecast icon", async () => {
+  await openCompare({ prepare: disconnect });
+
+  const cell = screen.getByRole("button", { name: /Best of the day$/ });
+
+  expect(cell.findByType(Icon).props.name).toBe("help-circle-outline");
 });
 
 test("renders a notice when offline", async () => {

@@ -5,7 +5,10 @@ import { HOUR_MS } from "@/utils/durations";
 import { getSampleConditions } from "../../dev/fakes/weather/getSampleConditions";
 import { createLocation } from "../../dev/sampleData";
 
-const FORECAST_HOUR_COUNT = 7 * 24;
+/** Fewer than 7 dates, so that some windows have no forecast. */
+const FORECAST_HOUR_COUNT = 6 * 24;
+/** Indexed by the whole days since the fetch. The sample weather rarely rules out a half day. */
+const CONDITION_OVERRIDES = [{}, { code: 95 }, {}, { windKph: 60 }];
 
 /** It has every option that affects a best window. */
 export const MARSH = createLocation({
@@ -22,7 +25,8 @@ export function buildSnapshot(fetchedAtMs: number): WeatherSnapshot {
   const { lat, lon, timeZone } = MARSH;
   const hourly = Array.from({ length: FORECAST_HOUR_COUNT }, (_, hourIndex) => {
     const hourMs = fetchedAtMs + hourIndex * HOUR_MS;
-    return { ...getSampleConditions(MARSH, hourMs), time: new Date(hourMs).toISOString() };
+    const overrides = CONDITION_OVERRIDES[Math.floor(hourIndex / 24)];
+    return { ...getSampleConditions(MARSH, hourMs), ...overrides, time: new Date(hourMs).toISOString() };
   });
   const current = getSampleConditions(MARSH, fetchedAtMs);
   const fetchedAt = new Date(fetchedAtMs).toISOString();
