@@ -9,14 +9,12 @@ import type { Location } from "@/features/locations/Location";
 import { useSetting, useTimeFormat } from "@/features/settings/hooks/useSettings";
 import { formatIllumination } from "@/features/solunar/labels";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
-import { isNearby } from "@/features/weather/cache/snapshotIndex";
 import { WindVerdictBadge } from "@/features/weather/components/WindVerdictBadge";
 import { getConditionsAt } from "@/features/weather/forecast/getConditionsAt";
 import { getWindVerdict } from "@/features/weather/forecast/preferredWinds";
 import { formatWind, getUpwindBearingDeg } from "@/features/weather/forecast/wind";
-import { useSnapshotLabel } from "@/features/weather/hooks/useSnapshotLabel";
+import { useFallbackSnapshotLabel } from "@/features/weather/hooks/useFallbackSnapshotLabel";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
-import { isFreshAt } from "@/features/weather/WeatherSnapshot";
 import { useNowMs } from "@/hooks/useClock";
 import { SPACING } from "@/theme/metrics";
 import type { ColorName } from "@/theme/palettes";
@@ -41,8 +39,7 @@ export function SkyCompass({ location, day, dateInterval, timestampMs }: Props):
   const nowMs = useNowMs();
   const conditions = getConditionsAt(snapshot, timestampMs, nowMs);
   const verdict = getWindVerdict(location, conditions);
-  const isUpToDate = snapshot !== null && isFreshAt(snapshot, nowMs) && isNearby(snapshot, location);
-  const snapshotLabel = useSnapshotLabel(isUpToDate ? null : snapshot, location);
+  const snapshotLabel = useFallbackSnapshotLabel(snapshot, location);
   const sunTimes = useMemo(() => describeRiseAndSet("sun", location, day, timeFormat), [location, day, timeFormat]);
   const moonTimes = useMemo(() => describeRiseAndSet("moon", location, day, timeFormat), [location, day, timeFormat]);
   const positions = {

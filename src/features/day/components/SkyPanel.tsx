@@ -64,17 +64,17 @@ export function SkyPanel({ location, day, isToday, markedWindow }: Props): React
         >
           {showsTides && <TideCurve location={location} dateInterval={dateInterval} height={TIDE_CURVE_HEIGHT} />}
         </TimelineScrubber>
+        {windowMarker !== null && (
+          <AppText variant="captionStrong" color={windowMarker.color}>
+            {windowMarker.text}
+          </AppText>
+        )}
         {cursor.isScrubbed && (
           <CursorControls
             cursor={cursor}
             timeText={formatTime(cursor.cursorMs, timeFormat)}
             resetLabel={isToday ? "Back to now" : "Reset"}
           />
-        )}
-        {windowMarker !== null && (
-          <AppText variant="captionStrong" color={windowMarker.color}>
-            {windowMarker.text}
-          </AppText>
         )}
         <PeriodList location={location} day={day} />
         {showsTides && <TideSummary location={location} date={day.date} cursorMs={cursor.cursorMs} />}

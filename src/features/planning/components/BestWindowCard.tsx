@@ -5,17 +5,14 @@ import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
-import type { Location } from "@/features/locations/Location";
 import type { Recommendation } from "@/features/planning/comparison";
 import { useOpenWindow } from "@/features/planning/hooks/useOpenWindow";
 import { formatWindowTime, listReasons, type ReasonKind } from "@/features/planning/windows/windowLabels";
 import { useSetting, useTimeFormat } from "@/features/settings/hooks/useSettings";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
-import { isNearby } from "@/features/weather/cache/snapshotIndex";
-import { useSnapshotLabel } from "@/features/weather/hooks/useSnapshotLabel";
+import { useFallbackSnapshotLabel } from "@/features/weather/hooks/useFallbackSnapshotLabel";
 import { useWeatherSnapshot } from "@/features/weather/hooks/useWeatherSnapshot";
-import { isFreshAt } from "@/features/weather/WeatherSnapshot";
-import { useNowMs, useToday } from "@/hooks/useClock";
+import { useToday } from "@/hooks/useClock";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import type { ColorName } from "@/theme/palettes";
 import { useTheme } from "@/theme/ThemeContext";
@@ -32,14 +29,6 @@ const REASON_COLORS: Record<ReasonKind, ColorName> = {
   noForecast: "textSecondary",
 };
 
-/** Returns the age and distance of the location's snapshot, or null if it is missing, or fresh and nearby. */
-function useFallbackSnapshotLabel(location: Location): string | null {
-  const snapshot = useWeatherSnapshot(location);
-  const label = useSnapshotLabel(snapshot, location);
-  const nowMs = useNowMs();
-  return snapshot === null || (isFreshAt(snapshot, nowMs) && isNearby(snapshot, location)) ? null : label;
-}
-
 type Props = Recommendation & {
   title: string;
   /** Omit it where the screen's header names the location. */
@@ -54,7 +43,7 @@ export function BestWindowCard({ location, window, title, locationName, zoneLabe
   const timeText = formatWindowTime(window, useToday(location.timeZone), useTimeFormat(location.timeZone));
   const reasons = listReasons(window, useSetting("windUnit"));
   const zonedTimeText = zoneLabel === undefined ? timeText : `${timeText} ${zoneLabel}`;
-  const fallbackLabel = useFallbackSnapshotLabel(location);
+  const fallbackLabel = useFallbackSnapshotLabel(useWeatherSnapshot(location), location);
   const ageText = window.hasForecast ? fallbackLabel : null;
   const spokenTexts = [locationName, zonedTimeText, ...reasons.map(({ text }) => text), ageText];
   return (

@@ -30,7 +30,9 @@ export function WindLimitCard(): ReactElement {
     <Card title="Wind limit">
       <View style={styles.stepper}>
         {renderStepButton(-1, "remove-circle-outline", "Lower the wind limit")}
-        <AppText variant="largeValue">{formatWindSpeed(maxWindKph, windUnit)}</AppText>
+        <AppText variant="largeValue" style={styles.limit}>
+          {formatWindSpeed(maxWindKph, windUnit)}
+        </AppText>
         {renderStepButton(1, "add-circle-outline", "Raise the wind limit")}
       </View>
       <AppText variant="caption" color="textSecondary">
@@ -42,4 +44,5 @@ export function WindLimitCard(): ReactElement {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: "row", alignItems: "center", justifyContent: "space-evenly" },
+  limit: { flexShrink: 1, textAlign: "center" },
 });
