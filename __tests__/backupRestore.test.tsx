@@ -4,6 +4,7 @@ import { createNumberedLocations } from "@dev/createNumberedLocations";
 import { createCurrentLocation } from "@dev/sampleBackup";
 import { ANNECY, APIA, RIVER, SAMPLE_NOW, TROMSO } from "@dev/sampleData";
 import { MIXED_GPX } from "@dev/sampleGpx";
+import version1File from "@tests/fixtures/backupVersion1.json";
 import {
   launchBackupScreen,
   pressButtonAndWait,
@@ -104,6 +105,7 @@ test.each([
   ["empty.json", "", "That file is empty"],
   ["truncated.json", '{"format":"moonwake-backup","version":1,', "That backup is damaged or cut short"],
   ["invalid.json", '{"format":"moonwake-backup","version":1}', "Part of that backup is damaged"],
+  ["edited.json", JSON.stringify(version1File).replace("29.33", "29.38"), "That backup is damaged or was edited"],
   ["newer.json", '{"format":"moonwake-backup","version":2}', "That backup is from a newer Moonwake"],
   ["waypoints.gpx", MIXED_GPX, /For GPX, KML, KMZ or CSV waypoints, use Choose file/],
 ])("renders the cause of the rejection of %s", async (fileName, text, expectedText) => {

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 /** Converts the data of one format version to that of the next. It may throw for data that it cannot convert. */
-export type Migration = (data: unknown) => unknown;
+type Migration = (data: unknown) => unknown;
 
 /** `migrations[0]` converts `firstVersion`, and each later one converts the version after that. */
 export type RecordFormat<Data> = {
@@ -11,7 +11,7 @@ export type RecordFormat<Data> = {
   migrations: readonly Migration[];
 };
 
-export type DecodedRecord<Data> = { status: "valid"; data: Data } | { status: "invalid" | "newerVersion" };
+type DecodedRecord<Data> = { status: "valid"; data: Data } | { status: "invalid" | "newerVersion" };
 
 const envelopeSchema = v.object({ version: v.pipe(v.number(), v.integer()), data: v.optional(v.unknown()) });
 const jsonTextSchema = v.pipe(v.string(), v.parseJson());
@@ -21,9 +21,13 @@ export function getCurrentVersion({ firstVersion, migrations }: RecordFormat<unk
   return firstVersion + migrations.length;
 }
 
-/** Serializes `data` in the envelope that every stored value uses. */
+/** Returns `data` in the envelope that every stored value uses. */
+export function createEnvelope<Data>(format: RecordFormat<Data>, data: Data): { version: number; data: Data } {
+  return { version: getCurrentVersion(format), data };
+}
+
 export function encodeRecord<Data>(format: RecordFormat<Data>, data: Data): string {
-  return JSON.stringify({ version: getCurrentVersion(format), data });
+  return JSON.stringify(createEnvelope(format, data));
 }
 
 /** Migrates stored `text` to the current version of `format`, and validates the result. */

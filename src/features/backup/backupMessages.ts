@@ -31,6 +31,7 @@ export const FILE_ERROR_DESCRIPTIONS: Record<BackupErrorCode | "readFailed" | "s
     message: `${FILE_NAME_HINT} If it’s zipped, unzip it first. For GPX, KML, KMZ or CSV waypoints, use Choose file under Import.`,
   },
   jsonMalformed: { title: "That backup is damaged or cut short", message: ANOTHER_COPY_MESSAGE },
+  checksumMismatch: { title: "That backup is damaged or was edited", message: ANOTHER_COPY_MESSAGE },
   contentInvalid: { title: "Part of that backup is damaged", message: ANOTHER_COPY_MESSAGE },
   newerVersion: {
     title: "That backup is from a newer Moonwake",

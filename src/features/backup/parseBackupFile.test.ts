@@ -8,21 +8,29 @@ import version1File from "@tests/fixtures/backupVersion1.json";
 import { buildSampleText, parseContent } from "@tests/support/backupFixtures";
 import { createTrip, createTrips } from "@tests/support/logFixtures";
 
+import { computeChecksum } from "./computeChecksum";
 import { parseBackupFile } from "./parseBackupFile";
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 100 };
 const TEXT = JSON.stringify(version1File, null, 2);
 
-function parseEditedFile(editFile) {
+function createEditedFile(editFile) {
   const file = JSON.parse(TEXT);
   editFile(file);
-  return parseContent(JSON.stringify(file));
+  return file;
+}
+
+/** The edited file has a matching checksum. */
+async function parseEditedFile(editFile) {
+  const file = createEditedFile(editFile);
+  return parseContent(JSON.stringify({ ...file, checksum: await computeChecksum(file) }));
 }
 
 test.each([
   ["a UTF-8 byte-order mark", `\ufeff${TEXT}`],
   ["UTF-16LE encoding", Buffer.from(`\ufeff${TEXT}`, "utf16le")],
   ["CRLF line endings", TEXT.replaceAll("\n", "\r\n")],
+  ["tab indentation", JSON.stringify(version1File, null, "\t")],
 ])("reads the same backup from a file with %s", async (_description, content) => {
   const { backup } = await parseContent(TEXT);
 
@@ -55,7 +63,46 @@ test.each([
 });
 
 test.each([
-  ["the file", (file) => Object.assign(file, { version: 2, trips: undefined })],
+  ["a changed digit of a latitude", (file) => (file.locations[0].data.lat = 29.38)],
+  ["a space removed from a name", (file) => (file.locations[1].data.name = "Oakstand")],
+  ["a changed setting", (file) => (file.settings.data.maxWindKph = 35)],
+  ["a changed createdAt", (file) => (file.createdAt = "2027-10-11T16:02:00.000Z")],
+  ["a changed record version", (file) => (file.trips[0].version = 3)],
+  ["a missing trip", (file) => file.trips.pop()],
+])("returns checksumMismatch for %s", async (_description, editFile) => {
+  const text = JSON.stringify(createEditedFile(editFile));
+
+  expect(await parseContent(text)).toEqual({ ok: false, errorCode: "checksumMismatch" });
+});
+
+test("never returns different data for a file with one flipped bit", async () => {
+  const text = JSON.stringify(version1File);
+  const { backup } = await parseContent(text);
+  const property = fc.asyncProperty(fc.nat(text.length - 1), fc.nat(7), async (byteIndex, bitIndex) => {
+    const bytes = Buffer.from(text);
+    bytes[byteIndex] ^= 1 << bitIndex;
+
+    expect([undefined, backup]).toContainEqual((await parseContent(bytes)).backup);
+  });
+  await fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 300 });
+});
+
+test.each(["version", "checksum", "createdAt", "settings", "locations", "trips"])(
+  "returns contentInvalid for a file without %s",
+  async (fieldName) => {
+    const text = JSON.stringify({ ...version1File, [fieldName]: undefined });
+
+    expect(await parseContent(text)).toEqual({ ok: false, errorCode: "contentInvalid" });
+  },
+);
+
+test("returns newerVersion for a greater file version with another structure", async () => {
+  const text = JSON.stringify({ format: version1File.format, version: 2 });
+
+  expect(await parseContent(text)).toEqual({ ok: false, errorCode: "newerVersion" });
+});
+
+test.each([
   ["the settings", (file) => (file.settings.version = 2)],
   ["a location", (file) => (file.locations[1].version = 2)],
   ["a trip", (file) => (file.trips[1].version = 2)],
@@ -64,8 +111,6 @@ test.each([
 });
 
 test.each([
-  ["no version", (file) => delete file.version],
-  ["no trips field", (file) => delete file.trips],
   ["an invalid createdAt", (file) => (file.createdAt = "yesterday")],
   ["an invalid setting", (file) => (file.settings.data.theme = 7)],
   ["a latitude of 91", (file) => (file.locations[0].data.lat = 91)],

@@ -4,6 +4,7 @@ import { LOCATION_FORMAT } from "@/features/locations/createLocationCollection";
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
 import { TRIP_FORMAT } from "@/features/log/tripStorage";
 import { type ChosenSettings, parseSettingsFields, SETTINGS_FORMAT } from "@/features/settings/settingsStorage";
+import { getStepOptions } from "@/features/waypoints/importProgress";
 import { decodeParsedRecord, type RecordFormat } from "@/storage/recordFormat";
 import { BACKUP_FORMAT_NAME } from "@/utils/backupFormatName";
 import { decodeText } from "@/utils/decodeText";
@@ -11,9 +12,10 @@ import { mapBatches } from "@/utils/mapBatches";
 import { reportProgress, type TaskOptions } from "@/utils/TaskOptions";
 
 import { type Backup, BACKUP_VERSION, MAX_BACKUP_BYTE_COUNT } from "./Backup";
+import { computeChecksum } from "./computeChecksum";
 
 export type BackupErrorCode =
-  "fileEmpty" | "fileTooLarge" | "notBackup" | "jsonMalformed" | "contentInvalid" | "newerVersion";
+  "fileEmpty" | "fileTooLarge" | "notBackup" | "jsonMalformed" | "checksumMismatch" | "contentInvalid" | "newerVersion";
 
 type BackupFile = { fileName: string; bytes: Uint8Array };
 
@@ -21,7 +23,11 @@ const signatureSchema = v.object({ format: v.literal(BACKUP_FORMAT_NAME) });
 const newerVersionSchema = v.object({ version: v.pipe(v.number(), v.gtValue(BACKUP_VERSION)) });
 const contentSchema = v.object({
   version: v.literal(BACKUP_VERSION),
-  createdAt: v.pipe(v.string(), v.isoTimestamp(), v.transform(Date.parse), v.finite()),
+  checksum: v.string(),
+  createdAt: v.pipe(
+    v.string(),
+    v.check((text) => Number.isFinite(Date.parse(text))),
+  ),
   settings: v.unknown(),
   locations: v.array(v.unknown()),
   trips: v.array(v.unknown()),
@@ -81,17 +87,20 @@ function hasDuplicateId(records: readonly { id: string }[]): boolean {
 
 async function parseBackup(file: BackupFile, taskOptions: TaskOptions): Promise<Backup> {
   const content = parseContent(await parseJson(file, taskOptions));
+  const checksum = await computeChecksum(content, getStepOptions(taskOptions, 0, 2));
+  if (checksum !== content.checksum) throw new BackupFileError("checksumMismatch");
+
   const chosenSettings = parseSettings(content.settings);
   const locations = content.locations.map((record) => parseRecord(LOCATION_FORMAT, record));
   const tripBatches = await mapBatches(
     content.trips,
     (records) => records.map((record) => parseRecord(TRIP_FORMAT, record)),
-    taskOptions,
+    getStepOptions(taskOptions, 1, 2),
   );
   const trips = tripBatches.flat();
   if (hasDuplicateId(locations) || hasDuplicateId(trips)) throw new BackupFileError("contentInvalid");
   return {
-    createdAtMs: content.createdAt,
+    createdAtMs: Date.parse(content.createdAt),
     savedLocations: locations.filter(({ id }) => id !== CURRENT_LOCATION_ID),
     currentLocation: locations.find(({ id }) => id === CURRENT_LOCATION_ID) ?? null,
     chosenSettings,
@@ -100,8 +109,8 @@ async function parseBackup(file: BackupFile, taskOptions: TaskOptions): Promise<
 }
 
 /**
- * Migrates and validates each record as storage does. One unreadable record fails the whole file. Rejects if
- * `taskOptions.signal` is aborted.
+ * Verifies the checksum, then migrates and validates each record as storage does. One unreadable record fails the whole
+ * file. Rejects if `taskOptions.signal` is aborted.
  */
 export async function parseBackupFile(
   file: BackupFile,
