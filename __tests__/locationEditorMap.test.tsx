@@ -69,13 +69,28 @@ test("an invalid message is logged and sets no pin", async () => {
   expect(services.reportedErrors).toHaveLength(1);
 });
 
+test("renders a banner when tiles fail to load", async () => {
+  await launchMapTab();
+
+  await sendPageMessage({ type: "tileStatus", hasFailed: true });
+
+  expect(screen.getByText("The map couldn’t load")).toBeOnTheScreen();
+});
+
+test("the banner names the cause while offline", async () => {
+  await setConnected(await launchMapTab(), false);
+
+  await sendPageMessage({ type: "tileStatus", hasFailed: true });
+
+  expect(screen.getByText("Offline. Pins still work.")).toBeOnTheScreen();
+});
+
 test("the fields set the pin when tiles fail to load", async () => {
   await launchMapTab();
 
   await sendPageMessage({ type: "tileStatus", hasFailed: true });
   await enterFields({ Latitude: "1", Longitude: "2" });
 
-  expect(screen.getByText("The map couldn’t load")).toBeOnTheScreen();
   expect(getLastPageCommand("setPin").coordinates).toEqual({ lat: 1, lon: 2 });
 });
 

@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { PALETTES } from "@/theme/palettes";
+import { createCurrentLocation } from "@dev/sampleBackup";
 import { ANNECY } from "@dev/sampleData";
 import { BEAN_FIELD, CREEK, LANDING, STANDS } from "@dev/sampleStands";
-import { launchApp } from "@tests/support/launchApp";
+import { launchApp, resumeApp } from "@tests/support/launchApp";
 import { getDayHeader, readStoredLocations, selectMenuItem } from "@tests/support/locationActions";
 import { getLastPageCommand, listPageCommands, sendPageMessage, showMap } from "@tests/support/mapActions";
 import { enterText, openTab, pressButton, pressControl } from "@tests/support/userActions";
@@ -83,6 +84,20 @@ test("choosing a location centres the view on it", async () => {
   await pressControl("radio", /^Lac d’Annecy/);
 
   expect(getLastPageCommand("setCamera").camera.center).toEqual({ lat: ANNECY.lat, lon: ANNECY.lon });
+});
+
+test("the dialog keeps its selection when the selected location changes", async () => {
+  const services = await launchApp({
+    locations: [CREEK, createCurrentLocation()],
+    settings: { useCurrentLocation: true },
+  });
+  await openTab("Locations");
+  await showMap();
+  await pressButton("Choose a place");
+
+  await resumeApp(services);
+
+  expect(screen.getByRole("radio", { name: /^Current location/ })).toBeChecked();
 });
 
 test("Show active place restores the selection", async () => {

@@ -128,6 +128,15 @@ export const cases: BrowserCase[] = [
   },
   { name: "editor-gps-searching", scenario: { gps: "timeout" }, run: (page) => openEditorTab(page, "GPS") },
   { name: "editor-gps-off", scenario: { gps: "servicesOff" }, run: (page) => openEditorTab(page, "GPS") },
+  {
+    name: "editor-gps-earlier-position",
+    scenario: { gps: "timeout" },
+    async run(page) {
+      await openEditorTab(page, "Manual");
+      await fillFields(page, RIVER_FIELDS);
+      await page.getByRole("tab", { name: "GPS" }).click();
+    },
+  },
   { name: "editor-gps", scenario: { gps: "poorFix" }, run: (page) => openEditorTab(page, "GPS") },
   {
     name: "editor-map",
@@ -143,7 +152,7 @@ export const cases: BrowserCase[] = [
     scenario: { network: "offline" },
     async run(page) {
       await openEditorTab(page, "Map");
-      await waitForText(page, "The map couldn’t load");
+      await waitForText(page, "Offline. Pins still work.");
     },
   },
 ];

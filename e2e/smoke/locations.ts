@@ -97,7 +97,7 @@ export const cases: BrowserCase[] = [
     scenario: { network: "offline" },
     async run(page) {
       await openEditorTab(page, "Map");
-      await waitForText(page, "The map couldn’t load");
+      await waitForText(page, "Offline. Pins still work.");
 
       await fillFields(page, { Latitude: "45.5", Longitude: "-122.6" });
 

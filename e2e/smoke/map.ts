@@ -57,12 +57,23 @@ export const cases: BrowserCase[] = [
     },
   },
   {
+    name: "the map draws a cone beneath its location's name",
+    locations: STANDS,
+    async run(page) {
+      const map = await openMapView(page);
+
+      const markerSvg = map.locator(".location svg").first();
+
+      assert.equal(await markerSvg.evaluate((element) => getComputedStyle(element).zIndex), "auto");
+    },
+  },
+  {
     name: "the map draws markers and cones without tiles",
     locations: STANDS,
     async run(page) {
       await openMapOffline(page);
 
-      await waitForText(page, "The map couldn’t load");
+      await waitForText(page, "Offline. Pins still work.");
       await getMarker(page, WIND_LABEL_PATTERN).locator(".cone").waitFor();
     },
   },

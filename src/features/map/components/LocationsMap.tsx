@@ -54,7 +54,7 @@ export function LocationsMap(): ReactElement {
   useStaleWeatherRefresh(isFocused && selectedLocation !== null ? [selectedLocation] : []);
   const [drawnIds, setDrawnIds] = useState<string[]>([]);
   const drawnLocations = useMemo(() => filterByIds(locations, drawnIds), [locations, drawnIds]);
-  const [dialogLocations, setDialogLocations] = useState<Location[] | null>(null);
+  const [dialogIds, setDialogIds] = useState<string[] | null>(null);
 
   // The camera follows a change of active location only with focus, so a hidden map requests no tiles.
   const [framedId, setFramedId] = useState(activeLocation?.id);
@@ -73,7 +73,7 @@ export function LocationsMap(): ReactElement {
         return setDrawnIds(message.locationIds);
       case "markerTap":
         if (message.locationIds.length === 1) return setTappedId(message.locationIds[0]);
-        return setDialogLocations(filterByIds(locations, message.locationIds));
+        return setDialogIds(message.locationIds);
       case "longPress":
         haptics.playImpact();
         return openEditor(message.coordinates);
@@ -112,7 +112,11 @@ export function LocationsMap(): ReactElement {
         <MapOverlay corner="bottomLeft">
           <AddLocationButton onPress={() => openEditor(getViewport()?.center)} />
           {locations.length > 1 && (
-            <IconButton icon="list" label="Choose a place" onPress={() => setDialogLocations(locations)} />
+            <IconButton
+              icon="list"
+              label="Choose a place"
+              onPress={() => setDialogIds(locations.map(({ id }) => id))}
+            />
           )}
         </MapOverlay>
         {/* As an overlay, the card does not move the slider and needs no padding for the tab bar. */}
@@ -131,12 +135,12 @@ export function LocationsMap(): ReactElement {
           <ForecastPanel location={selectedLocation} drawnLocations={drawnLocations} connection={page.connection} />
         )}
       </ScrollView>
-      {dialogLocations !== null && selectedLocation !== null && (
+      {dialogIds !== null && selectedLocation !== null && (
         <MapLocationDialog
-          locations={dialogLocations}
+          locations={filterByIds(locations, dialogIds)}
           selectedLocation={selectedLocation}
           onSelect={showLocation}
-          onDismiss={() => setDialogLocations(null)}
+          onDismiss={() => setDialogIds(null)}
         />
       )}
     </View>

@@ -25,7 +25,7 @@ export function TileErrorBanner({ onRetry }: Props): ReactElement {
   return (
     <MapOverlay corner="topLeft">
       <AppText variant="caption" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.text}>
-        The map couldn’t load
+        {isConnected ? "The map couldn’t load" : "Offline. Pins still work."}
       </AppText>
       {isConnected && <IconButton icon="refresh" label="Reload map" onPress={onRetry} />}
     </MapOverlay>

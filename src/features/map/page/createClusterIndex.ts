@@ -17,7 +17,7 @@ export type Cluster = {
 /** The longitudes can exceed ±180. */
 type BoundingBox = [west: number, south: number, east: number, north: number];
 
-export type ClusterIndex = { listClusters(box: BoundingBox, zoom: number): Cluster[] };
+type ClusterIndex = { listClusters(box: BoundingBox, zoom: number): Cluster[] };
 
 export function createClusterIndex(locations: readonly MapLocation[]): ClusterIndex {
   const index = new Supercluster<MapLocation, object>({

@@ -60,6 +60,8 @@ body,
 }
 
 .location svg {
+  /* Leaflet gives every svg a z-index of 200, which would draw the cone over the name. */
+  z-index: auto;
   width: 100%;
   height: 100%;
   overflow: visible;
