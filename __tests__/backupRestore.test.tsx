@@ -53,6 +53,14 @@ test("a backup restores to an equal state on a new installation", async () => {
   expect(readUserRecords(newServices)).toEqual(readUserRecords(oldServices));
 });
 
+test("a new installation lists Restore before Back up", async () => {
+  await launchFromWelcome();
+
+  const [firstButton] = screen.getAllByRole("button", { name: /^(Restore a backup|Back up now)$/ });
+
+  expect(firstButton).toHaveAccessibleName("Restore a backup");
+});
+
 test("a restore from Welcome opens Day at the restored location", async () => {
   await previewBackup(await launchFromWelcome(), { savedLocations: [ANNECY] });
 

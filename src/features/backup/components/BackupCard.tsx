@@ -14,6 +14,11 @@ import { useActiveLocation } from "@/features/locations/hooks/useLocations";
 
 import { OmittedRecordsNotice } from "./OmittedRecordsNotice";
 
+const BACKUP_MESSAGE =
+  "One file holds your places, settings and log. Moonwake isn’t in your phone’s cloud backup, so keep the file somewhere else.";
+const RESTORE_MESSAGE =
+  "On the old phone, open Backup and import in Settings and tap Back up now. Send the file to this phone, then restore it here.";
+
 type Props = { onPlanReady(plan: RestorePlan): void };
 
 export function BackupCard({ onPlanReady }: Props): ReactElement {
@@ -28,6 +33,9 @@ export function BackupCard({ onPlanReady }: Props): ReactElement {
   if (readProgress !== null) {
     return <ProgressCard label="Reading the backup…" fraction={readProgress} onCancel={cancelRead} />;
   }
+
+  const backUpAction = { label: "Back up now", icon: "share-outline", onPress: shareBackup } as const;
+  const restoreAction = { label: "Restore a backup", icon: "download-outline", onPress: chooseFile } as const;
   return (
     <>
       {failure !== null && (
@@ -38,24 +46,10 @@ export function BackupCard({ onPlanReady }: Props): ReactElement {
         <AppText variant="headline" color="textHighlight">
           {hasLocation ? lastBackupText : "Moving from another phone?"}
         </AppText>
-        <AppText color="textSecondary">
-          One file holds your places, settings and log. Moonwake isn’t in your phone’s cloud backup, so keep the file
-          somewhere else.
-        </AppText>
-        <Button
-          variant={hasLocation ? "primary" : "secondary"}
-          label="Back up now"
-          icon="share-outline"
-          disabled={isRunning}
-          onPress={shareBackup}
-        />
-        <Button
-          variant={hasLocation ? "secondary" : "primary"}
-          label="Restore a backup"
-          icon="download-outline"
-          disabled={isRunning}
-          onPress={chooseFile}
-        />
+        <AppText color="textSecondary">{hasLocation ? BACKUP_MESSAGE : RESTORE_MESSAGE}</AppText>
+        {(hasLocation ? [backUpAction, restoreAction] : [restoreAction, backUpAction]).map((action, index) => (
+          <Button key={action.label} variant={index === 0 ? "primary" : "secondary"} disabled={isRunning} {...action} />
+        ))}
         <AppText variant="caption" color="textSecondary">
           Anyone who gets the file can see your exact spots, your last GPS position and your log.
         </AppText>
