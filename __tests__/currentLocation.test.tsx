@@ -61,6 +61,23 @@ test("the row renders a warning when the fix is stale", async () => {
   expect(screen.getByText("Last fix 2 h ago · Your position may be out of date")).toBeOnTheScreen();
 });
 
+describe("while a saved location is active", () => {
+  beforeEach(async () => {
+    await launchApp({ locations: [RIVER, LAST_FIX], prepare: ({ gps }) => (gps.behavior = "servicesOff") });
+    await openTab("Locations");
+  });
+
+  test("the row renders the age of a stale fix without a warning", () => {
+    expect(screen.getByText("Last fix 3 h ago")).toBeOnTheScreen();
+  });
+
+  test("the row renders a warning when Update position fails", async () => {
+    await selectMenuItem("Current location", "Update position");
+
+    expect(screen.getByText("Last fix 3 h ago · Location services are off")).toBeOnTheScreen();
+  });
+});
+
 test("pressing the row opens the Day view after the first fix", async () => {
   await launchApp({ locations: [RIVER] });
   await openTab("Locations");

@@ -32,11 +32,17 @@ export function getPoorFixText(lengthUnit: LengthUnit): GpsText {
   };
 }
 
+/** Returns the warning for an acquisition that failed or gave a poor fix, and otherwise `null`. */
+export function getAcquisitionWarning(status: GpsStatus | null, lengthUnit: LengthUnit): GpsText | null {
+  if (status?.state === "failed") return GPS_ERROR_TEXTS[status.errorCode];
+  return status?.state === "fixed" && isPoorFix(status.fix) ? getPoorFixText(lengthUnit) : null;
+}
+
 /** Returns the warning for the current location's last fix, or `null` if that fix is recent and accurate. */
 export function getFixWarning(status: GpsStatus | null, fixAgeMs: number, lengthUnit: LengthUnit): GpsText | null {
   const message = `Showing your last fix, from ${formatAge(fixAgeMs)}.`;
-  if (status?.state === "failed") return { title: GPS_ERROR_TEXTS[status.errorCode].title, message };
-  if (status?.state === "fixed" && isPoorFix(status.fix)) return getPoorFixText(lengthUnit);
+  const warning = getAcquisitionWarning(status, lengthUnit);
+  if (warning !== null) return status?.state === "failed" ? { ...warning, message } : warning;
   const isOld = fixAgeMs >= OLD_FIX_AGE_MS && status?.state !== "searching";
   return isOld ? { title: "Your position may be out of date", message } : null;
 }

@@ -5,7 +5,7 @@ import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import { type MenuItem, OverflowMenu } from "@/components/OverflowMenu";
 import { GpsErrorNotice } from "@/features/locations/components/GpsErrorNotice";
-import { getFixWarning } from "@/features/locations/gpsTexts";
+import { getAcquisitionWarning, getFixWarning } from "@/features/locations/gpsTexts";
 import { useCurrentLocationGps } from "@/features/locations/hooks/useCurrentLocationGps";
 import { useLocation } from "@/features/locations/hooks/useLocations";
 import { useOpenCurrentLocation } from "@/features/locations/hooks/useOpenCurrentLocation";
@@ -65,7 +65,7 @@ export function CurrentLocationRow({ isActive, promptText, onEnterManually }: Pr
           ) : (
             <>
               <LocationSummary location={location} />
-              <FixStatusText location={location} />
+              <FixStatusText location={location} isActive={isActive} />
             </>
           )}
         </LocationRow>
@@ -78,10 +78,12 @@ export function CurrentLocationRow({ isActive, promptText, onEnterManually }: Pr
   );
 }
 
-function FixStatusText({ location }: { location: Location }): ReactElement {
+function FixStatusText({ location, isActive }: { location: Location; isActive: boolean }): ReactElement {
   const { status } = useCurrentLocationGps();
   const fixAgeMs = useNowMs() - Date.parse(location.updatedAt);
-  const warning = getFixWarning(status, fixAgeMs, useSetting("lengthUnit"));
+  const lengthUnit = useSetting("lengthUnit");
+  // An unused current location takes no fixes, so an old fix is its normal state.
+  const warning = isActive ? getFixWarning(status, fixAgeMs, lengthUnit) : getAcquisitionWarning(status, lengthUnit);
   const note = status?.state === "searching" ? "Updating…" : warning?.title;
   return (
     <AppText variant="footnote" color={warning === null ? "textSecondary" : "error"}>

@@ -43,7 +43,7 @@ export function LocationList(props: Props): ReactElement {
     (action: LocationAction, location: Location) => {
       if (action === "activate") activateLocation(location.id);
       else if (action === "edit") navigation.navigate("LocationEditor", { locationId: location.id });
-      else if (action === "editHuntingOptions") navigation.navigate("LocationOptions", { locationId: location.id });
+      else if (action === "editOptions") navigation.navigate("LocationOptions", { locationId: location.id });
       else setDialog({ action, location });
     },
     [activateLocation, navigation],

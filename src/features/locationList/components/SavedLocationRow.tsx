@@ -11,7 +11,7 @@ import { LocationRow } from "./LocationRow";
 import { LocationSummary } from "./LocationSummary";
 import { SwipeToDelete } from "./SwipeToDelete";
 
-export type LocationAction = "activate" | "rename" | "edit" | "editHuntingOptions" | "delete";
+export type LocationAction = "activate" | "rename" | "edit" | "editOptions" | "delete";
 
 type Props = {
   location: Location;
@@ -37,7 +37,7 @@ export const SavedLocationRow = memo(function SavedLocationRow(props: Props): Re
     {
       title: "Hours, wind and tides",
       icon: "compass-outline",
-      onPress: () => onAction("editHuntingOptions", location),
+      onPress: () => onAction("editOptions", location),
     },
     { title: "Delete", icon: "trash-outline", onPress: () => onAction("delete", location) },
   ];
