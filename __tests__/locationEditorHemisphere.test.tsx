@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { CONTROL_MAX_FONT_SCALE } from "@/theme/metrics";
 import { enterFields, launchEditor, readStoredLocations } from "@tests/support/locationActions";
 import { enterText, pressButton, pressControl } from "@tests/support/userActions";
 
@@ -25,6 +26,10 @@ describe("saving 32.81, 95.55 on a device in Chicago", () => {
     await pressButton(name);
 
     expect(await readStoredLocations(services)).toMatchObject([{ lat: 32.81, lon }]);
+  });
+
+  test.each(["East", "32.8100° N, 95.5500° E"])("limits the font scale of the answer text %s", (text) => {
+    expect(screen.getByText(text)).toHaveProp("maxFontSizeMultiplier", CONTROL_MAX_FONT_SCALE);
   });
 
   test("Cancel stores nothing", async () => {

@@ -8,7 +8,7 @@ import { IconButton } from "@/components/IconButton";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { FirstLocationActions } from "@/features/locations/components/FirstLocationActions";
 import { StorageNotice } from "@/features/locations/components/StorageNotice";
-import { SPACING } from "@/theme/metrics";
+import { CONTROL_MAX_FONT_SCALE, SPACING } from "@/theme/metrics";
 
 const MARK_HEIGHT_FRACTION = 0.14;
 
@@ -42,7 +42,7 @@ export function WelcomeScreen(): ReactElement {
         <AppText variant="headline" style={styles.centered}>
           Know when to be out there.
         </AppText>
-        <AppText color="textSecondary" style={styles.centered}>
+        <AppText color="textSecondary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.centered}>
           Best times to hunt, fish and watch birds, anywhere on Earth. No account needed.
         </AppText>
       </View>

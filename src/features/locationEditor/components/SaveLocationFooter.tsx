@@ -55,7 +55,12 @@ export function SaveLocationFooter({ draft, original, saveStatus, onSave }: Prop
         </AppText>
       )}
       {lacksOnlyName && (
-        <AppText variant="caption" color="textSecondary" style={styles.hint}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          style={styles.hint}
+        >
           Name this place to save it.
         </AppText>
       )}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { useOpenCurrentLocation } from "@/features/locations/hooks/useOpenCurrentLocation";
-import { CARD_GAP } from "@/theme/metrics";
+import { CARD_GAP, CONTROL_MAX_FONT_SCALE } from "@/theme/metrics";
 
 import { GpsErrorNotice } from "./GpsErrorNotice";
 import { GpsSearchingCard } from "./GpsSearchingCard";
@@ -25,7 +25,7 @@ export function FirstLocationActions(): ReactElement {
         />
       ) : (
         <>
-          <AppText color="textSecondary" style={styles.prompt}>
+          <AppText color="textSecondary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.prompt}>
             Add a place or use GPS
           </AppText>
           {pendingStatus?.state === "searching" ? (

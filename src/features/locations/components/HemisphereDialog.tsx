@@ -4,13 +4,14 @@ import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { AppDialog } from "@/components/AppDialog";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { ListRow } from "@/components/ListRow";
 import { type Axis, AXIS_NAMES, getHemisphere, HEMISPHERE_LABELS } from "@/features/coordinates/axes";
 import type { Coordinates } from "@/features/coordinates/Coordinates";
 import { formatCoordinates } from "@/features/coordinates/formatCoordinates";
 import { listReflections } from "@/features/locations/findLikelyMirror";
 import { useSetting } from "@/features/settings/hooks/useSettings";
 import { CONTROL_MAX_FONT_SCALE, SPACING } from "@/theme/metrics";
+
+import { HemisphereButton } from "./HemisphereButton";
 
 const CONTENT_HEIGHT_FRACTION = 0.5;
 
@@ -48,11 +49,11 @@ export function HemisphereDialog(props: Props): ReactElement {
         {listReflections(mirror, axes).map((choice, index) => {
           const label = axes.map((axis) => HEMISPHERE_LABELS[getHemisphere(choice[axis], axis)]).join(" and ");
           return (
-            <ListRow
+            <HemisphereButton
               key={label}
               label={label}
-              description={formatCoordinates(choice, coordFormat)}
-              value={index === 0 ? "Likely" : undefined}
+              coordinatesText={formatCoordinates(choice, coordFormat)}
+              isLikely={index === 0}
               onPress={() => onChoose(choice)}
             />
           );
