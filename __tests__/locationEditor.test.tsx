@@ -110,16 +110,23 @@ describe("manual entry", () => {
     expect(screen.getByRole("radio", { name: "South" })).toBeChecked();
   });
 
-  test("a rejected paste names the cause and keeps the fields", async () => {
-    const services = await launchEditor();
-    await enterText("Latitude", "12");
-    services.clipboard.text = "-122.6, 45.5";
+  describe("a rejected paste", () => {
+    beforeEach(async () => {
+      const services = await launchEditor();
+      await enterText("Latitude", "12");
+      services.clipboard.text = "-122.6, 45.5";
+      await pressButton("Paste coordinates");
+    });
 
-    await pressButton("Paste coordinates");
+    test("names the cause", () => {
+      expect(screen.getByText(/Latitude can’t be more than 90°/)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(/Latitude can’t be more than 90°/)).toBeOnTheScreen();
-    await pressButton("OK");
-    expect(screen.getByLabelText("Latitude")).toHaveDisplayValue("12");
+    test("keeps the fields", async () => {
+      await pressButton("OK");
+
+      expect(screen.getByLabelText("Latitude")).toHaveDisplayValue("12");
+    });
   });
 });
 
@@ -138,17 +145,27 @@ describe("saving", () => {
     expect(await readStoredLocations(services)).toHaveLength(1);
   });
 
-  test("a failed write shows an error and keeps the draft for a retry", async () => {
-    const services = await launchEditor();
-    await enterFields(RIVER_FIELDS);
+  describe("a failed write", () => {
+    let services;
 
-    services.storage.shouldFailWrite = () => true;
-    await pressButton("Save");
-    expect(screen.getByRole("alert")).toHaveTextContent(/Couldn’t save this place/);
+    beforeEach(async () => {
+      services = await launchEditor();
+      await enterFields(RIVER_FIELDS);
+      services.storage.shouldFailWrite = () => true;
+      await pressButton("Save");
+    });
 
-    services.storage.shouldFailWrite = () => false;
-    await pressButton("Save");
-    expect(await readStoredLocations(services)).toMatchObject([{ name: "River", lat: 45.5, lon: -122.6 }]);
+    test("renders an error", () => {
+      expect(screen.getByRole("alert")).toHaveTextContent(/Couldn’t save this place/);
+    });
+
+    test("keeps the draft for a retry", async () => {
+      services.storage.shouldFailWrite = () => false;
+
+      await pressButton("Save");
+
+      expect(await readStoredLocations(services)).toMatchObject([{ name: "River", lat: 45.5, lon: -122.6 }]);
+    });
   });
 
   test("saving an edit updates the location and opens its Day view", async () => {

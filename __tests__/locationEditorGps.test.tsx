@@ -64,14 +64,21 @@ test("renders a notice when location services are off", async () => {
   expect(screen.getByText("Location services are off")).toBeOnTheScreen();
 });
 
-test("offers Retry after 20 s without a fix", async () => {
-  const services = await launchGpsTab("timeout");
+test("renders a notice after 20 s without a fix", async () => {
+  await launchGpsTab("timeout");
 
   await advanceTime(20_000);
-  expect(screen.getByText("No GPS fix after 20 seconds")).toBeOnTheScreen();
 
+  expect(screen.getByText("No GPS fix after 20 seconds")).toBeOnTheScreen();
+});
+
+test("Retry acquires a fix after a timeout", async () => {
+  const services = await launchGpsTab("timeout");
+  await advanceTime(20_000);
   services.gps.behavior = "fix";
+
   await pressButton("Retry");
+
   expect(screen.getByText("45.5012° N, 122.6034° W")).toBeOnTheScreen();
 });
 
@@ -99,6 +106,19 @@ test("a fix after a visit to the Map tab replaces the first", async () => {
   await pressControl("tab", "GPS");
 
   expect(await saveLocation(services)).toMatchObject({ lat: 45.52, lon: -122.62 });
+});
+
+test.each([
+  ["is pending", 0],
+  ["has timed out", 20_000],
+])("renders the coordinates that Save would store while a second fix %s", async (_state, elapsedMs) => {
+  const services = await launchGpsTab("fix");
+  services.gps.behavior = "timeout";
+
+  await pressButton("Update position");
+  await advanceTime(elapsedMs);
+
+  expect(screen.getByText("Without a new fix, Save uses 45.5012° N, 122.6034° W.")).toBeOnTheScreen();
 });
 
 test("a fix does not replace typed coordinates", async () => {

@@ -3,7 +3,7 @@ import { findZoneCity, ZONE_CITIES, type ZoneCity } from "@/features/locations/z
 import { COMMON_TIME_ZONES } from "./commonTimeZones";
 
 /** `value` is an IANA name, or `undefined` for the automatic zone. */
-export type TimeZoneChoice = { value: string | undefined; name: string; description?: string; keywords?: string };
+type TimeZoneChoice = { value: string | undefined; name: string; description?: string; keywords?: string };
 
 const AUTOMATIC_CHOICE: TimeZoneChoice = {
   value: undefined,

@@ -22,6 +22,19 @@ test("a position pasted into one field sets both axes", () => {
   expect(getDraftCoordinates(draft)).toEqual({ lat: 45.5, lon: -122.6 });
 });
 
+test("a position pasted over a text that is one character shorter sets both axes", () => {
+  const draft = setLatitudeText(setLatitudeText(createLocationDraft(null), "44.512345"), "44.5,-89.5");
+
+  expect(getDraftCoordinates(draft)).toEqual({ lat: 44.5, lon: -89.5 });
+});
+
+test.each(["44,5", "44,51", "44,5123", "-44,5", " 44,5 ", "44 30", "44 30.5", "44.5 N", "44° 30'"])(
+  "the single angle %j pasted into a field does not set the other axis",
+  (text) => {
+    expect(setLatitudeText(createLocationDraft(null), text).lon.degrees).toBe("");
+  },
+);
+
 test("a keystroke that completes a position stays in its field", () => {
   const draft = setLatitudeText(setLatitudeText(createLocationDraft(null), "45.5, -"), "45.5, -1");
 

@@ -73,11 +73,17 @@ function setDraftAngle(
   return { ...draft, [axis]: angle, hemisphereSources, source: "manual", isViewCenter: false };
 }
 
+/** Returns true if inserting or deleting one character converts `previousText` to `text`. */
+function isKeystroke(previousText: string, text: string): boolean {
+  const [shorter, longer] = text.length < previousText.length ? [text, previousText] : [previousText, text];
+  if (longer.length !== shorter.length + 1) return false;
+  return longer.split("").some((_, index) => longer.slice(0, index) + longer.slice(index + 1) === shorter);
+}
+
 /** A whole position pasted into one field sets both axes. A keystroke never does, because more digits may follow. */
 export function setDraftField(draft: LocationDraft, { axis, format, field, text }: FieldEdit): LocationDraft {
   const angleDraft = convertAngleDraft(draft[axis], axis, format);
-  const isKeystroke = Math.abs(text.length - angleDraft[field].length) === 1;
-  const pasteResult = isKeystroke ? null : parseCoordinates(text);
+  const pasteResult = isKeystroke(angleDraft[field], text) ? null : parseCoordinates(text);
   if (pasteResult?.ok) return setPastedPosition(draft, pasteResult);
 
   const previousSource = draft.hemisphereSources[axis];

@@ -27,7 +27,7 @@ import {
   setProviderTimeZone,
 } from "./providerTimeZone";
 
-export type LocationUpdate = { locationId: string; changes: LocationChanges };
+type LocationUpdate = { locationId: string; changes: LocationChanges };
 export type { NewLocation };
 type LookupResult = { timeZone?: string; isUS?: boolean };
 /** `nextLocationId` is that of the following saved location, or of the first if the last one was deleted. */

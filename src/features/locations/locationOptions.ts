@@ -12,7 +12,7 @@ export const OPTION_NAMES = [
   "dismissedTideStationId",
 ] as const satisfies (keyof Location)[];
 
-export type OptionName = (typeof OPTION_NAMES)[number];
+type OptionName = (typeof OPTION_NAMES)[number];
 export type LocationOptions = Pick<Location, OptionName>;
 
 /** Returns the options of `location`, without those that are an empty list, which means the same as an absent one. */

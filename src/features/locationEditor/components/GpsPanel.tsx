@@ -8,6 +8,7 @@ import { Notice } from "@/components/Notice";
 import { type CoordinateFormat, formatCoordinates } from "@/features/coordinates/formatCoordinates";
 import {
   applyGpsFix,
+  getDraftCoordinates,
   isDraftAt,
   type LocationDraft,
   setDraftCoordinates,
@@ -40,9 +41,22 @@ export function GpsPanel({ draft, setDraft, format, onEnterManually }: Props): R
   useGpsAcquisition(acquisition, (fix) => setDraft((current) => applyGpsFix(current, fix)));
   useEffect(() => requestFix(), [requestFix]);
 
-  if (status === null || status.state === "searching") return <GpsSearchingCard />;
-  if (status.state === "failed") {
-    return <GpsErrorNotice errorCode={status.errorCode} onRetry={requestFix} onEnterManually={onEnterManually} />;
+  if (status?.state !== "fixed") {
+    const coordinates = getDraftCoordinates(draft);
+    return (
+      <>
+        {coordinates !== null && (
+          <AppText variant="caption" color="accent">
+            Without a new fix, Save uses {formatCoordinates(coordinates, format)}.
+          </AppText>
+        )}
+        {status?.state === "failed" ? (
+          <GpsErrorNotice errorCode={status.errorCode} onRetry={requestFix} onEnterManually={onEnterManually} />
+        ) : (
+          <GpsSearchingCard />
+        )}
+      </>
+    );
   }
 
   const { fix } = status;
