@@ -29,8 +29,13 @@ async function pickListedName(step) {
   return pickItem(listedNames, step);
 }
 
+/** An explicit sign prevents the hemisphere dialog. */
+function formatSignedDegrees(angleDeg) {
+  return angleDeg < 0 ? String(angleDeg) : `+${angleDeg}`;
+}
+
 async function addRandomLocation({ name, lat, lon, confirmedNames }) {
-  await addLocation({ name, lat, lon });
+  await addLocation({ name, lat: formatSignedDegrees(lat), lon: formatSignedDegrees(lon) });
   if (screen.queryByText(/^Couldn’t save this place/) === null) return confirmedNames.add(name);
   await pressButton("Back");
   await pressButton("Discard");

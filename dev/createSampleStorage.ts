@@ -1,25 +1,22 @@
-import type { Location, WindDirection } from "@/features/locations/Location";
+import { roundCoordinatesForStorage } from "@/features/coordinates/roundCoordinatesForStorage";
 import type { KeyValueStorage } from "@/services/KeyValueStorage";
 import { getLocalDate } from "@/utils/timeZone";
 
 import { createSampleTrips, SAMPLE_TRIP_LOCATIONS } from "./createSampleTrips";
 import { createFakeStorage } from "./fakes/createFakeStorage";
-import { createLocation, seedStorage } from "./sampleData";
+import { seedStorage } from "./sampleData";
+import { STANDS } from "./sampleStands";
 
 const TIME_ZONE = "America/Chicago";
 const TRIP_COUNT = 31;
 
-function createStand(name: string, lat: number, lon: number, preferredWinds: WindDirection[]): Location {
-  const shootingHours = { minutesBeforeSunrise: 30, minutesAfterSunset: 20 };
-  return createLocation({ id: name, name, lat, lon, timeZone: TIME_ZONE, isUS: true, shootingHours, preferredWinds });
-}
-
-const STANDS = [
-  createStand("Creek crossing", 44.38, -91.75, ["S", "SW"]),
-  createStand("Bean field", 44.3865, -91.7425, ["W", "NW"]),
-  createStand("Pinch point", 44.3775, -91.741, ["SW", "W"]),
-  createStand("Oak ridge", 44.387, -91.7535, ["N", "NE"]),
-];
+/** The sample stands, moved from Oregon to Wisconsin, which has the zone of the sample trips. */
+const HUNTING_LOCATIONS = STANDS.map((stand) => ({
+  ...stand,
+  ...roundCoordinatesForStorage({ lat: stand.lat - 1.12, lon: stand.lon + 30.85 }),
+  timeZone: TIME_ZONE,
+  shootingHours: { minutesBeforeSunrise: 30, minutesAfterSunset: 20 },
+}));
 
 /** Returns storage in memory with three coastal locations, four hunting stands and a season of trips before `nowMs`. */
 export async function createSampleStorage(nowMs: number): Promise<KeyValueStorage> {

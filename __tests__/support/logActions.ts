@@ -1,20 +1,13 @@
 import { createTripCollection } from "@/features/log/tripStorage";
-import { RIVER, seedStorage } from "@dev/sampleData";
+import { RIVER } from "@dev/sampleData";
 
 import { launchApp } from "./launchApp";
 import { enterFields } from "./locationActions";
 import { openTab, pressButton } from "./userActions";
 
 /** Launches the app on the Day tab with `trips` stored. */
-export function launchWithTrips(trips, { prepare, ...options } = {}) {
-  return launchApp({
-    locations: [RIVER],
-    async prepare(services) {
-      await seedStorage(services.storage, { trips });
-      await prepare?.(services);
-    },
-    ...options,
-  });
+export function launchWithTrips(trips, options) {
+  return launchApp({ locations: [RIVER], trips, ...options });
 }
 
 export async function launchLog(trips = [], options) {

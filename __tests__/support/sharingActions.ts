@@ -3,7 +3,7 @@ import { screen, within } from "@testing-library/react-native";
 import { RIVER } from "@dev/sampleData";
 
 import { advanceTime, launchApp } from "./launchApp";
-import { openTab, pressButton, pressControl } from "./userActions";
+import { openTab, pressButton, pressControl, pressElement } from "./userActions";
 
 const TASK_DURATION_MS = 500;
 
@@ -21,7 +21,7 @@ export async function openDayShare(options) {
 export async function openViewShare(viewLabel, options) {
   const services = await launchApp({ locations: [RIVER], ...options });
   await openTab("Week");
-  await pressControl("tab", viewLabel);
+  await pressElement(screen.getByLabelText(viewLabel));
   await pressButton(/^Share /);
   await waitForTask();
   return services;

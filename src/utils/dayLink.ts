@@ -1,15 +1,10 @@
-import { type CalendarDate, clampDate, getUtcDate } from "./calendarDate";
+import { type CalendarDate, isSupportedDate } from "./calendarDate";
 
 const DAY_LINK_BASE = "moonwake://day";
 const DAY_LINK_PATTERN = /^moonwake:\/\/day\/?(?:\?([^#]*))?(?:#.*)?$/;
 
 /** A link without `date` opens today. One without `locationId` opens today at the active location. */
 type DayLink = { locationId?: string; date?: CalendarDate };
-
-function isSupportedDate(text: string): boolean {
-  const timestampMs = Date.parse(text);
-  return !Number.isNaN(timestampMs) && clampDate(getUtcDate(timestampMs)) === text;
-}
 
 export function buildDayLink({ locationId, date }: DayLink): string {
   if (locationId === undefined) return DAY_LINK_BASE;

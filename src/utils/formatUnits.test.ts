@@ -53,6 +53,7 @@ test.each([
   [22.5, "imperial", "14 mi"],
   [0.6, "metric", "600 m"],
   [0.9996, "metric", "1.0 km"],
+  [11093, "metric", "11,093 km"],
   [9.97, "metric", "10 km"],
 ])("formatDistance formats %d km in %s units as %s", (distanceKm, unit, expected) => {
   expect(formatDistance(distanceKm, unit)).toBe(expected);

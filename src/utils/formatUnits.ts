@@ -1,3 +1,5 @@
+import { formatInteger } from "./formatCount";
+
 type TemperatureUnit = "F" | "C";
 export type WindUnit = "mph" | "kmh" | "kn";
 export type PressureUnit = "hPa" | "inHg";
@@ -77,5 +79,6 @@ export function formatDistance(distanceKm: number, unit: LengthUnit): string {
   const shortDistance = Math.round((1000 * distanceKm) / (isImperial ? M_PER_FOOT : 1));
   if (shortDistance < 1000) return `${shortDistance} ${HEIGHT_UNIT_SYMBOLS[unit]}`;
   const distance = isImperial ? distanceKm / KM_PER_MILE : distanceKm;
-  return `${distance.toFixed(distance < 9.95 ? 1 : 0)} ${isImperial ? "mi" : "km"}`;
+  const distanceText = distance < 9.95 ? distance.toFixed(1) : formatInteger(Math.round(distance));
+  return `${distanceText} ${isImperial ? "mi" : "km"}`;
 }
