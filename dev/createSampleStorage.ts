@@ -22,6 +22,6 @@ const HUNTING_LOCATIONS = STANDS.map((stand) => ({
 export async function createSampleStorage(nowMs: number): Promise<KeyValueStorage> {
   const storage = createFakeStorage();
   const trips = createSampleTrips(TRIP_COUNT, getLocalDate(nowMs, TIME_ZONE));
-  await seedStorage(storage, { locations: [...SAMPLE_TRIP_LOCATIONS, ...STANDS], trips });
+  await seedStorage(storage, { locations: [...SAMPLE_TRIP_LOCATIONS, ...HUNTING_LOCATIONS], trips });
   return storage;
 }

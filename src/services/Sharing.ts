@@ -6,7 +6,7 @@ export type PageSize = { widthPt: number; heightPt: number };
 /** `html` sets its own margins and page breaks. */
 export type PrintDocument = PageSize & { html: string };
 
-export type PrintedPdf = { shareFile(fileName: string): Promise<void> };
+type PrintedPdf = { shareFile(fileName: string): Promise<void> };
 
 /** Each `share` method opens the system share sheet. It also resolves if the user dismisses the sheet. */
 export type Sharing = {

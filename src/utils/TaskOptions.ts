@@ -13,3 +13,8 @@ export async function reportProgress({ signal, onProgress }: TaskOptions, fracti
   await yieldToEventLoop();
   if (signal?.aborted) throw new Error(`signal aborted the task at fraction ${fraction}`);
 }
+
+/** Returns the options for one of `stepCount` steps that each take an equal part of the progress. */
+export function getStepOptions({ signal, onProgress }: TaskOptions, stepIndex: number, stepCount: number): TaskOptions {
+  return { signal, onProgress: (fraction) => onProgress?.((stepIndex + fraction) / stepCount) };
+}

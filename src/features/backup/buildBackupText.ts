@@ -1,11 +1,10 @@
 import { LOCATION_FORMAT } from "@/features/locations/createLocationCollection";
 import { TRIP_FORMAT } from "@/features/log/tripStorage";
 import { SETTINGS_FORMAT } from "@/features/settings/settingsStorage";
-import { getStepOptions } from "@/features/waypoints/importProgress";
 import { createEnvelope } from "@/storage/recordFormat";
 import { BACKUP_FORMAT_NAME } from "@/utils/backupFormatName";
 import { mapBatches } from "@/utils/mapBatches";
-import type { TaskOptions } from "@/utils/TaskOptions";
+import { getStepOptions, type TaskOptions } from "@/utils/TaskOptions";
 
 import { type Backup, BACKUP_VERSION, MAX_BACKUP_BYTE_COUNT } from "./Backup";
 import { type BackupContent, computeChecksum } from "./computeChecksum";

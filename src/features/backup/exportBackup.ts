@@ -1,6 +1,5 @@
-import { getStepOptions } from "@/features/waypoints/importProgress";
 import { formatTime } from "@/utils/formatTime";
-import { reportProgress, type TaskOptions } from "@/utils/TaskOptions";
+import { getStepOptions, reportProgress, type TaskOptions } from "@/utils/TaskOptions";
 import { getLocalDate } from "@/utils/timeZone";
 
 import { buildBackupText } from "./buildBackupText";

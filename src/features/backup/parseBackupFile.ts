@@ -4,12 +4,11 @@ import { LOCATION_FORMAT } from "@/features/locations/createLocationCollection";
 import { CURRENT_LOCATION_ID } from "@/features/locations/Location";
 import { TRIP_FORMAT } from "@/features/log/tripStorage";
 import { type ChosenSettings, parseSettingsFields, SETTINGS_FORMAT } from "@/features/settings/settingsStorage";
-import { getStepOptions } from "@/features/waypoints/importProgress";
 import { decodeParsedRecord, type RecordFormat } from "@/storage/recordFormat";
 import { BACKUP_FORMAT_NAME } from "@/utils/backupFormatName";
 import { decodeText } from "@/utils/decodeText";
 import { mapBatches } from "@/utils/mapBatches";
-import { reportProgress, type TaskOptions } from "@/utils/TaskOptions";
+import { getStepOptions, reportProgress, type TaskOptions } from "@/utils/TaskOptions";
 
 import { type Backup, BACKUP_VERSION, MAX_BACKUP_BYTE_COUNT } from "./Backup";
 import { computeChecksum } from "./computeChecksum";

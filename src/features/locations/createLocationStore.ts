@@ -28,7 +28,6 @@ import {
 } from "./providerTimeZone";
 
 type LocationUpdate = { locationId: string; changes: LocationChanges };
-export type { NewLocation };
 type LookupResult = { timeZone?: string; isUS?: boolean };
 /** `nextLocationId` is that of the following saved location, or of the first if the last one was deleted. */
 export type LocationDeletion = { locationId: string; nextLocationId: string | null };

@@ -2,8 +2,14 @@ import { getZoneAbbreviation } from "@/utils/timeZone";
 
 import type { Location } from "./Location";
 
-/** Returns "PDT", or "CDT (phone’s time zone)" while the zone of the resolved location is unknown. */
-export function formatZoneLabel({ timeZone, needsTimeZoneRefresh }: Location, timestampMs: number): string {
-  const abbreviation = getZoneAbbreviation(timestampMs, timeZone);
-  return needsTimeZoneRefresh ? `${abbreviation} (phone’s time zone)` : abbreviation;
+type ResolvedZone = Pick<Location, "timeZone" | "needsTimeZoneRefresh">;
+
+/** Labels `zonedText` if the device's zone substitutes for the unknown zone of a location. */
+export function appendDeviceZoneLabel(zonedText: string, { needsTimeZoneRefresh }: ResolvedZone): string {
+  return needsTimeZoneRefresh ? `${zonedText} (phone’s time zone)` : zonedText;
+}
+
+/** Returns "PDT" or "CDT (phone’s time zone)". */
+export function formatZoneLabel(location: ResolvedZone, timestampMs: number): string {
+  return appendDeviceZoneLabel(getZoneAbbreviation(timestampMs, location.timeZone), location);
 }

@@ -22,8 +22,18 @@ export function buildCurrentLocation(fix: GpsFix, nowMs: number, deviceTimeZone:
   return buildLocation(CURRENT_LOCATION_ID, fields, nowMs, deviceTimeZone);
 }
 
-/** Applies the user's `changes`. The current location keeps its `updatedAt`, which is the time of its last fix. */
+/** An absent list equals an empty one. */
+function isUnchanged(location: Location, changes: LocationChanges): boolean {
+  const fieldNames = Object.keys(changes) as (keyof LocationChanges)[];
+  return fieldNames.every((name) => JSON.stringify(changes[name] ?? []) === JSON.stringify(location[name] ?? []));
+}
+
+/**
+ * Applies the user's `changes`. A restore compares `updatedAt`, so an edit that changes nothing keeps it. So does the
+ * current location, where it is the time of the last fix.
+ */
 export function applyEdit(location: Location, changes: LocationChanges, nowMs: number): Location {
+  if (isUnchanged(location, changes)) return location;
   const editedLocation = applyChanges(location, changes, nowMs);
   if (location.id !== CURRENT_LOCATION_ID) return editedLocation;
   const optionChangeTimesMs = updateOptionChangeTimes(location, editedLocation, nowMs);

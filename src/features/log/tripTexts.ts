@@ -1,3 +1,4 @@
+import { formatZoneLabel } from "@/features/locations/formatZoneLabel";
 import { PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import type { LightLevel } from "@/features/solunar/SolunarDay";
 import { TIDE_STAGE_LABELS } from "@/features/tides/tideLabels";
@@ -37,8 +38,7 @@ export function formatLogTotals(trips: readonly Trip[]): string {
 
 /** Returns "CDT" or "CDT (phone’s time zone)". */
 export function formatZone({ timeZone, isDeviceTimeZone }: TripLocation, timeMs: number): string {
-  const abbreviation = getZoneAbbreviation(timeMs, timeZone);
-  return isDeviceTimeZone ? `${abbreviation} (phone’s time zone)` : abbreviation;
+  return formatZoneLabel({ timeZone, needsTimeZoneRefresh: isDeviceTimeZone }, timeMs);
 }
 
 /** Returns "Sat, Oct 30 · 6:30–11:00 AM" or "Oct 30, 10:00 PM – Oct 31, 2:00 AM", with zones across a clock change. */

@@ -1,8 +1,9 @@
+import { listNeighbors } from "@/features/locations/listNeighbors";
 import { createNumberedLocations } from "@dev/createNumberedLocations";
 import { RIVER } from "@dev/sampleData";
 import { buildLocationNorthOfRiver } from "@tests/support/weatherFixtures";
 
-import { centerViewport, frameNeighbors, listNeighbors } from "./cameras";
+import { centerViewport, frameNeighbors } from "./cameras";
 
 test.each([
   ["only the origin without neighbours", [], 1],

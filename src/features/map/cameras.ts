@@ -1,15 +1,13 @@
 import type { Coordinates } from "@/features/coordinates/Coordinates";
 import { getDistanceKm } from "@/features/coordinates/getDistanceKm";
 import { sortByDistance } from "@/features/coordinates/sortByDistance";
-import type { Location } from "@/features/locations/Location";
+import { MAX_NEIGHBOR_DISTANCE_KM } from "@/features/locations/listNeighbors";
 
 import type { MapCamera, MapViewport } from "./mapProtocol";
 
 export const WORLD_VIEWPORT: MapViewport = { center: { lat: 30, lon: -40 }, zoom: 1 };
 /** At 45° of latitude, one dp covers 1.7 m and a phone's width about 650 m. */
 const DETAIL_ZOOM = 16;
-const MAX_NEIGHBOR_COUNT = 11;
-const MAX_NEIGHBOR_DISTANCE_KM = 100;
 const FRAME_RADII_KM = [5, 25, MAX_NEIGHBOR_DISTANCE_KM];
 /** A nearer neighbour can share the origin's cluster at `DETAIL_ZOOM`, so it does not select the frame radius. */
 const MIN_SEPARATION_KM = 0.1;
@@ -22,12 +20,6 @@ function pickCoordinates({ lat, lon }: Coordinates): Coordinates {
 /** Centres the view on `position`, and never zooms out from `viewport`. */
 export function centerViewport(position: Coordinates, viewport: MapViewport | null = null): MapViewport {
   return { center: pickCoordinates(position), zoom: Math.max(viewport?.zoom ?? 0, DETAIL_ZOOM) };
-}
-
-/** Returns the nearest other `locations`, nearest first. */
-export function listNeighbors(origin: Location, locations: readonly Location[]): Location[] {
-  const otherLocations = locations.filter(({ id }) => id !== origin.id);
-  return sortByDistance(otherLocations, origin, MAX_NEIGHBOR_DISTANCE_KM).slice(0, MAX_NEIGHBOR_COUNT);
 }
 
 /**

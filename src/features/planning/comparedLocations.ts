@@ -1,14 +1,7 @@
-import { sortByDistance } from "@/features/coordinates/sortByDistance";
+import { listNeighbors, MAX_NEIGHBOR_COUNT } from "@/features/locations/listNeighbors";
 import { CURRENT_LOCATION_ID, type Location } from "@/features/locations/Location";
 
-export const MAX_COMPARED_LOCATION_COUNT = 12;
-export const MAX_NEIGHBOR_DISTANCE_KM = 100;
-
-/** The last GPS fix is not a destination, so it is not a neighbour. */
-function listNeighbors(locations: readonly Location[], activeLocation: Location): Location[] {
-  const candidates = locations.filter(({ id }) => id !== activeLocation.id && id !== CURRENT_LOCATION_ID);
-  return sortByDistance(candidates, activeLocation, MAX_NEIGHBOR_DISTANCE_KM).slice(0, MAX_COMPARED_LOCATION_COUNT - 1);
-}
+export const MAX_COMPARED_LOCATION_COUNT = MAX_NEIGHBOR_COUNT + 1;
 
 /**
  * Returns the `locations` with `chosenIds` or, if there are none, `activeLocation` and its nearest neighbours. They keep
@@ -21,6 +14,8 @@ export function selectComparedLocations(
 ): Location[] {
   const chosenLocations = locations.filter(({ id }) => chosenIds?.includes(id));
   if (chosenLocations.length > 0) return chosenLocations.slice(0, MAX_COMPARED_LOCATION_COUNT);
-  const neighbors = listNeighbors(locations, activeLocation);
+  // The last GPS fix is not a destination, so it is not a neighbour.
+  const savedLocations = locations.filter(({ id }) => id !== CURRENT_LOCATION_ID);
+  const neighbors = listNeighbors(activeLocation, savedLocations);
   return locations.filter((location) => location.id === activeLocation.id || neighbors.includes(location));
 }

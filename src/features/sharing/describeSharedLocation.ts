@@ -6,7 +6,7 @@ import { hasPositionInName } from "./hasPositionInName";
 const GENERIC_NAME = "My spot";
 
 /** The user's choices for one share. They do not change the stored location. */
-export type DisclosureOptions = { name: string; includesCoordinates: boolean };
+type DisclosureOptions = { name: string; includesCoordinates: boolean };
 
 export type SharedLocationTexts = { locationName: string; coordinatesText: string | null };
 

@@ -1,4 +1,5 @@
 import { formatShootingOffsets } from "@/features/hunting/formatShootingWindow";
+import { appendDeviceZoneLabel } from "@/features/locations/formatZoneLabel";
 import type { Location, ShootingHours } from "@/features/locations/Location";
 import { findLocationTideStation } from "@/features/tides/findLocationTideStation";
 import { SOURCE_CREDITS } from "@/features/tides/stationTexts";
@@ -10,11 +11,6 @@ import { getDateInterval, getWallTimeMs, getZoneAbbreviation } from "@/utils/tim
 import type { SeasonRow } from "./buildSeasonRows";
 
 export const SHOOTING_DISCLAIMER_TEXT = "The start is rounded up and the end down. Local rules decide.";
-
-/** Labels `zonedText` if the device's zone substitutes for the zone of `location`. */
-export function appendDeviceZoneLabel(zonedText: string, location: Location): string {
-  return location.needsTimeZoneRefresh ? `${zonedText} (phone’s time zone)` : zonedText;
-}
 
 /** Returns "PDT (UTC-7)", or "UTC+5:45" for a zone whose abbreviation is its offset. */
 export function formatZoneWithOffset(timestampMs: number, timeZone: string): string {

@@ -6,7 +6,7 @@ import type { TideExtreme } from "./TideExtreme";
 import { removeOffsets } from "./tideOffsets";
 import type { TideStation } from "./TideStation";
 
-export type TideLevel = { heightM: number; isRising: boolean };
+type TideLevel = { heightM: number; isRising: boolean };
 
 /** Between two extremes, a subordinate station has its reference's curve, stretched to pass through its own extremes. */
 function computeHeightM(station: TideStation, previous: TideExtreme, next: TideExtreme, timeMs: number): number {

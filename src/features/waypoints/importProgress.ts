@@ -2,11 +2,6 @@ import { reportProgress, type TaskOptions } from "@/utils/TaskOptions";
 
 const BATCH_SIZE = 500;
 
-/** Returns the options for one of `stepCount` steps that each take an equal part of the progress. */
-export function getStepOptions({ signal, onProgress }: TaskOptions, stepIndex: number, stepCount: number): TaskOptions {
-  return { signal, onProgress: (fraction) => onProgress?.((stepIndex + fraction) / stepCount) };
-}
-
 export async function processInBatches<Item>(
   items: readonly Item[],
   taskOptions: TaskOptions,

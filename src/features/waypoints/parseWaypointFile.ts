@@ -1,10 +1,9 @@
 import { BACKUP_FORMAT_NAME } from "@/utils/backupFormatName";
 import { decodeText } from "@/utils/decodeText";
-import { reportProgress, type TaskOptions } from "@/utils/TaskOptions";
+import { getStepOptions, reportProgress, type TaskOptions } from "@/utils/TaskOptions";
 
 import { createWaypointCollector, type WaypointCollector } from "./createWaypointCollector";
 import { MAX_FILE_BYTE_COUNT } from "./importLimits";
-import { getStepOptions } from "./importProgress";
 import { readCsv } from "./readCsv";
 import { readXml } from "./readXml";
 import { isZipArchive, unzipDocuments } from "./unzipDocuments";

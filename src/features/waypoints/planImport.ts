@@ -1,5 +1,5 @@
-import type { NewLocation } from "@/features/locations/createLocationStore";
 import { MAX_LOCATION_COUNT } from "@/features/locations/Location";
+import type { NewLocation } from "@/features/locations/locationChanges";
 
 import { findDuplicates } from "./findDuplicates";
 import type { Waypoint, WaypointFileContent } from "./Waypoint";

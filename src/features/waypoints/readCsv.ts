@@ -1,11 +1,11 @@
 import Papa from "papaparse";
 
-import type { TaskOptions } from "@/utils/TaskOptions";
+import { getStepOptions, type TaskOptions } from "@/utils/TaskOptions";
 
 import type { WaypointCollector } from "./createWaypointCollector";
 import { hasAxisHeadings } from "./csvHeadings";
 import { MAX_WAYPOINT_COUNT } from "./importLimits";
-import { getStepOptions, processInBatches } from "./importProgress";
+import { processInBatches } from "./importProgress";
 import { type CsvHeader, parseCsvHeader } from "./parseCsvHeader";
 import { parseCsvPosition } from "./parseCsvPosition";
 import { getCell, parseCsvRows } from "./parseCsvRows";

@@ -1,10 +1,9 @@
 import { buf as updateChecksum } from "crc-32";
 import { Inflate } from "fflate";
 
-import { reportProgress, type TaskOptions } from "@/utils/TaskOptions";
+import { getStepOptions, reportProgress, type TaskOptions } from "@/utils/TaskOptions";
 
 import { MAX_FILE_BYTE_COUNT } from "./importLimits";
-import { getStepOptions } from "./importProgress";
 import { listZipEntries, type ZipEntry } from "./listZipEntries";
 import { runOrRejectFile, WaypointFileError } from "./WaypointFileError";
 

@@ -2,8 +2,8 @@ import { MAX_BACKUP_BYTE_COUNT } from "@/features/backup/Backup";
 import { type BackupErrorCode, parseBackupFile } from "@/features/backup/parseBackupFile";
 import { planRestore, type RestorePlan } from "@/features/backup/planRestore";
 import { readUserData } from "@/features/backup/readUserData";
-import { getStepOptions } from "@/features/waypoints/importProgress";
 import { type FileReader, useFileReader } from "@/hooks/useFileReader";
+import { getStepOptions } from "@/utils/TaskOptions";
 
 import { useUserDataStores } from "./useUserDataStores";
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { CurrentWindStatus } from "@/features/hunting/components/CurrentWindStatus";
+import { formatZoneLabel } from "@/features/locations/formatZoneLabel";
 import type { Location } from "@/features/locations/Location";
 import { ActivityIndexStars } from "@/features/solunar/components/ActivityIndexStars";
 import { PERIOD_COLORS } from "@/features/solunar/components/periodColors";
@@ -14,7 +15,6 @@ import { useNowMs, useToday } from "@/hooks/useClock";
 import { SPACING } from "@/theme/metrics";
 import { clampDate } from "@/utils/calendarDate";
 import { formatDuration } from "@/utils/formatDuration";
-import { getZoneAbbreviation } from "@/utils/timeZone";
 
 function formatPeriodCountdown({ period, hasStarted, remainingMs }: PeriodCountdown): string {
   const kindLabel = PERIOD_KIND_LABELS[period.kind];
@@ -51,7 +51,7 @@ export function LocationSummary({ location, fallbackNote }: Props): ReactElement
         {showsWind && <CurrentWindStatus location={location} />}
         {showsZone && (
           <AppText variant="footnote" color="textSecondary" style={styles.text}>
-            Times in {getZoneAbbreviation(nowMs, location.timeZone)} (phone’s time zone)
+            Times in {formatZoneLabel(location, nowMs)}
           </AppText>
         )}
         {!showsWind && !showsZone && fallbackNote !== undefined && (

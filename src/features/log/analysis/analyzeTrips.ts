@@ -11,7 +11,7 @@ import { compareRates, type RateComparison, type Tally, type TripSplit } from ".
 import { type DateConditions, getTripConditions, isInAnyInterval } from "./tripConditions";
 
 /** Null selects everything. A species filter keeps the hours of the trips on which that species was not logged. */
-export type LogFilter = { speciesKey: string | null; locationId: string | null };
+type LogFilter = { speciesKey: string | null; locationId: string | null };
 
 export type GroupTally<Group> = Tally & { group: Group; tripCount: number };
 

@@ -8,7 +8,7 @@ const ROUNDING_TOLERANCE = 1e-12;
 /** The hours and the count of one trip, inside and outside a condition. */
 export type TripSplit = { insideHours: number; outsideHours: number; insideCount: number; outsideCount: number };
 export type Tally = { hours: number; count: number };
-export type Verdict = "tooFewTrips" | "noClearDifference" | "higher" | "lower";
+type Verdict = "tooFewTrips" | "noClearDifference" | "higher" | "lower";
 export type RateComparison = { verdict: Verdict; informativeTripCount: number; inside: Tally; outside: Tally };
 
 /** Returns the count per hour as it is displayed: 2 significant digits, or an integer from 10. Null without hours. */

@@ -15,7 +15,7 @@ const SUN_EVENT_MARGIN_MS = HOUR_MS;
 export type DateConditions = TimeInterval & { activityIndex: number; phaseName: PhaseName };
 
 /** Every interval is rounded to the minute, as the Day view displays it. Intervals can overlap and exceed the trip. */
-export type TripConditions = {
+type TripConditions = {
   dates: DateConditions[];
   majors: TimeInterval[];
   minors: TimeInterval[];

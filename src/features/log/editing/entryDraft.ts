@@ -24,10 +24,10 @@ const MAX_FIRST_ENTRY_AGE_MS = 12 * HOUR_MS - MINUTE_MS;
 const COUNT_PATTERN = /^(\d+|[1-9]\d{0,2}([,. ']\d{3})+)$/;
 const SPECIES_ERROR_CODES = { nameRequired: "speciesRequired", nameTooLong: "speciesTooLong" } as const;
 
-export type EntryDraft = { species: string; countText: string; time: TimeDraft; note: string };
+type EntryDraft = { species: string; countText: string; time: TimeDraft; note: string };
 export type EntryFields = Omit<Entry, "id">;
 
-export type EntryDraftContext = {
+type EntryDraftContext = {
   /** Null if the entry starts a trip. */
   trip: TripFields | null;
   /** Null for a new entry. */
@@ -38,7 +38,7 @@ export type EntryDraftContext = {
   timeFormat: TimeFormat;
 };
 
-export type ParsedEntryDraft = {
+type ParsedEntryDraft = {
   /** The instant that the time field names, even if it has an error. */
   timeMs: number | null;
   errorCodes: Record<"species" | "count" | "time" | "note", FieldErrorCode | null>;

@@ -3,7 +3,7 @@ import { normalizeNumericText } from "@/utils/normalizeNumericText";
 
 export type Meridiem = "AM" | "PM";
 
-export type ClockTime = {
+type ClockTime = {
   /** 0 at 12:00 and 719 at 11:59. */
   minuteOfHalfDay: number;
   /** Null if the time can be in either half of the day. */

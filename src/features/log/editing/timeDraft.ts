@@ -18,8 +18,8 @@ export type TimeDraft = {
   occurrenceIndex: number | null;
 };
 
-export type TimeErrorCode = "timeRequired" | "timeInvalid" | "timeSkipped";
-export type TimeResult = { ok: true; timeMs: number } | { ok: false; errorCode: TimeErrorCode };
+type TimeErrorCode = "timeRequired" | "timeInvalid" | "timeSkipped";
+type TimeResult = { ok: true; timeMs: number } | { ok: false; errorCode: TimeErrorCode };
 
 /** For a time that a clock change skips, `timeMs` is the instant of that change. */
 type Candidate = { timeMs: number; isSkipped: boolean };

@@ -34,9 +34,9 @@ const MAX_WEATHER_DISTANCE_KM = 25;
 
 export type Boundary = "start" | "end";
 type BoundaryDates = Record<Boundary, CalendarDate>;
-export type TripDraft = { location: TripLocation; start: TimeDraft; end: TimeDraft; note: string };
+type TripDraft = { location: TripLocation; start: TimeDraft; end: TimeDraft; note: string };
 
-export type TripDraftContext = {
+type TripDraftContext = {
   /** Null for a new trip. */
   original: Trip | null;
   /** If false, an empty end leaves the trip open. */
@@ -45,7 +45,7 @@ export type TripDraftContext = {
   clockFormat: ClockFormat;
 };
 
-export type ParsedTripDraft = {
+type ParsedTripDraft = {
   dates: BoundaryDates;
   /** The instant that each field names, even if it has an error. */
   timesMs: Record<Boundary, number | null>;

@@ -1,7 +1,7 @@
-import { formatZoneLabel } from "@/features/locations/formatZoneLabel";
+import { appendDeviceZoneLabel, formatZoneLabel } from "@/features/locations/formatZoneLabel";
 import type { SeasonRow } from "@/features/sharing/buildSeasonRows";
 import type { SharedContent } from "@/features/sharing/SharedContent";
-import { appendDeviceZoneLabel, getShootingNote, getTideNote } from "@/features/sharing/sharedNotes";
+import { getShootingNote, getTideNote } from "@/features/sharing/sharedNotes";
 import { getTriggerLabel, PERIOD_KIND_LABELS } from "@/features/solunar/labels";
 import { overlapsDaylight } from "@/features/solunar/overlapsDaylight";
 import { getPeriodInterval, listPeriods } from "@/features/solunar/periods";
