@@ -1,25 +1,30 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { IconButton as PaperIconButton } from "react-native-paper";
 
+import { useStableCallback } from "@/hooks/useStableCallback";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import type { ColorName } from "@/theme/palettes";
 import { useTheme } from "@/theme/ThemeContext";
 
 import type { IconName } from "./Icon";
 
+/** Paper's button renders a dozen components, and a header re-renders on every date change. */
+const MemoizedPaperIconButton = memo(PaperIconButton);
+
 type Props = { icon: IconName; label: string; onPress(): void; color?: ColorName; disabled?: boolean };
 
 export function IconButton({ icon, label, onPress, color = "accent", disabled }: Props): ReactElement {
   const { colors } = useTheme();
+  const handlePress = useStableCallback(onPress);
   return (
-    <PaperIconButton
+    <MemoizedPaperIconButton
       icon={icon}
       iconColor={colors[color]}
       accessibilityLabel={label}
       disabled={disabled}
-      onPress={() => onPress()}
-      style={[styles.button, disabled && styles.disabled]}
+      onPress={handlePress}
+      style={disabled ? [styles.button, styles.disabled] : styles.button}
     />
   );
 }
