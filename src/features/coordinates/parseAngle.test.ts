@@ -1,11 +1,19 @@
 import { parseAngle } from "./parseAngle";
 
-test.each(["-89.5456", " −89,5456 ", "- 89.5456", "89.5456° W", "W 089° 32.736'", `89°32'44.16"W`, "-89 32.736", "89-32.736W", "08932.736W", "-8.95456E+01"])(
-  "reads the longitude %j",
-  (text) => {
-    expect(parseAngle(text, "lon")).toEqual({ ok: true, angleDeg: -89.5456, isUnsigned: false });
-  },
-);
+test.each([
+  "-89.5456",
+  " −89,5456 ",
+  "- 89.5456",
+  "89.5456° W",
+  "W 089° 32.736'",
+  `89°32'44.16"W`,
+  "-89 32.736",
+  "89-32.736W",
+  "08932.736W",
+  "-8.95456E+01",
+])("reads the longitude %j", (text) => {
+  expect(parseAngle(text, "lon")).toEqual({ ok: true, angleDeg: -89.5456, isUnsigned: false });
+});
 
 test("flags an angle with neither a sign nor a hemisphere", () => {
   expect(parseAngle("89.5456", "lon")).toEqual({ ok: true, angleDeg: 89.5456, isUnsigned: true });
