@@ -91,7 +91,7 @@ test("a half day expires when its last candidate starts", async () => {
   expect(getCellLabels()).toEqual(["Morning at River: No time left", "Afternoon at River: No time left"]);
 });
 
-test("renders a notice in place of a recommendation when every window has a conflict", async () => {
+test("renders a notice instead of a recommendation when every window has a conflict", async () => {
   await openCompare({ locations: [OAK] });
 
   expect(screen.getByText("Everything in the next 7 days is ruled out")).toBeOnTheScreen();

@@ -124,7 +124,7 @@ describe("with no open trip, a repeat", () => {
     });
   });
 
-  test("asks for the start again after a restart", async () => {
+  test("prompts for the start again after a restart", async () => {
     const services = await launchLog([PAST_TRIP]);
     await repeatSpecies();
 
@@ -134,7 +134,7 @@ describe("with no open trip, a repeat", () => {
     expect(screen.getByText("Out since when?")).toBeOnTheScreen();
   });
 
-  test("still asks for the start after the trip has ended", async () => {
+  test("still prompts for the start after the trip has ended", async () => {
     const services = await launchLog([PAST_TRIP]);
     await repeatSpecies();
     await pressButton("Later");
@@ -170,7 +170,7 @@ describe("with no open trip, a repeat", () => {
 describe("a trip that has been open for 18 hours", () => {
   const overdueTrip = createTrip({ start: "15:02", end: null, entries: [{ time: "16:00" }] });
 
-  test("asks for its end on Day", async () => {
+  test("prompts for its end on Day", async () => {
     await launchWithTrips([overdueTrip]);
 
     expect(screen.getByRole("button", { name: "When did your trip end?, River" })).toBeOnTheScreen();

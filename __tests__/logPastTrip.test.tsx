@@ -82,7 +82,7 @@ describe("a new past trip", () => {
     expect(screen.getByRole("radio", { name: "End time PM" })).toBeChecked();
   });
 
-  test("asks before Back discards the typed text", async () => {
+  test("prompts before Back discards the typed text", async () => {
     await openNewTrip();
     await enterText("Note", "Fog");
 

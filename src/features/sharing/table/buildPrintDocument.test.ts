@@ -117,7 +117,7 @@ test("prints the name of a principal phase, and otherwise the illumination", asy
   expect(listCellLines(html, "moon")).toEqual(["Full", "98%", "94%"]);
 });
 
-test("prints the polar text in place of sun times", async () => {
+test("prints the polar text instead of sun times", async () => {
   expect(listCellLines(await buildHtml({ location: TROMSO, date: "2027-06-21" }), "sun")).toEqual(["Sun up all day"]);
 });
 
