@@ -21,7 +21,7 @@ export function ImagePreview({ row, content, imageRef }: Props): ReactElement {
     <>
       {isRed && (
         <AppText variant="caption" color="textSecondary" style={styles.caption}>
-          The image is sent in full colour.
+          The image is sent in full color.
         </AppText>
       )}
       <View role="group" aria-label="Image preview" style={[styles.preview, { borderColor: theme.colors.border }]}>
