@@ -38,3 +38,7 @@ export function mergeIntervals(intervals: readonly TimeInterval[]): TimeInterval
   }
   return mergedIntervals;
 }
+
+export function getMidpointMs({ startMs, endMs }: TimeInterval): number {
+  return (startMs + endMs) / 2;
+}

@@ -5,10 +5,10 @@ import { getStepOptions, type TaskOptions } from "@/utils/TaskOptions";
 import type { WaypointCollector } from "./createWaypointCollector";
 import { hasAxisHeadings } from "./csvHeadings";
 import { MAX_WAYPOINT_COUNT } from "./importLimits";
-import { processInBatches } from "./importProgress";
 import { type CsvHeader, parseCsvHeader } from "./parseCsvHeader";
 import { parseCsvPosition } from "./parseCsvPosition";
 import { getCell, parseCsvRows } from "./parseCsvRows";
+import { processInBatches } from "./processInBatches";
 import type { PositionResult } from "./Waypoint";
 import { WaypointFileError } from "./WaypointFileError";
 

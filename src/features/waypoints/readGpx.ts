@@ -5,9 +5,9 @@ import type { TaskOptions } from "@/utils/TaskOptions";
 import type { WaypointCollector } from "./createWaypointCollector";
 import { extractElements } from "./extractElements";
 import { MAX_WAYPOINT_COUNT } from "./importLimits";
-import { processInBatches } from "./importProgress";
 import { parseDecimalPosition } from "./parseDecimalPosition";
 import { parseExtension } from "./parseExtension";
+import { processInBatches } from "./processInBatches";
 import type { PositionResult } from "./Waypoint";
 import { getAttribute, getText, indexChildren, parseElement } from "./xmlNodes";
 

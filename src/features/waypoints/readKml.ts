@@ -5,8 +5,8 @@ import type { TaskOptions } from "@/utils/TaskOptions";
 import type { WaypointCollector } from "./createWaypointCollector";
 import { extractElements } from "./extractElements";
 import { MAX_WAYPOINT_COUNT } from "./importLimits";
-import { processInBatches } from "./importProgress";
 import { parseDecimalPosition } from "./parseDecimalPosition";
+import { processInBatches } from "./processInBatches";
 import type { PositionResult } from "./Waypoint";
 import { getAttribute, getLocalName, getText, indexChildren, listDescendants, parseElement } from "./xmlNodes";
 

@@ -21,6 +21,7 @@ import { useNowMs } from "@/hooks/useClock";
 import { SPACING } from "@/theme/metrics";
 import { formatTimeRange } from "@/utils/formatTime";
 import { formatTemperature } from "@/utils/formatUnits";
+import { getMidpointMs } from "@/utils/timeInterval";
 
 const MIN_COLUMN_WIDTH = 136;
 
@@ -35,7 +36,7 @@ export const PeriodList = memo(function PeriodList({ location, day }: Props): Re
   const periods = listClippedPeriods(day, location.timeZone);
 
   function renderPeriod(period: PeriodInterval, index: number): ReactElement {
-    const conditions = getConditionsAt(snapshot, (period.startMs + period.endMs) / 2, nowMs);
+    const conditions = getConditionsAt(snapshot, getMidpointMs(period), nowMs);
     const hasPreferredWind = conditions !== null && isPreferredWind(location, conditions);
     const details = [getTriggerLabel(period, location, "short")];
     if (conditions !== null) {

@@ -4,8 +4,7 @@ import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 import { AppDialog } from "@/components/AppDialog";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { Icon } from "@/components/Icon";
-import { ListRow } from "@/components/ListRow";
+import { CheckboxRow } from "@/components/CheckboxRow";
 import { getDistanceKm } from "@/features/coordinates/getDistanceKm";
 import { formatShootingOffsets } from "@/features/hunting/formatShootingWindow";
 import type { Location, ShootingHours } from "@/features/locations/Location";
@@ -35,12 +34,10 @@ export function NearbyHoursDialog({ origin, targets, shootingHours, onConfirm, o
     const distanceText = formatDistance(getDistanceKm(origin, target), lengthUnit);
     const hoursText = target.shootingHours ? `now ${formatShootingOffsets(target.shootingHours)}` : "no hours set";
     return (
-      <ListRow
-        role="checkbox"
-        aria-checked={isChecked}
+      <CheckboxRow
+        isChecked={isChecked}
         label={target.name}
         description={`${distanceText} · ${hoursText}`}
-        accessory={<Icon name={isChecked ? "checkbox" : "square-outline"} size={24} />}
         onPress={() =>
           setCheckedIds(isChecked ? checkedIds.filter((id) => id !== target.id) : [...checkedIds, target.id])
         }

@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
+import { UnreadableRecordNotices } from "@/components/UnreadableRecordNotices";
 import { useHasLoadFailed } from "@/features/locations/hooks/useHasLoadFailed";
 import { useLocationStore } from "@/features/locations/hooks/useLocations";
 import { useSettingsStore } from "@/features/settings/hooks/useSettings";
 import { useSnackbar } from "@/hooks/useSnackbar";
 import { useStoreValue } from "@/hooks/useStoreValue";
-import { formatCount } from "@/utils/formatCount";
 
 /** Explains why stored locations or settings are absent. It renders nothing if everything loaded. */
 export function StorageNotice(): ReactElement {
@@ -15,11 +15,7 @@ export function StorageNotice(): ReactElement {
   const settingsStore = useSettingsStore();
   const { showFailure } = useSnackbar();
   const hasLoadFailed = useHasLoadFailed();
-  const {
-    hasLoadFailed: haveLocationsFailed,
-    invalidRecordCount,
-    newerVersionRecordCount,
-  } = useStoreValue(locationStore, (state) => state);
+  const locationsState = useStoreValue(locationStore, (state) => state);
 
   function reloadUserData(): void {
     Promise.all([settingsStore.loadSettings(), locationStore.loadLocations()]).catch((error: unknown) => {
@@ -33,27 +29,13 @@ export function StorageNotice(): ReactElement {
         <Notice
           isError
           icon="alert-circle-outline"
-          title={haveLocationsFailed ? "Couldn’t open your saved places" : "Couldn’t open your settings"}
+          title={locationsState.hasLoadFailed ? "Couldn’t open your saved places" : "Couldn’t open your settings"}
           message="Nothing has been deleted."
         >
           <Button variant="secondary" label="Try again" onPress={reloadUserData} />
         </Notice>
       )}
-      {newerVersionRecordCount > 0 && (
-        <Notice
-          icon="arrow-up-circle-outline"
-          title={`${formatCount(newerVersionRecordCount, "place")} saved by a newer Moonwake`}
-          message="Nothing has been deleted. Update the app to see everything."
-        />
-      )}
-      {invalidRecordCount > 0 && (
-        <Notice
-          isError
-          icon="alert-circle-outline"
-          title={`Couldn’t read ${formatCount(invalidRecordCount, "saved place")}`}
-          message="The damaged data stays on this phone. Add any missing place again."
-        />
-      )}
+      <UnreadableRecordNotices counts={locationsState} noun="place" invalidTitleNoun="saved place" />
     </>
   );
 }

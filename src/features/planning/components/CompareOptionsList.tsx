@@ -2,9 +2,8 @@ import { type ReactElement, useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { CheckboxRow } from "@/components/CheckboxRow";
 import { FilterField } from "@/components/FilterField";
-import { Icon } from "@/components/Icon";
-import { ListRow } from "@/components/ListRow";
 import { RowCard } from "@/components/RowCard";
 import { SectionLabel } from "@/components/SectionLabel";
 import { SwitchRow } from "@/components/SwitchRow";
@@ -53,12 +52,10 @@ export function CompareOptionsList({ activeLocation }: { activeLocation: Locatio
     const isCompared = comparedIds.includes(location.id);
     return (
       <View style={styles.inset}>
-        <ListRow
-          role="checkbox"
-          aria-checked={isCompared}
+        <CheckboxRow
+          isChecked={isCompared}
           label={location.name}
           description={formatRelativePosition(location, activeLocation, lengthUnit)}
-          accessory={<Icon name={isCompared ? "checkbox" : "square-outline"} size={24} />}
           onPress={() => toggleLocation(location.id)}
         />
       </View>

@@ -2,7 +2,7 @@ import { computeShootingWindow } from "@/features/hunting/shootingWindow";
 import { getLightSpans } from "@/features/solunar/getLightSpans";
 import type { SolunarDay } from "@/features/solunar/SolunarDay";
 import { HOUR_MS, MINUTE_MS } from "@/utils/durations";
-import { mergeIntervals, type TimeInterval } from "@/utils/timeInterval";
+import { getMidpointMs, mergeIntervals, type TimeInterval } from "@/utils/timeInterval";
 import { getDateInterval } from "@/utils/timeZone";
 
 import type { HalfDay, WindowLocation } from "./BestWindow";
@@ -12,10 +12,6 @@ const CANDIDATE_STEP_MS = 15 * MINUTE_MS;
 
 function getDurationMs({ startMs, endMs }: TimeInterval): number {
   return endMs - startMs;
-}
-
-export function getMidpointMs({ startMs, endMs }: TimeInterval): number {
-  return (startMs + endMs) / 2;
 }
 
 /**

@@ -6,7 +6,14 @@ import { getWindVerdict } from "@/features/weather/forecast/preferredWinds";
 import type { WeatherSnapshot, Wind } from "@/features/weather/WeatherSnapshot";
 import { addDays, type CalendarDate, clampDate, listDates } from "@/utils/calendarDate";
 import { MINUTE_MS } from "@/utils/durations";
-import { areOverlapping, containsInstant, getOverlapMs, mergeIntervals, type TimeInterval } from "@/utils/timeInterval";
+import {
+  areOverlapping,
+  containsInstant,
+  getMidpointMs,
+  getOverlapMs,
+  mergeIntervals,
+  type TimeInterval,
+} from "@/utils/timeInterval";
 import { getLocalDate } from "@/utils/timeZone";
 
 import {
@@ -17,7 +24,7 @@ import {
   type SolunarReason,
   type WindowLocation,
 } from "./BestWindow";
-import { getMidpointMs, getUsableInterval, listCandidates } from "./candidates";
+import { getUsableInterval, listCandidates } from "./candidates";
 import { compareCandidates, rateCandidate } from "./rateCandidate";
 import {
   getWeatherIntervals,

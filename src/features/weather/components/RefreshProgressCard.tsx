@@ -1,8 +1,9 @@
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ProgressCard } from "@/components/ProgressCard";
 import { useWeatherStores } from "@/features/weather/hooks/useWeatherStores";
+import { useHasElapsed } from "@/hooks/useHasElapsed";
 import { useScrollContentStyle } from "@/hooks/useScrollContentStyle";
 import { useStoreValue } from "@/hooks/useStoreValue";
 import { SPACING } from "@/theme/metrics";
@@ -25,14 +26,9 @@ type Props = { pendingCount: number; onCancel(): void };
 
 function DelayedProgressCard({ pendingCount, onCancel }: Props): ReactElement | null {
   const contentStyle = useScrollContentStyle();
-  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+  const hasDelayElapsed = useHasElapsed(DISPLAY_DELAY_MS);
   const [totalCount, setTotalCount] = useState(pendingCount);
   if (pendingCount > totalCount) setTotalCount(pendingCount);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setHasDelayElapsed(true), DISPLAY_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   if (!hasDelayElapsed || totalCount === 1) return null;
   return (
